@@ -1,0 +1,75 @@
+import { limits } from '@printmarket/domain'
+import { z } from 'zod'
+import { id, paise } from '../fields.ts'
+import { pageOf } from '../paging.ts'
+import type { Route } from '../route.ts'
+
+const lengthMm = z.number().min(1).max(100_000)
+
+export const piece = z.object({
+  size: z.object({ widthMm: lengthMm, heightMm: lengthMm }),
+  gsm: z.int().min(1).max(10_000),
+  sides: z.literal([1, 2]),
+  sheets: z.int().min(1).max(2000),
+})
+
+export const choiceFacts = piece.partial()
+export const qty = z.int().min(1).max(limits.qty)
+
+const category = z.object({ id, name: z.string(), icon: z.string(), coverProductId: id })
+export type CategoryCard = z.infer<typeof category>
+
+export const productCard = z.object({
+  id,
+  categoryId: id,
+  name: z.string(),
+  blurb: z.string(),
+  aspectRatio: z.string(),
+  piece,
+})
+export type ProductCard = z.infer<typeof productCard>
+
+const starterChoice = choiceFacts.extend({ label: z.string(), priceDelta: paise })
+
+const product = productCard.extend({
+  /** The standard choices at a usual price, ready to post as a listing. */
+  starter: z.object({
+    basePrice: paise,
+    minQty: qty,
+    turnaroundDays: z.int(),
+    optionGroups: z.array(z.object({ name: z.string(), choices: z.array(starterChoice) })),
+    qtyTiers: z.array(z.object({ qty, multiplier: z.number() })),
+  }),
+})
+export type ProductDetail = z.infer<typeof product>
+
+export const catalogueRoutes = {
+  listCategories: {
+    method: 'GET',
+    path: '/categories',
+    summary: 'List all categories',
+    access: 'account',
+    reply: pageOf(category),
+  },
+  listProducts: {
+    method: 'GET',
+    path: '/products',
+    summary: 'List all products',
+    access: 'account',
+    reply: pageOf(productCard),
+  },
+  getProduct: {
+    method: 'GET',
+    path: '/products/:id',
+    summary: 'Read a product with its starter listing',
+    access: 'account',
+    reply: product,
+  },
+  getProductPicture: {
+    method: 'GET',
+    path: '/products/:id/picture',
+    summary: 'A picture of the product, 4 wide by 3 high',
+    access: 'public',
+    reply: 'file',
+  },
+} as const satisfies Record<string, Route>

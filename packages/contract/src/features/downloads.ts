@@ -1,0 +1,25 @@
+import type { Route } from '../route.ts'
+
+export const downloadRoutes = {
+  getArtworkFile: {
+    method: 'GET',
+    path: '/artworks/:id/file',
+    summary: 'The file to print, byte for byte',
+    access: 'account',
+    reply: 'file',
+  },
+  getArtworkThumbnail: {
+    method: 'GET',
+    path: '/artworks/:id/thumbnail',
+    summary: 'The first page, up to 400 px, for lists',
+    access: 'account',
+    reply: 'file',
+  },
+  getArtworkPreview: {
+    method: 'GET',
+    path: '/artworks/:id/preview',
+    summary: 'The first page, up to 1,600 px',
+    access: 'account',
+    reply: 'file',
+  },
+} as const satisfies Record<string, Route>

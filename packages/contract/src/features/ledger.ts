@@ -1,0 +1,26 @@
+import { z } from 'zod'
+import { id, instant, paise } from '../fields.ts'
+import { pageOf, pageQuery } from '../paging.ts'
+import type { Route } from '../route.ts'
+
+const walletEntry = z.object({
+  id,
+  /** Negative where money left the wallet. */
+  amount: paise,
+  /** A `refund` with no order is a payment that came after its checkout had ended. */
+  kind: z.enum(['topup', 'payment', 'refund', 'credit']),
+  order: z.object({ id, number: z.string() }).nullable(),
+  at: instant,
+})
+export type WalletEntry = z.input<typeof walletEntry>
+
+export const ledgerRoutes = {
+  getWallet: {
+    method: 'GET',
+    path: '/wallet',
+    summary: 'Read the balance and its history, newest first',
+    access: 'account',
+    query: pageQuery,
+    reply: pageOf(walletEntry).extend({ balance: paise }),
+  },
+} as const satisfies Record<string, Route>

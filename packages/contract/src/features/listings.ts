@@ -1,0 +1,126 @@
+import {
+  BASIS_POINTS,
+  chargesForEveryPiece,
+  limits,
+  multiplierBasisPoints,
+} from '@printmarket/domain'
+import { z } from 'zod'
+import { amountBetween, distinctBy, id, paise, requiredText } from '../fields.ts'
+import { pageOf } from '../paging.ts'
+import type { Route } from '../route.ts'
+import { because } from '../words/index.ts'
+import { choiceFacts, productCard, qty } from './catalogue.ts'
+import { shop } from './shops.ts'
+
+/** A choice or group keeps its id through an edit if it is sent back, or if its name is unchanged. */
+export const choiceInput = choiceFacts.extend({
+  id: id.optional(),
+  label: requiredText(60),
+  priceDelta: amountBetween(-limits.piecePrice, limits.piecePrice),
+})
+
+export const optionGroupInput = z.object({
+  id: id.optional(),
+  name: requiredText(40),
+  choices: z
+    .array(choiceInput)
+    .min(1)
+    .max(limits.choicesPerGroup)
+    .superRefine(distinctBy((choice) => choice.label.toLowerCase(), 'label')),
+})
+
+function isMultiplier(value: number): boolean {
+  const hasFourPlacesAtMost = multiplierBasisPoints(value) / BASIS_POINTS === value
+  return value > 0 && value <= limits.multiplier && hasFourPlacesAtMost
+}
+
+export const qtyTier = z.object({
+  qty,
+  multiplier: z.number().refine(isMultiplier, because('multiplier')),
+})
+
+const listingFields = z.object({
+  productId: id,
+  basePrice: amountBetween(0, limits.piecePrice),
+  minQty: qty,
+  turnaroundDays: z.int().min(0).max(limits.turnaroundDays),
+  optionGroups: z
+    .array(optionGroupInput)
+    .max(limits.optionGroups)
+    .superRefine(distinctBy((group) => group.name.toLowerCase(), 'name')),
+  qtyTiers: z
+    .array(qtyTier)
+    .max(limits.qtyTiers)
+    .superRefine(distinctBy((tier) => tier.qty, 'qty')),
+  active: z.boolean(),
+})
+
+export const listingInput = listingFields
+  .extend({ minQty: qty.default(1), active: z.boolean().default(true) })
+  .refine(chargesForEveryPiece, {
+    ...because('free_piece'),
+    path: ['basePrice'],
+    when: ({ issues }) => issues.length === 0,
+  })
+export type ListingInput = z.output<typeof listingInput>
+
+const listing = listingFields.extend({
+  id,
+  sellerId: id,
+  productName: z.string(),
+  optionGroups: z.array(
+    z.object({ id, name: z.string(), choices: z.array(choiceInput.extend({ id })) }),
+  ),
+  fromPrice: paise,
+  fromQty: qty,
+})
+export type Listing = z.infer<typeof listing>
+
+const listingDetail = listing.extend({ shop, product: productCard })
+export type ListingDetail = z.infer<typeof listingDetail>
+
+export const listingRoutes = {
+  listOwnListings: {
+    method: 'GET',
+    path: '/listings',
+    summary: 'List all of one’s own listings',
+    access: 'account',
+    reply: pageOf(listing),
+  },
+  createListing: {
+    method: 'POST',
+    path: '/listings',
+    summary: 'Add a listing',
+    access: 'account',
+    body: listingInput,
+    reply: listing,
+  },
+  getListing: {
+    method: 'GET',
+    path: '/listings/:id',
+    summary: 'Read a listing that is on sale, or one’s own',
+    access: 'account',
+    reply: listingDetail,
+  },
+  updateListing: {
+    method: 'PATCH',
+    path: '/listings/:id',
+    summary: 'Change a listing, or turn it on or off',
+    access: 'account',
+    body: listingFields.partial(),
+    reply: listing,
+  },
+  deleteListing: {
+    method: 'DELETE',
+    path: '/listings/:id',
+    summary: 'Remove a listing. Its orders go on.',
+    access: 'account',
+  },
+  getSeller: {
+    method: 'GET',
+    path: '/sellers/:id',
+    summary: 'Read a shop with the listings that it has on sale',
+    access: 'account',
+    reply: shop.extend({ listings: z.array(listing) }),
+  },
+} as const satisfies Record<string, Route>

@@ -1,0 +1,133 @@
+import { actors, orderStatuses, paymentMethods, paymentStatuses } from '@printmarket/domain'
+import { z } from 'zod'
+import { freeText, id, instant, paise } from '../fields.ts'
+import { pageOf, pageQuery } from '../paging.ts'
+import type { Route } from '../route.ts'
+import { address } from './accounts.ts'
+import { line } from './cart.ts'
+import { piece } from './catalogue.ts'
+import { deliveryMethod } from './shops.ts'
+
+const orderStatus = z.enum(orderStatuses)
+export const paymentMethod = z.enum(paymentMethods)
+
+const orderItem = line.extend({ piece, turnaroundDays: z.int() })
+export type OrderItem = z.infer<typeof orderItem>
+
+export const orderSummary = z.object({
+  id,
+  number: z.string(),
+  sellerId: id,
+  shopName: z.string(),
+  customerName: z.string(),
+  status: orderStatus,
+  paymentMethod,
+  paymentStatus: z.enum(paymentStatuses),
+  deliveryMethod,
+  items: z.array(orderItem),
+  subtotal: paise,
+  deliveryFee: paise,
+  total: paise,
+  /** While the order is placed: when it lapses, for want of payment or of the shop's answer. */
+  expiresAt: instant.nullable(),
+  createdAt: instant,
+})
+export type OrderSummary = z.input<typeof orderSummary>
+
+const orderEvent = z.object({
+  status: orderStatus,
+  by: z.enum(actors),
+  /** The reason given. Where `by` is `system`, it is `unpaid` or `unanswered`. */
+  note: z.string(),
+  at: instant,
+})
+
+export const order = orderSummary.extend({
+  /** What the caller is to this order. */
+  viewer: z.enum(['customer', 'seller']),
+  customerPhone: z.string(),
+  /** The shop's number, once it has the order. */
+  shopPhone: z.string().nullable(),
+  address: address.omit({ id: true }),
+  trackingRef: z.string().nullable(),
+  rejectReason: z.string().nullable(),
+  /** For the customer: the online payment of the order's checkout. `late` money went to the wallet. */
+  payment: z.object({ id, late: z.boolean() }).nullable(),
+  events: z.array(orderEvent),
+})
+export type Order = z.input<typeof order>
+
+export const statusChange = z.object({
+  status: orderStatus,
+  reason: freeText(500).optional(),
+  trackingRef: freeText(100).optional(),
+})
+
+const orderQuery = pageQuery.extend({
+  as: z.enum(['customer', 'seller']).default('customer'),
+  stage: z.enum(['active', 'past', 'new', 'inProgress', 'ready', 'shipped']).optional(),
+  /** Part of an order's number, or of its customer's name or phone, or of a product's name. */
+  q: freeText(100).optional(),
+})
+export type OrderQuery = z.output<typeof orderQuery>
+
+export const orderRoutes = {
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: 'List one’s orders, or one’s shop’s, newest first',
+    access: 'account',
+    query: orderQuery,
+    reply: pageOf(orderSummary),
+  },
+  getOrder: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'Read an order with its timeline',
+    access: 'account',
+    reply: order,
+  },
+  changeOrderStatus: {
+    method: 'PATCH',
+    path: '/orders/:id/status',
+    summary: 'Accept, advance, reject or cancel an order',
+    access: 'account',
+    body: statusChange,
+    reply: order,
+  },
+  setTrackingRef: {
+    method: 'PATCH',
+    path: '/orders/:id/tracking',
+    summary: 'Seller: set or clear the tracking reference',
+    access: 'account',
+    body: statusChange.pick({ trackingRef: true }).required(),
+    reply: order,
+  },
+  markOfflinePaid: {
+    method: 'POST',
+    path: '/orders/:id/offline-payment',
+    summary: 'Seller: mark an offline payment received',
+    access: 'account',
+    reply: order,
+  },
+  markOfflineRefunded: {
+    method: 'POST',
+    path: '/orders/:id/offline-refund',
+    summary: 'Seller: mark an offline payment returned',
+    access: 'account',
+    reply: order,
+  },
+  getDashboard: {
+    method: 'GET',
+    path: '/shop/dashboard',
+    summary: 'Count the shop’s open orders, and those on which it owes a refund',
+    access: 'account',
+    reply: z.object({
+      new: z.int(),
+      inProgress: z.int(),
+      ready: z.int(),
+      shipped: z.int(),
+      refundsDue: z.array(orderSummary),
+    }),
+  },
+} as const satisfies Record<string, Route>

@@ -1,0 +1,99 @@
+import {
+  type Paise,
+  parseCount,
+  parsePhone,
+  parseRupees,
+  parseScaled,
+  BASIS_POINTS,
+} from '@printmarket/domain'
+import { z } from 'zod'
+import { because, type Problem, sayProblem } from './words/index.ts'
+
+/** Control characters other than tab and line breaks, and halves of surrogate pairs. */
+// oxlint-disable-next-line no-control-regex
+const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/u
+
+/** Trimmed text that may be empty. */
+export function freeText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((text) => !UNPRINTABLE.test(text), because('unprintable'))
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return freeText(maxLength).min(1)
+}
+
+/** The id of a record, or of a catalogue entry. */
+export const id = z.string().regex(/^[\w-]{1,64}$/)
+
+export function amountBetween(least: Paise, most: Paise): z.ZodInt {
+  return z
+    .int()
+    .min(least, because('amount_at_least', { limit: least }))
+    .max(most, because('amount_at_most', { limit: most }))
+}
+
+/** An amount in a reply. */
+export const paise = z.int().describe('Paise')
+
+export const instant = z.codec(z.iso.datetime(), z.date(), {
+  decode: (text) => new Date(text),
+  encode: (date) => date.toISOString(),
+})
+
+export const lat = z.number().min(-90).max(90)
+export const lng = z.number().min(-180).max(180)
+
+/** Text as a person typed it, read by one of the domain's parsers. */
+function typed<T>(parse: (text: string) => T | null, problem: Problem): z.ZodType<T, string> {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .max(64)
+    .transform((text, context) => {
+      const value = parse(text)
+      if (value !== null) return value
+      context.addIssue({ code: 'custom', message: sayProblem(problem) })
+      return z.NEVER
+    })
+}
+
+export const phone = typed(parsePhone, 'phone')
+
+/** For forms, which pipe these into a route's own field: `typedRupees.pipe(topUpAmount)`. */
+export const typedRupees = typed(parseRupees, 'rupees')
+export const typedCount = typed(parseCount, 'number')
+export const typedMultiplier = typed((text) => {
+  const basisPoints = parseScaled(text, 4)
+  return basisPoints === null ? null : basisPoints / BASIS_POINTS
+}, 'multiplier')
+
+/** A number in a query string, where `?lat=` is a mistake and not zero. */
+export const queryNumber = z
+  .string()
+  .min(1)
+  .pipe(z.coerce.number<string>(because('number')))
+
+/** Reports each item of a list whose key an earlier item already has. */
+export function distinctBy<T>(
+  keyOf: (item: T) => unknown,
+  ...field: string[]
+): (items: T[], context: z.RefinementCtx) => void {
+  return (items, context) => {
+    const seen = new Set<unknown>()
+    for (const [index, item] of items.entries()) {
+      if (seen.has(keyOf(item))) {
+        context.addIssue({
+          code: 'custom',
+          path: [index, ...field],
+          message: sayProblem('repeated'),
+        })
+      }
+      seen.add(keyOf(item))
+    }
+  }
+}

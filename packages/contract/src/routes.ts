@@ -1,0 +1,34 @@
+import { accountRoutes } from './features/accounts.ts'
+import { artworkRoutes } from './features/artworks.ts'
+import { cartRoutes } from './features/cart.ts'
+import { catalogueRoutes } from './features/catalogue.ts'
+import { checkoutRoutes } from './features/checkout.ts'
+import { configRoutes } from './features/config.ts'
+import { demoRoutes } from './features/demo.ts'
+import { downloadRoutes } from './features/downloads.ts'
+import { ledgerRoutes } from './features/ledger.ts'
+import { listingRoutes } from './features/listings.ts'
+import { offerRoutes } from './features/offers.ts'
+import { orderRoutes } from './features/orders.ts'
+import { settlementRoutes } from './features/settlement.ts'
+import { shopRoutes } from './features/shops.ts'
+
+/** Every route under the API's prefix, by name. */
+export const routes = {
+  ...accountRoutes,
+  ...artworkRoutes,
+  ...cartRoutes,
+  ...catalogueRoutes,
+  ...checkoutRoutes,
+  ...configRoutes,
+  ...demoRoutes,
+  ...downloadRoutes,
+  ...ledgerRoutes,
+  ...listingRoutes,
+  ...offerRoutes,
+  ...orderRoutes,
+  ...settlementRoutes,
+  ...shopRoutes,
+}
+
+export type RouteName = keyof typeof routes
