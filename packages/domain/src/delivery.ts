@@ -1,4 +1,4 @@
-import type { Paise } from './money.ts'
+import { type Paise, sum } from './money.ts'
 import type { ChoiceFacts } from './price.ts'
 
 export const deliveryMethods = ['courier', 'transport'] as const
@@ -23,9 +23,13 @@ export function pieceWith(usual: Piece, choices: readonly ChoiceFacts[]): Piece 
   )
 }
 
-/** Whole grams, rounded up. */
-export function weightG({ size, gsm, sheets }: Piece, qty: number): number {
-  return Math.ceil((size.widthMm * size.heightMm * gsm * sheets * qty) / 1_000_000)
+/** A parcel's weight in whole grams, rounded up once. */
+export function weightG(items: readonly { piece: Piece; qty: number }[]): number {
+  const micrograms = items.map(
+    ({ piece: { size, gsm, sheets }, qty }) =>
+      Math.round(size.widthMm * size.heightMm) * gsm * sheets * qty,
+  )
+  return Math.ceil(sum(micrograms) / 1_000_000)
 }
 
 /** Charged once per order. Transport is agreed with the shop, outside the order's total. */

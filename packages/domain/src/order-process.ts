@@ -41,6 +41,14 @@ export type Transition = {
   money?: 'refund' | 'earn'
 }
 
+/** Nobody paid in time, or the shop never answered. */
+export const lapse: Transition = {
+  by: 'system',
+  from: ['placed'],
+  to: 'cancelled',
+  money: 'refund',
+}
+
 /** Everything that can happen to an order. It drives the server and the app's buttons. */
 export const transitions: readonly Transition[] = [
   // The shop takes the job forward, one step at a time, and earns once it has arrived.
@@ -54,8 +62,7 @@ export const transitions: readonly Transition[] = [
   { by: 'customer', from: ['placed', 'accepted'], to: 'cancelled', money: 'refund' },
   // Support may stop anything that has not been delivered.
   { by: 'support', from: activeStatuses, to: 'cancelled', needs: 'reason', money: 'refund' },
-  // Nobody paid in time, or the shop never answered.
-  { by: 'system', from: ['placed'], to: 'cancelled', money: 'refund' },
+  lapse,
 ]
 
 export type OrderState = {

@@ -1,0 +1,16 @@
+import { connectPostgres, type Database } from '../platform/database/index.ts'
+
+export type StoreOptions = { data: string; databaseUrl?: string }
+
+export async function openDatabase({ data, databaseUrl }: StoreOptions): Promise<Database> {
+  if (!databaseUrl) {
+    // Loaded only here, so that a server on PostgreSQL carries none of the embedded engine.
+    const { openEmbedded } = await import('../platform/database/embedded.ts')
+    return openEmbedded(data)
+  }
+  const database = connectPostgres(databaseUrl)
+  await database.pool.query('select 1').catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`Could not connect to PostgreSQL: ${cause.message || cause.code}`, { cause })
+  })
+  return database
+}

@@ -1,0 +1,29 @@
+import type { Config } from '@printmarket/contract'
+import type { CourierRates } from '@printmarket/domain'
+import type { Disk } from 'flydrive'
+import type { IdTokenVerifier } from './adapters/id-token-verifier.ts'
+import type { PaymentProvider } from './adapters/payment-provider.ts'
+import type { Catalogue } from './features/catalogue/index.ts'
+import type { Db } from './platform/database/index.ts'
+import type { Workers } from './platform/workers/pool.ts'
+
+/** What the operator decides. */
+export type Settings = Pick<Config, 'mode' | 'google' | 'topUps'> & {
+  courier: CourierRates
+  commissionBasisPoints: number
+  /** How long a shop has to answer a new order. */
+  answerWithinHours: number
+}
+
+/** Everything outside a use case that it may touch. Commands and tests choose the parts. */
+export type Context = {
+  db: Db
+  disk: Disk
+  workers: Workers
+  now: () => Date
+  settings: Settings
+  catalogue: Catalogue
+  verifyIdToken: IdTokenVerifier
+  /** Null where there is no gateway, and so no online payment. */
+  paymentProvider: PaymentProvider | null
+}

@@ -1,0 +1,76 @@
+import type { Role } from '@printmarket/contract'
+import { type RawBuilder, sql } from 'kysely'
+import type { Context } from '../../context.ts'
+import type { Caller } from '../../platform/caller.ts'
+import { anyOf, type Db, type Trx } from '../../platform/database/index.ts'
+import { newId } from '../../platform/ids.ts'
+
+type Profile = { role: Role; name: string; phone: string }
+
+const callerColumns = [
+  'users.id',
+  'users.name',
+  'users.phone',
+  'users.roles',
+  sql<string | null>`(select id from shops where user_id = users.id)`.as('shopId'),
+] as const
+
+function rolesWith(role: Role): RawBuilder<Role[]> {
+  return sql`case when ${role} = any(users.roles) then users.roles else array_append(users.roles, ${role}) end`
+}
+
+export async function findCaller(db: Db, googleSub: string): Promise<Caller | null> {
+  return (
+    (await db
+      .selectFrom('users')
+      .select(callerColumns)
+      .where('googleSub', '=', googleSub)
+      .executeTakeFirst()) ?? null
+  )
+}
+
+/** Sent twice, as after a lost reply, it updates the profile that the first one made. */
+export function createProfile(
+  ctx: Context,
+  googleSub: string,
+  { role, name, phone }: Profile,
+): Promise<Caller> {
+  return ctx.db
+    .insertInto('users')
+    .values({ id: newId(), googleSub, name, phone, roles: [role], createdAt: ctx.now() })
+    .onConflict((conflict) =>
+      conflict.column('googleSub').doUpdateSet({ name, phone, roles: rolesWith(role) }),
+    )
+    .returning(callerColumns)
+    .executeTakeFirstOrThrow()
+}
+
+export function updateProfile(
+  ctx: Context,
+  caller: Caller,
+  { role, name, phone }: Partial<Profile>,
+): Promise<Caller> {
+  return ctx.db
+    .updateTable('users')
+    .set({ name, phone, roles: role ? rolesWith(role) : sql`roles` })
+    .where('id', '=', caller.id)
+    .returning(callerColumns)
+    .executeTakeFirstOrThrow()
+}
+
+/** Makes one person's changes take turns, so that a limit counted under this lock holds. */
+export async function lockAccount(trx: Trx, userId: string): Promise<void> {
+  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute()
+}
+
+/** Keeps a customer's account and those of these shops as they are until the transaction ends. */
+export async function holdAccounts(trx: Trx, customerId: string, shopIds: string[]): Promise<void> {
+  const sellerIds = trx.selectFrom('shops').select('userId').where('id', '=', anyOf(shopIds))
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`any(array_append(array${sellerIds}, ${customerId}))`)
+    .orderBy('id')
+    .forShare()
+    .execute()
+}

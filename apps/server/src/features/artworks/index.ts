@@ -1,0 +1,2 @@
+export { artworkCards } from './library.ts'
+export { artworkEndpoints } from './routes.ts'

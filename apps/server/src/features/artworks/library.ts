@@ -1,0 +1,82 @@
+import {
+  type ArtworkCard,
+  id as anId,
+  type Page,
+  type PageQuery,
+  type routes,
+} from '@printmarket/contract'
+import type { Caller } from '../../platform/caller.ts'
+import { anyOf, type Db } from '../../platform/database/index.ts'
+import type { Output } from '../../platform/http/endpoint.ts'
+import { readCursor, toPage } from '../../platform/paging.ts'
+import { notFound } from '../../platform/validation.ts'
+
+export type Artwork = Output<typeof routes.getArtwork>
+
+const cardColumns = ['id', 'title', 'fileName', 'format', 'bytes', 'pages', 'aspect'] as const
+export const artworkColumns = [...cardColumns, 'source', 'createdAt'] as const
+
+export async function listArtworks(
+  db: Db,
+  caller: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Artwork>> {
+  let query = db
+    .selectFrom('artworks')
+    .select(artworkColumns)
+    .where('userId', '=', caller.id)
+    .where('inLibrary', '=', true)
+  const before = readCursor(anId, cursor)
+  if (before) query = query.where('id', '<', before)
+  const rows = await query
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute()
+  return toPage(
+    rows,
+    limit,
+    (row) => row.id,
+    (row) => row,
+  )
+}
+
+export function findArtwork(db: Db, caller: Caller, id: string): Promise<Artwork> {
+  return db
+    .selectFrom('artworks')
+    .select(artworkColumns)
+    .where('id', '=', id)
+    .where('userId', '=', caller.id)
+    .executeTakeFirstOrThrow(notFound)
+}
+
+/** Those of these ids that are the person's own, in the library or not. */
+export async function artworkCards(
+  db: Db,
+  userId: string,
+  ids: string[],
+): Promise<Map<string, ArtworkCard>> {
+  if (ids.length === 0) return new Map()
+  const cards = await db
+    .selectFrom('artworks')
+    .select(cardColumns)
+    .where('id', '=', anyOf(ids))
+    .where('userId', '=', userId)
+    .execute()
+  return new Map(cards.map((card) => [card.id, card]))
+}
+
+/** Leaving the library is all that deletion does: the file stays for the carts and orders that use it. */
+export function updateArtwork(
+  db: Db,
+  caller: Caller,
+  id: string,
+  change: { title: string } | { inLibrary: boolean },
+): Promise<Artwork> {
+  return db
+    .updateTable('artworks')
+    .set(change)
+    .where('id', '=', id)
+    .where('userId', '=', caller.id)
+    .returning(artworkColumns)
+    .executeTakeFirstOrThrow(notFound)
+}

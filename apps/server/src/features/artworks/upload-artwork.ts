@@ -1,0 +1,73 @@
+import { Refusal, refusal } from '@printmarket/contract'
+import type { Inspected } from '@printmarket/print'
+import type { Context } from '../../context.ts'
+import type { Caller } from '../../platform/caller.ts'
+import { inTransaction } from '../../platform/database/index.ts'
+import type { Upload } from '../../platform/http/endpoint.ts'
+import { newId } from '../../platform/ids.ts'
+import { recordFiles, writeFile } from '../files/index.ts'
+import { type Artwork, artworkColumns } from './library.ts'
+
+const INSPECT_TIMEOUT_MS = 20_000
+
+const formats = {
+  pdf: { mediaType: 'application/pdf', extension: 'pdf' },
+  png: { mediaType: 'image/png', extension: 'png' },
+  jpeg: { mediaType: 'image/jpeg', extension: 'jpg' },
+}
+
+/** The file's name less its ending, and less whatever could disguise it or upset a file system. */
+function titleOf(fileName: string): string {
+  const stem = fileName
+    .replace(/\.\w{2,4}$/, '')
+    .replace(/[\p{Cc}\p{Bidi_Control}\\/:*?"<>|]/gu, ' ')
+  return stem.slice(0, 80).toWellFormed().trim() || 'Artwork'
+}
+
+async function inspect(ctx: Context, bytes: Uint8Array): Promise<Inspected> {
+  const result = await ctx.workers
+    .run('inspectUpload', [bytes], INSPECT_TIMEOUT_MS)
+    .catch((error: unknown) => {
+      // The file used up its worker's time or memory.
+      throw error instanceof Refusal ? error : refusal('file_too_complex')
+    })
+  if (typeof result === 'string') throw refusal(`file_${result}`)
+  return result
+}
+
+export async function uploadArtwork(
+  ctx: Context,
+  caller: Caller,
+  upload: Upload,
+): Promise<Artwork> {
+  const { thumbnail, preview, ...facts } = await inspect(ctx, upload.bytes)
+  const { mediaType, extension } = formats[facts.format]
+  const files = await Promise.all([
+    writeFile(ctx, caller.id, mediaType, upload.bytes),
+    writeFile(ctx, caller.id, 'image/webp', thumbnail),
+    writeFile(ctx, caller.id, 'image/webp', preview),
+  ])
+  const [{ id: fileId, bytes }, { id: thumbnailId }, { id: previewId }] = files
+  const title = titleOf(upload.name)
+  return inTransaction(ctx.db, async (trx) => {
+    await recordFiles(trx, files)
+    return trx
+      .insertInto('artworks')
+      .values({
+        id: newId(),
+        userId: caller.id,
+        title,
+        fileName: `${title}.${extension}`,
+        ...facts,
+        bytes,
+        fileId,
+        thumbnailId,
+        previewId,
+        source: 'upload',
+        inLibrary: true,
+        createdAt: ctx.now(),
+      })
+      .returning(artworkColumns)
+      .executeTakeFirstOrThrow()
+  })
+}

@@ -1,0 +1,3 @@
+export { returnToCart } from './edit-cart.ts'
+export { type PricedGroup, takeFromCart } from './read-cart.ts'
+export { cartEndpoints } from './routes.ts'

@@ -1,0 +1,2 @@
+export { type Catalogue, findProduct, loadCatalogue, productCard } from './load-catalogue.ts'
+export { catalogueEndpoints } from './routes.ts'

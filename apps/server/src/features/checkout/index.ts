@@ -1,0 +1,1 @@
+export { checkoutEndpoints } from './routes.ts'

@@ -1,0 +1,44 @@
+import type { Context } from '../../context.ts'
+import type { Caller } from '../../platform/caller.ts'
+import type { Db, Row } from '../../platform/database/index.ts'
+import type { FileReply } from '../../platform/http/endpoint.ts'
+import { notFound } from '../../platform/validation.ts'
+import { openFile } from '../files/index.ts'
+import { visibleTo } from '../orders/index.ts'
+
+/** An artwork is for its owner, and for whoever may see an order that uses it. */
+function findReadable(db: Db, caller: Caller, id: string): Promise<Row<'artworks'>> {
+  const orders = db
+    .selectFrom('orders')
+    .select('orders.id')
+    .where(visibleTo(caller))
+    .where(
+      'orders.id',
+      'in',
+      db.selectFrom('orderArtworks').select('orderId').where('artworkId', '=', id),
+    )
+  return db
+    .selectFrom('artworks')
+    .selectAll()
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('userId', '=', caller.id), eb.exists(orders)]))
+    .executeTakeFirstOrThrow(notFound)
+}
+
+export async function downloadArtwork(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+): Promise<FileReply> {
+  const artwork = await findReadable(ctx.db, caller, id)
+  return { ...(await openFile(ctx, artwork.fileId)), downloadAs: artwork.fileName }
+}
+
+export async function pictureOfArtwork(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  picture: 'thumbnailId' | 'previewId',
+): Promise<FileReply> {
+  return openFile(ctx, (await findReadable(ctx.db, caller, id))[picture])
+}

@@ -1,0 +1,13 @@
+import { routes } from '@printmarket/contract'
+import { endpoint } from '../../platform/http/endpoint.ts'
+import { downloadArtwork, pictureOfArtwork } from './download-artwork.ts'
+
+export const downloadEndpoints = [
+  endpoint(routes.getArtworkFile, (ctx, { caller, id }) => downloadArtwork(ctx, caller, id)),
+  endpoint(routes.getArtworkThumbnail, (ctx, { caller, id }) =>
+    pictureOfArtwork(ctx, caller, id, 'thumbnailId'),
+  ),
+  endpoint(routes.getArtworkPreview, (ctx, { caller, id }) =>
+    pictureOfArtwork(ctx, caller, id, 'previewId'),
+  ),
+]

@@ -1,0 +1,1 @@
+export { openFile, recordFiles, writeFile } from './store.ts'

@@ -1,0 +1,40 @@
+import type { Context } from '../../context.ts'
+import type { Row, Trx } from '../../platform/database/index.ts'
+import type { FileReply } from '../../platform/http/endpoint.ts'
+import { newId } from '../../platform/ids.ts'
+
+type StoredFile = Row<'files'>
+
+function keyOf({ ownerId, id }: StoredFile): string {
+  return `${ownerId}/${id}`
+}
+
+/** Bytes are safely on disk before any row names them, and never change afterwards. */
+export async function writeFile(
+  ctx: Context,
+  ownerId: string,
+  mediaType: string,
+  content: Uint8Array,
+): Promise<StoredFile> {
+  const file = { id: newId(), ownerId, mediaType, bytes: content.length }
+  await ctx.disk.put(keyOf(file), content, { flush: true })
+  return file
+}
+
+export async function recordFiles(trx: Trx, files: StoredFile[]): Promise<void> {
+  await trx.insertInto('files').values(files).execute()
+}
+
+/** For a file that the caller has already been allowed to read. */
+export async function openFile(ctx: Context, id: string): Promise<FileReply> {
+  const file = await ctx.db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow()
+  return {
+    mediaType: file.mediaType,
+    bytes: file.bytes,
+    content: await ctx.disk.getStream(keyOf(file)),
+  }
+}

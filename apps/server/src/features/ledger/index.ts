@@ -1,0 +1,3 @@
+export { ledgerEndpoints } from './routes.ts'
+export { transfer } from './transfer.ts'
+export { lockWallet } from './wallet.ts'

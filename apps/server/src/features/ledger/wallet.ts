@@ -1,0 +1,51 @@
+import type { PageQuery, routes } from '@printmarket/contract'
+import type { Paise } from '@printmarket/domain'
+import type { Caller } from '../../platform/caller.ts'
+import type { Db, Trx } from '../../platform/database/index.ts'
+import type { Output } from '../../platform/http/endpoint.ts'
+import { serialBefore, toPage } from '../../platform/paging.ts'
+
+/** The balance, which nothing else can spend until the transaction ends. */
+export async function lockWallet(trx: Trx, userId: string): Promise<Paise> {
+  const wallet = await trx
+    .selectFrom('wallets')
+    .select('balance')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .executeTakeFirst()
+  return wallet?.balance ?? 0
+}
+
+export async function readWallet(
+  db: Db,
+  caller: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Output<typeof routes.getWallet>> {
+  const entries = await db
+    .selectFrom('ledgerEntries as entry')
+    .innerJoin('ledgerTransfers as transfer', 'transfer.id', 'entry.transferId')
+    .leftJoin('orders', 'orders.id', 'transfer.orderId')
+    .select(['transfer.id', 'amount', 'kind', 'at', 'orderId', 'orders.number'])
+    .$narrowType<{ kind: 'topup' | 'payment' | 'refund' | 'credit' }>()
+    .where('account', '=', `wallet:${caller.id}`)
+    .where('transferId', '<', serialBefore(cursor))
+    .orderBy('transferId', 'desc')
+    .limit(limit + 1)
+    .execute()
+  const wallet = await db
+    .selectFrom('wallets')
+    .select('balance')
+    .where('userId', '=', caller.id)
+    .executeTakeFirst()
+  const page = toPage(
+    entries,
+    limit,
+    (entry) => entry.id,
+    ({ id, orderId, number, ...entry }) => ({
+      ...entry,
+      id: String(id),
+      order: orderId && number ? { id: orderId, number } : null,
+    }),
+  )
+  return { balance: wallet?.balance ?? 0, ...page }
+}

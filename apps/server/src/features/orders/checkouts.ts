@@ -1,0 +1,146 @@
+import type { Address } from '@printmarket/contract'
+import type { PaymentMethod, Transition } from '@printmarket/domain'
+import type { Context } from '../../context.ts'
+import type { Caller } from '../../platform/caller.ts'
+import { json, type Trx } from '../../platform/database/index.ts'
+import { newId } from '../../platform/ids.ts'
+import { HOUR_MS, later, MINUTE_MS } from '../../platform/time.ts'
+import { type OrderRow, ordersOf } from './access.ts'
+import { applyMove, type MoveDetails, updateOrder } from './apply-move.ts'
+import { holdPayment } from './order-money.ts'
+
+const PAY_WITHIN_MS = 30 * MINUTE_MS
+
+/** One shop's part of a checkout, priced and checked. */
+export type OrderDraft = Pick<
+  OrderRow,
+  'shopId' | 'shopName' | 'deliveryMethod' | 'items' | 'subtotal' | 'deliveryFee' | 'total'
+>
+
+type Checkout = {
+  drafts: OrderDraft[]
+  address: Omit<Address, 'id'>
+  paymentMethod: PaymentMethod
+  paymentId: string | null
+}
+
+function answerBy(ctx: Context): Date {
+  return later(ctx.now(), ctx.settings.answerWithinHours * HOUR_MS)
+}
+
+async function linkArtworks(trx: Trx, orders: OrderRow[]): Promise<void> {
+  const links = orders.flatMap(({ id, items }) =>
+    items
+      .flatMap((item) => [item.artwork, item.backArtwork])
+      .flatMap((artwork) => (artwork ? { orderId: id, artworkId: artwork.id } : [])),
+  )
+  if (links.length > 0)
+    await trx
+      .insertInto('orderArtworks')
+      .values(links)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute()
+}
+
+/** Places a checkout's orders. Those paid online stay hidden from their shops while it is open. */
+export async function recordCheckout(
+  ctx: Context,
+  trx: Trx,
+  customer: Caller,
+  { drafts, address, paymentMethod, paymentId }: Checkout,
+): Promise<OrderRow[]> {
+  const now = ctx.now()
+  const open = paymentMethod === 'online'
+  const checkout = {
+    id: newId(),
+    customerId: customer.id,
+    paymentId,
+    expiresAt: later(now, PAY_WITHIN_MS),
+  }
+  await trx
+    .insertInto('checkouts')
+    .values({ ...checkout, status: open ? 'open' : 'completed' })
+    .execute()
+
+  const shared = {
+    checkoutId: checkout.id,
+    customerId: customer.id,
+    customerName: customer.name,
+    customerPhone: customer.phone,
+    address: json(address),
+    status: 'placed',
+    paymentMethod,
+    paymentStatus: paymentMethod === 'wallet' ? 'paid' : 'pending',
+    shopSees: !open,
+    expiresAt: open ? checkout.expiresAt : answerBy(ctx),
+    createdAt: now,
+  } as const
+  const orders = await trx
+    .insertInto('orders')
+    .values(drafts.map((draft) => ({ id: newId(), ...shared, ...draft, items: json(draft.items) })))
+    .returningAll()
+    .execute()
+  const placed = {
+    status: 'placed',
+    actor: 'customer',
+    byUserId: customer.id,
+    note: '',
+    at: now,
+  } as const
+  await trx
+    .insertInto('orderEvents')
+    .values(orders.map(({ id }) => ({ orderId: id, ...placed })))
+    .execute()
+  await linkArtworks(trx, orders)
+  if (paymentMethod === 'wallet') for (const order of orders) await holdPayment(ctx, trx, order)
+  return orders
+}
+
+/** An open checkout's money has come: its shops now have their orders. */
+export async function completeCheckout(
+  ctx: Context,
+  trx: Trx,
+  checkoutId: string,
+  paymentId: string,
+): Promise<void> {
+  await trx
+    .updateTable('checkouts')
+    .set({ status: 'completed' })
+    .where('id', '=', checkoutId)
+    .execute()
+  for (const order of await ordersOf(trx, checkoutId)) {
+    await updateOrder(trx, order.id, {
+      paymentStatus: 'paid',
+      shopSees: true,
+      expiresAt: answerBy(ctx),
+    })
+    await holdPayment(ctx, trx, order, paymentId)
+  }
+}
+
+/** An attempt to pay an open checkout failed. Another may follow. */
+export async function markCheckoutUnpaid(trx: Trx, checkoutId: string): Promise<void> {
+  await trx
+    .updateTable('orders')
+    .set({ paymentStatus: 'failed' })
+    .where('checkoutId', '=', checkoutId)
+    .execute()
+}
+
+/** An open checkout has one payment for all its orders, so they are cancelled together. */
+export async function abandonCheckout(
+  ctx: Context,
+  trx: Trx,
+  checkoutId: string,
+  cancel: Transition,
+  details: MoveDetails,
+): Promise<OrderRow[]> {
+  await trx
+    .updateTable('checkouts')
+    .set({ status: 'abandoned' })
+    .where('id', '=', checkoutId)
+    .execute()
+  const orders = await ordersOf(trx, checkoutId)
+  for (const order of orders) await applyMove(ctx, trx, order, cancel, details)
+  return orders
+}

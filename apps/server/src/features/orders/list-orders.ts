@@ -1,0 +1,72 @@
+import type { OrderQuery, Page, routes } from '@printmarket/contract'
+import {
+  activeStatuses,
+  type OrderStage,
+  orderStages,
+  parsePhone,
+  plainDigits,
+  sum,
+} from '@printmarket/domain'
+import { type RawBuilder, sql, type SqlBool } from 'kysely'
+import type { Caller } from '../../platform/caller.ts'
+import { anyOf, containing, type Db } from '../../platform/database/index.ts'
+import type { Output } from '../../platform/http/endpoint.ts'
+import { serialBefore, toPage } from '../../platform/paging.ts'
+import { ofShop } from './access.ts'
+import { type OrderSummary, summaryOf } from './views.ts'
+
+const MOST_REFUNDS_SHOWN = 50
+
+/** Every word must be somewhere in the order. A phone number is one word, however it is spaced. */
+function matching(text: string): RawBuilder<SqlBool> {
+  const words = (parsePhone(text) ?? plainDigits(text))
+    .split(/[\s#]+/)
+    .map((word) => word.replace(/^pm-?(?=\d)/i, 'PM-'))
+  const productNames = sql`jsonb_path_query_array(items, '$[*].productName')`
+  return sql`concat_ws(' ', number, customer_name, customer_phone, ${productNames}) ilike all(${words.map(containing)})`
+}
+
+export async function listOrders(
+  db: Db,
+  caller: Caller,
+  { as, stage, q, cursor, limit }: OrderQuery,
+): Promise<Page<OrderSummary>> {
+  let query = db.selectFrom('orders').selectAll().where('serial', '<', serialBefore(cursor))
+  query =
+    as === 'seller' ? query.where(ofShop(caller.shopId)) : query.where('customerId', '=', caller.id)
+  if (stage) query = query.where('status', '=', anyOf(orderStages[stage]))
+  if (q) query = query.where(matching(q))
+  const rows = await query
+    .orderBy('serial', 'desc')
+    .limit(limit + 1)
+    .execute()
+  return toPage(rows, limit, (row) => row.serial, summaryOf)
+}
+
+export async function readDashboard(
+  db: Db,
+  shopId: string,
+): Promise<Output<typeof routes.getDashboard>> {
+  const orders = db.selectFrom('orders').where(ofShop(shopId))
+  const counts = await orders
+    .select(['status', sql<number>`count(*)`.as('count')])
+    .where('status', '=', anyOf(activeStatuses))
+    .groupBy('status')
+    .execute()
+  const refundsDue = await orders
+    .selectAll()
+    .where('status', 'in', ['cancelled', 'rejected'])
+    .where((eb) => eb.and({ paymentMethod: 'offline', paymentStatus: 'paid' }))
+    .orderBy('serial')
+    .limit(MOST_REFUNDS_SHOWN)
+    .execute()
+  const inStage = (stage: OrderStage): number =>
+    sum(orderStages[stage].map((status) => counts.find((row) => row.status === status)?.count ?? 0))
+  return {
+    new: inStage('new'),
+    inProgress: inStage('inProgress'),
+    ready: inStage('ready'),
+    shipped: inStage('shipped'),
+    refundsDue: refundsDue.map(summaryOf),
+  }
+}

@@ -1,0 +1,71 @@
+import type { routes } from '@printmarket/contract'
+import type { Caller } from '../../platform/caller.ts'
+import type { Db } from '../../platform/database/index.ts'
+import type { Output } from '../../platform/http/endpoint.ts'
+import { actorOf, type OrderRow } from './access.ts'
+
+export type OrderSummary = Output<typeof routes.listOrders>['items'][number]
+export type OrderDetail = Output<typeof routes.getOrder>
+
+export function summaryOf(order: OrderRow): OrderSummary {
+  return {
+    id: order.id,
+    number: order.number,
+    sellerId: order.shopId,
+    shopName: order.shopName,
+    customerName: order.customerName,
+    status: order.status,
+    paymentMethod: order.paymentMethod,
+    paymentStatus: order.paymentStatus,
+    deliveryMethod: order.deliveryMethod,
+    items: order.items,
+    subtotal: order.subtotal,
+    deliveryFee: order.deliveryFee,
+    total: order.total,
+    expiresAt: order.expiresAt,
+    createdAt: order.createdAt,
+  }
+}
+
+function paymentOf(db: Db, order: OrderRow): Promise<OrderDetail['payment']> {
+  return db
+    .selectFrom('checkouts')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .select((eb) => [
+      'payments.id',
+      eb
+        .and({ 'checkouts.status': 'abandoned', 'payments.status': 'succeeded' })
+        .$castTo<boolean>()
+        .as('late'),
+    ])
+    .where('checkouts.id', '=', order.checkoutId)
+    .executeTakeFirstOrThrow()
+}
+
+export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise<OrderDetail> {
+  const viewer = actorOf(caller, order)
+  const events = await db
+    .selectFrom('orderEvents')
+    .select(['status', 'actor as by', 'note', 'at'])
+    .where('orderId', '=', order.id)
+    .orderBy('id')
+    .execute()
+  const seller = await db
+    .selectFrom('shops')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('phone')
+    .where('shops.id', '=', order.shopId)
+    .executeTakeFirstOrThrow()
+  return {
+    ...summaryOf(order),
+    viewer,
+    customerPhone: order.customerPhone,
+    shopPhone: order.shopSees ? seller.phone : null,
+    address: order.address,
+    trackingRef: order.trackingRef,
+    rejectReason: events.find((event) => event.status === 'rejected')?.note ?? null,
+    payment:
+      viewer === 'customer' && order.paymentMethod === 'online' ? await paymentOf(db, order) : null,
+    events,
+  }
+}

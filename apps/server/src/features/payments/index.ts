@@ -1,0 +1,7 @@
+export {
+  askProvider,
+  findPayment,
+  openPayment,
+  type PaymentRow,
+  recordOutcome,
+} from './payments.ts'

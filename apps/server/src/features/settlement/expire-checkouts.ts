@@ -1,0 +1,39 @@
+import { lapse } from '@printmarket/domain'
+import { sql } from 'kysely'
+import type { Context } from '../../context.ts'
+import { inTransaction, type Trx } from '../../platform/database/index.ts'
+import { forEachDue } from '../../platform/sweep.ts'
+import { returnToCart } from '../cart/index.ts'
+import { abandonCheckout, type CheckoutRow, lockCheckout } from '../orders/index.ts'
+
+/** Applies a locked checkout's deadline. Gives the checkout if it can still be paid. */
+export async function stillOpen(
+  ctx: Context,
+  trx: Trx,
+  checkout: CheckoutRow | undefined,
+): Promise<CheckoutRow | undefined> {
+  if (checkout?.status !== 'open') return undefined
+  if (ctx.now() < checkout.expiresAt) return checkout
+  const orders = await abandonCheckout(ctx, trx, checkout.id, lapse, {
+    byUserId: null,
+    note: 'unpaid',
+  })
+  await returnToCart(
+    trx,
+    checkout.customerId,
+    orders.flatMap((order) => order.items),
+  )
+  return undefined
+}
+
+export async function expireCheckouts(ctx: Context): Promise<void> {
+  const due = await ctx.db
+    .selectFrom('checkouts')
+    .select('id')
+    .where('status', '=', sql.lit('open'))
+    .where('expiresAt', '<=', ctx.now())
+    .execute()
+  await forEachDue(due, ({ id }) =>
+    inTransaction(ctx.db, async (trx) => stillOpen(ctx, trx, await lockCheckout(trx, 'id', id))),
+  )
+}

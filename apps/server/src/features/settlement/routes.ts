@@ -1,0 +1,13 @@
+import { routes } from '@printmarket/contract'
+import { endpoint } from '../../platform/http/endpoint.ts'
+import { confirmPayment, readPayment, topUpWallet } from './pay.ts'
+
+export const settlementEndpoints = [
+  endpoint(routes.topUpWallet, (ctx, { caller, attempt, body }) =>
+    topUpWallet(ctx, caller, attempt, body.amount),
+  ),
+  endpoint(routes.getPayment, (ctx, { caller, id }) => readPayment(ctx, caller, id)),
+  endpoint(routes.confirmPayment, (ctx, { caller, id, body }) =>
+    confirmPayment(ctx, caller, id, body.outcome),
+  ),
+]

@@ -1,0 +1,57 @@
+import { fromPrice } from '@printmarket/domain'
+import type { Row, Trx } from '../../../platform/database/index.ts'
+import { type Catalogue, findProduct } from '../../catalogue/index.ts'
+import { bandOf, minCos, unitVector } from './geometry.ts'
+import type { Scope } from './scope.ts'
+
+type Cheapest = Pick<Row<'offers'>, 'listingId' | 'fromPrice' | 'fromQty' | 'turnaroundDays'>
+
+/** Rewrites one shop's rows in `offers` from the shop and its listings. */
+export async function refreshOffers(trx: Trx, catalogue: Catalogue, shopId: string): Promise<void> {
+  await trx.deleteFrom('offers').where('shopId', '=', shopId).execute()
+  const shop = await trx
+    .selectFrom('shops')
+    .selectAll()
+    .where('id', '=', shopId)
+    .executeTakeFirstOrThrow()
+  if (shop.paused) return
+
+  const listings = await trx
+    .selectFrom('listings')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .where('active', '=', true)
+    .orderBy('id')
+    .execute()
+  const cheapestFirst = listings
+    .map((listing) => ({ listing, least: fromPrice(listing) }))
+    .sort((a, b) => a.least.total - b.least.total)
+  const byScope = new Map<Scope, Cheapest>([
+    ['all', { listingId: null, fromPrice: null, fromQty: null, turnaroundDays: null }],
+  ])
+  for (const { listing, least } of cheapestFirst) {
+    const { id, categoryId } = findProduct(catalogue, listing.productId)
+    const offer = {
+      listingId: listing.id,
+      fromPrice: least.total,
+      fromQty: least.qty,
+      turnaroundDays: listing.turnaroundDays,
+    }
+    for (const scope of [`product:${id}`, `category:${categoryId}`] as const) {
+      if (!byScope.has(scope)) byScope.set(scope, offer)
+    }
+  }
+
+  const place = {
+    shopId,
+    band: bandOf(shop),
+    lng: shop.lng,
+    ...unitVector(shop),
+    minCos: minCos(shop.radiusKm),
+    rank: 0 - (shop.rating ?? 0),
+  }
+  await trx
+    .insertInto('offers')
+    .values([...byScope].map(([scope, offer]) => ({ ...place, scope, ...offer })))
+    .execute()
+}

@@ -1,0 +1,72 @@
+import { refusal, type Shop, type shopInput } from '@printmarket/contract'
+import type { z } from 'zod'
+import type { Context } from '../../context.ts'
+import type { Caller } from '../../platform/caller.ts'
+import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
+import { newId } from '../../platform/ids.ts'
+import { notFound } from '../../platform/validation.ts'
+import { refreshOffers } from './offers/refresh-offers.ts'
+
+export const shopColumns = [
+  'shops.id',
+  'shopName',
+  'shops.lat',
+  'shops.lng',
+  'radiusKm',
+  'deliveryMethods',
+  'acceptsOffline',
+  'locality',
+  'city',
+  'rating',
+  'ratingCount',
+] as const
+
+export function findShop(db: Db, id: string): Promise<Shop> {
+  return db
+    .selectFrom('shops')
+    .select([...shopColumns, 'paused'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound)
+}
+
+/** Every change to a shop or its listings goes through here, so that its offers are never stale. */
+export function changeShop<Result>(
+  ctx: Context,
+  shopId: string,
+  change: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(ctx.db, async (trx) => {
+    await trx.selectFrom('shops').select('id').where('id', '=', shopId).forNoKeyUpdate().execute()
+    const result = await change(trx)
+    await refreshOffers(trx, ctx.catalogue, shopId)
+    return result
+  })
+}
+
+export function createShop(
+  ctx: Context,
+  caller: Caller,
+  input: z.output<typeof shopInput>,
+): Promise<Shop> {
+  if (!caller.roles.includes('seller')) throw refusal('seller_role_required')
+  const id = newId()
+  return changeShop(ctx, id, (trx) =>
+    trx
+      .insertInto('shops')
+      .values({ id, userId: caller.id, ...input })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning([...shopColumns, 'paused'])
+      .executeTakeFirstOrThrow(() => refusal('shop_exists')),
+  )
+}
+
+export function updateShop(ctx: Context, id: string, change: Partial<Shop>): Promise<Shop> {
+  return changeShop(ctx, id, (trx) =>
+    trx
+      .updateTable('shops')
+      .set({ ...change, id })
+      .where('id', '=', id)
+      .returning([...shopColumns, 'paused'])
+      .executeTakeFirstOrThrow(),
+  )
+}

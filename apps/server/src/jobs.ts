@@ -1,0 +1,23 @@
+import type { Context } from './context.ts'
+import { forgetExpiredSessions } from './features/accounts/index.ts'
+import { cancelUnansweredOrders } from './features/orders/index.ts'
+import { expireCheckouts } from './features/settlement/index.ts'
+import { forgetOldKeys } from './platform/idempotency.ts'
+import type { Job } from './platform/jobs.ts'
+
+const EVERY_MINUTE = '* * * * *'
+const HOURLY = '0 * * * *'
+
+/** Everything that the server does unasked. */
+export function jobsOf(ctx: Context): Job[] {
+  return [
+    { name: 'expire-checkouts', cron: EVERY_MINUTE, run: () => expireCheckouts(ctx) },
+    {
+      name: 'cancel-unanswered-orders',
+      cron: EVERY_MINUTE,
+      run: () => cancelUnansweredOrders(ctx),
+    },
+    { name: 'forget-expired-sessions', cron: HOURLY, run: () => forgetExpiredSessions(ctx) },
+    { name: 'forget-old-keys', cron: HOURLY, run: () => forgetOldKeys(ctx) },
+  ]
+}

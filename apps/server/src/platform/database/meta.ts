@@ -1,0 +1,25 @@
+import type { Db } from './sql.ts'
+
+/** A fact about the store itself. The first process to ask decides it, and all the others agree. */
+export async function readOrCreateMeta(
+  db: Db,
+  key: string,
+  create: () => string | Promise<string>,
+): Promise<string> {
+  const stored = db.selectFrom('meta').select('value').where('key', '=', key)
+  const existing = await stored.executeTakeFirst()
+  if (existing) return existing.value
+  await db
+    .insertInto('meta')
+    .values({ key, value: await create() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
+  return (await stored.executeTakeFirstOrThrow()).value
+}
+
+/** Simulated money and real money must never share a database. */
+export async function stampMode(db: Db, mode: string): Promise<void> {
+  const stamped = await readOrCreateMeta(db, 'mode', () => mode)
+  if (stamped !== mode)
+    throw new Error(`This is a ${stamped} database, and cannot be opened in ${mode} mode.`)
+}

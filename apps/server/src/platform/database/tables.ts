@@ -1,0 +1,162 @@
+import type {
+  Address,
+  ArtworkCard,
+  OrderItem,
+  Payment,
+  Role,
+  WalletEntry,
+} from '@printmarket/contract'
+import type {
+  Actor,
+  Category,
+  DeliveryMethod,
+  Options,
+  OrderState,
+  OrderStatus,
+  Paise,
+  Point,
+  PriceList,
+  Product,
+} from '@printmarket/domain'
+import type { Generated, GeneratedAlways, Selectable } from 'kysely'
+
+/** The tables that `migrations/` makes, with their names in camel case. */
+export type Tables = {
+  meta: { key: string; value: string }
+  idempotencyKeys: {
+    userId: string
+    route: string
+    key: string
+    bodyHash: string
+    result: object | null
+    createdAt: Date
+  }
+
+  users: {
+    id: string
+    googleSub: string
+    name: string
+    phone: string
+    roles: Role[]
+    createdAt: Date
+  }
+  sessions: { tokenHash: string; googleSub: string; expiresAt: Date }
+  addresses: Address & { userId: string }
+
+  categories: Category & { sort: number }
+  products: Product & { sort: number }
+  shops: Point & {
+    id: string
+    userId: string
+    shopName: string
+    radiusKm: number
+    deliveryMethods: DeliveryMethod[]
+    acceptsOffline: boolean
+    locality: Generated<string>
+    city: Generated<string>
+    rating: number | null
+    ratingCount: Generated<number>
+    paused: Generated<boolean>
+  }
+  listings: PriceList & {
+    id: string
+    shopId: string
+    productId: string
+    turnaroundDays: number
+    active: boolean
+    deleted: Generated<boolean>
+  }
+  offers: {
+    shopId: string
+    scope: string
+    band: number
+    lng: number
+    x: number
+    y: number
+    z: number
+    minCos: number
+    rank: number
+    listingId: string | null
+    fromPrice: Paise | null
+    fromQty: number | null
+    turnaroundDays: number | null
+  }
+
+  files: { id: string; ownerId: string; mediaType: string; bytes: number }
+  artworks: ArtworkCard & {
+    userId: string
+    source: 'upload' | 'ai'
+    fileId: string
+    thumbnailId: string
+    previewId: string
+    inLibrary: boolean
+    createdAt: Date
+  }
+
+  cartItems: {
+    id: string
+    userId: string
+    listingId: string
+    options: Options
+    qty: number
+    artworkId: string | null
+    backArtworkId: string | null
+    notes: string
+  }
+  payments: Pick<Payment, 'id' | 'purpose' | 'amount' | 'status'> & {
+    userId: string
+    providerRef: string | null
+    createdAt: Date
+  }
+  checkouts: {
+    id: string
+    customerId: string
+    paymentId: string | null
+    status: 'open' | 'completed' | 'abandoned'
+    expiresAt: Date
+  }
+  orders: OrderState & {
+    id: string
+    serial: GeneratedAlways<number>
+    number: GeneratedAlways<string>
+    checkoutId: string
+    customerId: string
+    shopId: string
+    shopSees: boolean
+    expiresAt: Date | null
+    trackingRef: string | null
+    shopName: string
+    customerName: string
+    customerPhone: string
+    address: Omit<Address, 'id'>
+    deliveryMethod: DeliveryMethod
+    items: OrderItem[]
+    subtotal: Paise
+    deliveryFee: Paise
+    total: Paise
+    createdAt: Date
+  }
+  orderEvents: {
+    id: GeneratedAlways<number>
+    orderId: string
+    status: OrderStatus
+    actor: Actor
+    byUserId: string | null
+    note: string
+    at: Date
+  }
+  orderArtworks: { artworkId: string; orderId: string }
+
+  ledgerTransfers: {
+    id: GeneratedAlways<number>
+    reference: string
+    kind: WalletEntry['kind'] | 'earning' | 'commission'
+    orderId: string | null
+    paymentId: string | null
+    at: Date
+  }
+  ledgerEntries: { account: string; transferId: number; amount: Paise }
+  wallets: { userId: string; balance: Paise }
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>

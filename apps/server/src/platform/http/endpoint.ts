@@ -1,0 +1,45 @@
+import type { Readable } from 'node:stream'
+import type { Route } from '@printmarket/contract'
+import type { z } from 'zod'
+import type { Context } from '../../context.ts'
+import type { Caller, Identity } from '../caller.ts'
+import type { Attempt } from '../idempotency.ts'
+
+export type Upload = { name: string; bytes: Buffer }
+
+export type FileReply = {
+  mediaType: string
+  bytes: number
+  content: Readable | Uint8Array
+  /** Given, the file is saved under this name instead of shown. */
+  downloadAs?: string
+}
+
+/** A request after its checks, with just the parts that its route declares. */
+export type Input<R extends Route> = { id: string } & (R['access'] extends 'account'
+  ? { caller: Caller }
+  : unknown) &
+  (R['access'] extends 'identity' ? { identity: Identity } : unknown) &
+  (R extends { query: z.ZodType } ? { query: z.output<R['query']> } : unknown) &
+  (R extends { body: z.ZodType } ? { body: z.output<R['body']> } : unknown) &
+  (R extends { upload: true } ? { upload: Upload } : unknown) &
+  (R extends { idempotent: true } ? { attempt: Attempt } : unknown)
+
+export type Output<R extends Route> = R extends { reply: z.ZodType }
+  ? z.output<R['reply']>
+  : R extends { reply: 'file' }
+    ? FileReply
+    : void
+
+export type Endpoint = {
+  route: Route
+  handle(ctx: Context, input: { id: string }): unknown
+}
+
+/** Joins a declared route to the function that answers it. */
+export function endpoint<R extends Route>(
+  route: R,
+  handle: (ctx: Context, input: Input<R>) => Output<R> | Promise<Output<R>>,
+): Endpoint {
+  return { route, handle }
+}

@@ -1,0 +1,25 @@
+import multipart from '@fastify/multipart'
+import { limits } from '@printmarket/domain'
+import type { FastifyInstance } from 'fastify'
+import type { z } from 'zod'
+import { refusalOfIssues } from '../validation.ts'
+
+/** How bodies are read, checked and written. */
+export async function setUpParsing(app: FastifyInstance): Promise<void> {
+  await app.register(multipart, { limits: { fileSize: limits.artworkBytes, files: 1, fields: 10 } })
+
+  // Many clients send the JSON content type on every request, even one that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  )
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
+    const result = schema.safeParse(data)
+    return result.success ? { value: result.data } : { error: refusalOfIssues(result.error) }
+  })
+  // Replies are checked against the contract by the compiler and in every test, not on each request.
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data))
+}

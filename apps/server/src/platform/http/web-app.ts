@@ -1,0 +1,51 @@
+import { extname, join } from 'node:path'
+import helmet from '@fastify/helmet'
+import staticFiles from '@fastify/static'
+import { refusal } from '@printmarket/contract'
+import type { FastifyInstance } from 'fastify'
+import { sendRefusal } from './errors.ts'
+
+const GOOGLE = 'https://accounts.google.com'
+
+/** The page runs only our scripts and Google's sign-in, whose pop-up must be able to answer it. */
+export async function setSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", GOOGLE],
+        connectSrc: ["'self'", 'blob:', 'data:', GOOGLE],
+        frameSrc: [GOOGLE],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+  })
+}
+
+/** Serves the exported web app. Any address that is neither the API nor a file is one of its screens. */
+export async function serveWebApp(app: FastifyInstance, folder: string | undefined): Promise<void> {
+  if (folder) {
+    const hashedFolders = [join(folder, '_expo'), join(folder, 'assets')]
+    await app.register(staticFiles, {
+      root: folder,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(reply, path) {
+        const hashed = hashedFolders.some((hashedFolder) => path.startsWith(hashedFolder))
+        void reply.header(
+          'cache-control',
+          hashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+        )
+      },
+    })
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const [path = ''] = request.url.split('?')
+    const isScreen =
+      folder && request.method === 'GET' && !path.startsWith('/api/') && !extname(path)
+    return isScreen ? reply.sendFile('index.html') : sendRefusal(reply, refusal('not_found'))
+  })
+}

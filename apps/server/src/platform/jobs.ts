@@ -1,0 +1,46 @@
+import type { Pool, QueryResult } from 'pg'
+import { PgBoss } from 'pg-boss'
+import type { Database } from './database/index.ts'
+
+/** Repeated work. It finds what is due from the database, so it can run twice or late. */
+export type Job = { name: string; cron: string; run: () => Promise<void> }
+
+/** pg-boss shares our pool: beside it, on the embedded engine, it would run inside our transactions. */
+async function executeSql(
+  pool: Pool,
+  text: string,
+  values?: unknown[],
+): Promise<{ rows: unknown[] }> {
+  const client = await pool.connect()
+  try {
+    const results: QueryResult[] = [await client.query(text, values)].flat()
+    return { rows: results.flatMap((result) => result.rows) }
+  } catch (error) {
+    await client.query('rollback')
+    throw error
+  } finally {
+    client.release()
+  }
+}
+
+/** Runs each job on its schedule, in one of the processes that share the database. */
+export async function startJobs(
+  { pool, engine }: Database,
+  jobs: Job[],
+  onError: (error: unknown) => void,
+): Promise<AsyncDisposable> {
+  const boss = new PgBoss({
+    backend: engine,
+    db: { executeSql: (text, values) => executeSql(pool, text, values) },
+  })
+  boss.on('error', onError)
+  await boss.start()
+  for (const { name, cron, run } of jobs) {
+    await boss.createQueue(name, { policy: 'short', retryLimit: 0, deleteAfterSeconds: 3600 })
+    await boss.schedule(name, cron)
+    await boss.work(name, { pollingIntervalSeconds: 5 }, () => run().catch(onError))
+    // Deadlines may have passed while nothing was running.
+    await boss.send(name)
+  }
+  return { [Symbol.asyncDispose]: () => boss.stop() }
+}

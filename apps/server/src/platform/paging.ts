@@ -1,0 +1,41 @@
+import { invalidField, type Page } from '@printmarket/contract'
+import { z } from 'zod'
+
+/** Makes a page from rows that were fetched with a limit one above the page's. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  cursorOf: (row: Row) => string | number,
+  itemOf: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined
+  return {
+    items: rows.slice(0, limit).map(itemOf),
+    nextCursor: last ? String(cursorOf(last)) : null,
+  }
+}
+
+/** A list that a stated limit keeps short enough to send whole. */
+export function onePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null }
+}
+
+export function readCursor<Position>(
+  schema: z.ZodType<Position>,
+  cursor: string | undefined,
+): Position | undefined {
+  if (cursor === undefined) return undefined
+  const { success, data } = schema.safeParse(cursor)
+  if (!success) throw invalidField('cursor', 'cursor')
+  return data
+}
+
+const serial = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number)
+
+/** For a list that runs down a serial number: the number below which its page starts. */
+export function serialBefore(cursor: string | undefined): number {
+  return readCursor(serial, cursor) ?? Number.MAX_SAFE_INTEGER
+}

@@ -1,0 +1,2 @@
+export { type Inspected, inspectUpload } from './inspect-upload.ts'
+export type { UploadFormat, UploadProblem } from './upload.ts'
