@@ -57,7 +57,7 @@ export async function buildApp(
       stream: process.stderr,
       serializers: { req: ({ method }) => ({ method }) },
     },
-    frameworkErrors: sendError,
+    frameworkErrors: (error, request, reply) => void sendError(error, request, reply),
   })
   app.setErrorHandler(sendError)
   await setSecurityHeaders(app)

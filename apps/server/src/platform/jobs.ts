@@ -23,6 +23,18 @@ async function executeSql(
   }
 }
 
+/** Processes that start together would race to create pg-boss's schema. */
+async function inTurn(pool: Pool, start: () => Promise<unknown>): Promise<void> {
+  const client = await pool.connect()
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('start jobs'))`)
+    await start()
+  } finally {
+    // Closing the connection frees its lock.
+    client.release(true)
+  }
+}
+
 /** Runs each job on its schedule, in one of the processes that share the database. */
 export async function startJobs(
   { pool, engine }: Database,
@@ -34,7 +46,7 @@ export async function startJobs(
     db: { executeSql: (text, values) => executeSql(pool, text, values) },
   })
   boss.on('error', onError)
-  await boss.start()
+  await (engine === 'postgres' ? inTurn(pool, () => boss.start()) : boss.start())
   for (const { name, cron, run } of jobs) {
     await boss.createQueue(name, { policy: 'short', retryLimit: 0, deleteAfterSeconds: 3600 })
     await boss.schedule(name, cron)

@@ -12,7 +12,7 @@ export const brochures: Shelf = {
     id: 'brochures',
     name: 'Brochures',
     icon: 'book-open',
-    keywords: ['catalogue', 'catalog', 'prospectus', 'ब्रोशर'],
+    keywords: ['catalogue', 'catalog', 'prospectus', 'broucher', 'ब्रोशर'],
   },
   products: [
     {

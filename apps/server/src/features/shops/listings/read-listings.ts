@@ -9,7 +9,7 @@ import { findShop } from '../shop.ts'
 
 export function toListing(
   catalogue: Catalogue,
-  { shopId, deleted: _, ...row }: Row<'listings'>,
+  { shopId, deleted: _deleted, ...row }: Row<'listings'>,
 ): Listing {
   const least = fromPrice(row)
   return {

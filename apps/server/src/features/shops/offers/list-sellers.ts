@@ -56,7 +56,7 @@ export async function listSellers(
     rows,
     query.limit,
     (row) => `${row.distanceM ?? 0}_${row.rank}_${row.id}`,
-    ({ rank: _, ...card }) => card,
+    ({ rank: _rank, ...card }) => card,
   )
 }
 

@@ -1,0 +1,5 @@
+export * from './client.ts'
+export * from './factories.ts'
+export * from './files.ts'
+export * from './ordering.ts'
+export * from './people.ts'

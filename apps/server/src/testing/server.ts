@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import { mkdtempDisposable } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { afterAll, expect } from 'vitest'
+import { buildDemoApp } from '../commands/demo-app.ts'
+import { readSettings } from '../commands/settings.ts'
+import type { Context } from '../context.ts'
+import { audit } from '../features/settlement/index.ts'
+import { jobsOf } from '../jobs.ts'
+import { openInMemory } from '../platform/database/embedded.ts'
+import { connectPostgres, type Database } from '../platform/database/index.ts'
+import { localDisk } from '../platform/disk.ts'
+import { later } from '../platform/time.ts'
+import { createWorkers } from '../platform/workers/pool.ts'
+
+export type TestServer = {
+  origin: string
+  ctx: Context
+  /** Moves the server's clock, which otherwise stands still. No job runs until `runJobs`. */
+  wait: (ms: number) => void
+  runJobs: () => Promise<void>
+  /** The rules of money and orders that do not hold. */
+  brokenRules: () => Promise<string[]>
+}
+
+/** A new database on the PostgreSQL that `npm run test:system` starts. */
+export async function newPostgresUrl(): Promise<string> {
+  const url = new URL(process.env.TEST_DATABASE_URL ?? 'missing:TEST_DATABASE_URL')
+  await using admin = connectPostgres(url.href)
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  await admin.pool.query(`create database ${name}`)
+  url.pathname = name
+  return url.href
+}
+
+async function newDatabase(): Promise<Database> {
+  return process.env.TEST_DATABASE_URL ? connectPostgres(await newPostgresUrl()) : openInMemory()
+}
+
+/** The real server on an empty database, for one test file. Whatever its tests do, the audit must pass after them. */
+export async function startServer(environment: NodeJS.ProcessEnv = {}): Promise<TestServer> {
+  const held = new AsyncDisposableStack()
+  const folder = held.use(await mkdtempDisposable(join(tmpdir(), 'printmarket-')))
+  let now = new Date()
+  const { app, ctx } = await buildDemoApp({
+    db: held.use(await newDatabase()).db,
+    disk: localDisk(folder.path),
+    workers: held.use(createWorkers()),
+    now: () => now,
+    settings: readSettings(environment),
+  })
+  const server: TestServer = {
+    origin: await held.use(app).listen({ host: '127.0.0.1', port: 0 }),
+    ctx,
+    wait: (ms) => void (now = later(now, ms)),
+    async runJobs() {
+      for (const job of jobsOf(ctx)) await job.run()
+    },
+    brokenRules: async () =>
+      (await audit(ctx.db)).filter(({ brokenBy }) => brokenBy.length > 0).map(({ rule }) => rule),
+  }
+  afterAll(async () => {
+    await using _ = held
+    expect(await server.brokenRules()).toEqual([])
+  })
+  return server
+}
