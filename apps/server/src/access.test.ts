@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { API_PREFIX, type RouteName, routes } from '@printmarket/contract'
 import { expect, test } from 'vitest'
-import { createProfile } from './features/accounts/index.ts'
 import {
   addressBody,
   addToCart,
@@ -17,24 +16,24 @@ import {
   placeOrder,
   type RawRequest,
   shopBody,
-  signIn,
+  photo,
+  tell,
   upload,
 } from './testing/index.ts'
 import { startServer } from './testing/server.ts'
 
-const { origin, ctx } = await startServer()
+const { origin, newAgent } = await startServer()
 const pdf = await cardPdf()
+const png = await photo(20, 20).png().toBuffer()
 
 /** New people and records for each route, so that what one call changes cannot sway another route. */
 async function newWorld() {
   const [owner, seller] = [await newCustomer(origin), await newSeller(origin)]
-  const agent = randomUUID()
-  await createProfile(ctx, agent, { role: 'support', name: 'Agent', phone: '+919876543210' })
   const callers = {
     signedOut: clientOf(origin),
     otherCustomer: await newCustomer(origin),
     otherSeller: await newSeller(origin),
-    support: await signIn(origin, agent),
+    support: await newAgent(),
     seller,
     owner,
   }
@@ -46,7 +45,19 @@ async function newWorld() {
     return { id }
   }
   const payment = async () => ({ id: (await placeOrder(owner, seller, 'online')).paymentId })
-  return { callers, owner, seller, artwork, order, orderedArtwork, payment }
+  const chat = () =>
+    owner.call(routes.openThread, { body: { type: 'seller', sellerId: seller.shop.id } })
+  const photoMessage = async () => {
+    const { id: imageId } = await owner.call(routes.uploadChatImage, {
+      form: formWith(png, 'a.png'),
+    })
+    return owner.call(routes.sendMessage, {
+      id: (await chat()).id,
+      body: { clientId: randomUUID(), imageId },
+    })
+  }
+  const complaint = () => owner.call(routes.openThread, { body: { type: 'support' } })
+  return { callers, owner, seller, order, orderedArtwork, payment, chat, photoMessage, complaint }
 }
 
 type World = Awaited<ReturnType<typeof newWorld>>
@@ -59,6 +70,7 @@ const anyShop = [401, 403, OK, 403, OK, 403]
 const ownerOnly = [401, 404, 404, 404, 404, OK]
 const sellerOnly = [401, 404, 404, 404, OK, 404]
 const bothSides = [401, 404, 404, 404, OK, OK]
+const agentsOnly = [401, 403, 403, OK, 403, 403]
 const sellersMove = [401, 404, 404, 404, OK, 403]
 
 const table: Record<
@@ -144,6 +156,59 @@ const table: Record<
       move(owner, await seller.call(routes.markOfflinePaid, await order()), 'cancelled'),
   ],
 
+  openThread: [
+    bothSides,
+    async (world) => ({ body: { type: 'seller', orderId: (await world.order()).id } }),
+  ],
+  listThreads: [signedIn],
+  countUnread: [signedIn],
+  getThread: [bothSides, (world) => world.chat()],
+  listMessages: [[401, 404, 404, OK, 404, OK], (world) => world.complaint()],
+  sendMessage: [
+    bothSides,
+    async (world) => ({ ...(await world.chat()), body: { clientId: randomUUID(), text: 'Hello' } }),
+  ],
+  markRead: [bothSides, async (world) => ({ ...(await world.chat()), body: { seq: 1 } })],
+  uploadChatImage: [signedIn, () => ({ form: formWith(png, 'a.png') })],
+  getMessageImage: [bothSides, (world) => world.photoMessage()],
+  getMessageThumbnail: [bothSides, (world) => world.photoMessage()],
+  report: [
+    bothSides,
+    async (world) => ({
+      body: {
+        clientId: randomUUID(),
+        kind: 'message',
+        targetId: (await world.photoMessage()).id,
+        reason: 'Rude',
+      },
+    }),
+  ],
+  registerPushToken: [signedIn, () => ({ body: { token: 'ExpoPushToken[a]' } })],
+
+  listInbox: [agentsOnly],
+  getCase: [agentsOnly, (world) => world.complaint()],
+  closeThread: [agentsOnly, (world) => world.complaint()],
+  creditWallet: [
+    agentsOnly,
+    async (world) => ({
+      ...(await world.complaint()),
+      body: { amount: 1, reason: 'Sorry' },
+      idempotencyKey: 'key',
+    }),
+  ],
+
+  getSubscription: [signedIn],
+  restorePlan: [signedIn],
+  managePlan: [signedIn, () => ({ body: { nextPlan: 'free' } })],
+  purchasePlan: [
+    signedIn,
+    () => ({ body: { plan: 'basic', paymentMethod: 'online' }, idempotencyKey: 'key' }),
+  ],
+
+  previewDeletion: [signedIn],
+  exportData: [signedIn],
+  deleteAccount: [signedIn, () => ({ body: { confirmation: 'DELETE' } })],
+
   getWallet: [signedIn],
   topUpWallet: [signedIn, () => ({ body: { amount: 100 }, idempotencyKey: 'key' })],
   getPayment: [ownerOnly, (world) => world.payment()],
@@ -183,12 +248,13 @@ test.each(Object.entries(table))(
 )
 
 test('a list holds nothing of anybody else’s', async () => {
-  const { callers, owner, seller, orderedArtwork } = await newWorld()
+  const { callers, owner, seller, orderedArtwork, chat } = await newWorld()
   const { id: artworkId } = await orderedArtwork()
   const [order] = (await owner.call(routes.listOrders)).items
   await move(owner, order, 'cancelled')
   const line = await addToCart(owner, seller, 1)
-  const secrets = new RegExp([artworkId, order.id, line.id, owner.address.id].join('|'))
+  const { threadId } = await tell(owner, await chat(), 'Hello')
+  const secrets = new RegExp([threadId, artworkId, order.id, line.id, owner.address.id].join('|'))
   for (const stranger of [callers.otherCustomer, callers.otherSeller, callers.support]) {
     for (const route of [
       routes.listOrders,
@@ -197,6 +263,9 @@ test('a list holds nothing of anybody else’s', async () => {
       routes.getCart,
       routes.getWallet,
       routes.getDashboard,
+      routes.listThreads,
+      routes.listInbox,
+      routes.exportData,
     ]) {
       for (const as of ['customer', 'seller'])
         expect(await (await stranger.send(route, { query: { as } })).text()).not.toMatch(secrets)

@@ -7,18 +7,24 @@ import { accountEndpoints, identify } from './features/accounts/index.ts'
 import { artworkEndpoints } from './features/artworks/index.ts'
 import { cartEndpoints } from './features/cart/index.ts'
 import { catalogueEndpoints } from './features/catalogue/index.ts'
+import { chatEndpoints, loadMessage } from './features/chat/index.ts'
 import { checkoutEndpoints } from './features/checkout/index.ts'
+import { deletionEndpoints } from './features/deletion/index.ts'
 import { downloadEndpoints } from './features/downloads/index.ts'
 import { ledgerEndpoints } from './features/ledger/index.ts'
+import { notificationEndpoints } from './features/notifications/index.ts'
 import { orderEndpoints } from './features/orders/index.ts'
 import { settlementEndpoints } from './features/settlement/index.ts'
 import { shopEndpoints } from './features/shops/index.ts'
+import { subscriptionEndpoints } from './features/subscriptions/index.ts'
+import { supportEndpoints } from './features/support/index.ts'
 import { type Endpoint, endpoint } from './platform/http/endpoint.ts'
 import { sendError } from './platform/http/errors.ts'
 import { mount } from './platform/http/mount.ts'
 import { serveOpenApi } from './platform/http/openapi.ts'
 import { setUpParsing } from './platform/http/parsing.ts'
 import { serveWebApp, setSecurityHeaders } from './platform/http/web-app.ts'
+import { serveRealtime } from './platform/realtime/index.ts'
 
 export type AppOptions = {
   /** Routes that only one mode has. */
@@ -44,6 +50,11 @@ const endpoints = [
   ...orderEndpoints,
   ...settlementEndpoints,
   ...ledgerEndpoints,
+  ...deletionEndpoints,
+  ...notificationEndpoints,
+  ...subscriptionEndpoints,
+  ...supportEndpoints,
+  ...chatEndpoints,
 ]
 
 export async function buildApp(
@@ -66,6 +77,7 @@ export async function buildApp(
   await setUpParsing(app)
   await serveOpenApi(app)
   await serveWebApp(app, webFolder)
+  await serveRealtime(app, ctx, { identify, loadMessage })
 
   app.get('/health', async () => {
     await sql`select 1`.execute(ctx.db)

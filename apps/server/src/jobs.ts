@@ -1,7 +1,10 @@
 import type { Context } from './context.ts'
 import { forgetExpiredSessions } from './features/accounts/index.ts'
+import { ERASE_ACCOUNTS, eraseAccounts } from './features/deletion/index.ts'
+import { SEND_PUSHES, sendPushes } from './features/notifications/index.ts'
 import { cancelUnansweredOrders } from './features/orders/index.ts'
 import { expireCheckouts } from './features/settlement/index.ts'
+import { renewSubscriptions } from './features/subscriptions/index.ts'
 import { forgetOldKeys } from './platform/idempotency.ts'
 import type { Job } from './platform/jobs.ts'
 
@@ -17,6 +20,9 @@ export function jobsOf(ctx: Context): Job[] {
       cron: EVERY_MINUTE,
       run: () => cancelUnansweredOrders(ctx),
     },
+    { name: 'renew-subscriptions', cron: EVERY_MINUTE, run: () => renewSubscriptions(ctx) },
+    { name: ERASE_ACCOUNTS, cron: EVERY_MINUTE, run: () => eraseAccounts(ctx) },
+    { name: SEND_PUSHES, cron: EVERY_MINUTE, run: () => sendPushes(ctx) },
     { name: 'forget-expired-sessions', cron: HOURLY, run: () => forgetExpiredSessions(ctx) },
     { name: 'forget-old-keys', cron: HOURLY, run: () => forgetOldKeys(ctx) },
   ]

@@ -1,4 +1,4 @@
-import { Command, InvalidArgumentError } from 'commander'
+import { Argument, Command, InvalidArgumentError } from 'commander'
 
 function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > 65_535)
@@ -30,6 +30,14 @@ storeCommand('demo')
 storeCommand('audit')
   .description('check the ledger and the orders; exit 0 only if every rule holds')
   .action(async (options) => (await import('./commands/audit.ts')).auditStore(options))
+
+storeCommand('support')
+  .description('give a person the support role, or take it away')
+  .addArgument(new Argument('<change>').choices(['grant', 'revoke']))
+  .argument('<user-id>', 'as shown on their Profile screen')
+  .action(async (change, userId, options) =>
+    (await import('./commands/support.ts')).changeSupportRole(change, userId, options),
+  )
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message)

@@ -36,6 +36,14 @@ export const refusalStatuses = {
   file_locked: 422,
   file_damaged: 422,
   file_too_complex: 422,
+  image_wrong_type: 415,
+  insufficient_credits: 402,
+  support_role_required: 403,
+  read_only_thread: 403,
+  own_case: 403,
+  daily_credit_cap: 409,
+  earnings_too_low: 409,
+  active_orders: 409,
   try_again: 503,
   server_fault: 500,
 } as const
@@ -57,6 +65,11 @@ type Facts = {
   /** The order as it now stands. */
   stale_status: { order: object }
   file_too_large: { limitMb: number }
+  insufficient_credits: { needed: number; creditsLeft: number }
+  daily_credit_cap: { left: Paise }
+  earnings_too_low: { chargeable: Paise }
+  /** `orders` are their numbers, and `list` is those as one phrase. */
+  active_orders: { orders: string[]; list: string }
 }
 
 export type FactsOf<C extends RefusalCode> = C extends keyof Facts ? Facts[C] : object

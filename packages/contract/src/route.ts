@@ -2,8 +2,8 @@ import type { z } from 'zod'
 
 export const API_PREFIX = '/api/v1'
 
-/** `public` needs no token, `identity` a valid one, and `account` one whose person has a profile. */
-export type Access = 'public' | 'identity' | 'account'
+/** `public` needs no token, `identity` a valid one, `account` a profile too, and `support` that role. */
+type Access = 'public' | 'identity' | 'account' | 'support'
 
 /** One route, declared once for the server's validation, the OpenAPI page and the app's client. */
 export type Route = {
@@ -14,8 +14,8 @@ export type Route = {
   access: Access
   query?: z.ZodType
   body?: z.ZodType
-  /** The body is a multipart form with one field, `file`. */
-  upload?: true
+  /** The body is a multipart form with one field, `file`, of at most this many bytes. */
+  upload?: number
   /** Takes an Idempotency-Key header. */
   idempotent?: true
   /** `file` is raw bytes. Without a reply, the route answers 204. */
@@ -28,7 +28,7 @@ export type RequestOf<R extends Route> = (R['path'] extends `${string}:id${strin
   : unknown) &
   (R extends { query: z.ZodType } ? { query?: Partial<z.output<R['query']>> } : unknown) &
   (R extends { body: z.ZodType } ? { body: z.input<R['body']> } : unknown) &
-  (R extends { upload: true } ? { form: FormData } : unknown) &
+  (R extends { upload: number } ? { form: FormData } : unknown) &
   (R extends { idempotent: true } ? { idempotencyKey: string } : unknown)
 
 /** What a client gets back. Times are ISO strings here, and dates on the server. */

@@ -2,16 +2,21 @@ import { accountRoutes } from './features/accounts.ts'
 import { artworkRoutes } from './features/artworks.ts'
 import { cartRoutes } from './features/cart.ts'
 import { catalogueRoutes } from './features/catalogue.ts'
+import { chatRoutes } from './features/chat.ts'
 import { checkoutRoutes } from './features/checkout.ts'
 import { configRoutes } from './features/config.ts'
+import { deletionRoutes } from './features/deletion.ts'
 import { demoRoutes } from './features/demo.ts'
 import { downloadRoutes } from './features/downloads.ts'
 import { ledgerRoutes } from './features/ledger.ts'
 import { listingRoutes } from './features/listings.ts'
+import { notificationRoutes } from './features/notifications.ts'
 import { offerRoutes } from './features/offers.ts'
 import { orderRoutes } from './features/orders.ts'
 import { settlementRoutes } from './features/settlement.ts'
 import { shopRoutes } from './features/shops.ts'
+import { subscriptionRoutes } from './features/subscriptions.ts'
+import { supportRoutes } from './features/support.ts'
 
 /** Every route under the API's prefix, by name. */
 export const routes = {
@@ -19,16 +24,21 @@ export const routes = {
   ...artworkRoutes,
   ...cartRoutes,
   ...catalogueRoutes,
+  ...chatRoutes,
   ...checkoutRoutes,
   ...configRoutes,
+  ...deletionRoutes,
   ...demoRoutes,
   ...downloadRoutes,
   ...ledgerRoutes,
   ...listingRoutes,
+  ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
   ...settlementRoutes,
   ...shopRoutes,
+  ...subscriptionRoutes,
+  ...supportRoutes,
 }
 
 export type RouteName = keyof typeof routes

@@ -5,6 +5,9 @@ export const limits = {
   qty: 100_000,
   notesLength: 500,
   artworkBytes: 20 * MB,
+  messageLength: 2000,
+  chatImageBytes: 5 * MB,
+  promptLength: 1000,
   radiusKm: 500,
   multiplier: 10,
   /** ₹10 lakh a piece. */

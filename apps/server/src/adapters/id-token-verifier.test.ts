@@ -47,7 +47,7 @@ test.each([
   { aud: 'ios', azp: 'ios' },
   { exp: NOW_S - 299 },
 ])('a token with %j is accepted', async (change) => {
-  expect(await verify(await token(change))).toBe('1081')
+  expect(await verify(await token(change))).toMatchObject({ sub: '1081' })
 })
 
 test.each([
@@ -82,7 +82,7 @@ test('a token that Google did not sign is refused', async () => {
 test('a new key is fetched when Google starts to use it', async () => {
   await expect(verify(await token({}, next))).rejects.toMatchObject({ status: 401 })
   published = [current, next]
-  expect(await verify(await token({}, next))).toBe('1081')
+  expect(await verify(await token({}, next))).toMatchObject({ sub: '1081' })
 })
 
 test('keys that cannot be had ask for a retry, and sign nobody out', async () => {

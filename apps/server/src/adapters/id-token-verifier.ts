@@ -1,8 +1,8 @@
 import { Refusal, refusal, requiredText } from '@printmarket/contract'
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from 'jose'
 
-/** Gives the token's `sub`. Refuses with `signed_out`, or `try_again` if its keys cannot be had. */
-export type IdTokenVerifier = (token: string) => Promise<string>
+/** Refuses with `signed_out`, or `try_again` if its keys cannot be had. */
+export type IdTokenVerifier = (token: string) => Promise<{ sub: string; issuedAt: Date }>
 
 export type TrustedIssuer = { names: string[]; keys: JWTVerifyGetKey; clientIds: string[] }
 
@@ -31,22 +31,26 @@ export function google(
 }
 
 export function createIdTokenVerifier(trusted: TrustedIssuer[], now: () => Date): IdTokenVerifier {
-  async function verify(token: string): Promise<string> {
+  async function verify(token: string): ReturnType<IdTokenVerifier> {
     const { iss = '' } = decodeJwt(token)
     const issuer = trusted.find(({ names }) => names.includes(iss))
     if (!issuer) throw refusal('signed_out')
-    const { payload } = await jwtVerify<{ azp?: string; exp: number }>(token, issuer.keys, {
-      algorithms: ['RS256'],
-      audience: issuer.clientIds,
-      requiredClaims: ['exp'],
-      maxTokenAge: LONGEST_LIFE_S,
-      clockTolerance: CLOCK_SKEW_S,
-      currentDate: now(),
-    })
+    const { payload } = await jwtVerify<{ azp?: string; exp: number; iat: number }>(
+      token,
+      issuer.keys,
+      {
+        algorithms: ['RS256'],
+        audience: issuer.clientIds,
+        requiredClaims: ['exp'],
+        maxTokenAge: LONGEST_LIFE_S,
+        clockTolerance: CLOCK_SKEW_S,
+        currentDate: now(),
+      },
+    )
     const forAnotherApp = payload.azp !== undefined && !issuer.clientIds.includes(payload.azp)
     const livesTooLong = payload.exp - now().getTime() / 1000 >= LONGEST_LIFE_S
     if (forAnotherApp || livesTooLong) throw refusal('signed_out')
-    return subject.parse(payload.sub)
+    return { sub: subject.parse(payload.sub), issuedAt: new Date(Math.round(payload.iat * 1000)) }
   }
 
   // The library's errors can quote the token, so none of them goes further than this.

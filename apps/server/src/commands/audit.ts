@@ -1,13 +1,8 @@
-import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 import { audit } from '../features/settlement/index.ts'
-import { openDatabase, type StoreOptions } from './store.ts'
+import { openExistingDatabase, type StoreOptions } from './store.ts'
 
 export async function auditStore(store: StoreOptions): Promise<void> {
-  // Opening would make an empty store, and a mistyped folder would pass.
-  if (!store.databaseUrl && !existsSync(join(store.data, 'database')))
-    throw new Error(`There is no store in ${store.data}.`)
-  await using database = await openDatabase(store)
+  await using database = await openExistingDatabase(store)
   const results = await audit(database.db)
   for (const { rule, brokenBy } of results) {
     console.log(

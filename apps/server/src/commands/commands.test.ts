@@ -19,9 +19,9 @@ import {
 const data = mkdtempSync(join(tmpdir(), 'printmarket-'))
 afterAll(() => rmSync(data, { recursive: true }))
 
-async function change(statement: string) {
+async function query(statement: string) {
   await using database = await openEmbedded(data)
-  await database.pool.query(statement)
+  return Object.values((await database.pool.query(statement)).rows[0] ?? {})[0]
 }
 
 test('a new demo has its samples, keeps a second process out, and loses nothing to kill -9', async () => {
@@ -56,19 +56,32 @@ test('the demo applies a deadline that passed while it was stopped', async () =>
   const customer = await newCustomer(before.origin)
   const order = await placeOrder(customer, await newSeller(before.origin), 'online')
   await before.stop('SIGINT')
-  await change('update checkouts set expires_at = now()')
+  await query('update checkouts set expires_at = now()')
   const after = clientOf((await startDemo(['--data', data])).origin, customer.token)
   await expect
     .poll(() => after.call(routes.getOrder, order), { timeout: 45_000 })
     .toMatchObject({ status: 'cancelled' })
 }, 180_000)
 
+test('support grants and revokes the role, and names an id that it cannot find', async () => {
+  const id = await query(`select id from users where google_sub = 'demo-customer'`)
+  const roles = () => query(`select roles from users where id = '${String(id)}'`)
+  expect(await runCommand(['support', 'grant', id, '--data', data])).toMatchObject({ code: 0 })
+  expect(await roles()).toEqual(['customer', 'support'])
+  await runCommand(['support', 'revoke', id, '--data', data])
+  expect(await roles()).toEqual(['customer'])
+  expect(await runCommand(['support', 'grant', 'nobody', '--data', data])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('no account'),
+  })
+})
+
 test('audit exits 0 on a sound store, and 1 on a damaged ledger or a folder with no store', async () => {
   expect(await runCommand(['audit', '--data', data])).toMatchObject({
     code: 0,
     stdout: expect.not.stringContaining('BROKEN'),
   })
-  await change(`insert into ledger_entries values ('commission', 1, 5)`)
+  await query(`insert into ledger_entries values ('commission', 1, 5)`)
   expect(await runCommand(['audit', '--data', data])).toMatchObject({
     code: 1,
     stdout: expect.stringContaining('BROKEN  The ledger sums to zero: off by 5'),

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
 import { connectPostgres, type Database } from '../platform/database/index.ts'
 
 export type StoreOptions = { data: string; databaseUrl?: string }
@@ -13,4 +15,11 @@ export async function openDatabase({ data, databaseUrl }: StoreOptions): Promise
     throw new Error(`Could not connect to PostgreSQL: ${cause.message || cause.code}`, { cause })
   })
   return database
+}
+
+/** For commands that only look after a store. Opening a mistyped folder would make an empty one there. */
+export function openExistingDatabase(store: StoreOptions): Promise<Database> {
+  if (!store.databaseUrl && !existsSync(join(store.data, 'database')))
+    throw new Error(`There is no store in ${store.data}.`)
+  return openDatabase(store)
 }

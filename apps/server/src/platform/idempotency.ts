@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto'
 import { refusal } from '@printmarket/contract'
+import { sql } from 'kysely'
 import type { Context } from '../context.ts'
-import { inTransaction, json, type Trx } from './database/index.ts'
+import { containing, inTransaction, json, type Trx } from './database/index.ts'
+import type { Subject } from './personal-data.ts'
 import { DAY_MS, later } from './time.ts'
 
 const KEPT_MS = 30 * DAY_MS
@@ -18,7 +20,7 @@ export function once<Result extends object>(
   { body, ...key }: Attempt,
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
-  const bodyHash = hash('sha256', JSON.stringify(body ?? null))
+  const bodyHash = hash('sha256', JSON.stringify(body))
   return inTransaction(ctx.db, async (trx) => {
     // While another request holds this key, the insert waits for its commit or rollback.
     const claimed = await trx
@@ -53,4 +55,14 @@ export async function forgetOldKeys(ctx: Context): Promise<void> {
     .deleteFrom('idempotencyKeys')
     .where('createdAt', '<', later(ctx.now(), -KEPT_MS))
     .execute()
+}
+
+/** Stored results quote names and addresses: a person's own, and their shop's in its customers' results. */
+export async function eraseKeys(trx: Trx, { id, shopId }: Subject): Promise<void> {
+  await trx.deleteFrom('idempotencyKeys').where('userId', '=', id).execute()
+  if (shopId)
+    await trx
+      .deleteFrom('idempotencyKeys')
+      .where(sql`result::text`, 'like', containing(shopId))
+      .execute()
 }

@@ -1,6 +1,7 @@
 import type { Pool, QueryResult } from 'pg'
 import { PgBoss } from 'pg-boss'
 import type { Database } from './database/index.ts'
+import type { Events } from './events.ts'
 
 /** Repeated work. It finds what is due from the database, so it can run twice or late. */
 export type Job = { name: string; cron: string; run: () => Promise<void> }
@@ -35,9 +36,10 @@ async function inTurn(pool: Pool, start: () => Promise<unknown>): Promise<void> 
   }
 }
 
-/** Runs each job on its schedule, in one of the processes that share the database. */
+/** Runs each job on its schedule and whenever it is woken, in one of the processes that share the database. */
 export async function startJobs(
   { pool, engine }: Database,
+  events: Events,
   jobs: Job[],
   onError: (error: unknown) => void,
 ): Promise<AsyncDisposable> {
@@ -50,9 +52,16 @@ export async function startJobs(
   for (const { name, cron, run } of jobs) {
     await boss.createQueue(name, { policy: 'short', retryLimit: 0, deleteAfterSeconds: 3600 })
     await boss.schedule(name, cron)
-    await boss.work(name, { pollingIntervalSeconds: 5 }, () => run().catch(onError))
+    const workerId = await boss.work(name, { pollingIntervalSeconds: 5 }, () =>
+      run().catch(onError),
+    )
+    const wake = (): Promise<void> =>
+      boss.send(name).then(() => boss.notifyWorker(workerId), onError)
+    events.on('notice', (notice) => {
+      if (notice.kind === 'wake' && notice.job === name) void wake()
+    })
     // Deadlines may have passed while nothing was running.
-    await boss.send(name)
+    await wake()
   }
   return { [Symbol.asyncDispose]: () => boss.stop() }
 }

@@ -1,4 +1,4 @@
-import { invalidField, type Page } from '@printmarket/contract'
+import { id, invalidField, type Page } from '@printmarket/contract'
 import { z } from 'zod'
 
 /** Makes a page from rows that were fetched with a limit one above the page's. */
@@ -35,7 +35,25 @@ const serial = z
   .regex(/^\d{1,15}$/)
   .transform(Number)
 
+export function readSerial(cursor: string | undefined): number | undefined {
+  return readCursor(serial, cursor)
+}
+
 /** For a list that runs down a serial number: the number below which its page starts. */
 export function serialBefore(cursor: string | undefined): number {
-  return readCursor(serial, cursor) ?? Number.MAX_SAFE_INTEGER
+  return readSerial(cursor) ?? Number.MAX_SAFE_INTEGER
+}
+
+const moment = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([serial.pipe(z.number().max(1e14)).transform((ms) => new Date(ms)), id]))
+
+/** For a list in order of a time, with the id to part equal times. */
+export function momentCursor(at: Date, rowId: string): string {
+  return `${at.getTime()}_${rowId}`
+}
+
+export function readMoment(cursor: string | undefined): [at: Date, id: string] | undefined {
+  return readCursor(moment, cursor)
 }

@@ -27,12 +27,13 @@ async function stop(child: ChildProcess, signal: NodeJS.Signals): Promise<unknow
 
 /** The `demo` command as a process of its own, which ends with the test at the latest. */
 export async function startDemo(args: string[]): Promise<RunningDemo> {
-  const child = spawn(process.execPath, [main, 'demo', '--port', '0', ...args], {
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, [main, 'demo', '--port', '0', ...args], { stdio: 'pipe' })
+  const errors = text(child.stderr)
+  onTestFinished(async () => {
+    await stop(child, 'SIGKILL')
   })
-  onTestFinished(async () => void (await stop(child, 'SIGKILL')))
   const [line] = await Promise.race([once(child.stdout, 'data'), once(child, 'exit')])
   const origin = /http:\S+/.exec(String(line))?.[0]
-  if (!origin) throw new Error('The demo did not start')
+  if (!origin) throw new Error(`The demo did not start: ${await errors}`)
   return { origin, stop: (signal) => stop(child, signal) }
 }

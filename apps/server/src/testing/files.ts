@@ -1,5 +1,6 @@
 import { PDFDocument, rgb } from '@cantoo/pdf-lib'
 import { type Artwork, routes } from '@printmarket/contract'
+import sharp, { type Sharp } from 'sharp'
 import type { Client } from './client.ts'
 
 const POINTS_PER_MM = 72 / 25.4
@@ -23,6 +24,18 @@ export async function cardPdf({
   }
   if (password) pdf.encrypt({ userPassword: password, ownerPassword: password })
   return Buffer.from(await pdf.save())
+}
+
+export function photo(width: number, height: number): Sharp {
+  return sharp({
+    create: {
+      width,
+      height,
+      channels: 3,
+      background: 'grey',
+      noise: { type: 'gaussian', mean: 128, sigma: 30 },
+    },
+  })
 }
 
 export function formWith(bytes: Uint8Array, name: string): FormData {

@@ -1,3 +1,4 @@
+export * from './chat.ts'
 export * from './client.ts'
 export * from './factories.ts'
 export * from './files.ts'

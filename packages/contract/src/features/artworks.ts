@@ -1,3 +1,4 @@
+import { limits } from '@printmarket/domain'
 import { z } from 'zod'
 import { id, instant, requiredText } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
@@ -28,7 +29,7 @@ export const artworkRoutes = {
     path: '/artworks',
     summary: 'Upload a PDF, PNG or JPG of up to 20 MB',
     access: 'account',
-    upload: true,
+    upload: limits.artworkBytes,
     reply: artwork,
   },
   listArtworks: {

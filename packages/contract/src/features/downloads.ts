@@ -22,4 +22,18 @@ export const downloadRoutes = {
     access: 'account',
     reply: 'file',
   },
+  getMessageImage: {
+    method: 'GET',
+    path: '/messages/:id/image',
+    summary: 'A message’s picture, up to 1,600 px',
+    access: 'account',
+    reply: 'file',
+  },
+  getMessageThumbnail: {
+    method: 'GET',
+    path: '/messages/:id/thumbnail',
+    summary: 'A message’s picture, up to 400 px',
+    access: 'account',
+    reply: 'file',
+  },
 } as const satisfies Record<string, Route>

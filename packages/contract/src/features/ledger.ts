@@ -7,9 +7,11 @@ const walletEntry = z.object({
   id,
   /** Negative where money left the wallet. */
   amount: paise,
-  /** A `refund` with no order is a payment that came after its checkout had ended. */
+  /** With no order, a `payment` is for a design plan and a `refund` is money that came too late. */
   kind: z.enum(['topup', 'payment', 'refund', 'credit']),
   order: z.object({ id, number: z.string() }).nullable(),
+  /** Why support gave a credit. */
+  reason: z.string().nullable(),
   at: instant,
 })
 export type WalletEntry = z.input<typeof walletEntry>

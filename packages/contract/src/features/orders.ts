@@ -44,14 +44,14 @@ const orderEvent = z.object({
 
 export const order = orderSummary.extend({
   /** What the caller is to this order. */
-  viewer: z.enum(['customer', 'seller']),
+  viewer: z.enum(['customer', 'seller', 'support']),
   customerPhone: z.string(),
   /** The shop's number, once it has the order. */
   shopPhone: z.string().nullable(),
   address: address.omit({ id: true }),
   trackingRef: z.string().nullable(),
   rejectReason: z.string().nullable(),
-  /** For the customer: the online payment of the order's checkout. `late` money went to the wallet. */
+  /** Not for the shop: the online payment of the order's checkout. `late` money went to the wallet. */
   payment: z.object({ id, late: z.boolean() }).nullable(),
   events: z.array(orderEvent),
 })

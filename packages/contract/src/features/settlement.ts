@@ -5,12 +5,12 @@ import type { Route } from '../route.ts'
 
 export const payment = z.object({
   id,
-  purpose: z.enum(['order', 'topup']),
+  purpose: z.enum(['order', 'topup', 'plan']),
   amount: paise,
   status: z.enum(['pending', 'succeeded', 'failed']),
-  /** The money came after its checkout had ended, and went to the wallet. */
+  /** The money came too late for what it was meant to buy, and went to the wallet. */
   late: z.boolean(),
-  /** Null for a top-up. */
+  /** Null for a top-up or a plan. */
   checkout: z.object({ orderIds: z.array(id), open: z.boolean(), expiresAt: instant }).nullable(),
 })
 export type Payment = z.input<typeof payment>

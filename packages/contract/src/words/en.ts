@@ -12,7 +12,7 @@ const refusals = {
   too_many_addresses: 'You can keep {{limit}} addresses. Remove one first.',
   too_many_listings: 'A shop can have {{limit}} listings. Remove one first.',
   cart_full: 'A cart holds {{limit}} items. Order or remove some first.',
-  own_shop: 'You cannot order from your own shop.',
+  own_shop: 'This is your own shop, so you cannot order from it or chat with it.',
   unavailable: 'An item is no longer available as you chose it. Remove it or choose again.',
   cart_changed:
     'These items are no longer in your cart. Check Orders: you may have placed them already.',
@@ -36,6 +36,16 @@ const refusals = {
   file_damaged: 'This file is damaged or incomplete. Save it again and upload the new copy.',
   file_too_complex:
     'This file is too heavy to open. Flatten it or lower its resolution, then try again.',
+  image_wrong_type: 'A chat can carry a PNG or JPG picture, and this file is neither.',
+  insufficient_credits:
+    'You do not have enough credits: this takes {{needed}}, and you have {{creditsLeft}}.',
+  support_role_required: 'Only support agents can do that.',
+  read_only_thread: 'You can read this chat, but not write in it.',
+  own_case: 'This concerns your own wallet, order or shop. Leave it to another agent.',
+  daily_credit_cap: 'You can credit {{left, rupees}} more in this 24 hours.',
+  earnings_too_low:
+    'The shop has {{chargeable, rupees}} of unpaid earnings on this order to charge.',
+  active_orders: 'Your account cannot be deleted while an order is active: {{list}}.',
   try_again: 'We could not do that just now. Please try again.',
   server_fault: 'Something went wrong on our side. Please try again.',
 } satisfies Record<RefusalCode, string>
@@ -68,8 +78,31 @@ const problems = {
   min_qty: 'This shop prints at least {{limit, count}}.',
   line_too_dear: 'One item can cost up to {{limit, rupees}}. Order fewer.',
   back_of_one_side: 'This item is printed on one side, so it takes no artwork for the back.',
+  higher_plan: 'Buy the higher plan to move up to it.',
+  thread_subject: 'Name the order or the shop that this chat is about.',
+  frame: 'Send JSON frames of type auth or ping, with auth first.',
   reason: 'Give a reason.',
   cursor: 'Use the nextCursor of an earlier page of this list.',
 }
 
-export const en = { refusals, problems }
+const pushes = {
+  order: 'Order {{number}}',
+  status: {
+    placed: 'New order from {{customerName}} for {{total, rupees}}.',
+    accepted: '{{shopName}} has accepted your order.',
+    printing: '{{shopName}} is printing your order.',
+    ready: 'Your order is printed and ready to send.',
+    shipped: 'Your order is on its way.',
+    delivered: 'Your order has been delivered.',
+    rejected: '{{shopName}} could not take your order.',
+    cancelled: 'This order has been cancelled.',
+  },
+  wallet: 'Money in your wallet',
+  refund: '{{amount, rupees}} has been refunded to your wallet.',
+  late: 'Your payment of {{amount, rupees}} came too late, so it is in your wallet.',
+  credit: 'Support has added {{amount, rupees}} to your wallet.',
+  support: 'Support',
+  photo: 'Sent a photo',
+}
+
+export const en = { refusals, problems, pushes }

@@ -2,7 +2,7 @@ import type { Role } from '@printmarket/contract'
 import { type RawBuilder, sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
-import { anyOf, type Db, type Trx } from '../../platform/database/index.ts'
+import { anyOf, type Db, type Row, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 
 type Profile = { role: Role; name: string; phone: string }
@@ -15,7 +15,7 @@ const callerColumns = [
   sql<string | null>`(select id from shops where user_id = users.id)`.as('shopId'),
 ] as const
 
-function rolesWith(role: Role): RawBuilder<Role[]> {
+export function rolesWith(role: Role): RawBuilder<Role[]> {
   return sql`case when ${role} = any(users.roles) then users.roles else array_append(users.roles, ${role}) end`
 }
 
@@ -59,18 +59,31 @@ export function updateProfile(
 }
 
 /** Makes one person's changes take turns, so that a limit counted under this lock holds. */
-export async function lockAccount(trx: Trx, userId: string): Promise<void> {
-  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute()
+export function lockAccount(trx: Trx, userId: string): Promise<Row<'users'>> {
+  return trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow()
 }
 
-/** Keeps a customer's account and those of these shops as they are until the transaction ends. */
-export async function holdAccounts(trx: Trx, customerId: string, shopIds: string[]): Promise<void> {
+/**
+ * Keeps a customer's account and those of these shops from being deleted until the transaction ends.
+ * Says whether the customer's still stands.
+ */
+export async function holdAccounts(
+  trx: Trx,
+  customerId: string,
+  shopIds: string[],
+): Promise<boolean> {
   const sellerIds = trx.selectFrom('shops').select('userId').where('id', '=', anyOf(shopIds))
-  await trx
+  const held = await trx
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'googleSub'])
     .where('id', '=', sql<string>`any(array_append(array${sellerIds}, ${customerId}))`)
     .orderBy('id')
     .forShare()
     .execute()
+  return held.some(({ id, googleSub }) => id === customerId && googleSub !== null)
 }

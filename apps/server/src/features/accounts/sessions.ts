@@ -2,6 +2,8 @@ import { hash, randomBytes } from 'node:crypto'
 import { refusal } from '@printmarket/contract'
 import type { Context } from '../../context.ts'
 import type { Identity } from '../../platform/caller.ts'
+import { inTransaction } from '../../platform/database/index.ts'
+import { publish } from '../../platform/events.ts'
 import { DAY_MS, later } from '../../platform/time.ts'
 import { findCaller } from './profile.ts'
 
@@ -47,7 +49,14 @@ async function identifySession(ctx: Context, token: string): Promise<Identity> {
 /** Says who a bearer token belongs to, be it one of ours or a Google ID token. */
 export async function identify(ctx: Context, token: string): Promise<Identity> {
   if (token.startsWith(PREFIX)) return identifySession(ctx, token)
-  const googleSub = await ctx.verifyIdToken(token)
+  const { sub: googleSub, issuedAt } = await ctx.verifyIdToken(token)
+  const deletedSince = await ctx.db
+    .selectFrom('deletions')
+    .select('userId')
+    .where('googleSubHash', '=', hash('sha256', googleSub))
+    .where('requestedAt', '>=', issuedAt)
+    .executeTakeFirst()
+  if (deletedSince) throw refusal('signed_out')
   return { googleSub, tokenHash: null, caller: await findCaller(ctx.db, googleSub) }
 }
 
@@ -67,7 +76,11 @@ export async function createSession(ctx: Context, identity: Identity): Promise<s
 }
 
 export async function endSession(ctx: Context, { tokenHash }: Identity): Promise<void> {
-  if (tokenHash) await ctx.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute()
+  if (!tokenHash) return
+  await inTransaction(ctx.db, async (trx) => {
+    await trx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute()
+    await publish(trx, { kind: 'recheck', tokenHash })
+  })
 }
 
 export async function forgetExpiredSessions(ctx: Context): Promise<void> {

@@ -9,6 +9,7 @@ import {
   checkoutOf,
   newCustomer,
   newSeller,
+  photo,
   upload,
 } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
@@ -18,16 +19,6 @@ const customer = await newCustomer(origin)
 
 const bytesOf = async (response: Promise<Response>) =>
   Buffer.from(await (await response).arrayBuffer())
-const photo = (width: number, height: number) =>
-  sharp({
-    create: {
-      width,
-      height,
-      channels: 3,
-      background: 'grey',
-      noise: { type: 'gaussian', mean: 128, sigma: 30 },
-    },
-  })
 
 test('the shop downloads the customer’s very bytes, even after they leave the library', async () => {
   const [seller, buyer, pdf] = [

@@ -1,2 +1,3 @@
-export { artworkCards } from './library.ts'
+export { artworkCards, findArtwork } from './library.ts'
 export { artworkEndpoints } from './routes.ts'
+export { artworkData } from './personal-data.ts'

@@ -1,14 +1,11 @@
-import { Refusal, refusal } from '@printmarket/contract'
-import type { Inspected } from '@printmarket/print'
+import { refusal } from '@printmarket/contract'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { inTransaction } from '../../platform/database/index.ts'
 import type { Upload } from '../../platform/http/endpoint.ts'
 import { newId } from '../../platform/ids.ts'
-import { recordFiles, writeFile } from '../files/index.ts'
+import { inspect, recordFiles, writeFile } from '../files/index.ts'
 import { type Artwork, artworkColumns } from './library.ts'
-
-const INSPECT_TIMEOUT_MS = 20_000
 
 const formats = {
   pdf: { mediaType: 'application/pdf', extension: 'pdf' },
@@ -24,23 +21,14 @@ function titleOf(fileName: string): string {
   return stem.slice(0, 80).toWellFormed().trim() || 'Artwork'
 }
 
-async function inspect(ctx: Context, bytes: Uint8Array): Promise<Inspected> {
-  const result = await ctx.workers
-    .run('inspectUpload', [bytes], INSPECT_TIMEOUT_MS)
-    .catch((error: unknown) => {
-      // The file used up its worker's time or memory.
-      throw error instanceof Refusal ? error : refusal('file_too_complex')
-    })
-  if (typeof result === 'string') throw refusal(`file_${result}`)
-  return result
-}
-
 export async function uploadArtwork(
   ctx: Context,
   caller: Caller,
   upload: Upload,
 ): Promise<Artwork> {
-  const { thumbnail, preview, ...facts } = await inspect(ctx, upload.bytes)
+  const inspected = await inspect(ctx, upload.bytes)
+  if (typeof inspected === 'string') throw refusal(`file_${inspected}`)
+  const { thumbnail, preview, ...facts } = inspected
   const { mediaType, extension } = formats[facts.format]
   const files = await Promise.all([
     writeFile(ctx, caller.id, mediaType, upload.bytes),

@@ -20,7 +20,7 @@ export function placeOrders(
 ): Promise<Output<typeof routes.placeOrders>> {
   return once(ctx, attempt, async (trx) => {
     const shopIds = deliveries.map((delivery) => delivery.sellerId)
-    await holdAccounts(trx, caller.id, shopIds)
+    if (!(await holdAccounts(trx, caller.id, shopIds))) throw refusal('signed_out')
     const { id: _, ...address } = await findAddress(trx, caller, addressId)
     const groups = await takeFromCart(ctx, trx, caller, shopIds)
     const drafts = deliveries.map(({ sellerId, method }) => {

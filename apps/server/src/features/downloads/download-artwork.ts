@@ -1,12 +1,13 @@
+import { sql } from 'kysely'
 import type { Context } from '../../context.ts'
-import type { Caller } from '../../platform/caller.ts'
+import { type Caller, isAgent } from '../../platform/caller.ts'
 import type { Db, Row } from '../../platform/database/index.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import { notFound } from '../../platform/validation.ts'
 import { openFile } from '../files/index.ts'
 import { visibleTo } from '../orders/index.ts'
 
-/** An artwork is for its owner, and for whoever may see an order that uses it. */
+/** An artwork is for its owner, for whoever may see an order that uses it, and once reported for support. */
 function findReadable(db: Db, caller: Caller, id: string): Promise<Row<'artworks'>> {
   const orders = db
     .selectFrom('orders')
@@ -17,11 +18,16 @@ function findReadable(db: Db, caller: Caller, id: string): Promise<Row<'artworks
       'in',
       db.selectFrom('orderArtworks').select('orderId').where('artworkId', '=', id),
     )
+  const reports = db
+    .selectFrom('reports')
+    .select('kind')
+    .where('targetId', '=', id)
+    .where(sql.lit(isAgent(caller)))
   return db
     .selectFrom('artworks')
     .selectAll()
     .where('id', '=', id)
-    .where((eb) => eb.or([eb('userId', '=', caller.id), eb.exists(orders)]))
+    .where((eb) => eb.or([eb('userId', '=', caller.id), eb.exists(orders), eb.exists(reports)]))
     .executeTakeFirstOrThrow(notFound)
 }
 

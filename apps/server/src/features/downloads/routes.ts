@@ -1,8 +1,15 @@
 import { routes } from '@printmarket/contract'
 import { endpoint } from '../../platform/http/endpoint.ts'
 import { downloadArtwork, pictureOfArtwork } from './download-artwork.ts'
+import { downloadChatImage } from './download-chat-image.ts'
 
 export const downloadEndpoints = [
+  endpoint(routes.getMessageImage, (ctx, { caller, id }) =>
+    downloadChatImage(ctx, caller, id, 'id'),
+  ),
+  endpoint(routes.getMessageThumbnail, (ctx, { caller, id }) =>
+    downloadChatImage(ctx, caller, id, 'thumbnailId'),
+  ),
   endpoint(routes.getArtworkFile, (ctx, { caller, id }) => downloadArtwork(ctx, caller, id)),
   endpoint(routes.getArtworkThumbnail, (ctx, { caller, id }) =>
     pictureOfArtwork(ctx, caller, id, 'thumbnailId'),

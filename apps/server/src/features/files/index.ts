@@ -1,1 +1,2 @@
-export { openFile, recordFiles, writeFile } from './store.ts'
+export { inspect } from './inspect.ts'
+export { eraseFiles, openFile, recordFiles, writeFile } from './store.ts'

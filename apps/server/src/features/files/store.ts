@@ -38,3 +38,9 @@ export async function openFile(ctx: Context, id: string): Promise<FileReply> {
     content: await ctx.disk.getStream(keyOf(file)),
   }
 }
+
+/** For an owner whose records no longer name any file. It also takes files that no row ever named. */
+export async function eraseFiles(ctx: Context, ownerId: string): Promise<void> {
+  await ctx.disk.deleteAll(ownerId)
+  await ctx.db.deleteFrom('files').where('ownerId', '=', ownerId).execute()
+}

@@ -1,3 +1,4 @@
+export { unpaidEarnings, walletBalance } from './balances.ts'
 export { ledgerEndpoints } from './routes.ts'
 export { transfer } from './transfer.ts'
-export { lockWallet } from './wallet.ts'
+export { ledgerData, lockWallet } from './wallet.ts'

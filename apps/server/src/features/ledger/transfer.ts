@@ -1,12 +1,19 @@
 import type { Paise } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Row, Trx } from '../../platform/database/index.ts'
+import { publish } from '../../platform/events.ts'
 
 /**
  * Money comes in from the `gateway`, and rests in a person's `wallet` or is held for an `order`
  * until it goes back or becomes a shop's `earnings` and the operator's `commission`.
+ * The operator takes in what is paid for `plans`, and pays support's credits out of `goodwill`.
  */
-export type Account = 'gateway' | 'commission' | `${'wallet' | 'order' | 'earnings'}:${string}`
+export type Account =
+  | 'gateway'
+  | 'commission'
+  | 'plans'
+  | 'goodwill'
+  | `${'wallet' | 'order' | 'earnings'}:${string}`
 
 export type Transfer = {
   /** Unique to the event that moves the money. A second transfer with it fails its transaction. */
@@ -49,6 +56,8 @@ export async function transfer(
       )
       .execute()
   }
+  const owner = payer ?? payee
+  if (owner) await publish(trx, { kind: 'live', to: [owner], event: { type: 'wallet' } })
   const transferId = sql<number>`(select id from recorded)`
   await trx
     .with('recorded', (db) => db.insertInto('ledgerTransfers').values(details).returning('id'))

@@ -1,9 +1,12 @@
 import type { PageQuery, routes } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
+import { sql } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db, Trx } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { serialBefore, toPage } from '../../platform/paging.ts'
+import type { PersonalData } from '../../platform/personal-data.ts'
+import { walletBalance } from './balances.ts'
 
 /** The balance, which nothing else can spend until the transaction ends. */
 export async function lockWallet(trx: Trx, userId: string): Promise<Paise> {
@@ -25,18 +28,25 @@ export async function readWallet(
     .selectFrom('ledgerEntries as entry')
     .innerJoin('ledgerTransfers as transfer', 'transfer.id', 'entry.transferId')
     .leftJoin('orders', 'orders.id', 'transfer.orderId')
-    .select(['transfer.id', 'amount', 'kind', 'at', 'orderId', 'orders.number'])
+    .leftJoin('supportCredits as credit', (join) =>
+      join.on('credit.id', '=', sql`substring(reference from '^credit:(.*)')`),
+    )
+    .select([
+      'transfer.id',
+      'entry.amount',
+      'kind',
+      'transfer.at',
+      'orderId',
+      'orders.number',
+      'reason',
+    ])
     .$narrowType<{ kind: 'topup' | 'payment' | 'refund' | 'credit' }>()
     .where('account', '=', `wallet:${caller.id}`)
     .where('transferId', '<', serialBefore(cursor))
     .orderBy('transferId', 'desc')
     .limit(limit + 1)
     .execute()
-  const wallet = await db
-    .selectFrom('wallets')
-    .select('balance')
-    .where('userId', '=', caller.id)
-    .executeTakeFirst()
+
   const page = toPage(
     entries,
     limit,
@@ -47,5 +57,19 @@ export async function readWallet(
       order: orderId && number ? { id: orderId, number } : null,
     }),
   )
-  return { balance: wallet?.balance ?? 0, ...page }
+  return { balance: await walletBalance(db, caller.id), ...page }
+}
+
+export const ledgerData: PersonalData = {
+  export: async (db, { id }) => ({
+    wallet: await db
+      .selectFrom('ledgerEntries')
+      .innerJoin('ledgerTransfers', 'id', 'transferId')
+      .select(['kind', 'amount', 'orderId', 'at'])
+      .where('account', '=', `wallet:${id}`)
+      .orderBy('id')
+      .execute(),
+  }),
+  // The ledger holds ids and amounts, and nothing to erase.
+  erase: async () => {},
 }

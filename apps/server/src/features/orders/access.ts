@@ -1,5 +1,5 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely'
-import type { Caller } from '../../platform/caller.ts'
+import { type Caller, isAgent } from '../../platform/caller.ts'
 import type { Db, Row, Tables, Trx } from '../../platform/database/index.ts'
 import { notFound } from '../../platform/validation.ts'
 
@@ -12,13 +12,26 @@ export function ofShop(shopId: string | null): Condition {
   return (eb) => eb.and([eb('orders.shopId', '=', shopId ?? ''), eb.ref('orders.shopSees')])
 }
 
+/** Its customer and its shop see an order, and support does once a support thread links it. */
 export function visibleTo(caller: Caller): Condition {
-  return (eb) => eb.or([eb('orders.customerId', '=', caller.id), ofShop(caller.shopId)(eb)])
+  return (eb) => {
+    const linked = eb
+      .selectFrom('threads')
+      .select('threads.id')
+      .whereRef('threads.orderId', '=', 'orders.id')
+      .where('threads.type', '=', 'support')
+    // An agent who is also the order's shop gets no look at it before it is paid.
+    const asAgent = isAgent(caller)
+      ? [eb.and([eb.exists(linked), eb('orders.shopId', '<>', caller.shopId ?? '')])]
+      : []
+    return eb.or([eb('orders.customerId', '=', caller.id), ofShop(caller.shopId)(eb), ...asAgent])
+  }
 }
 
-/** Nobody orders from their own shop, so the caller is never both. */
-export function actorOf(caller: Caller, order: OrderRow): 'customer' | 'seller' {
-  return order.customerId === caller.id ? 'customer' : 'seller'
+/** To their own order or shop, an agent is a customer or a seller like any other. */
+export function actorOf(caller: Caller, order: OrderRow): 'customer' | 'seller' | 'support' {
+  if (order.customerId === caller.id) return 'customer'
+  return order.shopId === caller.shopId ? 'seller' : 'support'
 }
 
 export function findOrder(db: Db, caller: Caller, id: string): Promise<OrderRow> {

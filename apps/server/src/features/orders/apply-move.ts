@@ -1,7 +1,9 @@
 import { isPrepaid, type Transition } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
+import { logAction } from '../../platform/audit-log.ts'
 import type { Trx } from '../../platform/database/index.ts'
 import type { OrderRow } from './access.ts'
+import { announceStatus } from './announce.ts'
 import { payShop, refundCustomer } from './order-money.ts'
 
 export type MoveDetails = { byUserId: string | null; note: string; trackingRef?: string }
@@ -42,5 +44,13 @@ export async function applyMove(
     .execute()
   if (money === 'refund') await refundCustomer(ctx, trx, order)
   if (money === 'earn') await payShop(ctx, trx, order)
+  if (move.by === 'support')
+    await logAction(trx, {
+      actorId: byUserId,
+      action: 'cancel_order',
+      subjectId: order.id,
+      at: ctx.now(),
+    })
+  await announceStatus(ctx, trx, moved, move.by)
   return moved
 }

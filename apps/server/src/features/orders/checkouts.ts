@@ -6,6 +6,7 @@ import { json, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { HOUR_MS, later, MINUTE_MS } from '../../platform/time.ts'
 import { type OrderRow, ordersOf } from './access.ts'
+import { announceStatus } from './announce.ts'
 import { applyMove, type MoveDetails, updateOrder } from './apply-move.ts'
 import { holdPayment } from './order-money.ts'
 
@@ -92,7 +93,10 @@ export async function recordCheckout(
     .values(orders.map(({ id }) => ({ orderId: id, ...placed })))
     .execute()
   await linkArtworks(trx, orders)
-  if (paymentMethod === 'wallet') for (const order of orders) await holdPayment(ctx, trx, order)
+  for (const order of orders) {
+    if (paymentMethod === 'wallet') await holdPayment(ctx, trx, order)
+    await announceStatus(ctx, trx, order, 'customer')
+  }
   return orders
 }
 
@@ -109,12 +113,13 @@ export async function completeCheckout(
     .where('id', '=', checkoutId)
     .execute()
   for (const order of await ordersOf(trx, checkoutId)) {
-    await updateOrder(trx, order.id, {
+    const paid = await updateOrder(trx, order.id, {
       paymentStatus: 'paid',
       shopSees: true,
       expiresAt: answerBy(ctx),
     })
-    await holdPayment(ctx, trx, order, paymentId)
+    await holdPayment(ctx, trx, paid, paymentId)
+    await announceStatus(ctx, trx, paid, 'customer')
   }
 }
 

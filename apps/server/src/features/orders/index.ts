@@ -1,4 +1,13 @@
-export { type CheckoutRow, lockCheckout, ordersOf, visibleTo } from './access.ts'
+export {
+  actorOf,
+  type CheckoutRow,
+  findOrder,
+  lockCheckout,
+  lockOrder,
+  type OrderRow,
+  ordersOf,
+  visibleTo,
+} from './access.ts'
 export {
   abandonCheckout,
   completeCheckout,
@@ -8,4 +17,5 @@ export {
 } from './checkouts.ts'
 export { orderEndpoints } from './routes.ts'
 export { cancelUnansweredOrders } from './unanswered.ts'
-export { summaryOf } from './views.ts'
+export { detailOf, summaryOf } from './views.ts'
+export { activeOrderNumbers, orderData } from './personal-data.ts'

@@ -2,6 +2,7 @@ import { awaitsOfflinePayment, isActive, isRefundDueFromShop } from '@printmarke
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { actorOf, type OrderRow } from './access.ts'
+import { announceUpdate } from './announce.ts'
 import { updateOrder } from './apply-move.ts'
 import { changeOrder } from './change-order.ts'
 import type { OrderDetail } from './views.ts'
@@ -21,7 +22,7 @@ function record(
     const alreadyRecorded =
       order.paymentMethod === 'offline' && order.paymentStatus === fact.paymentStatus
     if (!alreadyRecorded && !isAllowed(order)) return 'stale_status'
-    await updateOrder(trx, id, fact)
+    await announceUpdate(trx, await updateOrder(trx, id, fact))
   })
 }
 

@@ -60,12 +60,12 @@ export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise
     ...summaryOf(order),
     viewer,
     customerPhone: order.customerPhone,
-    shopPhone: order.shopSees ? seller.phone : null,
+    shopPhone: (order.shopSees && seller.phone) || null,
     address: order.address,
     trackingRef: order.trackingRef,
     rejectReason: events.find((event) => event.status === 'rejected')?.note ?? null,
     payment:
-      viewer === 'customer' && order.paymentMethod === 'online' ? await paymentOf(db, order) : null,
+      viewer !== 'seller' && order.paymentMethod === 'online' ? await paymentOf(db, order) : null,
     events,
   }
 }

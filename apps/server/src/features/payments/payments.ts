@@ -51,17 +51,18 @@ export async function askProvider(
   return provider.confirm(providerRef, claimed)
 }
 
-/** Gives the payment if this is news. A failure can be followed by a success, never the reverse. */
-export function recordOutcome(
+/** Says whether this is news. A failure can be followed by a success, never the reverse. */
+export async function recordOutcome(
   trx: Trx,
   id: string,
   status: 'succeeded' | 'failed',
-): Promise<PaymentRow | undefined> {
-  return trx
+): Promise<boolean> {
+  const changed = await trx
     .updateTable('payments')
     .set({ status })
     .where('id', '=', id)
     .where('status', 'not in', ['succeeded', status])
-    .returningAll()
+    .returning('id')
     .executeTakeFirst()
+  return changed !== undefined
 }

@@ -6,14 +6,26 @@ import { forEachDue } from '../../platform/sweep.ts'
 import { returnToCart } from '../cart/index.ts'
 import { abandonCheckout, type CheckoutRow, lockCheckout } from '../orders/index.ts'
 
-/** Applies a locked checkout's deadline. Gives the checkout if it can still be paid. */
+/** An unpaid order does not exist for its shop, so it cannot have stopped the shop's owner from leaving. */
+async function hasLostAShop(trx: Trx, { id }: CheckoutRow): Promise<boolean> {
+  const gone = await trx
+    .selectFrom('orders')
+    .innerJoin('shops', 'shops.id', 'shopId')
+    .innerJoin('deletions', 'deletions.userId', 'shops.userId')
+    .select('shops.id')
+    .where('checkoutId', '=', id)
+    .executeTakeFirst()
+  return gone !== undefined
+}
+
+/** Gives a locked checkout if it can still be paid. If its time is up or a shop has left, ends it. */
 export async function stillOpen(
   ctx: Context,
   trx: Trx,
   checkout: CheckoutRow | undefined,
 ): Promise<CheckoutRow | undefined> {
   if (checkout?.status !== 'open') return undefined
-  if (ctx.now() < checkout.expiresAt) return checkout
+  if (ctx.now() < checkout.expiresAt && !(await hasLostAShop(trx, checkout))) return checkout
   const orders = await abandonCheckout(ctx, trx, checkout.id, lapse, {
     byUserId: null,
     note: 'unpaid',

@@ -30,11 +30,17 @@ export async function readPayment(ctx: Context, caller: Caller, id: string): Pro
     .selectAll()
     .where('paymentId', '=', id)
     .executeTakeFirst()
-  if (!checkout) return { id, purpose, amount, status, late: false, checkout: null }
+  const refunded = await ctx.db
+    .selectFrom('ledgerTransfers')
+    .select('id')
+    .where('paymentId', '=', id)
+    .where('kind', '=', 'refund')
+    .executeTakeFirst()
+  const late = refunded !== undefined
+  if (!checkout) return { id, purpose, amount, status, late, checkout: null }
   const { expiresAt } = checkout
   const orderIds = (await ordersOf(ctx.db, checkout.id)).map((order) => order.id)
   const open = checkout.status === 'open' && ctx.now() < expiresAt
-  const late = status === 'succeeded' && checkout.status === 'abandoned'
   return { id, purpose, amount, status, late, checkout: { orderIds, open, expiresAt } }
 }
 
@@ -44,7 +50,8 @@ export async function confirmPayment(
   id: string,
   claimed: PaymentOutcome | undefined,
 ): Promise<Payment> {
-  const outcome = await askProvider(ctx, await findPayment(ctx.db, caller, id), claimed)
-  if (outcome !== 'pending') await settlePayment(ctx, id, outcome)
+  const payment = await findPayment(ctx.db, caller, id)
+  const outcome = await askProvider(ctx, payment, claimed)
+  if (outcome !== 'pending') await settlePayment(ctx, payment, outcome)
   return readPayment(ctx, caller, id)
 }

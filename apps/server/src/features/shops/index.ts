@@ -1,3 +1,4 @@
 export { createListing } from './listings/edit-listings.ts'
 export { shopEndpoints } from './routes.ts'
-export { createShop, updateShop } from './shop.ts'
+export { createShop, findShop, updateShop } from './shop.ts'
+export { shopData } from './personal-data.ts'

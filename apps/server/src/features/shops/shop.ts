@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
+import { publish } from '../../platform/events.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { refreshOffers } from './offers/refresh-offers.ts'
@@ -21,11 +22,14 @@ export const shopColumns = [
   'ratingCount',
 ] as const
 
+/** A shop goes with its owner's account. */
 export function findShop(db: Db, id: string): Promise<Shop> {
   return db
     .selectFrom('shops')
+    .innerJoin('users', 'users.id', 'userId')
     .select([...shopColumns, 'paused'])
-    .where('id', '=', id)
+    .where('shops.id', '=', id)
+    .where('googleSub', 'is not', null)
     .executeTakeFirstOrThrow(notFound)
 }
 
@@ -50,14 +54,16 @@ export function createShop(
 ): Promise<Shop> {
   if (!caller.roles.includes('seller')) throw refusal('seller_role_required')
   const id = newId()
-  return changeShop(ctx, id, (trx) =>
-    trx
+  return changeShop(ctx, id, async (trx) => {
+    // The owner's sockets must now hear the shop's events too.
+    await publish(trx, { kind: 'recheck', userId: caller.id })
+    return trx
       .insertInto('shops')
       .values({ id, userId: caller.id, ...input })
       .onConflict((conflict) => conflict.doNothing())
       .returning([...shopColumns, 'paused'])
-      .executeTakeFirstOrThrow(() => refusal('shop_exists')),
-  )
+      .executeTakeFirstOrThrow(() => refusal('shop_exists'))
+  })
 }
 
 export function updateShop(ctx: Context, id: string, change: Partial<Shop>): Promise<Shop> {

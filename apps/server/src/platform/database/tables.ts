@@ -1,9 +1,11 @@
 import type {
   Address,
   ArtworkCard,
+  Message,
   OrderItem,
   Payment,
   Role,
+  Thread,
   WalletEntry,
 } from '@printmarket/contract'
 import type {
@@ -13,12 +15,15 @@ import type {
   Options,
   OrderState,
   OrderStatus,
+  PaidPlan,
   Paise,
   Point,
   PriceList,
   Product,
+  Subscription,
 } from '@printmarket/domain'
 import type { Generated, GeneratedAlways, Selectable } from 'kysely'
+import type { PushContent } from '../../adapters/expo-push.ts'
 
 /** The tables that `migrations/` makes, with their names in camel case. */
 export type Tables = {
@@ -34,7 +39,7 @@ export type Tables = {
 
   users: {
     id: string
-    googleSub: string
+    googleSub: string | null
     name: string
     phone: string
     roles: Role[]
@@ -42,6 +47,22 @@ export type Tables = {
   }
   sessions: { tokenHash: string; googleSub: string; expiresAt: Date }
   addresses: Address & { userId: string }
+  deletions: {
+    userId: string
+    requestedAt: Date
+    eraseAt: Date | null
+    googleSubHash: string | null
+    phone: string | null
+  }
+  pushTokens: { token: string; userId: string; sessionHash: string | null }
+  pushes: {
+    id: GeneratedAlways<number>
+    token: string
+    content: PushContent | null
+    ticketId: string | null
+    attempts: Generated<number>
+    dueAt: Date
+  }
 
   categories: Category & { sort: number }
   products: Product & { sort: number }
@@ -157,6 +178,44 @@ export type Tables = {
   }
   ledgerEntries: { account: string; transferId: number; amount: Paise }
   wallets: { userId: string; balance: Paise }
+
+  subscriptions: Subscription & { userId: string }
+  planPurchases: { paymentId: string; plan: PaidPlan }
+
+  threads: Pick<Thread, 'id' | 'type' | 'status'> & {
+    openerId: string
+    shopId: string | null
+    orderId: string | null
+    lastSeq: Generated<number>
+    openerReadSeq: Generated<number>
+    responderReadSeq: Generated<number>
+    openedAt: Date
+    lastMessageAt: Date
+  }
+  chatImages: { id: string; thumbnailId: string; ownerId: string; aspect: number }
+  messages: Omit<Message, 'imageUrl' | 'imageAspect' | 'at'> & { imageId: string | null; at: Date }
+  reports: {
+    threadId: string
+    kind: 'shop' | 'message' | 'design'
+    targetId: string
+    targetThreadId: string | null
+  }
+  supportCredits: {
+    id: string
+    threadId: string
+    agentId: string
+    amount: Paise
+    chargedToShop: boolean
+    reason: string
+    at: Date
+  }
+  auditLog: {
+    id: GeneratedAlways<number>
+    actorId: string | null
+    action: 'cancel_order' | 'credit_wallet' | 'close_thread' | 'grant_support' | 'revoke_support'
+    subjectId: string
+    at: Date
+  }
 }
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>

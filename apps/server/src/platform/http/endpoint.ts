@@ -16,13 +16,13 @@ export type FileReply = {
 }
 
 /** A request after its checks, with just the parts that its route declares. */
-export type Input<R extends Route> = { id: string } & (R['access'] extends 'account'
+export type Input<R extends Route> = { id: string } & (R['access'] extends 'account' | 'support'
   ? { caller: Caller }
   : unknown) &
-  (R['access'] extends 'identity' ? { identity: Identity } : unknown) &
+  (R['access'] extends 'public' ? unknown : { identity: Identity }) &
   (R extends { query: z.ZodType } ? { query: z.output<R['query']> } : unknown) &
   (R extends { body: z.ZodType } ? { body: z.output<R['body']> } : unknown) &
-  (R extends { upload: true } ? { upload: Upload } : unknown) &
+  (R extends { upload: number } ? { upload: Upload } : unknown) &
   (R extends { idempotent: true } ? { attempt: Attempt } : unknown)
 
 export type Output<R extends Route> = R extends { reply: z.ZodType }

@@ -10,12 +10,11 @@ import { create as contentDisposition } from 'content-disposition'
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 import type { Context } from '../../context.ts'
-import type { Identity } from '../caller.ts'
+import type { Identify, Identity } from '../caller.ts'
 import type { Endpoint, FileReply } from './endpoint.ts'
 import { readUpload } from './upload.ts'
 
 type Request = FastifyRequest<{ Params: { id?: string }; Headers: { 'idempotency-key'?: string } }>
-type Identify = (ctx: Context, token: string) => Promise<Identity>
 
 const idempotencyHeader = z.looseObject({ 'idempotency-key': requiredText(200) })
 
@@ -34,7 +33,7 @@ function schemaOf(route: Route): FastifySchema {
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
     ...(route.idempotent && { headers: idempotencyHeader }),
-    ...(route.upload && { consumes: ['multipart/form-data'] }),
+    ...(route.upload !== undefined && { consumes: ['multipart/form-data'] }),
   }
 }
 
@@ -60,7 +59,9 @@ export function mount(
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
     if (!token) throw refusal('signed_out')
     const identity = await identify(ctx, token)
-    if (route.access === 'account' && !identity.caller) throw refusal('profile_required')
+    if (route.access !== 'identity' && !identity.caller) throw refusal('profile_required')
+    if (route.access === 'support' && !identity.caller?.roles.includes('support'))
+      throw refusal('support_role_required')
     request.setDecorator('identity', identity)
   }
 
@@ -73,7 +74,7 @@ export function mount(
       userId: caller?.id,
       route: route.path,
       key: headers['idempotency-key'],
-      body,
+      body: [params.id, body],
     }
     const parts = {
       identity,
@@ -81,7 +82,7 @@ export function mount(
       query,
       body,
       attempt,
-      upload: route.upload && (await readUpload(request)),
+      upload: route.upload && (await readUpload(request, route.upload)),
     }
     return { id: params.id ?? '', ...parts }
   }

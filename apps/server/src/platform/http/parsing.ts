@@ -1,12 +1,11 @@
 import multipart from '@fastify/multipart'
-import { limits } from '@printmarket/domain'
 import type { FastifyInstance } from 'fastify'
 import type { z } from 'zod'
 import { refusalOfIssues } from '../validation.ts'
 
 /** How bodies are read, checked and written. */
 export async function setUpParsing(app: FastifyInstance): Promise<void> {
-  await app.register(multipart, { limits: { fileSize: limits.artworkBytes, files: 1, fields: 10 } })
+  await app.register(multipart, { limits: { files: 1, fields: 10 } })
 
   // Many clients send the JSON content type on every request, even one that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error')

@@ -1,18 +1,19 @@
 import { invalidField, refusal } from '@printmarket/contract'
-import { limits } from '@printmarket/domain'
 import type { FastifyRequest } from 'fastify'
 import type { Upload } from './endpoint.ts'
 
-async function firstFile(request: FastifyRequest): Promise<Upload | null> {
-  const part = request.isMultipart() ? await request.file() : undefined
+async function firstFile(request: FastifyRequest, maxBytes: number): Promise<Upload | null> {
+  const part = request.isMultipart()
+    ? await request.file({ limits: { fileSize: maxBytes } })
+    : undefined
   return part?.fieldname === 'file' ? { name: part.filename, bytes: await part.toBuffer() } : null
 }
 
 /** The form's `file`. Whatever stops it being read, such as a form that breaks off, is the sender's. */
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  const upload = await firstFile(request).catch((error: Error) => {
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  const upload = await firstFile(request, maxBytes).catch((error: Error) => {
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? refusal('file_too_large', { limitMb: limits.artworkBytes / 1024 / 1024 })
+      ? refusal('file_too_large', { limitMb: maxBytes / 1024 / 1024 })
       : refusal('bad_request', { detail: error.message })
   })
   if (!upload) throw invalidField('file', 'required')

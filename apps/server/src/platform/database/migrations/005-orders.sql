@@ -19,6 +19,7 @@ create table payments (
   status text not null,
   created_at timestamptz not null
 );
+create index on payments (user_id);
 
 -- Only a checkout that is paid online is ever open. It ends completed or abandoned.
 create table checkouts (
@@ -72,6 +73,7 @@ create table order_events (
   at timestamptz not null
 );
 create index on order_events (order_id, id);
+create index on order_events (by_user_id) where note <> '';
 
 create table order_artworks (
   artwork_id id not null references artworks,

@@ -7,6 +7,8 @@ create table ledger_transfers (
   payment_id id references payments,
   at timestamptz not null
 );
+create index on ledger_transfers (order_id);
+create index on ledger_transfers (payment_id);
 
 create table ledger_entries (
   account text collate "C" not null,
@@ -14,6 +16,7 @@ create table ledger_entries (
   amount int8 not null check (amount <> 0),
   primary key (account, transfer_id)
 );
+create index on ledger_entries (transfer_id);
 
 -- The only running balance. Accounts that every order touches keep none, and so need no lock.
 create table wallets (
@@ -21,12 +24,12 @@ create table wallets (
   balance int8 not null check (balance >= 0)
 );
 
-create function refuse_ledger_change() returns trigger language plpgsql as $$
+create function refuse_change() returns trigger language plpgsql as $$
 begin
-  raise exception 'The ledger is append-only';
+  raise exception '% is append-only', tg_table_name;
 end $$;
 
 create trigger append_only before update or delete or truncate on ledger_transfers
-  execute function refuse_ledger_change();
+  execute function refuse_change();
 create trigger append_only before update or delete or truncate on ledger_entries
-  execute function refuse_ledger_change();
+  execute function refuse_change();

@@ -1,0 +1,21 @@
+import type { Row, Trx } from '../../platform/database/index.ts'
+import { publish } from '../../platform/events.ts'
+import type { PersonalData } from '../../platform/personal-data.ts'
+
+/** Parts a locked account from its Google id, which ends every session and closes every socket. */
+export async function closeAccount(trx: Trx, { id, googleSub }: Row<'users'>): Promise<void> {
+  await trx.deleteFrom('sessions').where('googleSub', '=', googleSub).execute()
+  await trx.updateTable('users').set({ googleSub: null, roles: [] }).where('id', '=', id).execute()
+  await publish(trx, { kind: 'recheck', userId: id })
+}
+
+export const accountData: PersonalData = {
+  export: async (db, { id }) => ({
+    profile: await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
+    addresses: await db.selectFrom('addresses').selectAll().where('userId', '=', id).execute(),
+  }),
+  async erase(trx, { id }) {
+    await trx.deleteFrom('addresses').where('userId', '=', id).execute()
+    await trx.updateTable('users').set({ name: '', phone: '' }).where('id', '=', id).execute()
+  },
+}

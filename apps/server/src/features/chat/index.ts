@@ -1,0 +1,6 @@
+export { findThread, lockThread, type ThreadRow } from './access.ts'
+export { chatData } from './personal-data.ts'
+export { findMessage, loadMessage } from './read-messages.ts'
+export { chatEndpoints } from './routes.ts'
+export { markClosed } from './thread-state.ts'
+export { describeThread, describeThreads } from './views.ts'

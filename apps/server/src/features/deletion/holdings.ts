@@ -1,0 +1,23 @@
+import type { PersonalData } from '../../platform/personal-data.ts'
+import { accountData } from '../accounts/index.ts'
+import { artworkData } from '../artworks/index.ts'
+import { cartData } from '../cart/index.ts'
+import { chatData } from '../chat/index.ts'
+import { ledgerData } from '../ledger/index.ts'
+import { notificationData } from '../notifications/index.ts'
+import { orderData } from '../orders/index.ts'
+import { shopData } from '../shops/index.ts'
+import { subscriptionData } from '../subscriptions/index.ts'
+
+/** Every feature that holds personal data. Whatever refers to a record comes before that record's feature. */
+export const holdings: PersonalData[] = [
+  accountData,
+  notificationData,
+  cartData,
+  chatData,
+  orderData,
+  artworkData,
+  shopData,
+  subscriptionData,
+  ledgerData,
+]

@@ -1,0 +1,2 @@
+export { ERASE_ACCOUNTS, eraseAccounts } from './erase-accounts.ts'
+export { deletionEndpoints } from './routes.ts'

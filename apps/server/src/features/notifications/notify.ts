@@ -1,0 +1,32 @@
+import { sql } from 'kysely'
+import type { PushContent } from '../../adapters/expo-push.ts'
+import type { Context } from '../../context.ts'
+import { json, type Trx } from '../../platform/database/index.ts'
+import { publish } from '../../platform/events.ts'
+
+export const SEND_PUSHES = 'send-pushes'
+
+/** Queues a push to each of a person's devices, or of a shop's owner's, in the caller's transaction. */
+export async function notify(
+  ctx: Context,
+  trx: Trx,
+  to: { userId: string } | { shopId: string },
+  content: PushContent,
+): Promise<void> {
+  const userId =
+    'userId' in to
+      ? to.userId
+      : trx.selectFrom('shops').select('userId').where('id', '=', to.shopId)
+  const devices = trx
+    .selectFrom('pushTokens')
+    .select(['token', json(content).as('content'), sql.val(ctx.now()).as('dueAt')])
+    .where('userId', '=', userId)
+    .forKeyShare()
+  const queued = await trx
+    .insertInto('pushes')
+    .columns(['token', 'content', 'dueAt'])
+    .expression(devices)
+    .returning('id')
+    .execute()
+  if (queued.length > 0) await publish(trx, { kind: 'wake', job: SEND_PUSHES })
+}

@@ -1,0 +1,60 @@
+import { say } from '@printmarket/contract'
+import type { Actor } from '@printmarket/domain'
+import type { Context } from '../../context.ts'
+import type { Trx } from '../../platform/database/index.ts'
+import { type Audience, publish } from '../../platform/events.ts'
+import { notify } from '../notifications/index.ts'
+import type { OrderRow } from './access.ts'
+
+function audienceOf(order: OrderRow): Audience {
+  return order.shopSees ? [order.customerId, `shop:${order.shopId}`] : [order.customerId]
+}
+
+function push(
+  ctx: Context,
+  trx: Trx,
+  order: OrderRow,
+  as: 'customer' | 'seller',
+  body: string,
+): Promise<void> {
+  const to = as === 'seller' ? { shopId: order.shopId } : { userId: order.customerId }
+  return notify(ctx, trx, to, {
+    title: say('pushes.order', order),
+    body,
+    data: { screen: 'order', id: order.id, as },
+  })
+}
+
+/** Tells every device of both sides, and pushes to whichever side did not make the move. */
+export async function announceStatus(
+  ctx: Context,
+  trx: Trx,
+  order: OrderRow,
+  by: Actor,
+): Promise<void> {
+  const { id: orderId, status, shopId: sellerId } = order
+  await publish(trx, {
+    kind: 'live',
+    to: audienceOf(order),
+    event: { type: 'order_status', orderId, status, sellerId },
+  })
+  const news = (): string => say(`pushes.status.${status}`, order)
+  if (by !== 'seller' && order.shopSees) await push(ctx, trx, order, 'seller', news())
+  if (order.paymentStatus === 'refunded')
+    await push(
+      ctx,
+      trx,
+      order,
+      'customer',
+      `${news()} ${say('pushes.refund', { amount: order.total })}`,
+    )
+  else if (by !== 'customer') await push(ctx, trx, order, 'customer', news())
+}
+
+export function announceUpdate(trx: Trx, order: OrderRow): Promise<void> {
+  return publish(trx, {
+    kind: 'live',
+    to: audienceOf(order),
+    event: { type: 'order_updated', orderId: order.id },
+  })
+}

@@ -1,0 +1,74 @@
+import type { OrderItem } from '@printmarket/contract'
+import { activeStatuses } from '@printmarket/domain'
+import { sql } from 'kysely'
+import type { Expression, ExpressionBuilder, RawBuilder, SqlBool } from 'kysely'
+import { anyOf, type Db, json, type Tables } from '../../platform/database/index.ts'
+import type { PersonalData, Subject } from '../../platform/personal-data.ts'
+import { ofShop } from './access.ts'
+
+const NO_ADDRESS = { label: '', line: '', city: '', postcode: '', lat: 0, lng: 0 }
+
+function ofEitherSide({
+  id,
+  shopId,
+}: Subject): (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool> {
+  return (eb) => eb.or([eb('customerId', '=', id), ofShop(shopId)(eb)])
+}
+
+function itemsWith(blanks: Partial<OrderItem>): RawBuilder<OrderItem[]> {
+  return sql`(
+    select jsonb_agg(item || ${json(blanks)}::jsonb order by place)
+    from jsonb_array_elements(items) with ordinality as line (item, place)
+  )`
+}
+
+/** The numbers of the orders that a person has yet to see through, as customer or as seller. */
+export async function activeOrderNumbers(db: Db, person: Subject): Promise<string[]> {
+  const orders = await db
+    .selectFrom('orders')
+    .select('number')
+    .where(ofEitherSide(person))
+    .where('status', '=', anyOf(activeStatuses))
+    .orderBy('serial')
+    .execute()
+  return orders.map((order) => order.number)
+}
+
+/** Orders stay, for the other side's accounts, with their products and amounts and nothing of the person. */
+export const orderData: PersonalData = {
+  export: async (db, person) => ({
+    orders: await db
+      .selectFrom('orders')
+      .selectAll()
+      .where(ofEitherSide(person))
+      .orderBy('serial')
+      .execute(),
+  }),
+  async erase(trx, { id, shopId }) {
+    const placed = trx.selectFrom('orders').select('id').where('customerId', '=', id)
+    await trx
+      .updateTable('orders')
+      .set({
+        customerName: '',
+        customerPhone: '',
+        address: json(NO_ADDRESS),
+        trackingRef: null,
+        items: itemsWith({ notes: '', artwork: null, backArtwork: null }),
+      })
+      .where('customerId', '=', id)
+      .execute()
+    await trx
+      .updateTable('orders')
+      .set({ shopName: '', items: itemsWith({ choices: [] }) })
+      .where('shopId', '=', shopId)
+      .execute()
+    await trx.deleteFrom('orderArtworks').where('orderId', 'in', placed).execute()
+    await trx
+      .updateTable('orderEvents')
+      .set({ note: '' })
+      .where('note', '<>', sql.lit(''))
+      .where('actor', '<>', 'system')
+      .where((eb) => eb.or([eb('byUserId', '=', id), eb('orderId', 'in', placed)]))
+      .execute()
+  },
+}

@@ -1,0 +1,84 @@
+import { type PageQuery, refusal, type routes } from '@printmarket/contract'
+import { sql, type SqlBool } from 'kysely'
+import type { Context } from '../../context.ts'
+import { logAction } from '../../platform/audit-log.ts'
+import type { Caller } from '../../platform/caller.ts'
+import { type Db, inTransaction } from '../../platform/database/index.ts'
+import type { Output } from '../../platform/http/endpoint.ts'
+import { momentCursor, readMoment, toPage } from '../../platform/paging.ts'
+import { notFound } from '../../platform/validation.ts'
+import {
+  describeThreads,
+  findThread,
+  lockThread,
+  markClosed,
+  type ThreadRow,
+} from '../chat/index.ts'
+import { actorOf, findOrder, type OrderRow } from '../orders/index.ts'
+
+export type Case = { thread: ThreadRow; order: OrderRow | null }
+
+/** A support thread that this agent may work on: never one about their own wallet, order or shop. */
+export async function findCase(db: Db, agent: Caller, id: string): Promise<Case> {
+  const thread = await findThread(db, agent, id)
+  if (thread.type !== 'support') throw notFound()
+  const order = thread.orderId ? await findOrder(db, agent, thread.orderId) : null
+  if (thread.openerId === agent.id || (order && actorOf(agent, order) !== 'support'))
+    throw refusal('own_case')
+  return { thread, order }
+}
+
+export async function listInbox(
+  db: Db,
+  agent: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Output<typeof routes.listInbox>> {
+  let query = db
+    .selectFrom('threads')
+    .selectAll()
+    .where(sql<SqlBool>`type = 'support' and status = 'open'`)
+    .where('lastSeq', '>', 0)
+    .where('openerId', '<>', agent.id)
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('orders')
+            .select('orders.id')
+            .whereRef('orders.id', '=', 'threads.orderId')
+            .where((own) =>
+              own.or({ 'orders.customerId': agent.id, 'orders.shopId': agent.shopId ?? '' }),
+            ),
+        ),
+      ),
+    )
+  const after = readMoment(cursor)
+  if (after) query = query.where(sql<SqlBool>`(opened_at, id) > (${sql.join(after)})`)
+  const rows = await query
+    .orderBy('openedAt')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute()
+  const describe = await describeThreads(db, agent, rows)
+  return toPage(
+    rows,
+    limit,
+    (row) => momentCursor(row.openedAt, row.id),
+    (row) => ({ ...describe(row), openedAt: row.openedAt }),
+  )
+}
+
+export function closeThread(ctx: Context, agent: Caller, id: string): Promise<void> {
+  return inTransaction(ctx.db, async (trx) => {
+    await findCase(trx, agent, id)
+    const thread = await lockThread(trx, agent, id)
+    if (thread.status === 'closed') return
+    await markClosed(trx, thread)
+    await logAction(trx, {
+      actorId: agent.id,
+      action: 'close_thread',
+      subjectId: id,
+      at: ctx.now(),
+    })
+  })
+}

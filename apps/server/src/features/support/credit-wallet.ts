@@ -1,0 +1,81 @@
+import { type creditInput, invalidField, refusal, say } from '@printmarket/contract'
+import type { Paise } from '@printmarket/domain'
+import { sql } from 'kysely'
+import type { z } from 'zod'
+import type { Context } from '../../context.ts'
+import { logAction } from '../../platform/audit-log.ts'
+import type { Caller } from '../../platform/caller.ts'
+import type { Db, Trx } from '../../platform/database/index.ts'
+import { type Attempt, once } from '../../platform/idempotency.ts'
+import { newId } from '../../platform/ids.ts'
+import { DAY_MS, later } from '../../platform/time.ts'
+import { lockAccount } from '../accounts/index.ts'
+import { transfer, unpaidEarnings } from '../ledger/index.ts'
+import { notify } from '../notifications/index.ts'
+import { lockOrder } from '../orders/index.ts'
+import { type Case, findCase } from './cases.ts'
+
+/** A shop can be made to pay its own customer, out of what that order earned and no more. */
+export async function chargeableToShop(db: Db, { thread, order }: Case): Promise<Paise> {
+  return order?.customerId === thread.openerId ? unpaidEarnings(db, order.shopId, order.id) : 0
+}
+
+async function creditedInLastDay(ctx: Context, trx: Trx, agent: Caller): Promise<Paise> {
+  const { total } = await trx
+    .selectFrom('supportCredits')
+    .select(sql<Paise>`coalesce(sum(amount), 0)::int8`.as('total'))
+    .where('agentId', '=', agent.id)
+    .where('at', '>', later(ctx.now(), -DAY_MS))
+    .executeTakeFirstOrThrow()
+  return total
+}
+
+export function creditWallet(
+  ctx: Context,
+  agent: Caller,
+  attempt: Attempt,
+  threadId: string,
+  { amount, reason, chargeShop }: z.output<typeof creditInput>,
+): Promise<{ id: string }> {
+  const caps = ctx.settings.creditCaps
+  if (amount > caps.each) throw invalidField('amount', 'amount_at_most', { limit: caps.each })
+  return once(ctx, attempt, async (trx) => {
+    await lockAccount(trx, agent.id)
+    const { thread, order } = await findCase(trx, agent, threadId)
+    const left = caps.daily - (await creditedInLastDay(ctx, trx, agent))
+    if (amount > left) throw refusal('daily_credit_cap', { left: Math.max(0, left) })
+    if (chargeShop) {
+      if (order) await lockOrder(trx, order)
+      const chargeable = await chargeableToShop(trx, { thread, order })
+      if (amount > chargeable) throw refusal('earnings_too_low', { chargeable })
+    }
+
+    const [id, at, userId] = [newId(), ctx.now(), thread.openerId]
+    const from = chargeShop && order ? (`earnings:${order.shopId}` as const) : 'goodwill'
+    await transfer(trx, {
+      reference: `credit:${id}`,
+      kind: 'credit',
+      from,
+      to: `wallet:${userId}`,
+      amount,
+      orderId: order?.id,
+      at,
+    })
+    await trx
+      .insertInto('supportCredits')
+      .values({ id, threadId, agentId: agent.id, amount, chargedToShop: chargeShop, reason, at })
+      .execute()
+    await logAction(trx, { actorId: agent.id, action: 'credit_wallet', subjectId: id, at })
+    await notify(
+      ctx,
+      trx,
+      { userId },
+      {
+        title: say('pushes.wallet'),
+        body: say('pushes.credit', { amount }),
+        data: { screen: 'wallet', id, as: 'customer' },
+      },
+    )
+    return { id }
+  })
+}

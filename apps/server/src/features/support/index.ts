@@ -1,0 +1,1 @@
+export { supportEndpoints } from './routes.ts'

@@ -1,0 +1,66 @@
+import { EventEmitter } from 'node:events'
+import type { LiveEvent } from '@printmarket/contract'
+import { sql } from 'kysely'
+import type { Database, Db } from './database/index.ts'
+
+const CHANNEL = 'events'
+const RETRY_MS = 500
+
+/** User ids, `shop:ID` for whoever owns a shop, and `support` for every agent. */
+export type Audience = string[]
+
+/** What one process tells the others. Ids only: a message would not fit in a NOTIFY. */
+export type Notice =
+  | {
+      kind: 'live'
+      to: Audience
+      event: Exclude<LiveEvent, { type: 'message' }> | { type: 'message'; id: string }
+    }
+  /** A token, or every token of a person, has stopped working or now means something else. */
+  | { kind: 'recheck'; tokenHash?: string; userId?: string }
+  | { kind: 'wake'; job: string }
+
+/** Reaches every process when the transaction commits, and none if it rolls back. */
+export async function publish(db: Db, ...notices: Notice[]): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, notice) from unnest(${notices.map((notice) => JSON.stringify(notice))}::text[]) as notice`.execute(
+    db,
+  )
+}
+
+/** After `lost`, notices may have been missed, and `listening` is false until they flow again. */
+export type Events = EventEmitter<{ notice: [Notice]; lost: [] }> &
+  AsyncDisposable & { listening: boolean }
+
+export async function listenForEvents(database: Database): Promise<Events> {
+  let stop: (() => Promise<void>) | undefined
+  let retry: NodeJS.Timeout | undefined
+  let disposed = false
+  const events: Events = Object.assign(new EventEmitter<{ notice: [Notice]; lost: [] }>(), {
+    listening: false,
+    async [Symbol.asyncDispose]() {
+      disposed = true
+      clearTimeout(retry)
+      await stop?.()
+    },
+  })
+
+  function onLost(): void {
+    events.listening = false
+    events.emit('lost')
+    clearTimeout(retry)
+    if (!disposed) retry = setTimeout(() => void listen().catch(onLost), RETRY_MS)
+  }
+
+  async function listen(): Promise<void> {
+    stop = await database.listen(
+      CHANNEL,
+      (payload) => events.emit('notice', JSON.parse(payload)),
+      onLost,
+    )
+    if (disposed) await stop()
+    else events.listening = true
+  }
+
+  await listen()
+  return events
+}
