@@ -1,0 +1,62 @@
+import { existsSync, globSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+
+type Source = { debian: string; setting?: string; otherNames?: string[]; otherFolders?: string[] }
+
+const postgresql = { debian: 'postgresql', otherFolders: ['/usr/lib/postgresql/*/bin'] }
+
+const sources = {
+  chromium: {
+    debian: 'chromium',
+    setting: 'CHROMIUM_PATH',
+    otherNames: ['chromium-browser', 'google-chrome'],
+  },
+  initdb: postgresql,
+  pg_ctl: postgresql,
+  qpdf: { debian: 'qpdf' },
+  pdfinfo: { debian: 'poppler-utils' },
+  pdftoppm: { debian: 'poppler-utils' },
+  gs: { debian: 'ghostscript' },
+  zbarimg: { debian: 'zbar-tools' },
+} satisfies Record<string, Source>
+
+export type Program = keyof typeof sources
+
+function find(program: Program): string | undefined {
+  const { setting, otherNames = [], otherFolders = [] }: Source = sources[program]
+  const chosen = setting && process.env[setting]
+  const folders = [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...globSync(otherFolders).sort().reverse(),
+  ]
+  const candidates = chosen
+    ? [chosen]
+    : [program, ...otherNames].flatMap((name) => folders.map((folder) => join(folder, name)))
+  return candidates.find((path) => existsSync(path))
+}
+
+function missingError(programs: Program[]): Error {
+  const missing: Source[] = programs.map((program) => sources[program])
+  const packages = new Set(missing.map(({ debian }) => debian))
+  return new Error(
+    [
+      `These programs are missing: ${programs.join(', ')}.`,
+      `On Debian or Ubuntu: sudo apt-get install ${[...packages].join(' ')}`,
+      ...missing.flatMap(({ debian, setting }) =>
+        setting ? `For a ${debian} that is not on PATH, set ${setting} to its full path.` : [],
+      ),
+    ].join('\n'),
+  )
+}
+
+/** Names every missing program at once. */
+export function requirePrograms(programs: Program[]): void {
+  const missing = programs.filter((program) => !find(program))
+  if (missing.length > 0) throw missingError(missing)
+}
+
+export function pathOf(program: Program): string {
+  const path = find(program)
+  if (!path) throw missingError([program])
+  return path
+}

@@ -1,0 +1,32 @@
+import { run } from '../run.ts'
+import { ensureWebApp } from '../setup/web-app.ts'
+import { startPostgres } from '../system/postgres.ts'
+import { type Program, requirePrograms } from '../system/programs.ts'
+import { chooseSteps, reportFile, runSteps, vitestArgs } from './steps.ts'
+
+const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
+  postgres: {
+    needs: ['initdb', 'pg_ctl', 'qpdf', 'pdfinfo', 'pdftoppm', 'gs', 'zbarimg'],
+    async work() {
+      using postgres = await startPostgres()
+      await run('vitest', [...vitestArgs('postgres'), 'apps/server/', '.system.test.'], {
+        env: { SYSTEM: '1', TEST_DATABASE_URL: postgres.url },
+      })
+    },
+  },
+  browser: {
+    needs: ['chromium'],
+    async work() {
+      await ensureWebApp()
+      await run('playwright', ['test', '--config', 'e2e', '--reporter=list,json'], {
+        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile('browser') },
+      })
+    },
+  },
+}
+
+export async function testSystem(names: string[]): Promise<void> {
+  const chosen = chooseSteps(steps, names)
+  requirePrograms(chosen.flatMap(([, { needs }]) => needs))
+  await runSteps(chosen.map(([name, { work }]) => [name, work]))
+}
