@@ -1,0 +1,31 @@
+import type { Brief } from '../brief/brief.ts'
+import { type DirectionId, directions } from '../directions/index.ts'
+import { isMotif } from '../ornament/motifs.ts'
+import type { Format } from '../structures/structure.ts'
+import type { Design } from './design.ts'
+import { directionsFor, fontsFor, palettesFor } from './taste.ts'
+
+const CONCEPTS = 4
+
+/** The best directions, with no more than two on the same kind of ground. */
+function varied(ranking: DirectionId[]): DirectionId[] {
+  const kindOf = (id: DirectionId): string => directions[id].ground.replace('white', 'paper')
+  const isThird = (id: DirectionId, index: number): boolean =>
+    ranking.slice(0, index).filter((other) => kindOf(other) === kindOf(id)).length >= 2
+  return ranking.filter((id, index) => !isThird(id, index)).slice(0, CONCEPTS)
+}
+
+/** Four concepts in four art directions, best first. The same brief always gives the same four. */
+export function proposeDesigns({ words, qr, ...wishes }: Brief, format: Format): Design[] {
+  const seed = words.business ?? words.person ?? ''
+  const palettes = palettesFor(wishes, seed)
+  const motifs = wishes.suits.motifs.filter(isMotif)
+  return varied(directionsFor(wishes, seed)).flatMap((template, index) => {
+    const palette = palettes[index % palettes.length]
+    const motif = motifs[index === 2 ? 1 : 0] ?? motifs[0] ?? null
+    const fonts = fontsFor(template, wishes, seed)
+    return palette
+      ? [{ format, words, wishes, template, palette, fonts, motif, ...(qr && { qr }) }]
+      : []
+  })
+}

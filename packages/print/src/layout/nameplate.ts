@@ -1,0 +1,103 @@
+import { contrast, mix } from '../colour/ink.ts'
+import { box, clamp } from '../scene/geometry.ts'
+import { diamond, rect, rule } from '../scene/paths.ts'
+import { fill, stroke } from '../scene/scene.ts'
+import { breakInto, breakToWidth, widestEm } from '../type/break-lines.ts'
+import type { FontPair, Voice } from '../type/font-pairs.ts'
+import { type Block, column, figure, padded } from './block.ts'
+import type { Kit, Setting } from './kit.ts'
+import { paragraph, setLines, SMALLEST_MM } from './paragraph.ts'
+import { briefPitch } from './pitch.ts'
+import { plated } from './plate.ts'
+
+const spacedVoices = new WeakMap<FontPair, Voice>()
+
+/** The pair's strong face in spaced capitals, for the line under a name. */
+export function spacedVoice(fonts: FontPair): Voice {
+  const voice = spacedVoices.get(fonts) ?? { ...fonts.strong, capitals: true, trackingEm: 0.13 }
+  spacedVoices.set(fonts, voice)
+  return voice
+}
+
+/** The fewest lines in which the name is nearly as large as it may be. */
+function breakName(
+  name: string,
+  voice: Voice,
+  most: number,
+  width: number,
+): { lines: string[]; size: number } {
+  const tries = [1, 2, 3, 4].map((count) => {
+    const lines = breakInto(name, voice, count)
+    const size = Math.min(most, width / widestEm(lines, voice))
+    return { lines, size, merit: size * 0.8 ** lines.length }
+  })
+  const best = tries.reduce((one, other) => (other.merit > one.merit ? other : one))
+  if (best.size >= SMALLEST_MM) return best
+  return { lines: breakToWidth(name, voice, width / SMALLEST_MM), size: SMALLEST_MM }
+}
+
+export function divider(kit: Kit, { tone, size, width }: Setting): Block | undefined {
+  if (kit.direction.divider === 'bar') {
+    return figure(size * 2.6, size * 0.4, ({ x, y, w }) => [
+      fill(rect(box(x, y + size * 0.1, w, size * 0.2)), tone.trim),
+    ])
+  }
+  if (kit.direction.divider !== 'diamond') return undefined
+  return figure(Math.min(width, size * 9), size * 0.6, ({ x, y, w, h }) => {
+    const [middle, level, arm] = [x + w / 2, y + h / 2, w / 2 - size * 1.1]
+    const gems = [-0.65, 0, 0.65].map((step) =>
+      diamond(middle + step * size, level, size * (step ? 0.14 : 0.3)),
+    )
+    return [
+      stroke(rule(x, level, arm) + rule(x + w - arm, level, arm), tone.trim, size * 0.055),
+      fill(gems.join(''), tone.trim),
+    ]
+  })
+}
+
+/** The name at up to `most`, and what goes under it. `nameMm` is the size that it reached. */
+export function nameplate(kit: Kit, setting: Setting, most: number): Block & { nameMm: number } {
+  const { words, fonts, direction } = kit
+  const { width, tone, align } = setting
+  const name = words.business ?? ''
+  const measure = width * Math.min(1, 0.92 * kit.scale('business'))
+  const { lines, size: nameMm } = breakName(name, fonts.display, most, measure)
+  const shade = [tone.secondTrim, tone.trim].find((ink) => contrast(ink, tone.heading) > 2.2)
+  const shadow =
+    direction.shadowed && nameMm > 5 ? (shade ?? mix(tone.ground, tone.heading, 0.25)) : undefined
+  const heading = setLines(name, lines, {
+    voice: fonts.display,
+    size: nameMm,
+    ink: tone.heading,
+    align,
+    shadow,
+  })
+
+  const size = Math.max(SMALLEST_MM, clamp(most * 0.27, setting.size * 0.92, setting.size * 1.4))
+  const tradeSetting = { ...setting, size: size * 0.95 * kit.scale('trade') }
+  const voice = (words.trade ?? '').length > 30 ? fonts.strong : spacedVoice(fonts)
+  const trade =
+    words.trade &&
+    (direction.divider === 'plate' && !words.offer
+      ? plated(kit, words.trade, tradeSetting)
+      : paragraph(
+          words.trade,
+          { voice, size: tradeSetting.size, ink: tone.emphasis, align },
+          width,
+        ))
+  const taglineStyle = {
+    voice: fonts.text,
+    size: size * kit.scale('tagline'),
+    ink: tone.text,
+    align,
+  }
+  const tagline = words.tagline && paragraph(words.tagline, taglineStyle, width)
+  const flourish = nameMm > 2.2 * size && divider(kit, { ...setting, size })
+
+  const identity = column(
+    [padded(heading, 0, nameMm * 0.06), flourish, trade, tagline],
+    size * 0.55,
+    align,
+  )
+  return { ...column([identity, briefPitch(kit, { ...setting, size })], size, align), nameMm }
+}

@@ -1,0 +1,49 @@
+import type { Voice } from './font-pairs.ts'
+import { shapeLine } from './shape-line.ts'
+
+/** Words, with a number kept beside the next, so that a phone or a PIN code stays whole. */
+function wordsOf(text: string): string[] {
+  return text.split(/(?<= )(?<!(?:^|[ +])\d{2,5} (?=\d{3,5}\b))(?![-–&·|] )/)
+}
+
+function fillLines(words: string[], voice: Voice, widthEm: number): string[] {
+  const lines: string[] = []
+  let line = ''
+  for (const word of words) {
+    if (line && shapeLine((line + word).trim(), voice).width > widthEm) {
+      lines.push(line.trim())
+      line = ''
+    }
+    line += word
+  }
+  return [...lines, line.trim()]
+}
+
+export function widestEm(lines: string[], voice: Voice): number {
+  return Math.max(...lines.map((line) => shapeLine(line, voice).width))
+}
+
+/** The narrowest setting in at most `count` lines, which is also the most even. */
+function evenOut(words: string[], voice: Voice, count: number, start: string[]): string[] {
+  let best = start
+  for (;;) {
+    const width = widestEm(best, voice)
+    const tighter = fillLines(words, voice, width - 0.01)
+    if (tighter.length > count || widestEm(tighter, voice) >= width) return best
+    best = tighter
+  }
+}
+
+export function breakInto(text: string, voice: Voice, count: number): string[] {
+  return evenOut(wordsOf(text), voice, count, [text])
+}
+
+/** As few even lines as the width allows. An address too long for one breaks at its punctuation. */
+export function breakToWidth(text: string, voice: Voice, widthEm: number): string[] {
+  if (shapeLine(text, voice).width <= widthEm) return [text]
+  const words = wordsOf(text).flatMap((word) =>
+    shapeLine(word.trim(), voice).width > widthEm ? word.split(/(?=[@.])|(?<=[/,_ -])/) : [word],
+  )
+  const lines = fillLines(words, voice, widthEm)
+  return evenOut(words, voice, lines.length, lines)
+}

@@ -1,0 +1,111 @@
+import bidiFactory from 'bidi-js/dist/bidi.mjs'
+import * as hb from 'harfbuzzjs'
+import type { Ink } from '../colour/ink.ts'
+import { fill, type Item, place } from '../scene/scene.ts'
+import { faceFor, isLatin, JOINER } from './coverage.ts'
+import type { Face, Glyph } from './faces.ts'
+import type { Voice } from './font-pairs.ts'
+
+type PlacedGlyph = { glyph: Glyph; x: number; y: number; unitsPerEm: number }
+
+/** A line measured in ems by its ink, which starts at x = 0. */
+export type ShapedLine = { glyphs: PlacedGlyph[]; width: number; ascent: number; descent: number }
+
+type Run = { face: Face; level: number; text: string }
+
+const bidi = bidiFactory()
+const buffer = new hb.Buffer()
+const NO_LIGATURES = [new hb.Feature('liga', 0)]
+
+/** Stretches of one font and one direction, in the order that they are read. */
+function runsOf(text: string, voice: Voice): Run[] {
+  const { levels } = bidi.getEmbeddingLevels(text)
+  const runs: Run[] = []
+  for (const { 0: character, index } of text.matchAll(/./gsu)) {
+    const last = runs.at(-1)
+    const clings =
+      JOINER.test(character) || (/[\p{M} ।॥]/u.test(character) && last?.face.has(character))
+    const face = (clings && last?.face) || faceFor(JOINER.test(character) ? ' ' : character, voice)
+    if (!face) throw new Error(`No font draws "${character}"`)
+    const level = levels[index] ?? 0
+    // One font may hold both Latin and Devanagari, which HarfBuzz must shape apart.
+    const sameScript = !/\p{L}/u.test(character) || isLatin(character) === isLatin(last?.text ?? '')
+    if (last?.face === face && last.level === level && sameScript) last.text += character
+    else runs.push({ face, level, text: character })
+  }
+  return runs
+}
+
+/** Rule L2 of the bidirectional algorithm: each deeper level reverses what it holds. */
+function leftToRight(runs: Run[], level = 0): Run[] {
+  const groups: Run[][] = []
+  for (const run of runs) {
+    const last = groups.at(-1)
+    if (run.level > level && last?.every((each) => each.level > level)) last.push(run)
+    else groups.push([run])
+  }
+  return (level % 2 ? groups.toReversed() : groups).flatMap((group) =>
+    group.some((run) => run.level > level) ? leftToRight(group, level + 1) : group,
+  )
+}
+
+function shape(source: string, voice: Voice): ShapedLine {
+  const latin = isLatin(source)
+  const text =
+    latin && voice.capitals ? source.replace(/[a-zà-öø-þ]/g, (c) => c.toUpperCase()) : source
+  const tracking = latin ? (voice.trackingEm ?? 0) : 0
+  const glyphs: PlacedGlyph[] = []
+  let pen = 0
+  for (const { face, level, text: runText } of leftToRight(runsOf(text, voice))) {
+    buffer.reset()
+    buffer.addText(runText)
+    buffer.setDirection(level % 2 ? hb.Direction.RTL : hb.Direction.LTR)
+    buffer.guessSegmentProperties()
+    hb.shape(face.font, buffer, tracking ? NO_LIGATURES : [])
+    const { unitsPerEm } = face
+    const positions = buffer.getGlyphPositions()
+    for (const [index, { codepoint: id }] of buffer.getGlyphInfos().entries()) {
+      if (id === 0) throw new Error(`A glyph is missing from "${runText}"`)
+      const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {}
+      const glyph = face.glyph(id)
+      const [x, y] = [pen + xOffset / unitsPerEm, yOffset / unitsPerEm]
+      if (glyph.path) glyphs.push({ glyph, x, y, unitsPerEm })
+      pen += xAdvance / unitsPerEm + tracking
+    }
+  }
+  const left = Math.min(pen, ...glyphs.map(({ glyph, x }) => x + glyph.left))
+  return {
+    glyphs: glyphs.map((placed) => ({ ...placed, x: placed.x - left })),
+    width: Math.max(left, ...glyphs.map(({ glyph, x }) => x + glyph.right)) - left,
+    ascent: Math.max(0, ...glyphs.map(({ glyph, y }) => y + glyph.top)),
+    descent: Math.max(0, ...glyphs.map(({ glyph, y }) => -y - glyph.bottom)),
+  }
+}
+
+const REMEMBERED_LINES = 2000
+const shapedBy = new WeakMap<Voice, Map<string, ShapedLine>>()
+
+/** Fitting a layout measures the same lines many times over, so recent ones are remembered. */
+export function shapeLine(text: string, voice: Voice): ShapedLine {
+  const lines = shapedBy.get(voice) ?? new Map<string, ShapedLine>()
+  const known = lines.get(text)
+  if (known) return known
+  if (lines.size >= REMEMBERED_LINES) lines.clear()
+  const line = shape(text, voice)
+  shapedBy.set(voice, lines.set(text, line))
+  return line
+}
+
+export function outlines(
+  line: ShapedLine,
+  x: number,
+  baseline: number,
+  size: number,
+  ink: Ink,
+): Item[] {
+  return line.glyphs.map((placed) => {
+    const scale = size / placed.unitsPerEm
+    const origin = [x + placed.x * size, baseline - placed.y * size] as const
+    return place([scale, 0, 0, -scale, ...origin], fill(placed.glyph.path, ink))
+  })
+}
