@@ -15,8 +15,14 @@ export type Tone = {
   secondTrim: Ink
 }
 
-/** `base` covers most of a design. `band` is the strong colour that stands against it. */
-export type Scheme = Record<'base' | 'band' | 'light' | 'main' | 'deep' | 'accent', Tone>
+export type Scheme = Record<'light' | 'main' | 'deep' | 'accent', Tone> & {
+  /** What covers most of a design. */
+  base: Tone
+  /** A strong colour that stands against the base. */
+  band: Tone
+  /** Dark against a pale base, and pale against any other. */
+  opposite: Tone
+}
 
 type Inks = Record<keyof Palette, Ink> & { text?: Ink; textured: boolean }
 
@@ -42,8 +48,13 @@ function toneOn(wanted: Ink, inks: Inks): Tone {
 
   const tints = isDark
     ? [mix(ground, main, 0.4), mix(ground, deep, 0.22), mix(ground, accent, 0.12)]
-    : [mix(ground, accent, 0.22), mix(ground, main, 0.08), mix(ground, WHITE, 0.25)]
-  const faint = tints.find((ink) => stands(ink, 1.06) && !stands(ink, 1.4) && carriesText(ink))
+    : [
+        mix(ground, accent, 0.14),
+        mix(ground, main, 0.06),
+        mix(ground, main, 0.14),
+        mix(ground, WHITE, 0.25),
+      ]
+  const faint = tints.find((ink) => stands(ink, 1.05) && !stands(ink, 1.3) && carriesText(ink))
   const tint = inks.textured && faint ? faint : ground
 
   const reads = (ink: Ink): boolean => stands(ink, READABLE) && contrast(ink, tint) >= READABLE
@@ -53,9 +64,9 @@ function toneOn(wanted: Ink, inks: Inks): Tone {
     return looksBlack(ink) ? BLACK : ink
   }
   const chosen = inks.text && textInk(inks.text)
-  const [trim = plain, secondTrim = trim] = (
-    isDark ? [accent, main, paper, deep] : [main, accent, deep, paper]
-  ).filter((ink) => stands(ink, 1.35))
+  const trims = isDark ? [accent, main, paper, deep] : [main, accent, deep, paper]
+  const trim = trims.find((ink) => stands(ink, 2)) ?? plain
+  const secondTrim = trims.find((ink) => ink !== trim && stands(ink, 1.35)) ?? trim
 
   return {
     ground,
@@ -85,7 +96,8 @@ export function schemeOf(palette: Palette, { ground, text, textured }: Choices):
   const deep = toneOn(inks.deep, inks)
   const band = contrast(base.ground, deep.ground) > 1.15 ? deep : main
   const light = toneOn(inks.paper, inks)
-  return { base, band, light, main, deep, accent: toneOn(inks.accent, inks) }
+  const opposite = contrast(base.ground, light.ground) > 1.8 ? light : band
+  return { base, band, opposite, light, main, deep, accent: toneOn(inks.accent, inks) }
 }
 
 /** Black and one colour on bare paper, for stationery: every role is that colour or a tint of it. */
@@ -114,5 +126,13 @@ export function twoInkScheme(palette: Palette): Scheme {
     secondTrim: half,
   }
   const pale = { ...paper, ground: mix(WHITE, colour, 0.3), heading: BLACK, emphasis: BLACK }
-  return { base: paper, light: paper, band: solid, main: solid, deep: solid, accent: pale }
+  return {
+    base: paper,
+    light: paper,
+    band: solid,
+    opposite: solid,
+    main: solid,
+    deep: solid,
+    accent: pale,
+  }
 }

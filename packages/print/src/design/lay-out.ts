@@ -23,10 +23,13 @@ export type Layout = {
 }
 
 function printableWords(words: Words): Words {
-  const entries = Object.entries(words).map(([field, value = '']) => [
-    field,
-    typeof value === 'string' ? printable(value) : value.map(printable).filter(Boolean),
-  ])
+  const entries = fieldsIn(words).map((field) => {
+    const value = words[field] ?? ''
+    return [
+      field,
+      typeof value === 'string' ? printable(value) : value.map(printable).filter(Boolean),
+    ]
+  })
   return Object.fromEntries(entries.filter(([, value]) => value?.length))
 }
 
@@ -42,7 +45,7 @@ function headed(words: Words): Words {
 }
 
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' })
-const MINOR_WORD = /^(?:the|and|of|dr|mr|mrs|ms|adv|ca|m\/s|pvt|ltd)\.?$/i
+const MINOR_WORD = /^(?:the|and|of|ka|ki|ke|dr|mr|mrs|ms|adv|ca|m\/s|pvt|ltd)\.?$/i
 
 function initialsOf(name: string): string {
   const words = name.split(' ').filter((word) => /^\p{L}/u.test(word) && !MINOR_WORD.test(word))

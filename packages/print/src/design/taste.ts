@@ -75,7 +75,7 @@ export function palettesNamed(colours: ColourName[]): Palette[] {
   const inks = colours.filter((name) => !PAPERS.includes(name))
   const [lead, second] = ranked(inks, (name) => (FOILS.includes(name) ? 0 : 1))
   const family = palettes.filter((each) => lead === undefined || each.lead === lead)
-  const exact = family.filter(({ foil }) => foil === second)
+  const exact = family.filter(({ foil }) => foil === (second ?? paper))
   const isDark =
     second === 'black' || second === 'navy' || second === 'maroon' || second === 'brown'
   const added =

@@ -55,7 +55,7 @@ export const bazaarSignboard: Direction = {
   stage(canvas) {
     const { w, h, u, m, all, wide, rich, tones } = canvas
     const foot = footer(canvas, tones.band, 'centre')
-    const depth = (wide ? 8 + 10 * rich : 8 + 12 * rich) * u
+    const depth = (wide ? 6 + 10 * rich : 8 + 12 * rich) * u
     const area = between(m, depth + 5 * u, w - m, Math.min(foot.top - 5 * u, h - m))
     return {
       ...overFooter(canvas, area, tones.base, 'centre', foot),

@@ -38,13 +38,13 @@ export const boldType: Direction = {
     const r = (wide ? Math.min(21 * u, (floor - m) / 2) : (bodyMm ? 11 : 19) * u) * rich
     const area = wide
       ? between(m, m, w - m - 2 * r - 4 * u, floor)
-      : between(m, m + 2 * r - (bodyMm ? 0 : -4 * u), w - m, floor)
+      : between(m, m + 2 * r + (bodyMm ? 0 : 4 * u), w - m, floor)
     const disc = { x: w - m - r, y: wide ? (m + floor) / 2 : m + r - 2 * u, r }
     return {
       ...overFooter(canvas, area, base, 'left', foot),
       emblem: { disc, tone: { ...base, trim: band.ground } },
       art: () => [
-        place(at(w, 0, 105 * u * rich), fill(HALFTONE, base.tint)),
+        place(at(w, 0, (wide ? 105 : 85) * u * rich), fill(HALFTONE, base.tint)),
         ...foot.art(
           frieze(borders.slashes, box(all.x, foot.top - stripe * 0.95, all.w, stripe), {
             ...base,

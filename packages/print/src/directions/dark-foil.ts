@@ -61,17 +61,10 @@ export const darkFoil: Direction = {
     const edge = (wide ? 5.5 : 4.5) * u
     const fan = (wide ? 13 : 11) * u * rich
     const area = inset(box(0, 0, w, h), edge + fan + u, edge + (wide ? 6.5 : 10 * rich) * u)
-    const gilded = base.isDark
-      ? {
-          ...base,
-          heading: base.emphasis,
-          emphasis: base.heading === base.text ? base.emphasis : base.heading,
-        }
-      : base
+    const gilded = base.isDark ? { ...base, heading: base.emphasis } : base
     const rings = times(22, (index) => circle(0, 0, (index + 3) * 5.5))
     return {
-      ...stacked(canvas, area, base, 'centre'),
-      lead: { ...stacked(canvas, area, gilded, 'centre').lead },
+      ...stacked(canvas, area, gilded, 'centre'),
       art: () => [
         place(at(w / 2, h * 0.3, u), stroke(rings.join(''), base.tint, 0.35)),
         ...frame(canvas, edge, fan),

@@ -1,6 +1,6 @@
 import type { Ink } from '../colour/ink.ts'
 import { borders } from '../ornament/borders.ts'
-import { between } from '../scene/geometry.ts'
+import { between, times } from '../scene/geometry.ts'
 import { polygon } from '../scene/paths.ts'
 import { fill, type Item } from '../scene/scene.ts'
 import type { Canvas, Direction, Stage } from './direction.ts'
@@ -60,10 +60,11 @@ export const diagonal: Direction = {
     const rise = 0.2 * rich
     const slash = (from: number, to: number, left: number, right: number, ink: Ink): Item => {
       const y = (offset: number, x: number): number => low + offset * u - x * rise
+      const skew = Math.min(to - from, 14) * u
       return fill(
         polygon(
-          [left, y(from, left)],
-          [right, y(from, right)],
+          [left + skew, y(from, left + skew)],
+          [right + skew, y(from, right + skew)],
           [right, y(to, right)],
           [left, y(to, left)],
         ),
@@ -76,7 +77,10 @@ export const diagonal: Direction = {
       foot: foot.zone,
       art: () => [
         slash(-600, 0, -w, 2 * w, band.ground),
-        slash(-600, -1, w * 0.72, 2 * w, band.tint),
+        ...times(5, (index) =>
+          slash(-74 - index * 9, -70 - index * 9, w * (0.6 - index * 0.09), 2 * w, band.tint),
+        ),
+        slash(-24, -10, w * 0.7, 2 * w, band.tint),
         slash(-3, 2, -w, 2 * w, main.ground),
         slash(-4.5, -1.5, -w, w * 0.4, accent.ground),
         slash(0.5, 5, w * 0.56, 2 * w, accent.ground),

@@ -1,11 +1,11 @@
 import { mix } from '../colour/ink.ts'
 import { borders } from '../ornament/borders.ts'
 import { sprig } from '../ornament/figures.ts'
-import { at, between, type Box, box } from '../scene/geometry.ts'
+import { at, between, type Box, box, clamp } from '../scene/geometry.ts'
 import { circle, d, rule } from '../scene/paths.ts'
 import { fill, type Item, type Path, place, stroke } from '../scene/scene.ts'
 import type { Canvas, Direction } from './direction.ts'
-import { stacked } from './zones.ts'
+import { headroom, stacked } from './zones.ts'
 
 function niche({ x, y, w, h }: Box): Path {
   return d`M${x} ${y + h}V${y + w / 2}a${w / 2} ${w / 2} 0 0 1 ${w} 0V${y + h}Z`
@@ -15,16 +15,19 @@ function niche({ x, y, w, h }: Box): Path {
 function stillLife({ tones: { base, main, band, accent }, u }: Canvas, area: Box): Item[] {
   const { x, y, w, h } = area
   const floor = y + h
-  const wall = base.isDark ? main : main.isDark ? main : band
+  const wall = base.isDark || main.isDark ? main : band
   return [
     fill(circle(x + w * 0.08, y + w * 0.3, w * 0.3), accent.ground),
     stroke(niche(box(x + w * 0.07, y - w * 0.07, w, h + w * 0.07)), base.trim, 0.25 * u),
     fill(niche(area), wall.ground),
     place(
-      at(x + w * 0.06, floor, h * 0.62, -22),
+      at(x + w * 0.06, floor, Math.min(h * 0.62, w), -22),
       ...sprig(base.heading, mix(accent.ground, wall.ground, 0.4), 9),
     ),
-    place(at(x + w * 0.8, floor, h * 0.5, 4), ...sprig(band.ground, accent.ground, 7)),
+    place(
+      at(x + w * 0.8, floor, Math.min(h * 0.5, w * 0.8), 4),
+      ...sprig(band.ground, accent.ground, 7),
+    ),
   ]
 }
 
@@ -40,16 +43,16 @@ export const editorialSerif: Direction = {
   list: 'ruled',
   letterhead: 'left',
   stage(canvas) {
-    const { w, h, u, m, all, wide, rich, tones, bodyMm, footMm } = canvas
+    const { w, h, u, m, all, wide, rich, tones, footMm } = canvas
     const { base } = tones
-    const span = (wide ? 42 : bodyMm ? 26 : 42) * u * rich
-    const tall = wide ? span * 1.9 : span * Math.min(1.75, h / w) * (bodyMm ? 0.95 : 1.05)
+    const tall = rich * (wide ? 80 * u : clamp(headroom(canvas) * 0.5, 20 * u, 95 * u))
+    const span = Math.min(tall / (wide ? 1.9 : 1.4), 56 * u)
     const shelf = m + tall
     const figure = wide
       ? box(w - span - m - 2 * u, h - tall, span, tall + all.y + all.h - h)
-      : box(w - span - m - 6 * u, m, span, tall)
+      : box(w - span * 1.12 - m, m, span, tall)
     const area = wide
-      ? between(m, m, figure.x - span * 0.42, h - m)
+      ? between(m, m, figure.x - span * 0.5, h - m)
       : between(m, shelf + 5 * u, w - m, h - m)
     const zones = stacked(canvas, area, base, 'left')
     const rules = [

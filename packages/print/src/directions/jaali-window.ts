@@ -80,7 +80,7 @@ export const jaaliWindow: Direction = {
   stage(canvas) {
     const { w, h, u, all, wide, rich, tones } = canvas
     const { base } = tones
-    const inner = base.isDark ? tones.light : tones.band
+    const inner = tones.opposite
     const edge = 8.5 * u * rich
     const opening = wide
       ? between(edge * 0.7, edge * 0.85, w - edge * 0.7, h - edge * 0.85)

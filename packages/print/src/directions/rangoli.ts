@@ -3,7 +3,7 @@ import { rangoli as figure } from '../ornament/figures.ts'
 import { at, between } from '../scene/geometry.ts'
 import { place, repeat } from '../scene/scene.ts'
 import type { Direction } from './direction.ts'
-import { footer, overFooter, stacked } from './zones.ts'
+import { footer, headroom, overFooter, stacked } from './zones.ts'
 
 export const rangoli: Direction = {
   moods: ['festive', 'traditional', 'elegant'],
@@ -17,7 +17,7 @@ export const rangoli: Direction = {
   list: 'bullets',
   letterhead: 'centre',
   stage(canvas) {
-    const { w, h, u, m, wide, rich, tones, bodyMm } = canvas
+    const { w, h, u, m, wide, rich, tones } = canvas
     const { base } = tones
     if (wide) {
       const r = 50 * u * Math.min(rich, 1.1)
@@ -33,9 +33,9 @@ export const rangoli: Direction = {
         art: () => [place(at(x, h / 2, r), ...figure(base))],
       }
     }
-    const foot = footer(canvas, base.isDark ? tones.light : tones.band, 'centre')
-    const r = (bodyMm ? 34 : 44) * u * rich * Math.min(1.3, h / w / 1.41)
-    const y = bodyMm ? r * 0.3 + 5 * u : r * 0.72
+    const foot = footer(canvas, tones.opposite, 'centre')
+    const r = Math.min(headroom(canvas) * 0.4, 52 * u) * rich
+    const y = Math.max(r * 0.3 + 6 * u, headroom(canvas) * 0.52 * rich - r)
     const small = 15 * u * rich
     const floor = Math.min(foot.top - 6 * u, h - m)
     return {

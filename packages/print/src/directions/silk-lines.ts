@@ -1,20 +1,17 @@
 import { mix } from '../colour/ink.ts'
 import type { Tone } from '../colour/scheme.ts'
 import { borders } from '../ornament/borders.ts'
-import { between, type Matrix, times } from '../scene/geometry.ts'
+import { between, type Matrix, type Point, times, transformed } from '../scene/geometry.ts'
 import { d } from '../scene/paths.ts'
 import { type Item, stroke } from '../scene/scene.ts'
 import type { Direction } from './direction.ts'
-import { stacked } from './zones.ts'
+import { headroom, stacked } from './zones.ts'
 
 const THREADS = 26
 
 /** A twisting ribbon of fine lines. It runs along the unit square, which `frame` lays on the page. */
-function ribbon([a, b, c, e, x, y]: Matrix, tone: Tone, width: number): Item[] {
-  const point = (along: number, across: number): [number, number] => [
-    a * along + c * across + x,
-    b * along + e * across + y,
-  ]
+function ribbon(frame: Matrix, tone: Tone, width: number): Item[] {
+  const point = (along: number, across: number): Point => transformed([along, across], frame)
   return times(2 * THREADS, (index) => {
     const t = (index % THREADS) / (THREADS - 1)
     const isBehind = index < THREADS
@@ -48,16 +45,15 @@ export const silkLines: Direction = {
       wide,
       rich,
       tones: { base },
-      bodyMm,
     } = canvas
-    const depth = rich * (wide ? 52 * u : h * (bodyMm ? 0.2 : 0.36))
+    const depth = rich * (wide ? 52 * u : headroom(canvas) * 0.38)
     const area = wide
       ? between(m, m, w - depth - 2 * u, h - m)
       : between(m, depth + 2 * u, w - m, h - m)
     const frame: Matrix = wide ? [0, h, -depth, 0, w, 0] : [w, 0, 0, depth, 0, 0]
     return {
       ...stacked(canvas, area, base, 'left'),
-      art: () => ribbon(frame, base, (wide ? 0.3 : 0.2) * u),
+      art: () => ribbon(frame, base, (wide ? 0.34 : 0.24) * u),
     }
   },
 }

@@ -1,7 +1,7 @@
 import { borders } from '../ornament/borders.ts'
-import { between, type Box, times } from '../scene/geometry.ts'
+import { at, between, type Box, times } from '../scene/geometry.ts'
 import { circle, rect } from '../scene/paths.ts'
-import { clip, fill, type Item, stroke } from '../scene/scene.ts'
+import { clip, fill, type Item, place, stroke } from '../scene/scene.ts'
 import type { Canvas, Direction, Stage } from './direction.ts'
 import { above, bodyStrip, footer, stacked } from './zones.ts'
 
@@ -13,11 +13,12 @@ function panel({ tones: { base }, u }: Canvas, area: Box, x: number, y: number):
 function sideBySide(canvas: Canvas): Stage {
   const { w, h, u, m, all, rich, tones, handheld } = canvas
   const { base } = tones
-  const other = base.isDark ? tones.light : tones.band
+  const other = tones.opposite
   const seam = handheld ? w * (0.3 + 0.13 * rich) : h * 0.62 * rich
   const zones = stacked(canvas, between(seam + 8 * u, m, w - m, h - m), other, 'left')
   const art = (): Item[] => [
     fill(rect(all), other.ground),
+    place(at(w - 16 * u, h - 20 * u, 34 * u, -12), canvas.mark({ ...other, trim: other.tint })),
     fill(rect(between(all.x, all.y, seam + 1.6 * u, all.y + all.h)), tones.accent.ground),
     panel(canvas, between(all.x, all.y, seam, all.y + all.h), 0, h),
   ]
@@ -49,7 +50,7 @@ export const splitPanel: Direction = {
   stage(canvas) {
     if (canvas.wide) return sideBySide(canvas)
     const { w, u, m, all, tones, bodyMm } = canvas
-    const other = tones.base.isDark ? tones.light : tones.band
+    const other = tones.opposite
     const foot = footer(canvas, bodyMm && tones.base.isDark ? tones.band : other, 'left')
     const body = bodyStrip(canvas, foot.top, other, 'left')
     const seam = bodyMm ? body.top - 2 * u : Math.min(foot.top - 2 * u, canvas.h * 0.86)

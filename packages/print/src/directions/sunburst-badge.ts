@@ -25,7 +25,7 @@ export const sunburstBadge: Direction = {
   stage(canvas) {
     const { w, h, u, m, all, wide, rich, tones, bodyMm } = canvas
     const { base, band } = tones
-    const foot = footer(canvas, base.isDark ? tones.light : band, 'centre')
+    const foot = footer(canvas, tones.opposite, 'centre')
     const floor = Math.min(foot.top - 5 * u, h - m)
     const r =
       rich *

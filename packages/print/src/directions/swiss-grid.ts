@@ -4,7 +4,7 @@ import { at, between, box, times } from '../scene/geometry.ts'
 import { circle, rect, rule } from '../scene/paths.ts'
 import { fill, type Item, type Path, place, stroke } from '../scene/scene.ts'
 import type { Canvas, Direction } from './direction.ts'
-import { stacked } from './zones.ts'
+import { headroom, stacked } from './zones.ts'
 
 const SQUARE = rect(box(-0.502, -0.502, 1.004, 1.004))
 const QUARTER = 'M-.5 .5V-.5A1 1 0 0 1 .5 .5Z'
@@ -48,31 +48,30 @@ export const swissGrid: Direction = {
   list: 'ruled',
   letterhead: 'left',
   stage(canvas) {
-    const { w, h, u, m, wide, rich, tones, footMm, bodyMm } = canvas
+    const { w, h, u, m, wide, rich, tones, footMm } = canvas
     const side = wide ? h / Math.round(4 / rich) : w / Math.round(5 / rich)
     const [columns, rows] = wide
       ? [2, Math.round(h / side)]
-      : [Math.round(w / side), Math.max(1, Math.round(((bodyMm ? 0.24 : 0.42) * h * rich) / side))]
+      : [Math.round(w / side), Math.max(1, Math.round((0.48 * headroom(canvas) * rich) / side))]
     const left = w - columns * side
     const area = wide
       ? between(m, m, left - 6 * u, h - m)
-      : between(m, rows * side + 7 * u, w - m, h - m)
+      : between(m, rows * side + 6 * u, w - m, h - m)
     const zones = stacked(canvas, area, tones.base, 'left')
-    const [x, y] = wide ? [left + side, side * 1.5] : [w - side * 1.5, (rows - 0.5) * side]
-    const disc = wide
-      ? { x, y: y + side / 2, r: side * 0.72 }
-      : rows > 1
-        ? { x: x - side / 2, y: y - side / 2, r: side * 0.8 }
-        : { x, y, r: side * 0.4 }
+    // The emblem takes the place of a square of tiles.
+    const r = (Math.min(2, rows) * side) / 2
+    const [x, y] = wide ? [w - r, side + r] : [w - side - r, rows * side - r]
+    const plinth = between(x - r, y - r, wide ? w + r : x + r, y + r)
     return {
       ...zones,
-      emblem: { disc, tone: tones.deep, bare: true },
+      emblem: { disc: { x, y, r: r * 0.8 }, tone: tones.deep, bare: true },
       art: () => [
         place(
           wide ? at(left, -side, side) : at(-side, -side, side),
           ...tiles(canvas, columns + 2, rows + (wide ? 2 : 1)),
         ),
-        fill(circle(disc.x, disc.y, disc.r * 1.25), tones.deep.ground),
+        fill(rect(plinth), tones.accent.ground),
+        fill(circle(x, y, r), tones.deep.ground),
         ...(footMm
           ? [stroke(rule(m, zones.foot.box.y - 3 * u, area.w), tones.base.heading, 0.3 * u)]
           : []),

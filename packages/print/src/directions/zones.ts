@@ -7,7 +7,7 @@ import type { Align, Canvas, Zone, Zones } from './direction.ts'
 /** All three zones down one area of one ground. */
 export function stacked(canvas: Canvas, area: Box, tone: Tone, align: Align): Zones {
   const { bodyMm, footMm, u, wide } = canvas
-  const gap = (wide ? 5 : 6) * u
+  const gap = (wide ? 6 : 7.5) * u
   const footTop = area.y + area.h - footMm
   const bodyTop = footTop - (footMm && gap) - bodyMm
   const zone = (y: number, h: number): Zone => ({ box: box(area.x, y, area.w, h), tone, align })
@@ -70,4 +70,9 @@ export function bodyStrip(
   const y = bottom - bodyMm - 7 * u
   const zone = { box: box(m, y, w - 2 * m, bodyMm), tone, align }
   return { top: bodyMm ? y - 6 * u : bottom - 5 * u, zone }
+}
+
+/** The height that the lead and the art have to share on an upright canvas. */
+export function headroom({ h, u, bodyMm, footMm }: Canvas): number {
+  return h - bodyMm - footMm - (bodyMm && 8 * u) - (footMm && 12 * u)
 }

@@ -59,7 +59,12 @@ export function apart(
   leastGap: number,
   drop = 0.5,
 ): Block {
-  return row([left, right], Math.max(leastGap, width - left.w - (right ? right.w : 0)), drop)
+  const spacer = figure(
+    Math.max(right ? leastGap : 0, width - left.w - (right ? right.w : 0)),
+    1e-6,
+    () => [],
+  )
+  return row([left, spacer, right], 0, drop)
 }
 
 function packed(blocks: Block[], width: number, gap: number): Block[][] {

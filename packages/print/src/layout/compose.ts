@@ -1,6 +1,6 @@
 import type { Canvas, Stage, Zone } from '../directions/direction.ts'
 import { watermark } from '../ornament/borders.ts'
-import { at, type Box, box, descending, inset, overlap } from '../scene/geometry.ts'
+import { at, type Box, box, clamp, descending, inset, overlap } from '../scene/geometry.ts'
 import { rect } from '../scene/paths.ts'
 import { clip, fill, type Item, place } from '../scene/scene.ts'
 import { type Block, drawIn, fits } from './block.ts'
@@ -87,9 +87,10 @@ function attempt(
 
   // A stage's widths are known first. They give the heights, which then settle the stage.
   const blank = canvasFor(kit, frame, plan, rich)
-  const [body, foot] = details(stageOf({ ...blank, bodyMm: plan.body ? 1 : 0, footMm: 1 }))
-  const canvas = { ...blank, bodyMm: body.h, footMm: foot.h }
+  const [{ h: bodyMm }, { h: footMm }] = details(stageOf({ ...blank, bodyMm: 1, footMm: 1 }))
+  const canvas = { ...blank, bodyMm, footMm }
   const stage = stageOf(canvas)
+  const [body, foot] = details(stage)
   if (!fits(body, areaOf(stage.body)) || !fits(foot, areaOf(stage.foot))) return undefined
 
   const sizes = { nameMm: plan.nameMm, emblemMm: stage.emblem ? 0 : plan.emblemMm }
@@ -111,7 +112,11 @@ function attempt(
 /** Lays out one face, trading text size against the name's size and the ornament's room. */
 export function compose(kit: Kit, frame: Frame, plan: Plan): Item[] | undefined {
   const least = Math.max(plan.textMm[1], SMALLEST_MM)
-  const most = Math.max(plan.textMm[0], least * 1.01)
+  const letters = Object.values(only(kit, [...(plan.body ?? []), ...plan.foot]).words).join(
+    '',
+  ).length
+  // A few details are set larger, so that they hold their share of the face.
+  const most = Math.max(plan.textMm[0] * clamp(1.26 - letters / 400, 1, 1.2), least * 1.01)
   let chosen: Attempt | undefined
   for (const rich of RICHNESS) {
     for (const size of descending(most, least, 0.9)) {

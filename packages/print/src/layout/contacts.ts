@@ -69,6 +69,8 @@ function detailsBlock(kit: Kit, setting: Setting, { phoneScale, dense }: Contact
   const gaps = { across: size * 1.3, down: size * (dense ? 0.3 : 0.48) }
   const flowed = (blocks: Block[]): Block => flow(blocks, width, gaps, align)
   const others = [...online, ...address, ...accounts]
+  const oneLine = row([personBlock(kit, setting), ...phones, ...others], gaps.across * 1.5)
+  if (phoneScale > 1 && oneLine.w <= width) return oneLine
   const head = [personBlock(kit, setting), phoneScale > 1 && flowed(phones)]
   const small = phoneScale > 1 ? [] : phones
   const rest =
@@ -96,7 +98,8 @@ export function contactsBlock(kit: Kit, setting: Setting, style: ContactStyle): 
   const code = style.qrEm ? captionedQr(kit, size * style.qrEm, setting) : undefined
   if (!code) return detailsBlock(kit, setting, style)
   const beside = width - code.w - 1.5 * size
-  if (beside < 13 * size) return column([detailsBlock(kit, setting, style), code], size, align)
+  if (beside < 13 * size)
+    return column([code, detailsBlock(kit, setting, style)], size * 0.6, align)
   const details = detailsBlock(kit, { ...setting, width: beside, align: 'left' }, style)
   return align === 'centre'
     ? row([details, code], Math.min(3 * size, width - details.w - code.w))

@@ -12,7 +12,7 @@ import type { Kit, PictureFacts } from './kit.ts'
 /** The motif, or else the initials, within the square from −1 to 1. */
 export function mark(kit: Kit, ink: Ink): Item {
   const { motif, initials, direction, fonts } = kit
-  if (motif && direction.emblem !== 'initials') return icon(motif, ink, 1.35)
+  if (motif && direction.emblem !== 'initials') return icon(motif, ink, 1.45)
   const line = shapeLine(initials, fonts.display)
   const size = 2 / Math.hypot(line.width, line.ascent + line.descent)
   const [x, y] = [(-line.width * size) / 2, ((line.ascent - line.descent) * size) / 2]
@@ -39,7 +39,7 @@ function seal(kit: Kit, tone: Tone): Item[] {
       ]
     case 'ring':
     case 'initials':
-      return [...wreath(kit.direction.border, 0.72, tone), centre(0.48, tone.emphasis)]
+      return [...wreath(kit.direction.border, 0.73, tone), centre(0.52, tone.emphasis)]
   }
 }
 
@@ -73,11 +73,19 @@ export function emblemAt(kit: Kit, disc: Disc, tone: Tone, bare = false): Item[]
 }
 
 /** The emblem to set beside or above a name: `height` tall, unless `width` forbids. */
-export function emblemBlock(kit: Kit, tone: Tone, height: number, width: number): Block {
+export function emblemBlock(
+  kit: Kit,
+  tone: Tone,
+  height: number,
+  width: number,
+  bare = false,
+): Block {
   const { picture } = kit
   if (!picture) {
     const r = Math.min(height, width) / 2
-    return figure(2 * r, 2 * r, ({ x, y }) => emblemAt(kit, { x: x + r, y: y + r, r }, tone))
+    return figure(2 * r, 2 * r, ({ x, y }) =>
+      emblemAt(kit, { x: x + r, y: y + r, r: bare ? r * 1.5 : r }, tone, bare),
+    )
   }
   if (picture.role === 'photo') {
     return figure(Math.min(width, height * Math.max(1, picture.aspect)), height, (area) => {

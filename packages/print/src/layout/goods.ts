@@ -5,7 +5,7 @@ import { fill, stroke } from '../scene/scene.ts'
 import { widestEm } from '../type/break-lines.ts'
 import { apart, type Block, column, figure, flow, padded, row } from './block.ts'
 import type { Kit, Setting } from './kit.ts'
-import { paragraph } from './paragraph.ts'
+import { creditedTo, paragraph } from './paragraph.ts'
 
 const PRICED = /^(.+?)[\s:–-]*((?:₹|\bRs\.?)\s?[\d,.]+\S*|\b[\d,]+\/-)$/i
 
@@ -35,9 +35,7 @@ export function menuLine(kit: Kit, good: string, setting: Setting, airEm = 0.5):
     0,
   )
   return figure(Math.max(width, line.w), line.h + 2 * airEm * size, ({ x, y, h }) => [
-    ...line
-      .draw(x, y + airEm * size)
-      .map((item) => (item.kind === 'text' ? { ...item, source: good } : item)),
+    ...creditedTo(good, line).draw(x, y + airEm * size),
     stroke(rule(x, y + h, width), mix(tone.ground, tone.trim, 0.5), size * 0.045),
   ])
 }

@@ -4,51 +4,63 @@ import { emblemBlock } from './emblem.ts'
 import type { Kit, Setting } from './kit.ts'
 import { nameplate } from './nameplate.ts'
 import { SMALLEST_MM } from './paragraph.ts'
+import { briefPitch } from './pitch.ts'
 
 /** The largest that the name and the emblem should be. Without `emblemMm` there is no emblem. */
-export type LockupSizes = { nameMm: number; emblemMm?: number }
+export type LockupSizes = {
+  nameMm: number
+  emblemMm?: number
+  /** The emblem goes without its frame, and only above the name. */
+  bare?: boolean
+}
 
-/** `merit` is 1 when the name is as large as was wanted and has its emblem. */
-export type Lockup = { block: Block; merit: number }
+/** `merit` is 1 when the name is as large as was wanted and has its emblem above it. */
+export type Lockup = { block: Block; nameMm: number; merit: number }
 
 type Arrangement = 'above' | 'beside' | 'alone'
-const MERIT: Record<Arrangement, number> = { above: 1, beside: 0.92, alone: 0.62 }
+const MERIT: Record<Arrangement, number> = { above: 1, beside: 0.9, alone: 0.68 }
 
-function arranged(
+/** The lockup with its name at no more than `most`, and its emblem growing into any spare height. */
+function arrange(
   kit: Kit,
-  setting: Setting,
+  outer: Setting,
   height: number,
-  sizes: Required<LockupSizes>,
+  sizes: LockupSizes,
   how: Arrangement,
-): Lockup | undefined {
-  const { width, tone, align } = setting
+  most: number,
+): Lockup {
+  const { width, tone, align } = outer
+  const size = Math.max(SMALLEST_MM, clamp(most * 0.27, outer.size * 0.92, outer.size * 1.35))
+  const setting = { ...outer, size }
   const isPhoto = kit.picture?.role === 'photo'
-  const largest = sizes.emblemMm * kit.scale('logo') * (isPhoto ? 2 : 1)
-  const smallest = setting.size * 1.3
-  for (const most of descending(Math.max(sizes.nameMm, smallest), smallest, 0.92)) {
-    const least = largest * clamp((0.62 * most) / sizes.nameMm, 0.4, 0.62)
-    const gap = least * (isPhoto ? 0.14 : 0.24)
-    const side =
-      how === 'beside' && emblemBlock(kit, tone, Math.min(least * 1.5, height), width * 0.3)
-    const plateSetting = side
-      ? {
-          ...setting,
-          width: width - side.w - gap,
-          align: align === 'right' ? align : ('left' as const),
-        }
-      : setting
-    const plate = nameplate(kit, plateSetting, most)
-    const spare = clamp(height * 0.94 - plate.h - gap, least, largest)
-    const top = how === 'above' && emblemBlock(kit, tone, spare, width)
-    const block = row(
-      align === 'right' ? [plate, side] : [side, column([top, plate], gap, align)],
-      gap,
+  const largest = (sizes.emblemMm ?? 0) * kit.scale('logo') * (isPhoto && how === 'above' ? 2 : 1)
+  const least = largest * clamp((0.7 * most) / sizes.nameMm, 0.52, 0.66) * (isPhoto ? 0.7 : 1)
+  const pitch = briefPitch(kit, setting)
+  const finish = (head: Block, nameMm: number): Lockup => ({
+    block: column([head, pitch], size * 1.05, align),
+    nameMm,
+    merit: (MERIT[how] * nameMm) / sizes.nameMm,
+  })
+
+  if (how === 'beside') {
+    const emblem = emblemBlock(kit, tone, Math.min(least * 1.35, height), width * 0.3)
+    const side = align === 'right' ? 'right' : 'left'
+    const plate = nameplate(
+      kit,
+      { ...setting, width: width - emblem.w - size * 1.2, align: side },
+      most,
     )
-    const whole = align === 'right' && top ? column([top, plate], gap, align) : block
-    if (fits(whole, { w: width, h: height }))
-      return { block: whole, merit: (MERIT[how] * plate.nameMm) / sizes.nameMm }
+    return finish(
+      row(side === 'right' ? [plate, emblem] : [emblem, plate], size * 1.2),
+      plate.nameMm,
+    )
   }
-  return undefined
+  const plate = nameplate(kit, setting, most)
+  const gap = Math.min(least * 0.24, size * 1.8)
+  const spare = height * 0.94 - finish(plate, 0).block.h - gap
+  const emblem =
+    how === 'above' && emblemBlock(kit, tone, clamp(spare, least, largest), width, sizes.bare)
+  return finish(column([emblem, plate], gap, align), plate.nameMm)
 }
 
 export function best<T extends { merit: number }>(options: (T | undefined)[]): T | undefined {
@@ -63,13 +75,25 @@ export function fitLockup(
   kit: Kit,
   setting: Setting,
   height: number,
-  { nameMm, emblemMm = 0 }: LockupSizes,
+  usual: LockupSizes,
 ): Lockup | undefined {
   if (height < SMALLEST_MM || setting.width < 3 * SMALLEST_MM) return undefined
-  const hasEmblem = emblemMm > 0 && (kit.picture ?? kit.motif) !== null
+  const hasEmblem = Boolean(
+    usual.emblemMm && (kit.picture ?? kit.motif ?? kit.direction.emblem === 'initials'),
+  )
   const ways: Arrangement[] = hasEmblem ? ['above'] : []
-  if (hasEmblem && setting.width > 1.7 * height) ways.push('beside')
+  if (hasEmblem && !usual.bare && setting.width > 1.7 * height) ways.push('beside')
   if (!hasEmblem || !kit.picture) ways.push('alone')
-  const sizes = { nameMm: nameMm * kit.direction.nameScale * kit.scale('business'), emblemMm }
-  return best(ways.map((how) => arranged(kit, setting, height, sizes, how)))
+
+  const sizes = { ...usual, nameMm: usual.nameMm * kit.direction.nameScale * kit.scale('business') }
+  // A name that is no larger than the details would not lead.
+  const smallest = setting.size * 1.3
+  const largestThatFits = (how: Arrangement): Lockup | undefined => {
+    for (const most of descending(Math.max(sizes.nameMm, smallest), smallest, 0.92)) {
+      const lockup = arrange(kit, setting, height, sizes, how, most)
+      if (fits(lockup.block, { w: setting.width, h: height })) return lockup
+    }
+    return undefined
+  }
+  return best(ways.map(largestThatFits))
 }

@@ -1,5 +1,5 @@
-import { contrast, mix } from '../colour/ink.ts'
-import { box, clamp } from '../scene/geometry.ts'
+import { mix, RICH_BLACK, WHITE } from '../colour/ink.ts'
+import { box } from '../scene/geometry.ts'
 import { diamond, rect, rule } from '../scene/paths.ts'
 import { fill, stroke } from '../scene/scene.ts'
 import { breakInto, breakToWidth, widestEm } from '../type/break-lines.ts'
@@ -7,7 +7,6 @@ import type { FontPair, Voice } from '../type/font-pairs.ts'
 import { type Block, column, figure, padded } from './block.ts'
 import type { Kit, Setting } from './kit.ts'
 import { paragraph, setLines, SMALLEST_MM } from './paragraph.ts'
-import { briefPitch } from './pitch.ts'
 import { plated } from './plate.ts'
 
 const spacedVoices = new WeakMap<FontPair, Voice>()
@@ -29,7 +28,7 @@ function breakName(
   const tries = [1, 2, 3, 4].map((count) => {
     const lines = breakInto(name, voice, count)
     const size = Math.min(most, width / widestEm(lines, voice))
-    return { lines, size, merit: size * 0.8 ** lines.length }
+    return { lines, size, merit: size * 0.84 ** lines.length }
   })
   const best = tries.reduce((one, other) => (other.merit > one.merit ? other : one))
   if (best.size >= SMALLEST_MM) return best
@@ -62,9 +61,8 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
   const name = words.business ?? ''
   const measure = width * Math.min(1, 0.92 * kit.scale('business'))
   const { lines, size: nameMm } = breakName(name, fonts.display, most, measure)
-  const shade = [tone.secondTrim, tone.trim].find((ink) => contrast(ink, tone.heading) > 2.2)
-  const shadow =
-    direction.shadowed && nameMm > 5 ? (shade ?? mix(tone.ground, tone.heading, 0.25)) : undefined
+  const shade = tone.isDark ? mix(tone.ground, RICH_BLACK, 0.6) : mix(tone.ground, WHITE, 0.85)
+  const shadow = direction.shadowed && nameMm > 5 && tone.ground !== WHITE ? shade : undefined
   const heading = setLines(name, lines, {
     voice: fonts.display,
     size: nameMm,
@@ -73,7 +71,7 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
     shadow,
   })
 
-  const size = Math.max(SMALLEST_MM, clamp(most * 0.27, setting.size * 0.92, setting.size * 1.4))
+  const { size } = setting
   const tradeSetting = { ...setting, size: size * 0.95 * kit.scale('trade') }
   const voice = (words.trade ?? '').length > 30 ? fonts.strong : spacedVoice(fonts)
   const trade =
@@ -92,12 +90,12 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
     align,
   }
   const tagline = words.tagline && paragraph(words.tagline, taglineStyle, width)
-  const flourish = nameMm > 2.2 * size && divider(kit, { ...setting, size })
+  const flourish = nameMm > 2.2 * size && divider(kit, setting)
 
   const identity = column(
-    [padded(heading, 0, nameMm * 0.06), flourish, trade, tagline],
+    [padded(heading, 0, nameMm * 0.09), flourish, trade, tagline],
     size * 0.55,
     align,
   )
-  return { ...column([identity, briefPitch(kit, { ...setting, size })], size, align), nameMm }
+  return { ...identity, nameMm }
 }

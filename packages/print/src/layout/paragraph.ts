@@ -1,7 +1,9 @@
 import type { Ink } from '../colour/ink.ts'
 import type { Align } from '../directions/direction.ts'
 import { box, MM_PER_PT } from '../scene/geometry.ts'
+import type { Item } from '../scene/scene.ts'
 import { breakToWidth, widestEm } from '../type/break-lines.ts'
+import { isLatin } from '../type/coverage.ts'
 import type { Voice } from '../type/font-pairs.ts'
 import { outlines, shapeLine } from '../type/shape-line.ts'
 import { type Block, figure, LEAN } from './block.ts'
@@ -45,11 +47,19 @@ export function setLines(source: string, lines: string[], style: Style): Block {
 /** Text wrapped to a width. It shrinks a little before it breaks a word, and never under 7 pt. */
 export function paragraph(text: string, style: Style, width: number): Block {
   const longestEm = widestEm(text.split(' '), style.voice)
-  const unbroken = Math.max(style.size * 0.75, (width / longestEm) * 0.999)
-  const size = Math.max(SMALLEST_MM, Math.min(style.size, unbroken))
+  // Indian scripts spend much of the em on marks, so they look smaller than Latin at one size.
+  const wanted = style.size * (isLatin(text) ? 1 : 1.14)
+  const unbroken = Math.max(wanted * 0.75, (width / longestEm) * 0.999)
+  const size = Math.max(SMALLEST_MM, Math.min(wanted, unbroken))
   const lines = breakToWidth(text, style.voice, width / size)
   return setLines(text, lines, {
     ...style,
     size: Math.min(size, width / widestEm(lines, style.voice)),
   })
+}
+
+/** The block, with all its text counted as the one string that it was made from. */
+export function creditedTo(source: string, block: Block): Block {
+  const credited = (item: Item): Item => (item.kind === 'text' ? { ...item, source } : item)
+  return { ...block, draw: (x, y) => block.draw(x, y).map(credited) }
 }

@@ -1,8 +1,9 @@
+import { shapeLine } from '../type/shape-line.ts'
 import { type Block, column } from './block.ts'
 import { labelled } from './contacts.ts'
 import { goodsInline, goodsList } from './goods.ts'
 import type { Kit, Setting } from './kit.ts'
-import { paragraph } from './paragraph.ts'
+import { creditedTo, paragraph } from './paragraph.ts'
 import { plated } from './plate.ts'
 
 /** The part of an offer that people look for: "20% off", "₹499", "Buy 1 Get 1 Free". */
@@ -14,7 +15,8 @@ export function offerBlock(kit: Kit, offer: string, setting: Setting): Block {
   const { width, tone, align } = setting
   const size = setting.size * kit.scale('offer')
   const [, before = '', figure = offer, after = ''] = FIGURE.exec(offer) ?? []
-  const em = figure.length <= 9 ? 4.8 : figure.length <= 20 ? 2.9 : 2.1
+  const oneLine = (0.85 * width) / shapeLine(figure, kit.fonts.display).width / size
+  const em = figure.length <= 9 ? Math.min(5.2, oneLine) : figure.length <= 20 ? 2.8 : 2
   const aside = (text: string): Block | '' =>
     text.trim() &&
     paragraph(
@@ -27,12 +29,7 @@ export function offerBlock(kit: Kit, offer: string, setting: Setting): Block {
     { voice: kit.fonts.display, size: size * em, ink: tone.emphasis, align },
     width,
   )
-  const block = column([aside(before), headline, aside(after)], size * 0.55, align)
-  return {
-    ...block,
-    draw: (x, y) =>
-      block.draw(x, y).map((item) => (item.kind === 'text' ? { ...item, source: offer } : item)),
-  }
+  return creditedTo(offer, column([aside(before), headline, aside(after)], size * 0.7, align))
 }
 
 /** Offer, dates and goods with room to be the body of a page. */

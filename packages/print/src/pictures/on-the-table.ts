@@ -25,7 +25,7 @@ function deck(print: Print, widthPx: number, sheets: number, edges = PAPER_EDGES
 }
 
 export const cardStacks: Mockup = (front, back) =>
-  put(125, -112, -9, deck(back, 410, 12)) + put(-92, 82, -9, deck(front, 470, 18))
+  put(150, -150, -9, deck(back, 390, 12)) + put(-112, 104, -9, deck(front, 460, 18))
 
 export const giltCards: Mockup = (front, back) => {
   const cards = times(9, (index) => {
@@ -160,16 +160,16 @@ function closed(outside: Print, productId: string, widthPx: number): string {
 }
 
 export const standingBrochure: Mockup = (outside, inside) =>
-  put(-98, -18, 0, opened(inside, 'brochure', 196, 0.14)) +
-  put(242, 28, 7, closed(outside, 'brochure', 216))
+  put(-104, -18, 0, opened(inside, 'brochure', 196, 0.14)) +
+  put(268, 44, 7, closed(outside, 'brochure', 196))
 
 export const openBooklet: Mockup = (outside, inside) =>
-  put(92, -52, 5, opened(inside, 'half-fold-brochure', 260, 0)) +
-  put(-190, 56, -8, closed(outside, 'half-fold-brochure', 286))
+  put(112, -58, 5, opened(inside, 'half-fold-brochure', 260, 0)) +
+  put(-232, 72, -8, closed(outside, 'half-fold-brochure', 256))
 
 export const menuWithCoffee: Mockup = (outside, inside) =>
-  put(76, -52, -5, opened(inside, 'folded-menu', 184, 0)) +
-  put(-236, 26, -12, closed(outside, 'folded-menu', 212)) +
+  put(104, -52, -5, opened(inside, 'folded-menu', 178, 0)) +
+  put(-262, 44, -9, closed(outside, 'folded-menu', 200)) +
   put(270, 196, 30, coffee())
 
 function hardback(front: Print, widthPx: number, boards: string): string {
@@ -195,7 +195,7 @@ export const deskDiary: Mockup = (front) =>
   ) + put(236, 20, 9, pen('#1b1815'))
 
 export const pocketDiaries: Mockup = (front) => {
-  const book = hardback(front, 290, '#45091a')
+  const book = hardback(front, 290, '#0b3326')
   return put(-140, -16, -13, book) + put(116, 6, 8, book)
 }
 

@@ -28,7 +28,7 @@ const shots: Record<string, Shot> = {
   poster: [wall.tapedPosters, 'textiles', 'jaali-window', '#dcae98'],
   'large-poster': [wall.framedPoster, 'gym', 'bold-type', '#c4c6c4'],
   'counter-poster': [wall.counterStand, 'clinic', 'soft-arcs', '#b5d2cf'],
-  sticker: [table.stickerSheet, 'bakery', 'paisley-border', '#cbbfde'],
+  sticker: [table.stickerSheet, 'bakery', 'rangoli', '#cbbfde'],
   'product-label': [wall.labelledJars, 'pickles', 'paisley-border', '#c8d0a4'],
   'square-sticker': [table.stickerOnParcel, 'chai', 'centred-monogram', '#a9c6c6'],
   brochure: [table.standingBrochure, 'travel', 'soft-arcs', '#b4d3c2'],
@@ -36,7 +36,7 @@ const shots: Record<string, Shot> = {
   'folded-menu': [table.menuWithCoffee, 'cafe', 'pattern-field', '#d7b99a'],
   diary: [table.deskDiary, 'adviser', 'dark-foil', '#d9c3ae'],
   'pocket-diary': [table.pocketDiaries, 'jeweller', 'rangoli', '#dcc0b0'],
-  notebook: [table.wireNotebook, 'architect', 'swiss-grid', '#e8d190'],
+  notebook: [table.wireNotebook, 'florist', 'pattern-field', '#e8d190'],
 }
 
 /** For a product that has no shot of its own: one sheet, as large as the picture allows. */

@@ -24,7 +24,7 @@ export const sampleShops = {
   clinic: { motif: 'dental', colours: ['teal', 'green'], words: { business: 'Muskaan Dental', trade: 'Family Dentistry', tagline: 'Gentle care for every smile', offer: 'Free first check-up', goods: ['Cleaning', 'Root canal', 'Braces', 'Implants'], phones: ['98765 43210'], address: 'Baner Road, Pune' } },
   gym: { motif: 'barbell', colours: ['yellow', 'black'], words: { business: 'Akhada Fitness', trade: 'Strength & Cardio', offer: 'Join for ₹999 a month', phones: ['98765 43210'], address: 'Sector 14, Gurugram' } },
   cafe: { motif: 'coffee', colours: ['brown', 'orange'], words: { business: 'Kaapi Kadai', trade: 'Filter Coffee', tagline: 'Slow brewed, served hot', goods: ['Filter coffee ₹40', 'Masala chai ₹30', 'Idli vada ₹70', 'Ghee dosa ₹110', 'Pongal ₹80', 'Kesari ₹50'], phones: ['98765 43210'] } },
-  bakery: { motif: 'cake', colours: ['pink', 'brown'], words: { business: 'Butter Bee', trade: 'Home Bakery' } },
+  bakery: { motif: 'cake', colours: ['pink', 'saffron'], words: { business: 'Butter Bee', trade: 'Home Bakery', phones: ['98765 43210'] } },
   pickles: { motif: 'pepper', colours: ['red', 'gold'], words: { business: 'Nani ka Achaar', trade: 'Mango Pickle', tagline: 'Sun-cured, in small batches' } },
   chai: { motif: 'teapot', colours: ['teal', 'gold'], qr: 'upi', words: { business: 'Chai Adda', upiId: 'chaiadda@example' } },
   travel: { motif: 'plane', colours: ['navy', 'pink'], words: { business: 'Safar Holidays', trade: 'Tours & Travel', tagline: 'See India at your own pace', offer: 'Kerala from ₹14,999', goods: ['Backwaters', 'Hill stations', 'Desert camps', 'Pilgrim trails', 'Honeymoons'], phones: ['98765 43210'], site: 'safar.example' } },

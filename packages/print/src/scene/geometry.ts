@@ -48,6 +48,10 @@ export function at(x: number, y: number, scale = 1, degrees = 0): Matrix {
   return [-minusCos, sin, -sin, -minusCos, x, y]
 }
 
+export function transformed([x, y]: Point, [a, b, c, d, e, f]: Matrix): Point {
+  return [a * x + c * y + e, b * x + d * y + f]
+}
+
 export function times<T>(count: number, make: (index: number) => T): T[] {
   return Array.from({ length: Math.max(0, Math.ceil(count)) }, (_, index) => make(index))
 }

@@ -1,12 +1,13 @@
 import { mix } from '../colour/ink.ts'
 import { apart, type Block, column, drawIn, figure, row } from '../layout/block.ts'
 import { captionedQr } from '../layout/contacts.ts'
+import { mark } from '../layout/emblem.ts'
 import type { Kit } from '../layout/kit.ts'
 import { paragraph } from '../layout/paragraph.ts'
 import { plated } from '../layout/plate.ts'
-import { type Box, box, inset, times } from '../scene/geometry.ts'
+import { at, type Box, box, inset, times } from '../scene/geometry.ts'
 import { d, rect, roundRect, rule } from '../scene/paths.ts'
-import { fill, type Item, stroke } from '../scene/scene.ts'
+import { fill, type Item, place, stroke } from '../scene/scene.ts'
 
 /** What every part of a form is drawn with. `size` is that of its labels. */
 export type Pen = { kit: Kit; width: number; size: number }
@@ -123,6 +124,10 @@ export function itemTable(pen: Pen, { columns, totals }: Table, area: Box): Item
       rect(box(amountsLeft, y, x + w - amountsLeft, h)) +
         rect(box(sumsLeft, y + h - rowMm, amountsLeft - sumsLeft, rowMm)),
       base.tint,
+    ),
+    place(
+      at(x + w * 0.31, (y + headMm + sumsTop) / 2, Math.min(w * 0.17, (sumsTop - y) * 0.3)),
+      mark(pen.kit, base.tint),
     ),
     stroke(itemRules.join(''), mix(base.ground, base.trim, 0.35), HAIRLINE_MM),
     stroke([...verticals, ...sumRules].join(''), base.trim, HAIRLINE_MM),

@@ -1,45 +1,71 @@
+import { mix } from '../colour/ink.ts'
 import type { Tone } from '../colour/scheme.ts'
 import { type Block, column, drawIn, fits } from '../layout/block.ts'
 import type { Frame } from '../layout/compose.ts'
 import { captionedQr, contactsBlock } from '../layout/contacts.ts'
-import { emblemBlock } from '../layout/emblem.ts'
+import { emblemBlock, mark } from '../layout/emblem.ts'
 import { menuLine } from '../layout/goods.ts'
 import { CONTACTS, type Kit, only, PERSON, type Setting } from '../layout/kit.ts'
-import { divider, spacedVoice } from '../layout/nameplate.ts'
+import { divider, nameplate, spacedVoice } from '../layout/nameplate.ts'
 import { paragraph, SMALLEST_MM } from '../layout/paragraph.ts'
 import { pitchBlock } from '../layout/pitch.ts'
 import { borderedGround } from '../layout/quiet-stage.ts'
-import { at, descending, inset } from '../scene/geometry.ts'
+import { frieze } from '../ornament/borders.ts'
+import { tossed } from '../ornament/tossed.ts'
+import { at, box, descending, inset } from '../scene/geometry.ts'
 import { rect } from '../scene/paths.ts'
-import { clip, type Item, place } from '../scene/scene.ts'
+import { clip, fill, type Item, place } from '../scene/scene.ts'
 import { isLatin } from '../type/coverage.ts'
 
 export type Content = (setting: Setting) => Block
 
-/** One panel between folds: a bordered ground, with its content as large as fits. */
+/** Paper printed all over with the trade's picture, down to `depth` and edged with the border. */
+function valance(kit: Kit, { trim, reach }: Frame, tone: Tone, depth: number): Item[] {
+  const { main } = kit.tones
+  const faint = mix(main.ground, main.trim, 0.55)
+  const area = { ...reach, h: depth - reach.y }
+  const edge = box(reach.x, depth + trim.h * 0.006, reach.w, trim.h * 0.022)
+  // The pattern starts at the sheet's edge, so that it runs on across the folds.
+  const pattern = tossed(mark(kit, faint), { w: trim.x + trim.w, h: depth }, trim.h * 0.12, faint)
+  return [
+    clip(rect(area), fill(rect(area), main.ground), ...pattern),
+    frieze(kit.direction.border, edge, tone, true),
+  ]
+}
+
+/** One panel between folds, with its content as large as fits under a patterned head, if any. */
 export function panel(
   kit: Kit,
-  { trim, reach }: Frame,
+  frame: Frame,
   tone: Tone,
   content: Content,
+  headShare = 0,
 ): Item[] | undefined {
-  const area = inset(trim, trim.w * 0.11, trim.h * 0.09)
+  const { trim, reach } = frame
+  const head = trim.h * headShare
+  const area = inset({ ...trim, y: head, h: trim.h - head }, trim.w * 0.11, trim.h * 0.075)
   const all = { ...reach, x: reach.x - trim.x }
-  const ground = borderedGround(
-    { w: trim.w, h: trim.h, all },
-    kit.direction.border,
-    tone,
-    trim.h * 0.02,
-  )
+  const ground = head
+    ? [fill(rect(reach), tone.ground), ...valance(kit, frame, tone, head)]
+    : [
+        place(
+          at(trim.x, 0),
+          clip(
+            rect(all),
+            ...borderedGround(
+              { w: trim.w, h: trim.h, all },
+              kit.direction.border,
+              tone,
+              trim.h * 0.02,
+            ),
+          ),
+        ),
+      ]
   const align = kit.align ?? (kit.direction.letterhead === 'centre' ? 'centre' : 'left')
-  for (const size of descending(
-    Math.max(SMALLEST_MM, Math.sqrt(trim.w * trim.h) * 0.028),
-    SMALLEST_MM,
-    0.93,
-  )) {
+  const most = Math.max(SMALLEST_MM, Math.sqrt(trim.w * trim.h) * 0.031)
+  for (const size of descending(most, SMALLEST_MM, 0.93)) {
     const block = content({ width: area.w, tone, align, size })
-    if (fits(block, area))
-      return [place(at(trim.x, 0), clip(rect(all), ...ground)), ...drawIn(block, area, align, 0.46)]
+    if (fits(block, area)) return [...ground, ...drawIn(block, area, align, head ? 0.2 : 0.46)]
   }
   return undefined
 }
@@ -59,12 +85,14 @@ function headline(
 
 /** Our own headings are English, so a design in another script goes without them. */
 function heading(kit: Kit, text: string, setting: Setting): Block {
-  const title = isLatin(kit.words.business ?? '') && headline(kit, text, setting, 2)
-  return column([title, divider(kit, setting)], setting.size * 0.8, setting.align)
+  const parts = isLatin(kit.words.business ?? '')
+    ? [headline(kit, text, setting, 2), divider(kit, setting)]
+    : []
+  return column(parts, setting.size * 0.8, setting.align)
 }
 
 /** The emblem over the most telling line that the customer gave. */
-export function statement(kit: Kit): Content {
+export function statement(kit: Kit, footnote?: Content): Content {
   const { tagline, trade, business = '' } = kit.words
   return (setting) => {
     const { width, tone, align, size } = setting
@@ -75,7 +103,9 @@ export function statement(kit: Kit): Content {
         emblemBlock(kit, tone, size * (kit.picture?.role === 'photo' ? 20 : 11), width),
         headline(kit, line ?? business, setting, 2.7),
         divider(kit, setting),
-        line && paragraph(business, signature, width),
+        footnote
+          ? footnote({ ...setting, size: size * 0.8 })
+          : line && paragraph(business, signature, width),
       ],
       size * 1.8,
       align,
@@ -90,9 +120,9 @@ export function showpiece(kit: Kit): Content {
 /** `title` is left out where the list runs on from the panel before. */
 export function goodsPanel(kit: Kit, goods: string[], title?: string): Content {
   return (setting) => {
-    const size = setting.size * (goods.length > 7 ? 1.05 : 1.25) * kit.scale('goods')
+    const size = setting.size * (goods.length > 7 ? 1 : 1.15) * kit.scale('goods')
     const lines = goods.map((good) =>
-      menuLine(kit, good, { ...setting, size }, goods.length > 7 ? 0.6 : 1),
+      menuLine(kit, good, { ...setting, size }, goods.length > 7 ? 0.55 : 0.8),
     )
     return column(
       [title && heading(kit, title, setting), column(lines, 0, 'left')],
@@ -104,30 +134,41 @@ export function goodsPanel(kit: Kit, goods: string[], title?: string): Content {
 
 export function offerPanel(kit: Kit): Content {
   return (setting) => {
-    const emblem = emblemBlock(
-      { ...kit, picture: undefined },
-      setting.tone,
-      setting.size * 7,
-      setting.width,
-    )
-    return column(
-      [emblem, pitchBlock(only(kit, ['offer', 'dates']), setting)],
-      setting.size * 2.4,
-      setting.align,
-    )
+    const { offer, dates = '' } = kit.words
+    return offer
+      ? pitchBlock(only(kit, ['offer', 'dates']), setting)
+      : headline(kit, dates, setting, 2.8)
   }
 }
 
-export function contactPanel(kit: Kit, title: string, withCode: boolean): Content {
+/** The name in full, over the trade. */
+export function namePanel(kit: Kit): Content {
+  return (setting) => nameplate(only(kit, ['business', 'trade']), setting, setting.size * 3)
+}
+
+/** Every way to reach the business, under its name. */
+export function contactPanel(kit: Kit): Content {
   return (setting) => {
     const { size, align } = setting
     const details = contactsBlock(
       only(kit, [...PERSON, ...CONTACTS]),
-      { ...setting, align: 'left' },
-      { phoneScale: 1 },
+      { ...setting, size: size * 0.92 },
+      { phoneScale: 1.3 },
     )
-    const code = withCode && captionedQr(kit, size * 8, setting)
-    if (details.h === 0 && !code) return showpiece(kit)(setting)
-    return column([heading(kit, title, setting), details, code], size * 2, align)
+    const name = nameplate(only(kit, ['business']), setting, size * 2.2)
+    return column([name, details, captionedQr(kit, size * 7, setting)], size * 1.6, align)
+  }
+}
+
+/** The phone numbers as a headline, or else the emblem. */
+export function callPanel(kit: Kit): Content {
+  return (setting) => {
+    const { tone, size, width, align } = setting
+    const { phones, address } = kit.words
+    const details = contactsBlock(only(kit, ['phones', 'address']), setting, { phoneScale: 1.7 })
+    const title = heading(kit, phones ? 'Call us today' : 'Come and see us', setting)
+    return phones || address
+      ? column([title, details], size * 1.6, align)
+      : emblemBlock(kit, tone, size * 12, width)
   }
 }

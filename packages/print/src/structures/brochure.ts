@@ -1,12 +1,13 @@
-import type { Tone } from '../colour/scheme.ts'
 import { compose, type Frame, frameOf } from '../layout/compose.ts'
 import { IDENTITY, type Kit } from '../layout/kit.ts'
 import { between, box, inset } from '../scene/geometry.ts'
 import type { Item } from '../scene/scene.ts'
 import {
+  callPanel,
   contactPanel,
   type Content,
   goodsPanel,
+  namePanel,
   offerPanel,
   panel,
   showpiece,
@@ -53,7 +54,7 @@ function cover(kit: Kit): Painter {
     return compose(kit, frame, {
       lead: IDENTITY,
       foot: kit.words.site ? ['site'] : ['phones'],
-      nameMm: 10 * unit,
+      nameMm: 11.5 * unit,
       emblemMm: 28 * unit,
       textMm: [2.6 * unit, 1.8 * unit],
       contacts: { phoneScale: 1 },
@@ -61,44 +62,49 @@ function cover(kit: Kit): Painter {
   }
 }
 
+/** A list longer than this runs over two panels. */
 const LONG_LIST = 9
+
+/** The panels of the outside and the inside, from left to right. */
+function paintersFor(kit: Kit, productId: string, panels: number): [Painter[], Painter[]] {
+  const { light, band } = kit.tones
+  const { goods = [], offer, dates } = kit.words
+  const dark =
+    (content: Content): Painter =>
+    (frame) =>
+      panel(kit, frame, band, content)
+  const pale =
+    (content: Content, headShare = goods.length > 6 ? 0.1 : 0.32): Painter =>
+    (frame) =>
+      panel(kit, frame, light, content, headShare) ?? panel(kit, frame, light, content)
+
+  const title = productId === 'folded-menu' ? 'Our menu' : 'What we offer'
+  const news = offer || dates ? offerPanel(kit) : undefined
+  const list = goods.length > 0 ? goodsPanel(kit, goods, title) : undefined
+  const back = pale(contactPanel(kit), 0.32)
+  if (panels === 2) {
+    const opening = list && news ? statement(kit, news) : statement(kit)
+    return [
+      [back, cover(kit)],
+      [dark(opening), pale(list ?? news ?? callPanel(kit))],
+    ]
+  }
+  const half = Math.ceil((goods.length - 1) / 2)
+  const pages =
+    goods.length > LONG_LIST
+      ? [goodsPanel(kit, goods.slice(0, half), title), goodsPanel(kit, goods.slice(half))]
+      : [list ?? news ?? namePanel(kit), (list && news) ?? callPanel(kit)]
+  return [
+    [dark(news ?? showpiece(kit)), back, cover(kit)],
+    [dark(statement(kit)), ...pages.map((content) => pale(content))],
+  ]
+}
 
 export const brochure: Structure = {
   build(kit, { productId, size }) {
     const page = frameOf(size.widthMm, size.heightMm, BLEED_MM, SAFE_MM)
     const widths = panelWidths(productId, size.widthMm)
-    const { light, band, main, accent } = kit.tones
-    const { goods, offer, dates } = kit.words
-    const on =
-      (tone: Tone, content: Content): Painter =>
-      (frame) =>
-        panel(kit, frame, tone, content)
-    const title = productId === 'folded-menu' ? 'Our menu' : 'What we offer'
-    const news = offer || dates ? offerPanel(kit) : undefined
-    const half = Math.ceil(((goods?.length ?? 0) - 1) / 2)
-    const back = on(light, contactPanel(kit, 'Get in touch', true))
-    const opening = on(band, statement(kit))
-    const list = goods && on(light, goodsPanel(kit, goods, title))
-    const call = on(light, contactPanel(kit, 'Come and see us', false))
-
-    const [outside, inside]: [Painter[], Painter[]] =
-      widths.length === 2
-        ? [
-            [back, cover(kit)],
-            [list && news ? on(band, news) : opening, list ?? (news ? on(light, news) : call)],
-          ]
-        : [
-            [news ? on(main, news) : on(main, showpiece(kit)), back, cover(kit)],
-            goods && goods.length > LONG_LIST
-              ? [
-                  opening,
-                  on(light, goodsPanel(kit, goods.slice(0, half), title)),
-                  on(light, goodsPanel(kit, goods.slice(half))),
-                ]
-              : list
-                ? [opening, list, news ? on(accent, news) : call]
-                : [opening, on(accent, news ?? showpiece(kit)), call],
-          ]
+    const [outside, inside] = paintersFor(kit, productId, widths.length)
     return [spread(page, widths.toReversed(), outside), spread(page, widths, inside)].map((items) =>
       sceneOf(page, items),
     )

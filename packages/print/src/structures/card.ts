@@ -5,21 +5,21 @@ import { CONTACTS, IDENTITY, type Kit, PERSON, PITCH } from '../layout/kit.ts'
 import { SMALLEST_MM } from '../layout/paragraph.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
 import type { Item } from '../scene/scene.ts'
-import { BLEED_MM, reverseTone, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
 
 const front: Plan = {
   lead: ['business', 'trade'],
   foot: [...PERSON, ...CONTACTS],
-  nameMm: 7.6,
+  nameMm: 8,
   emblemMm: 14,
-  textMm: [2.85, SMALLEST_MM],
+  textMm: [2.75, SMALLEST_MM],
   contacts: { phoneScale: 1 },
   handheld: true,
 }
 
 /** The brand and what it sells, with the QR code at the side. */
 function back(kit: Kit, frame: Frame): Item[] | undefined {
-  const tone = reverseTone(kit)
+  const tone = kit.tones.opposite
   const code = captionedQr(kit, 19, { width: 19, tone, align: 'centre', size: SMALLEST_MM })
   const room = code ? code.w + 5 : 0
   const rest = compose(

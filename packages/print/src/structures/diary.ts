@@ -24,7 +24,7 @@ export const diary: Structure = {
     const cover = compose(kit, frame, {
       lead: [...IDENTITY, 'dates'],
       foot: [...PERSON, ...CONTACTS],
-      nameMm: 10.5 * unit,
+      nameMm: 12.5 * unit,
       emblemMm: 32 * unit,
       textMm: [2.3 * unit, 1.6 * unit],
       contacts: { phoneScale: 1, qrEm: 6, dense: true },

@@ -1,7 +1,7 @@
 import { compose, type Frame, frameOf, type Plan } from '../layout/compose.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
-import { BLEED_MM, reverseTone, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
 
 /** Sizes in hundredths of the side of a square of the piece's area, so that they suit any size. */
 type Voice = {
@@ -31,7 +31,7 @@ function sheet(voice: Voice): Structure {
     build(kit, { size, sides }) {
       const frame = frameOf(size.widthMm, size.heightMm, BLEED_MM, SAFE_MM)
       const plan = planFor(frame, voice)
-      const stage = quietStage(kit.direction.border, reverseTone(kit))
+      const stage = quietStage(kit.direction.border, kit.tones.opposite)
       const back: Plan = {
         ...plan,
         lead: IDENTITY,
@@ -47,10 +47,10 @@ function sheet(voice: Voice): Structure {
 }
 
 /** Read in the hand. It is also the structure of any product that has none of its own. */
-export const flyer = sheet({ name: 10, emblem: 24, text: [2.3, 1.3], phoneScale: 1.45 })
+export const flyer = sheet({ name: 11.5, emblem: 25, text: [2.3, 1.3], phoneScale: 1.45 })
 
 /** Read from a few steps away, so the name and the offer are larger and the phone is louder. */
-export const poster = sheet({ name: 12, emblem: 26, text: [2.45, 1.2], phoneScale: 1.8 })
+export const poster = sheet({ name: 13, emblem: 27, text: [2.45, 1.2], phoneScale: 1.8 })
 
 /** Hems and eyelets take the edge of a banner. */
 const BANNER_SAFE_MM = 50
@@ -63,7 +63,7 @@ export const banner: Structure = {
     const plan = planFor(
       frame,
       widthMm > heightMm
-        ? { name: 17, emblem: 22, text: [3, 1.4], phoneScale: 1.8 }
+        ? { name: 19, emblem: 22, text: [2.7, 1.4], phoneScale: 2 }
         : { name: 12, emblem: 28, text: [2.7, 1.3], phoneScale: 1.8 },
     )
     return [sceneOf(frame, compose(kit, frame, plan))]

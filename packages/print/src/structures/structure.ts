@@ -1,5 +1,4 @@
 import type { SizeMm } from '@printmarket/domain'
-import type { Tone } from '../colour/scheme.ts'
 import type { Frame } from '../layout/compose.ts'
 import type { Field, Kit } from '../layout/kit.ts'
 import type { Item, Scene } from '../scene/scene.ts'
@@ -25,9 +24,4 @@ export const SAFE_MM = 4
 
 export function sceneOf({ trim, reach }: Frame, items: Item[] | undefined): Scene | undefined {
   return items && { widthMm: trim.w, heightMm: trim.h, bleedMm: trim.x - reach.x, items }
-}
-
-/** The tone that stands against the front's: dark behind a light front, and light behind a dark one. */
-export function reverseTone({ tones }: Kit): Tone {
-  return tones.base.isDark ? tones.light : tones.band
 }

@@ -48,7 +48,7 @@ export function printable(text: string): string {
     .replace(/[\s\p{Cc}]/gu, ' ')
   const visible = tidy.replace(/(?![\u200c\u200d])\p{Cf}/gu, '')
   const line = Array.from(visible, drawable).join('').replace(/ +/g, ' ').trim()
-  return /[^\u200c\u200d ]/.test(line) ? line : ''
+  return /[^\p{Cf} ]/u.test(line) ? line : ''
 }
 
 /** The letters of printable text that belong to a script which we have no font for. */

@@ -19,8 +19,8 @@ export type Face = {
 
 const { resolve } = createRequire(import.meta.url)
 
-/** These two packages predate the folder for each weight. */
-const FLAT_PACKAGES = ['Rozha One', 'Yatra One']
+/** These packages predate the folder for each weight. */
+const FLAT_PACKAGES = ['Berkshire Swash', 'Rozha One', 'Yatra One']
 
 function fileOf([family, weight]: FaceName): string {
   const style = `${weight}${weights[weight]}`
