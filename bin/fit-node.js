@@ -6,6 +6,7 @@ import { constants, homedir } from 'node:os'
 import { delimiter, dirname, join, resolve } from 'node:path'
 
 const MAJOR = 24
+const OLDEST = `${MAJOR}.4`
 const cacheHome = process.env.XDG_CACHE_HOME || join(homedir(), '.cache')
 const cachedFolder = resolve(cacheHome, 'printmarket', `node-${MAJOR}`)
 const cachedNode = join(cachedFolder, 'bin', 'node')
@@ -42,7 +43,7 @@ async function installNode() {
     const { code, message } = /** @type {NodeJS.ErrnoException} */ (error)
     console.error(
       `Could not fetch it: ${code === 'ENOENT' ? 'micromamba is not on PATH' : message}.\n` +
-        `Install Node ${MAJOR} or later (https://nodejs.org/en/download, or \`nvm install ${MAJOR}\`), then run this again.`,
+        `Install Node ${OLDEST} or later (https://nodejs.org/en/download, or \`nvm install ${MAJOR}\`), then run this again.`,
     )
     process.exit(1)
   }
@@ -63,7 +64,7 @@ function stopWithParent() {
  */
 export async function runOnFitNode(script) {
   stopWithParent()
-  const fit = parseInt(process.versions.node) >= MAJOR
+  const fit = process.versions.node.localeCompare(OLDEST, 'en', { numeric: true }) >= 0
   if (!fit && !existsSync(cachedNode)) await installNode()
   const node = fit ? process.execPath : cachedNode
   // npm and the tools that it installs start with `#!/usr/bin/env node`.

@@ -15,7 +15,7 @@ const SOURCES = [
   'apps/mobile/{src,assets,public}/**',
   'packages/{domain,contract}/{package.json,src/**}',
 ]
-const TEST_FILE = /\.test\.tsx?$/
+const NEVER_BUNDLED = /\.(test|d)\.tsx?$/
 const COMPRESSIBLE = '**/*.{html,js,css,json,svg,ttf,ico,wasm}'
 const ENCODINGS = { br: promisify(brotliCompress), gz: promisify(gzip) }
 /** A demo that is still running may be serving an earlier export. */
@@ -29,7 +29,7 @@ function fingerprint(): string {
   const hash = createHash('sha256').update(JSON.stringify(settings))
   for (const path of globSync(SOURCES, { cwd: root }).sort()) {
     const file = join(root, path)
-    if (!TEST_FILE.test(path) && statSync(file).isFile())
+    if (!NEVER_BUNDLED.test(path) && statSync(file).isFile())
       hash.update(`\0${path}\0`).update(readFileSync(file))
   }
   return hash.digest('hex').slice(0, 16)

@@ -19,7 +19,8 @@ export async function dev(args: string[]): Promise<void> {
     run(process.execPath, ['--watch', '--watch-preserve-output', serverMain, ...demo]),
     run('expo', ['start', '--localhost', '--port', appPort], {
       cwd: appFolder,
-      env: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${port}` },
+      // Headless, Expo does not download the phone debugger, which the web has no use for.
+      env: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${port}`, EXPO_UNSTABLE_HEADLESS: '1' },
     }),
   ]
   try {
