@@ -10,6 +10,7 @@ import { catalogueEndpoints } from './features/catalogue/index.ts'
 import { chatEndpoints, loadMessage } from './features/chat/index.ts'
 import { checkoutEndpoints } from './features/checkout/index.ts'
 import { deletionEndpoints } from './features/deletion/index.ts'
+import { designEndpoints } from './features/designs/index.ts'
 import { downloadEndpoints } from './features/downloads/index.ts'
 import { ledgerEndpoints } from './features/ledger/index.ts'
 import { notificationEndpoints } from './features/notifications/index.ts'
@@ -44,6 +45,7 @@ const endpoints = [
   ...catalogueEndpoints,
   ...shopEndpoints,
   ...artworkEndpoints,
+  ...designEndpoints,
   ...downloadEndpoints,
   ...cartEndpoints,
   ...checkoutEndpoints,

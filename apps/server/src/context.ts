@@ -3,6 +3,7 @@ import type { CourierRates, PaidPlan, Paise } from '@printmarket/domain'
 import type { Disk } from 'flydrive'
 import type { PushService } from './adapters/expo-push.ts'
 import type { IdTokenVerifier } from './adapters/id-token-verifier.ts'
+import type { ImageGenerator } from './adapters/image-generator.ts'
 import type { PaymentProvider } from './adapters/payment-provider.ts'
 import type { Catalogue } from './features/catalogue/index.ts'
 import type { Db } from './platform/database/index.ts'
@@ -27,9 +28,12 @@ export type Context = {
   disk: Disk
   workers: Workers
   now: () => Date
+  /** For a fault in work that no request is waiting on. */
+  logFault: (error: unknown) => void
   settings: Settings
   catalogue: Catalogue
   push: PushService
+  imageGenerator: ImageGenerator
   verifyIdToken: IdTokenVerifier
   /** Null where there is no gateway, and so no online payment. */
   paymentProvider: PaymentProvider | null

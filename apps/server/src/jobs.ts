@@ -1,6 +1,8 @@
 import type { Context } from './context.ts'
 import { forgetExpiredSessions } from './features/accounts/index.ts'
+import { forgetUnsavedConcepts } from './features/artworks/index.ts'
 import { ERASE_ACCOUNTS, eraseAccounts } from './features/deletion/index.ts'
+import { refundOverdueJobs } from './features/designs/index.ts'
 import { SEND_PUSHES, sendPushes } from './features/notifications/index.ts'
 import { cancelUnansweredOrders } from './features/orders/index.ts'
 import { expireCheckouts } from './features/settlement/index.ts'
@@ -20,10 +22,12 @@ export function jobsOf(ctx: Context): Job[] {
       cron: EVERY_MINUTE,
       run: () => cancelUnansweredOrders(ctx),
     },
+    { name: 'refund-overdue-designs', cron: EVERY_MINUTE, run: () => refundOverdueJobs(ctx) },
     { name: 'renew-subscriptions', cron: EVERY_MINUTE, run: () => renewSubscriptions(ctx) },
     { name: ERASE_ACCOUNTS, cron: EVERY_MINUTE, run: () => eraseAccounts(ctx) },
     { name: SEND_PUSHES, cron: EVERY_MINUTE, run: () => sendPushes(ctx) },
     { name: 'forget-expired-sessions', cron: HOURLY, run: () => forgetExpiredSessions(ctx) },
+    { name: 'forget-unsaved-concepts', cron: HOURLY, run: () => forgetUnsavedConcepts(ctx) },
     { name: 'forget-old-keys', cron: HOURLY, run: () => forgetOldKeys(ctx) },
   ]
 }

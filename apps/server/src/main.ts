@@ -27,6 +27,15 @@ storeCommand('demo')
   .option('--app-origin <url>', 'let pages from this origin call the API')
   .action(async (options) => (await import('./commands/demo.ts')).demo(options))
 
+program
+  .command('design')
+  .description('make four print-ready concepts from a sentence')
+  .requiredOption('--product <id>', 'such as visiting-card, bill-book or banner')
+  .requiredOption('--prompt <text>', 'what to print, and how it should look')
+  .requiredOption('--out <dir>', 'folder for the PDF, PNG and JSON of each concept')
+  .option('--refine <text>', 'a change to make to concept 1')
+  .action(async (options) => (await import('./commands/design.ts')).design(options))
+
 storeCommand('audit')
   .description('check the ledger and the orders; exit 0 only if every rule holds')
   .action(async (options) => (await import('./commands/audit.ts')).auditStore(options))

@@ -38,6 +38,13 @@ export const refusalStatuses = {
   file_too_complex: 422,
   image_wrong_type: 415,
   insufficient_credits: 402,
+  unsupported_script: 422,
+  design_does_not_fit: 422,
+  bad_picture: 422,
+  change_not_understood: 422,
+  change_has_no_effect: 422,
+  design_failed: 503,
+  design_timed_out: 503,
   support_role_required: 403,
   read_only_thread: 403,
   own_case: 403,
@@ -66,6 +73,9 @@ type Facts = {
   stale_status: { order: object }
   file_too_large: { limitMb: number }
   insufficient_credits: { needed: number; creditsLeft: number }
+  unsupported_script: { letters: string }
+  /** `field` is the longest of the design's words. */
+  design_does_not_fit: { field: string }
   daily_credit_cap: { left: Paise }
   earnings_too_low: { chargeable: Paise }
   /** `orders` are their numbers, and `list` is those as one phrase. */

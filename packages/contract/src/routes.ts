@@ -7,6 +7,7 @@ import { checkoutRoutes } from './features/checkout.ts'
 import { configRoutes } from './features/config.ts'
 import { deletionRoutes } from './features/deletion.ts'
 import { demoRoutes } from './features/demo.ts'
+import { designRoutes } from './features/designs.ts'
 import { downloadRoutes } from './features/downloads.ts'
 import { ledgerRoutes } from './features/ledger.ts'
 import { listingRoutes } from './features/listings.ts'
@@ -29,6 +30,7 @@ export const routes = {
   ...configRoutes,
   ...deletionRoutes,
   ...demoRoutes,
+  ...designRoutes,
   ...downloadRoutes,
   ...ledgerRoutes,
   ...listingRoutes,

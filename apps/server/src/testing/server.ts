@@ -58,6 +58,7 @@ export async function startServer(environment: NodeJS.ProcessEnv = {}): Promise<
     disk: localDisk(folder.path),
     workers: held.use(createWorkers()),
     now: () => now,
+    logFault: console.error,
     settings: readSettings({ ...environment, EXPO_PUSH_URL: expo.origin }),
   })
   const server: TestServer = {

@@ -11,14 +11,23 @@ export const artworkCard = z.object({
   /** The name under which the file downloads. */
   fileName: z.string(),
   format: z.enum(['pdf', 'png', 'jpeg']),
-  bytes: z.int(),
+  source: z.enum(['upload', 'ai']),
+  /** Null for a design whose PDF has not been asked for yet. */
+  bytes: z.int().nullable(),
   pages: z.int(),
   /** Width over height of the first page, as displayed. */
   aspect: z.number(),
 })
 export type ArtworkCard = z.infer<typeof artworkCard>
 
-const artwork = artworkCard.extend({ source: z.enum(['upload', 'ai']), createdAt: instant })
+export const artwork = artworkCard.extend({
+  inLibrary: z.boolean(),
+  /** What a design was made for. It can be ordered as any product of the same category. */
+  productId: id.nullable(),
+  /** The design shows a placeholder for the business's name, and cannot be ordered until it has one. */
+  needsName: z.boolean(),
+  createdAt: instant,
+})
 export type Artwork = z.input<typeof artwork>
 
 export const artworkTitle = z.object({ title: requiredText(80) })
@@ -53,6 +62,13 @@ export const artworkRoutes = {
     summary: 'Rename an artwork',
     access: 'account',
     body: artworkTitle,
+    reply: artwork,
+  },
+  saveArtwork: {
+    method: 'POST',
+    path: '/artworks/:id/save',
+    summary: 'Keep a concept in the library',
+    access: 'account',
     reply: artwork,
   },
   deleteArtwork: {

@@ -1,4 +1,8 @@
+import { z } from 'zod'
 import type { Route } from '../route.ts'
+
+/** Only a design has pictures of its back. */
+const sideQuery = z.object({ side: z.enum(['front', 'back']).default('front') })
 
 export const downloadRoutes = {
   getArtworkFile: {
@@ -12,6 +16,7 @@ export const downloadRoutes = {
     method: 'GET',
     path: '/artworks/:id/thumbnail',
     summary: 'The first page, up to 400 px, for lists',
+    query: sideQuery,
     access: 'account',
     reply: 'file',
   },
@@ -19,6 +24,7 @@ export const downloadRoutes = {
     method: 'GET',
     path: '/artworks/:id/preview',
     summary: 'The first page, up to 1,600 px',
+    query: sideQuery,
     access: 'account',
     reply: 'file',
   },

@@ -39,6 +39,17 @@ const refusals = {
   image_wrong_type: 'A chat can carry a PNG or JPG picture, and this file is neither.',
   insufficient_credits:
     'You do not have enough credits: this takes {{needed}}, and you have {{creditsLeft}}.',
+  unsupported_script:
+    'We cannot print these letters yet: {{letters}}. Use English or an Indian script.',
+  design_does_not_fit:
+    'There are too many words to fit at a readable size. Shorten the $t(contract:designWords.{{field}}), or pick a larger product.',
+  bad_picture: 'A logo or photo must be a PNG or JPG that you have uploaded.',
+  change_not_understood:
+    'We did not understand that change. Try “make it navy and gold”, “bigger name” or “add phone 98765 43210”.',
+  change_has_no_effect:
+    'That would leave the design as it is. For a QR code, it needs a phone, website or UPI id first.',
+  design_failed: 'The design could not be made. No credits were used, so please try again.',
+  design_timed_out: 'The design took too long. No credits were used, so please try again.',
   support_role_required: 'Only support agents can do that.',
   read_only_thread: 'You can read this chat, but not write in it.',
   own_case: 'This concerns your own wallet, order or shop. Leave it to another agent.',
@@ -78,6 +89,9 @@ const problems = {
   min_qty: 'This shop prints at least {{limit, count}}.',
   line_too_dear: 'One item can cost up to {{limit, rupees}}. Order fewer.',
   back_of_one_side: 'This item is printed on one side, so it takes no artwork for the back.',
+  needs_name: 'This design still shows a placeholder. Add your business name to it first.',
+  other_product: 'This design is for another kind of product. Open it and make a matching one.',
+  unknown_size: 'Choose one of this product’s sizes.',
   higher_plan: 'Buy the higher plan to move up to it.',
   thread_subject: 'Name the order or the shop that this chat is about.',
   frame: 'Send JSON frames of type auth or ping, with auth first.',
@@ -105,4 +119,22 @@ const pushes = {
   photo: 'Sent a photo',
 }
 
-export const en = { refusals, problems, pushes }
+const designWords = {
+  business: 'business name',
+  person: 'person’s name',
+  title: 'job title',
+  trade: 'line of business',
+  tagline: 'tagline',
+  offer: 'offer',
+  dates: 'dates',
+  goods: 'list of goods',
+  phones: 'phone numbers',
+  email: 'email',
+  site: 'website',
+  address: 'address',
+  gstin: 'GSTIN',
+  upiId: 'UPI id',
+  qr: 'QR code',
+}
+
+export const en = { refusals, problems, pushes, designWords }

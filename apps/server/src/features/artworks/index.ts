@@ -1,3 +1,6 @@
-export { artworkCards, findArtwork } from './library.ts'
+export { artworkCards, findArtwork, findArtworks } from './library.ts'
 export { artworkEndpoints } from './routes.ts'
 export { artworkData } from './personal-data.ts'
+export { commissionOf, findDesign, type Origin, redraw, stageConcept } from './concepts.ts'
+export { forgetUnsavedConcepts } from './forget-concepts.ts'
+export { artworkToOrder, printFileOf } from './print-file.ts'

@@ -13,8 +13,23 @@ import { notFound } from '../../platform/validation.ts'
 
 export type Artwork = Output<typeof routes.getArtwork>
 
-const cardColumns = ['id', 'title', 'fileName', 'format', 'bytes', 'pages', 'aspect'] as const
-export const artworkColumns = [...cardColumns, 'source', 'createdAt'] as const
+const cardColumns = [
+  'id',
+  'title',
+  'fileName',
+  'format',
+  'source',
+  'bytes',
+  'pages',
+  'aspect',
+] as const
+export const artworkColumns = [
+  ...cardColumns,
+  'inLibrary',
+  'productId',
+  'needsName',
+  'createdAt',
+] as const
 
 export async function listArtworks(
   db: Db,
@@ -47,6 +62,16 @@ export function findArtwork(db: Db, caller: Caller, id: string): Promise<Artwork
     .where('id', '=', id)
     .where('userId', '=', caller.id)
     .executeTakeFirstOrThrow(notFound)
+}
+
+export function findArtworks(db: Db, caller: Caller, ids: string[]): Promise<Artwork[]> {
+  return db
+    .selectFrom('artworks')
+    .select(artworkColumns)
+    .where('id', '=', anyOf(ids))
+    .where('userId', '=', caller.id)
+    .orderBy('id')
+    .execute()
 }
 
 /** Those of these ids that are the person's own, in the library or not. */

@@ -6,7 +6,7 @@ export const artworkData: PersonalData = {
   async export(db, { id }) {
     const artworks = await db
       .selectFrom('artworks')
-      .select(artworkColumns)
+      .select([...artworkColumns, 'prompt', 'recipe'])
       .where('userId', '=', id)
       .orderBy('id')
       .execute()

@@ -10,6 +10,9 @@ export const artworkEndpoints = [
   endpoint(routes.renameArtwork, (ctx, { caller, id, body }) =>
     updateArtwork(ctx.db, caller, id, body),
   ),
+  endpoint(routes.saveArtwork, (ctx, { caller, id }) =>
+    updateArtwork(ctx.db, caller, id, { inLibrary: true }),
+  ),
   endpoint(routes.deleteArtwork, async (ctx, { caller, id }) => {
     await updateArtwork(ctx.db, caller, id, { inLibrary: false })
   }),

@@ -6,19 +6,12 @@ import type { Upload } from '../../platform/http/endpoint.ts'
 import { newId } from '../../platform/ids.ts'
 import { inspect, recordFiles, writeFile } from '../files/index.ts'
 import { type Artwork, artworkColumns } from './library.ts'
+import { titleFrom } from './title.ts'
 
 const formats = {
   pdf: { mediaType: 'application/pdf', extension: 'pdf' },
   png: { mediaType: 'image/png', extension: 'png' },
   jpeg: { mediaType: 'image/jpeg', extension: 'jpg' },
-}
-
-/** The file's name less its ending, and less whatever could disguise it or upset a file system. */
-function titleOf(fileName: string): string {
-  const stem = fileName
-    .replace(/\.\w{2,4}$/, '')
-    .replace(/[\p{Cc}\p{Bidi_Control}\\/:*?"<>|]/gu, ' ')
-  return stem.slice(0, 80).toWellFormed().trim() || 'Artwork'
 }
 
 export async function uploadArtwork(
@@ -36,7 +29,7 @@ export async function uploadArtwork(
     writeFile(ctx, caller.id, 'image/webp', preview),
   ])
   const [{ id: fileId, bytes }, { id: thumbnailId }, { id: previewId }] = files
-  const title = titleOf(upload.name)
+  const title = titleFrom(upload.name.replace(/\.\w{2,4}$/, ''))
   return inTransaction(ctx.db, async (trx) => {
     await recordFiles(trx, files)
     return trx

@@ -6,25 +6,39 @@ import { inTransaction, json, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { lockAccount } from '../accounts/index.ts'
-import { artworkCards } from '../artworks/index.ts'
-import { artworkIdsOf, type Line, offerColumns, priceLine } from './price-line.ts'
+import { artworkToOrder } from '../artworks/index.ts'
+import { findProduct } from '../catalogue/index.ts'
+import { type Line, offerColumns, priceLine } from './price-line.ts'
 
 type Saved = { id: string; total: Paise }
 
-/** The line's total, provided that the caller may order it. */
-async function checkLine(ctx: Context, trx: Trx, caller: Caller, line: Line): Promise<Paise> {
-  const offer = await trx
+/**
+ * The line as it will be stored, with its total, provided that the caller may order it. A design may
+ * need laying out for the size chosen, so this runs before any lock is taken. Checkout judges it again.
+ */
+async function prepareLine(
+  ctx: Context,
+  caller: Caller,
+  line: Line,
+): Promise<{ line: Line; total: Paise }> {
+  const offer = await ctx.db
     .selectFrom('listings')
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(offerColumns)
     .where('listings.id', '=', line.listingId)
     .executeTakeFirstOrThrow(notFound)
   if (offer.shopId === caller.shopId) throw refusal('own_shop')
-  const artworks = await artworkCards(trx, caller.id, artworkIdsOf(line))
-  if (!artworkIdsOf(line).every((id) => artworks.has(id))) throw notFound()
-  const { item, problem } = priceLine(ctx.catalogue, line, offer, artworks)
+  const { item, problem } = priceLine(ctx.catalogue, line, offer, new Map())
   if (problem) throw problem
-  return item.total
+
+  const product = findProduct(ctx.catalogue, offer.productId)
+  // With a file of its own for the back, each of the two is one side.
+  const piece = line.backArtworkId ? { ...item.piece, sides: 1 as const } : item.piece
+  const artworkId =
+    line.artworkId && (await artworkToOrder(ctx, caller, line.artworkId, product, piece))
+  const backArtworkId =
+    line.backArtworkId && (await artworkToOrder(ctx, caller, line.backArtworkId, product, piece))
+  return { line: { ...line, artworkId, backArtworkId }, total: item.total }
 }
 
 async function insertLines(trx: Trx, userId: string, lines: Line[]): Promise<void> {
@@ -34,10 +48,19 @@ async function insertLines(trx: Trx, userId: string, lines: Line[]): Promise<voi
     .execute()
 }
 
-export function addCartItem(ctx: Context, caller: Caller, input: CartItemInput): Promise<Saved> {
-  const line = { id: newId(), artworkId: null, backArtworkId: null, notes: '', ...input }
-  return inTransaction(ctx.db, async (trx) => {
-    const total = await checkLine(ctx, trx, caller, line)
+export async function addCartItem(
+  ctx: Context,
+  caller: Caller,
+  input: CartItemInput,
+): Promise<Saved> {
+  const { line, total } = await prepareLine(ctx, caller, {
+    id: newId(),
+    artworkId: null,
+    backArtworkId: null,
+    notes: '',
+    ...input,
+  })
+  await inTransaction(ctx.db, async (trx) => {
     await lockAccount(trx, caller.id)
     const inCart = await trx
       .selectFrom('cartItems')
@@ -46,33 +69,30 @@ export function addCartItem(ctx: Context, caller: Caller, input: CartItemInput):
       .execute()
     if (inCart.length >= limits.cartLines) throw refusal('cart_full', { limit: limits.cartLines })
     await insertLines(trx, caller.id, [line])
-    return { id: line.id, total }
   })
+  return { id: line.id, total }
 }
 
-export function updateCartItem(
+export async function updateCartItem(
   ctx: Context,
   caller: Caller,
   id: string,
   change: Partial<CartItemInput>,
 ): Promise<Saved> {
-  return inTransaction(ctx.db, async (trx) => {
-    const before = await trx
-      .selectFrom('cartItems')
-      .selectAll()
-      .where('id', '=', id)
-      .where('userId', '=', caller.id)
-      .forUpdate()
-      .executeTakeFirstOrThrow(notFound)
-    const line = { ...before, ...change }
-    const total = await checkLine(ctx, trx, caller, line)
-    await trx
-      .updateTable('cartItems')
-      .set({ ...change, options: json(line.options) })
-      .where('id', '=', id)
-      .execute()
-    return { id, total }
-  })
+  const before = await ctx.db
+    .selectFrom('cartItems')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', caller.id)
+    .executeTakeFirstOrThrow(notFound)
+  const { line, total } = await prepareLine(ctx, caller, { ...before, ...change })
+  await ctx.db
+    .updateTable('cartItems')
+    .set({ ...line, options: json(line.options) })
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound)
+  return { id, total }
 }
 
 export async function removeCartItem(ctx: Context, caller: Caller, id: string): Promise<void> {

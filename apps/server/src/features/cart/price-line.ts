@@ -39,10 +39,6 @@ export const offerColumns = [
   'paused',
 ] as const
 
-export function artworkIdsOf(line: Line): string[] {
-  return [line.artworkId, line.backArtworkId].filter((id) => id !== null)
-}
-
 /** Prices a line at its listing's present terms. Adding, showing and checking out all judge it here. */
 export function priceLine(
   catalogue: Catalogue,

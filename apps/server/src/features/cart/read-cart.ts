@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { anyOf, type Db, type Trx } from '../../platform/database/index.ts'
 import { artworkCards } from '../artworks/index.ts'
-import { artworkIdsOf, offerColumns, type PricedLine, priceLine } from './price-line.ts'
+import { offerColumns, type PricedLine, priceLine } from './price-line.ts'
 
 /** One shop's part of a cart, at today's prices. */
 export type PricedGroup = Omit<CartGroup, 'items'> & { lines: PricedLine[] }
@@ -35,7 +35,11 @@ async function loadGroups(
   const rows = await (
     shopIds ? all.where('shopId', '=', anyOf(shopIds)).forUpdate('cartItems') : all
   ).execute()
-  const artworks = await artworkCards(db, caller.id, rows.flatMap(artworkIdsOf))
+  const artworks = await artworkCards(
+    db,
+    caller.id,
+    rows.flatMap((row) => [row.artworkId, row.backArtworkId]).filter((id) => id !== null),
+  )
 
   const shops = new Map(rows.map((row) => [row.shopId, row])).values()
   return Array.from(

@@ -3,6 +3,7 @@ import { accountData } from '../accounts/index.ts'
 import { artworkData } from '../artworks/index.ts'
 import { cartData } from '../cart/index.ts'
 import { chatData } from '../chat/index.ts'
+import { designData } from '../designs/index.ts'
 import { ledgerData } from '../ledger/index.ts'
 import { notificationData } from '../notifications/index.ts'
 import { orderData } from '../orders/index.ts'
@@ -15,6 +16,7 @@ export const holdings: PersonalData[] = [
   notificationData,
   cartData,
   chatData,
+  designData,
   orderData,
   artworkData,
   shopData,

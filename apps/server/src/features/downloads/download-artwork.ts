@@ -4,6 +4,7 @@ import { type Caller, isAgent } from '../../platform/caller.ts'
 import type { Db, Row } from '../../platform/database/index.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import { notFound } from '../../platform/validation.ts'
+import { printFileOf } from '../artworks/index.ts'
 import { openFile } from '../files/index.ts'
 import { visibleTo } from '../orders/index.ts'
 
@@ -37,14 +38,16 @@ export async function downloadArtwork(
   id: string,
 ): Promise<FileReply> {
   const artwork = await findReadable(ctx.db, caller, id)
-  return { ...(await openFile(ctx, artwork.fileId)), downloadAs: artwork.fileName }
+  return { ...(await openFile(ctx, await printFileOf(ctx, artwork))), downloadAs: artwork.fileName }
 }
 
 export async function pictureOfArtwork(
   ctx: Context,
   caller: Caller,
   id: string,
-  picture: 'thumbnailId' | 'previewId',
+  picture: 'thumbnailId' | 'previewId' | 'backThumbnailId' | 'backPreviewId',
 ): Promise<FileReply> {
-  return openFile(ctx, (await findReadable(ctx.db, caller, id))[picture])
+  const fileId = (await findReadable(ctx.db, caller, id))[picture]
+  if (!fileId) throw notFound()
+  return openFile(ctx, fileId)
 }

@@ -11,10 +11,10 @@ export const downloadEndpoints = [
     downloadChatImage(ctx, caller, id, 'thumbnailId'),
   ),
   endpoint(routes.getArtworkFile, (ctx, { caller, id }) => downloadArtwork(ctx, caller, id)),
-  endpoint(routes.getArtworkThumbnail, (ctx, { caller, id }) =>
-    pictureOfArtwork(ctx, caller, id, 'thumbnailId'),
+  endpoint(routes.getArtworkThumbnail, (ctx, { caller, id, query }) =>
+    pictureOfArtwork(ctx, caller, id, query.side === 'back' ? 'backThumbnailId' : 'thumbnailId'),
   ),
-  endpoint(routes.getArtworkPreview, (ctx, { caller, id }) =>
-    pictureOfArtwork(ctx, caller, id, 'previewId'),
+  endpoint(routes.getArtworkPreview, (ctx, { caller, id, query }) =>
+    pictureOfArtwork(ctx, caller, id, query.side === 'back' ? 'backPreviewId' : 'previewId'),
   ),
 ]

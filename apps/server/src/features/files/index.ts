@@ -1,2 +1,10 @@
 export { inspect } from './inspect.ts'
-export { eraseFiles, openFile, recordFiles, writeFile } from './store.ts'
+export {
+  deleteFiles,
+  eraseFiles,
+  openFile,
+  readFile,
+  recordFiles,
+  type StoredFile,
+  writeFile,
+} from './store.ts'

@@ -1,11 +1,11 @@
 import type { Context } from '../../context.ts'
-import type { Row, Trx } from '../../platform/database/index.ts'
+import { anyOf, type Row, type Trx } from '../../platform/database/index.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import { newId } from '../../platform/ids.ts'
 
-type StoredFile = Row<'files'>
+export type StoredFile = Row<'files'>
 
-function keyOf({ ownerId, id }: StoredFile): string {
+function keyOf({ ownerId, id }: Pick<StoredFile, 'id' | 'ownerId'>): string {
   return `${ownerId}/${id}`
 }
 
@@ -37,6 +37,22 @@ export async function openFile(ctx: Context, id: string): Promise<FileReply> {
     bytes: file.bytes,
     content: await ctx.disk.getStream(keyOf(file)),
   }
+}
+
+export async function deleteFiles(ctx: Context, ids: string[]): Promise<void> {
+  const files = await ctx.db
+    .deleteFrom('files')
+    .where('id', '=', anyOf(ids))
+    .returningAll()
+    .execute()
+  for (const file of files) await ctx.disk.delete(keyOf(file))
+}
+
+export function readFile(
+  ctx: Context,
+  file: Pick<StoredFile, 'id' | 'ownerId'>,
+): Promise<Uint8Array> {
+  return ctx.disk.getBytes(keyOf(file))
 }
 
 /** For an owner whose records no longer name any file. It also takes files that no row ever named. */

@@ -1,6 +1,8 @@
 import type {
   Address,
   ArtworkCard,
+  DesignJob,
+  DesignPicture,
   Message,
   OrderItem,
   Payment,
@@ -22,6 +24,7 @@ import type {
   Product,
   Subscription,
 } from '@printmarket/domain'
+import type { Design } from '@printmarket/print'
 import type { Generated, GeneratedAlways, Selectable } from 'kysely'
 import type { PushContent } from '../../adapters/expo-push.ts'
 
@@ -106,11 +109,18 @@ export type Tables = {
   files: { id: string; ownerId: string; mediaType: string; bytes: number }
   artworks: ArtworkCard & {
     userId: string
-    source: 'upload' | 'ai'
-    fileId: string
+    fileId: string | null
     thumbnailId: string
     previewId: string
     inLibrary: boolean
+    backThumbnailId: string | null
+    backPreviewId: string | null
+    /** All that a design is drawn from. */
+    recipe: { design: Design; picture: DesignPicture | null; leftOut: string[] } | null
+    productId: string | null
+    needsName: Generated<boolean>
+    prompt: Generated<string>
+    parentId: string | null
     createdAt: Date
   }
 
@@ -180,6 +190,13 @@ export type Tables = {
   wallets: { userId: string; balance: Paise }
 
   subscriptions: Subscription & { userId: string }
+  designJobs: Pick<DesignJob, 'id' | 'action' | 'prompt' | 'productId' | 'status' | 'failure'> & {
+    userId: string
+    credits: number
+    periodEnd: Date
+    artworkIds: Generated<string[]>
+    createdAt: Date
+  }
   planPurchases: { paymentId: string; plan: PaidPlan }
 
   threads: Pick<Thread, 'id' | 'type' | 'status'> & {

@@ -1,6 +1,14 @@
-import { inspectUpload } from '@printmarket/print'
+import { inspectUpload, productPicture, renderPdf } from '@printmarket/print'
+import { drawConcept, generateConcepts, refineConcept } from './design-tasks.ts'
 
 /** Work that is heavy, or that reads a stranger's bytes, and so never runs in the server's process. */
-export const tasks = { inspectUpload }
+export const tasks = {
+  inspectUpload,
+  productPicture,
+  generateConcepts,
+  refineConcept,
+  drawConcept,
+  renderPdf,
+}
 
 export type Tasks = typeof tasks

@@ -13,13 +13,25 @@ create table artworks (
   source text not null,
   file_name text not null,
   format text not null,
-  bytes int not null,
+  bytes int,
   pages int not null,
   aspect float8 not null,
-  file_id id not null references files,
+  -- A design's PDF is made when it is first downloaded or put in a cart.
+  file_id id references files,
   thumbnail_id id not null references files,
   preview_id id not null references files,
   in_library boolean not null,
+  -- From here to created_at, for designs only.
+  back_thumbnail_id id references files,
+  back_preview_id id references files,
+  recipe jsonb,
+  product_id id references products,
+  needs_name boolean not null default false,
+  prompt text not null default '',
+  parent_id id,
   created_at timestamptz not null
 );
 create index on artworks (user_id, id);
+
+create index on artworks (parent_id);
+create index on artworks (created_at) where source = 'ai' and not in_library;

@@ -9,6 +9,8 @@ create table cart_items (
   notes text not null
 );
 create index on cart_items (user_id);
+create index on cart_items (artwork_id);
+create index on cart_items (back_artwork_id);
 
 create table payments (
   id id primary key,

@@ -13,3 +13,20 @@ create table plan_purchases (
   payment_id id primary key references payments,
   plan text not null
 );
+
+create table design_jobs (
+  id id primary key,
+  user_id id not null references users,
+  action text not null,
+  prompt text not null,
+  product_id id not null references products,
+  credits int not null,
+  -- The end of the month whose credits it took.
+  period_end timestamptz not null,
+  status text not null,
+  artwork_ids text[] not null default '{}',
+  failure jsonb,
+  created_at timestamptz not null
+);
+create index on design_jobs (user_id, id);
+create index on design_jobs (created_at) where status = 'running';

@@ -1,0 +1,52 @@
+import { type Refusal, refusal } from '@printmarket/contract'
+import type { Design, Format, Picture } from '@printmarket/print'
+import type { Concept, Problem } from '../platform/workers/design-tasks.ts'
+import type { Workers } from '../platform/workers/pool.ts'
+
+export const GENERATION_TIMEOUT_MS = 90_000
+
+/** Whom the work is for, and their logo or photo. */
+export type Commission = { userId: string; picture?: Picture }
+
+/** Whatever makes designs. A refusal says what the customer can change; any other error is a fault. */
+export type ImageGenerator = {
+  generate(prompt: string, format: Format, commission: Commission): Promise<Concept[]>
+  refine(design: Design, change: string, commission: Commission): Promise<Concept>
+  /** Draws a design whose words, size or picture have been set directly. */
+  draw(design: Design, commission: Commission): Promise<Concept>
+  print(design: Design, createdAt: Date, commission: Commission): Promise<Uint8Array>
+}
+
+function refusalOf(found: Problem): Refusal {
+  if (found.problem === 'unsupported_script')
+    return refusal(found.problem, { letters: found.letters })
+  return found.problem === 'does_not_fit'
+    ? refusal('design_does_not_fit', { field: found.longest })
+    : refusal(found.problem)
+}
+
+function isProblem(result: object): result is Problem {
+  return 'problem' in result
+}
+
+export async function orRefuse<Result extends object>(
+  work: Promise<Result | Problem>,
+): Promise<Result> {
+  const result = await work
+  if (isProblem(result)) throw refusalOf(result)
+  return result
+}
+
+/** Our own design engine, in the pool of child processes. It calls no model and no network. */
+export function localGenerator(workers: Workers): ImageGenerator {
+  const ms = GENERATION_TIMEOUT_MS
+  return {
+    generate: (prompt, format, { picture }) =>
+      orRefuse(workers.run('generateConcepts', [prompt, format, { picture }], ms)),
+    refine: (design, change, { picture }) =>
+      orRefuse(workers.run('refineConcept', [design, change, { picture }], ms)),
+    draw: (design, { picture }) => orRefuse(workers.run('drawConcept', [design, { picture }], ms)),
+    print: async (design, createdAt, { picture }) =>
+      (await orRefuse(workers.run('renderPdf', [design, { picture, createdAt }], ms))).pdf,
+  }
+}
