@@ -8,9 +8,9 @@ import { fontPairs } from '../type/font-pairs.ts'
 import type { Design } from './design.ts'
 import { groundOf } from './lay-out.ts'
 import { bestQrKind, qrCode } from './qr-payload.ts'
+import { resized } from './resize.ts'
 import { directionsFor, fontPairIds, palettesFor, palettesNamed } from './taste.ts'
 
-const SIZE_STEP = 1.2
 const ANY_TRADE_MOTIFS = ['sparkles', 'flower', 'star', 'diamond', 'leaf', 'crown']
 
 /** The option after the present one, so that asking again and again goes through them all. */
@@ -62,11 +62,8 @@ function applyEdit(design: Design, edit: Edit): Design {
       return withPalette(design, palettesFor({ ...wishes, colours: [] }, ''))
     case 'tone':
       return toned(design, edit.toward)
-    case 'size': {
-      const scale =
-        (design.scales?.[edit.of] ?? 1) * (edit.toward === 'bigger' ? SIZE_STEP : 1 / SIZE_STEP)
-      return { ...design, scales: { ...design.scales, [edit.of]: clamp(scale, 0.55, 1.8) } }
-    }
+    case 'size':
+      return resized(design, edit)
     case 'font': {
       const hasMood = (moods: Mood[]): boolean => !edit.mood || moods.includes(edit.mood)
       return {
@@ -92,7 +89,7 @@ function applyEdit(design: Design, edit: Edit): Design {
       return { ...design, motif: next<string | null>([...motifs], design.motif) }
     }
     case 'qr': {
-      if (edit.qr === null) return { ...design, qr: undefined }
+      if (edit.qr === null) return design.qr ? { ...design, qr: undefined } : design
       const qr = edit.qr === 'best' ? bestQrKind(words) : edit.qr
       return qr && qrCode(qr, words) ? { ...design, qr } : design
     }

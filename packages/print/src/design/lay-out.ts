@@ -5,7 +5,7 @@ import { fieldsIn, type Kit, only, type PictureFacts } from '../layout/kit.ts'
 import type { Scene } from '../scene/scene.ts'
 import { structureFor } from '../structures/index.ts'
 import type { Part } from '../structures/structure.ts'
-import { printable, unsupportedIn } from '../type/coverage.ts'
+import { isUrdu, printable, unsupportedIn } from '../type/coverage.ts'
 import { fontPairs } from '../type/font-pairs.ts'
 import type { Design, DesignProblem } from './design.ts'
 import { qrCode } from './qr-payload.ts'
@@ -75,7 +75,8 @@ function kitOf(design: Design, words: Words, picture?: PictureFacts): Kit {
     motif: design.motif,
     qr: design.qr && qrCode(design.qr, words),
     picture,
-    align: design.align,
+    align: (usual) =>
+      design.align ?? (usual === 'left' && isUrdu(words.business ?? '') ? 'right' : usual),
     ornament,
     scale: (of) => (scales[of] ?? 1) * (of === 'logo' ? 1 : (scales.text ?? 1)),
   }

@@ -24,7 +24,7 @@ export const boldType: Direction = {
   fonts: ['condensed', 'heavy'],
   border: borders.slashes,
   emblem: 'disc',
-  nameScale: 1.7,
+  nameScale: 1.5,
   divider: 'plate',
   plate: 'slant',
   list: 'chips',

@@ -5,6 +5,7 @@ import { at, between, type Point, times } from '../scene/geometry.ts'
 import { rule, sparkle } from '../scene/paths.ts'
 import { fill, type Item, repeat, stroke } from '../scene/scene.ts'
 import type { Canvas, Direction } from './direction.ts'
+import { OTHER_FAITHS } from './occasions.ts'
 import { footer, overFooter } from './zones.ts'
 
 // Marigolds and mango leaves keep their own colours in every palette.
@@ -53,7 +54,7 @@ function toran({ w, h, wide, tones }: Canvas, bloom: number, sag: number): Item[
 
 export const marigoldToran: Direction = {
   moods: ['festive', 'traditional'],
-  unsuitedTo: /mosque|moon|church|christmas|cross/,
+  unsuitedTo: OTHER_FAITHS,
   ground: 'main',
   fonts: ['painted', 'ceremonial', 'script'],
   border: borders.garland,

@@ -35,7 +35,7 @@ export const patternField: Direction = {
       ...stacked(canvas, area, inner, wide ? 'left' : 'centre'),
       emblem: { disc, tone: inner },
       art: () => [
-        ...tossed(canvas.mark(tones.base), canvas, (wide ? 26 : 17) * u, tones.base.secondTrim),
+        ...tossed(canvas.mark(tones.base), canvas.all, (wide ? 26 : 17) * u, tones.base.secondTrim),
         stroke(roundRect(label, 5 * u), tones.base.ground, 3 * u),
         fill(roundRect(label, 5 * u), inner.ground),
         fill(circle(disc.x, disc.y, r * 1.14), inner.ground),

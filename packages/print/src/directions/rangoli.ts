@@ -3,10 +3,12 @@ import { rangoli as figure } from '../ornament/figures.ts'
 import { at, between } from '../scene/geometry.ts'
 import { place, repeat } from '../scene/scene.ts'
 import type { Direction } from './direction.ts'
+import { OTHER_FAITHS } from './occasions.ts'
 import { footer, headroom, overFooter, stacked } from './zones.ts'
 
 export const rangoli: Direction = {
   moods: ['festive', 'traditional', 'elegant'],
+  unsuitedTo: OTHER_FAITHS,
   ground: 'deep',
   fonts: ['ceremonial', 'editorial', 'painted'],
   border: borders.lotus,

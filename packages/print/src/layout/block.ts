@@ -77,6 +77,11 @@ function packed(blocks: Block[], width: number, gap: number): Block[][] {
   return rows
 }
 
+function areLevel(blocks: Block[]): boolean {
+  const heights = blocks.map((block) => block.h)
+  return Math.max(...heights) < 1.7 * Math.min(...heights)
+}
+
 /** Blocks in as few rows as the width allows, and those as even as can be. */
 export function flow(
   parts: Part[],
@@ -89,7 +94,7 @@ export function flow(
   )
   const rows = tries.reduce((best, each) => (each.length < best.length ? each : best))
   return column(
-    rows.map((blocks) => row(blocks, gaps.across, 0)),
+    rows.map((blocks) => row(blocks, gaps.across, areLevel(blocks) ? 0.5 : 0)),
     gaps.down,
     align,
   )

@@ -34,13 +34,15 @@ const RICHNESS = [1, 0.8, 0.6]
 
 function canvasFor(kit: Kit, { trim, reach, safe }: Frame, plan: Plan, rich: number): Canvas {
   const u = Math.min(trim.w, trim.h) / 100
-  const m = Math.max(safe.y - trim.y + u, 8 * u)
+  const wide = trim.w > trim.h * 1.2
+  // A footer sits nearer the edge than the margin, and must still be safe.
+  const m = Math.max(wide ? safe.y - trim.y + u : (safe.y - trim.y) / 0.75, 8 * u)
   return {
     w: trim.w,
     h: trim.h,
     u,
     m,
-    wide: trim.w > trim.h * 1.2,
+    wide,
     handheld: plan.handheld ?? false,
     all: box(reach.x - trim.x, reach.y - trim.y, reach.w, reach.h),
     tones: kit.tones,
@@ -75,7 +77,7 @@ function attempt(
   const settingOf = (zone: Zone): Setting => ({
     width: areaOf(zone).w,
     tone: zone.tone,
-    align: kit.align ?? zone.align,
+    align: kit.align(zone.align),
     size,
   })
   const [bodyKit, footKit] = [only(kit, plan.body ?? []), only(kit, plan.foot)]
@@ -93,13 +95,13 @@ function attempt(
   const [body, foot] = details(stage)
   if (!fits(body, areaOf(stage.body)) || !fits(foot, areaOf(stage.foot))) return undefined
 
-  const sizes = { nameMm: plan.nameMm, emblemMm: stage.emblem ? 0 : plan.emblemMm }
+  const sizes = { ...plan, emblemMm: stage.emblem ? 0 : plan.emblemMm }
   const lead = fitLockup(only(kit, plan.lead), settingOf(stage.lead), areaOf(stage.lead).h, sizes)
   if (!lead) return undefined
   const placed = (block: Block, zone: Zone): Item[] =>
     drawIn(block, areaOf(zone), settingOf(zone).align)
   return {
-    merit: lead.merit * (size / plan.textMm[0]) ** 1.3 * rich ** 0.8,
+    merit: lead.merit ** 0.8 * (size / plan.textMm[0]) ** 1.3 * rich ** 0.8,
     draw: () => [
       place(at(frame.trim.x, frame.trim.y), ...backdrop(kit, canvas, stage)),
       ...placed(lead.block, stage.lead),

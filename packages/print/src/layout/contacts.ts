@@ -16,7 +16,11 @@ export function labelled(name: string, text: string, voice: Voice, setting: Sett
   ])
   const align = setting.align === 'right' ? 'right' : 'left'
   const words = paragraph(text, { voice, size, ink: tone.text, align }, width - 1.5 * size)
-  return row(align === 'right' ? [words, sign] : [sign, words], size * 0.5, 0)
+  return row(
+    align === 'right' ? [words, sign] : [sign, words],
+    size * 0.5,
+    words.h < 1.8 * size ? 0.5 : 0,
+  )
 }
 
 function personBlock(kit: Kit, { width, tone, align, size }: Setting): Block {
@@ -48,6 +52,8 @@ export type ContactStyle = {
   qrEm?: number
   /** Shares lines between details even when aligned to a side. */
   dense?: boolean
+  /** The QR code is the point of the piece, and stands over the details. */
+  qrFirst?: boolean
 }
 
 function detailsBlock(kit: Kit, setting: Setting, { phoneScale, dense }: ContactStyle): Block {
@@ -98,7 +104,7 @@ export function contactsBlock(kit: Kit, setting: Setting, style: ContactStyle): 
   const code = style.qrEm ? captionedQr(kit, size * style.qrEm, setting) : undefined
   if (!code) return detailsBlock(kit, setting, style)
   const beside = width - code.w - 1.5 * size
-  if (beside < 13 * size)
+  if (style.qrFirst || beside < 13 * size)
     return column([code, detailsBlock(kit, setting, style)], size * 0.6, align)
   const details = detailsBlock(kit, { ...setting, width: beside, align: 'left' }, style)
   return align === 'centre'

@@ -18,7 +18,8 @@ function bulleted(kit: Kit, good: string, setting: Setting, width: number): Bloc
   const bullet = figure(size * 0.5, size * 0.9, ({ x, y }) => [
     fill(diamond(x + size * 0.25, y + size * 0.48, size * 0.22), tone.trim),
   ])
-  return row([bullet, words(kit, good, { ...setting, align: 'left' }, width - size)], size * 0.4, 0)
+  const text = words(kit, good, { ...setting, align: 'left' }, width - size)
+  return row([bullet, text], size * 0.4, text.h < 1.8 * size ? 0.5 : 0)
 }
 
 /** A line of a menu: the item, its price at the far end, and a hairline under both. */

@@ -21,7 +21,8 @@ export type Kit = {
   motif: string | null
   qr?: { payload: string; caption: string }
   picture?: PictureFacts
-  align?: Align
+  /** The alignment to use where the direction's own would be `usual`. */
+  align(usual: Align): Align
   /** From −2 to 2. */
   ornament: number
   /** How much larger than usual the customer wants this. */

@@ -1,4 +1,5 @@
 import { clamp, descending } from '../scene/geometry.ts'
+import { isLatin, opticalScale } from '../type/coverage.ts'
 import { type Block, column, fits, row } from './block.ts'
 import { emblemBlock } from './emblem.ts'
 import type { Kit, Setting } from './kit.ts'
@@ -12,6 +13,8 @@ export type LockupSizes = {
   emblemMm?: number
   /** The emblem goes without its frame, and only above the name. */
   bare?: boolean
+  /** How much the name's size matters against the emblem and the details. It is usually 1. */
+  nameWeight?: number
 }
 
 /** `merit` is 1 when the name is as large as was wanted and has its emblem above it. */
@@ -35,11 +38,12 @@ function arrange(
   const isPhoto = kit.picture?.role === 'photo'
   const largest = (sizes.emblemMm ?? 0) * kit.scale('logo') * (isPhoto && how === 'above' ? 2 : 1)
   const least = largest * clamp((0.7 * most) / sizes.nameMm, 0.52, 0.66) * (isPhoto ? 0.7 : 1)
-  const pitch = briefPitch(kit, setting)
+  const weight = (sizes.nameWeight ?? 1) * Math.max(1, kit.scale('business')) ** 3
+  const pitch = briefPitch(kit, setting, clamp((most * 0.48) / size, 1, 1.3))
   const finish = (head: Block, nameMm: number): Lockup => ({
     block: column([head, pitch], size * 1.05, align),
     nameMm,
-    merit: (MERIT[how] * nameMm) / sizes.nameMm,
+    merit: MERIT[how] ** (1 / weight ** 2) * (nameMm / sizes.nameMm) ** weight,
   })
 
   if (how === 'beside') {
@@ -82,10 +86,18 @@ export function fitLockup(
     usual.emblemMm && (kit.picture ?? kit.motif ?? kit.direction.emblem === 'initials'),
   )
   const ways: Arrangement[] = hasEmblem ? ['above'] : []
-  if (hasEmblem && !usual.bare && setting.width > 1.7 * height) ways.push('beside')
+  if (
+    hasEmblem &&
+    !usual.bare &&
+    setting.width > (setting.align === 'centre' && !kit.picture ? 2.3 : 1.7) * height
+  )
+    ways.push('beside')
   if (!hasEmblem || !kit.picture) ways.push('alone')
 
-  const sizes = { ...usual, nameMm: usual.nameMm * kit.direction.nameScale * kit.scale('business') }
+  // A direction sets its name small only because its Latin capitals are wide.
+  const name = kit.words.business ?? ''
+  const scale = Math.max(kit.direction.nameScale, isLatin(name) ? 0 : 0.9) * opticalScale(name)
+  const sizes = { ...usual, nameMm: usual.nameMm * scale * kit.scale('business') }
   // A name that is no larger than the details would not lead.
   const smallest = setting.size * 1.3
   const largestThatFits = (how: Arrangement): Lockup | undefined => {

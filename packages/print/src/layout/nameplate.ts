@@ -20,15 +20,16 @@ export function spacedVoice(fonts: FontPair): Voice {
 
 /** The fewest lines in which the name is nearly as large as it may be. */
 function breakName(
+  kit: Kit,
   name: string,
-  voice: Voice,
   most: number,
   width: number,
 ): { lines: string[]; size: number } {
+  const voice = kit.fonts.display
   const tries = [1, 2, 3, 4].map((count) => {
     const lines = breakInto(name, voice, count)
     const size = Math.min(most, width / widestEm(lines, voice))
-    return { lines, size, merit: size * 0.84 ** lines.length }
+    return { lines, size, merit: size * (kit.scale('business') > 1 ? 0.95 : 0.84) ** lines.length }
   })
   const best = tries.reduce((one, other) => (other.merit > one.merit ? other : one))
   if (best.size >= SMALLEST_MM) return best
@@ -59,8 +60,8 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
   const { words, fonts, direction } = kit
   const { width, tone, align } = setting
   const name = words.business ?? ''
-  const measure = width * Math.min(1, 0.92 * kit.scale('business'))
-  const { lines, size: nameMm } = breakName(name, fonts.display, most, measure)
+  const measure = width * Math.min(1, 0.92 * Math.max(1, kit.scale('business')))
+  const { lines, size: nameMm } = breakName(kit, name, most, measure)
   const shade = tone.isDark ? mix(tone.ground, RICH_BLACK, 0.6) : mix(tone.ground, WHITE, 0.85)
   const shadow = direction.shadowed && nameMm > 5 && tone.ground !== WHITE ? shade : undefined
   const heading = setLines(name, lines, {
@@ -90,7 +91,7 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
     align,
   }
   const tagline = words.tagline && paragraph(words.tagline, taglineStyle, width)
-  const flourish = nameMm > 2.2 * size && divider(kit, setting)
+  const flourish = (trade || tagline) && nameMm > 2.2 * size && divider(kit, setting)
 
   const identity = column(
     [padded(heading, 0, nameMm * 0.09), flourish, trade, tagline],

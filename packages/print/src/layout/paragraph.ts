@@ -3,7 +3,7 @@ import type { Align } from '../directions/direction.ts'
 import { box, MM_PER_PT } from '../scene/geometry.ts'
 import type { Item } from '../scene/scene.ts'
 import { breakToWidth, widestEm } from '../type/break-lines.ts'
-import { isLatin } from '../type/coverage.ts'
+import { opticalScale } from '../type/coverage.ts'
 import type { Voice } from '../type/font-pairs.ts'
 import { outlines, shapeLine } from '../type/shape-line.ts'
 import { type Block, figure, LEAN } from './block.ts'
@@ -47,8 +47,7 @@ export function setLines(source: string, lines: string[], style: Style): Block {
 /** Text wrapped to a width. It shrinks a little before it breaks a word, and never under 7 pt. */
 export function paragraph(text: string, style: Style, width: number): Block {
   const longestEm = widestEm(text.split(' '), style.voice)
-  // Indian scripts spend much of the em on marks, so they look smaller than Latin at one size.
-  const wanted = style.size * (isLatin(text) ? 1 : 1.14)
+  const wanted = style.size * opticalScale(text)
   const unbroken = Math.max(wanted * 0.75, (width / longestEm) * 0.999)
   const size = Math.max(SMALLEST_MM, Math.min(wanted, unbroken))
   const lines = breakToWidth(text, style.voice, width / size)

@@ -47,12 +47,16 @@ export function pitchBlock(kit: Kit, setting: Setting): Block {
 }
 
 /** The same words in a few lines under a name. */
-export function briefPitch(kit: Kit, setting: Setting): Block {
+export function briefPitch(kit: Kit, setting: Setting, offerEm: number): Block {
   const { offer, dates, goods } = kit.words
   const { size, align } = setting
   return column(
     [
-      offer && plated(kit, offer, { ...setting, size: size * 1.25 * kit.scale('offer') }),
+      offer &&
+        plated(kit, offer, {
+          ...setting,
+          size: size * (setting.width < 15 * size ? 1 : offerEm) * kit.scale('offer'),
+        }),
       dates &&
         labelled('calendar-event', dates, kit.fonts.strong, {
           ...setting,

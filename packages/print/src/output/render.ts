@@ -43,7 +43,7 @@ async function picturesOf(
     .raw()
     .toBuffer({ resolveWithObject: true })
   const raw = { width: info.width, height: info.height, channels: info.channels }
-  const options = encoding === 'webp' ? { quality: 88, effort: 0 } : {}
+  const options = encoding === 'webp' ? { quality: 88, alphaQuality: 20, effort: 0 } : {}
   const [thumbnail, preview] = await Promise.all([
     sharp(data, { raw })
       .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside' })

@@ -19,17 +19,20 @@ import { isLatin } from '../type/coverage.ts'
 
 export type Content = (setting: Setting) => Block
 
-/** Paper printed all over with the trade's picture, down to `depth` and edged with the border. */
+/** A pale page under a head, `depth` deep, that is printed all over with the trade's picture. */
 function valance(kit: Kit, { trim, reach }: Frame, tone: Tone, depth: number): Item[] {
   const { main } = kit.tones
   const faint = mix(main.ground, main.trim, 0.55)
   const area = { ...reach, h: depth - reach.y }
   const edge = box(reach.x, depth + trim.h * 0.006, reach.w, trim.h * 0.022)
-  // The pattern starts at the sheet's edge, so that it runs on across the folds.
-  const pattern = tossed(mark(kit, faint), { w: trim.x + trim.w, h: depth }, trim.h * 0.12, faint)
+
+  const pattern = tossed(mark(kit, faint), area, trim.h * 0.12, faint)
+  const hem = box(reach.x, trim.h * 0.965, reach.w, trim.h * 0.1)
   return [
+    fill(rect(box(reach.x, depth - 1, reach.w, hem.y - depth + 2)), tone.ground),
     clip(rect(area), fill(rect(area), main.ground), ...pattern),
     frieze(kit.direction.border, edge, tone, true),
+    fill(rect(hem), main.ground),
   ]
 }
 
@@ -46,7 +49,7 @@ export function panel(
   const area = inset({ ...trim, y: head, h: trim.h - head }, trim.w * 0.11, trim.h * 0.075)
   const all = { ...reach, x: reach.x - trim.x }
   const ground = head
-    ? [fill(rect(reach), tone.ground), ...valance(kit, frame, tone, head)]
+    ? valance(kit, frame, tone, head)
     : [
         place(
           at(trim.x, 0),
@@ -61,11 +64,12 @@ export function panel(
           ),
         ),
       ]
-  const align = kit.align ?? (kit.direction.letterhead === 'centre' ? 'centre' : 'left')
+  const align = kit.align(kit.direction.letterhead === 'centre' ? 'centre' : 'left')
   const most = Math.max(SMALLEST_MM, Math.sqrt(trim.w * trim.h) * 0.031)
   for (const size of descending(most, SMALLEST_MM, 0.93)) {
     const block = content({ width: area.w, tone, align, size })
-    if (fits(block, area)) return [...ground, ...drawIn(block, area, align, head ? 0.2 : 0.46)]
+    if (fits(block, area))
+      return [...ground, ...drawIn(block, area, align, headShare > 0.2 ? 0.36 : head ? 0.1 : 0.46)]
   }
   return undefined
 }

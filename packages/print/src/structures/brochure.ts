@@ -67,21 +67,24 @@ const LONG_LIST = 9
 
 /** The panels of the outside and the inside, from left to right. */
 function paintersFor(kit: Kit, productId: string, panels: number): [Painter[], Painter[]] {
-  const { light, band } = kit.tones
+  const { light, deep } = kit.tones
   const { goods = [], offer, dates } = kit.words
   const dark =
     (content: Content): Painter =>
     (frame) =>
-      panel(kit, frame, band, content)
+      panel(kit, frame, deep, content)
   const pale =
-    (content: Content, headShare = goods.length > 6 ? 0.1 : 0.32): Painter =>
+    (
+      content: Content,
+      headShare = goods.length > 6 ? 0.12 : goods.length > 0 ? 0.3 : 0.44,
+    ): Painter =>
     (frame) =>
       panel(kit, frame, light, content, headShare) ?? panel(kit, frame, light, content)
 
   const title = productId === 'folded-menu' ? 'Our menu' : 'What we offer'
   const news = offer || dates ? offerPanel(kit) : undefined
   const list = goods.length > 0 ? goodsPanel(kit, goods, title) : undefined
-  const back = pale(contactPanel(kit), 0.32)
+  const back = pale(contactPanel(kit), kit.qr ? 0.26 : 0.4)
   if (panels === 2) {
     const opening = list && news ? statement(kit, news) : statement(kit)
     return [

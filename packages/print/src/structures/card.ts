@@ -29,7 +29,7 @@ function back(kit: Kit, frame: Frame): Item[] | undefined {
       ...front,
       lead: [...IDENTITY, ...PITCH],
       foot: [],
-      nameMm: 6.6,
+      nameMm: 7.2,
       emblemMm: 16,
       stage: quietStage(kit.direction.border, tone),
     },

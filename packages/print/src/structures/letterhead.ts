@@ -10,7 +10,7 @@ import { fill } from '../scene/scene.ts'
 export function letterhead(kit: Kit, width: number, size: number): Block | undefined {
   const { direction, tones } = kit
   const isSolid = direction.letterhead === 'solid'
-  const align = kit.align ?? (direction.letterhead === 'centre' ? 'centre' : 'left')
+  const align = kit.align(direction.letterhead === 'centre' ? 'centre' : 'left')
   const margin = isSolid ? size * 1.3 : 0
   const setting = {
     width: width - 2 * margin,

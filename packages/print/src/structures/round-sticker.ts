@@ -26,6 +26,10 @@ const ESSENTIAL: Field[] = ['business', 'trade', 'phones']
 
 type Middle = { items: Item[]; merit: number }
 
+function isWhole(items: Item[], text?: string): boolean {
+  return items.filter((item) => item.kind === 'text' && item.source === text).length < 2
+}
+
 /** The words stacked in a disc, as large as they can be with every corner inside it. */
 function stackedIn(kit: Kit, disc: Disc, size: number): Middle | undefined {
   const { r } = disc
@@ -55,7 +59,12 @@ function stackedIn(kit: Kit, disc: Disc, size: number): Middle | undefined {
       )
         return undefined
       const items = drawIn(column([lead.block, foot], size * 0.7, 'centre'), around(disc), 'centre')
-      if (items.every(isInside)) return { items, merit: lead.merit }
+      if (
+        items.every(isInside) &&
+        isWhole(items, kit.words.site) &&
+        isWhole(items, kit.words.email)
+      )
+        return { items, merit: lead.merit }
     }
     return undefined
   })
@@ -78,7 +87,7 @@ function withArcs(kit: Kit, disc: Disc, size: number): Item[] | undefined {
     kit,
     fieldsIn(kit.words).filter((field) => field !== 'trade' && field !== 'phones'),
   )
-  const middle = stackedIn(rest, { ...disc, r: disc.r - size * 1.3 }, size)
+  const middle = stackedIn(rest, { ...disc, r: disc.r - size * 1.45 }, size)
   return middle && [...middle.items, ...top, ...bottom]
 }
 
@@ -89,7 +98,7 @@ export function roundSticker(kit: Kit, diameter: number): Item[] | undefined {
   const field = r - Math.max(SAFE_MM - 0.8, r * (0.19 + 0.03 * kit.ornament))
   const outer = r - Math.max(0.8, r * 0.045)
   const clear = { x: r, y: r, r: Math.min(r - SAFE_MM - 0.2, field * 0.91) }
-  const size = Math.max(SMALLEST_MM, clear.r * 0.125)
+  const size = Math.max(SMALLEST_MM, 1.6 + clear.r * 0.04)
   const words = withArcs(kit, clear, size) ?? stackedIn(kit, clear, size)?.items
   return (
     words && [

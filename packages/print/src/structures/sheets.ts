@@ -66,6 +66,8 @@ export const banner: Structure = {
         ? { name: 19, emblem: 22, text: [2.7, 1.4], phoneScale: 2 }
         : { name: 12, emblem: 28, text: [2.7, 1.3], phoneScale: 1.8 },
     )
-    return [sceneOf(frame, compose(kit, frame, plan))]
+    return [
+      sceneOf(frame, compose(kit, frame, { ...plan, nameWeight: widthMm > heightMm ? 1.35 : 1 })),
+    ]
   },
 }

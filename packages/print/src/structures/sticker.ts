@@ -24,6 +24,7 @@ export const sticker: Structure = {
   build(kit, { productId, size: { widthMm, heightMm } }) {
     const frame = frameOf(widthMm, heightMm, BLEED_MM, SAFE_MM)
     const isRound = productId === 'sticker' && widthMm === heightMm
+    const isPayCode = widthMm <= heightMm && kit.qr?.payload.startsWith('upi:')
     const unit = Math.sqrt(widthMm * heightMm) / 100
     const items = isRound
       ? roundSticker(kit, widthMm)
@@ -32,12 +33,8 @@ export const sticker: Structure = {
           foot: [...PERSON, ...CONTACTS],
           nameMm: 12.5 * unit,
           emblemMm: 24 * unit,
-          textMm: [3.9 * unit, 3 * unit],
-          contacts: {
-            phoneScale: 1,
-            qrEm: kit.qr?.payload.startsWith('upi:') && widthMm <= heightMm ? 9 : 6.5,
-            dense: true,
-          },
+          textMm: [3.7 * unit, 2.2 * unit],
+          contacts: { phoneScale: 1, qrEm: isPayCode ? 9 : 6.5, qrFirst: isPayCode, dense: true },
         })
     const scene = sceneOf(frame, items)
     const cut = isRound ? circle(widthMm / 2, widthMm / 2, widthMm / 2) : roundRect(frame.trim, 3)

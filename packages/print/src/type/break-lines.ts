@@ -45,5 +45,7 @@ export function breakToWidth(text: string, voice: Voice, widthEm: number): strin
     shapeLine(word.trim(), voice).width > widthEm ? word.split(/(?=[@.])|(?<=[/,_ -])/) : [word],
   )
   const lines = fillLines(words, voice, widthEm)
-  return evenOut(words, voice, lines.length, lines)
+  const byPhrase = fillLines(text.split(/(?<=, )/), voice, widthEm)
+  const readsBetter = byPhrase.length <= lines.length && widestEm(byPhrase, voice) <= widthEm
+  return readsBetter ? byPhrase : evenOut(words, voice, lines.length, lines)
 }

@@ -60,3 +60,12 @@ export function unsupportedIn(text: string): string[] {
 export function isLatin(text: string): boolean {
   return !/[\u0600-\u0dff\ufb50-\ufeff]/.test(text)
 }
+
+export function isUrdu(text: string): boolean {
+  return /\p{sc=Arabic}/u.test(text)
+}
+
+/** Our Devanagari and Urdu faces look smaller than the others at one size, and are set larger. */
+export function opticalScale(text: string): number {
+  return isUrdu(text) || /\p{sc=Devanagari}/u.test(text) ? 1.14 : 1
+}
