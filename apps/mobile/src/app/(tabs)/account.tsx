@@ -1,0 +1,1 @@
+export { CustomerAccountScreen as default } from '@/features/accounts/account-screen'

@@ -1,0 +1,1 @@
+export { SellerStack as default } from '@/features/navigation/side-layouts'

@@ -1,0 +1,1 @@
+export { SupportTabs as default } from '@/features/navigation/side-layouts'

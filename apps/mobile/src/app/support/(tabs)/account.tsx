@@ -1,0 +1,1 @@
+export { SupportAccountScreen as default } from '@/features/accounts/account-screen'

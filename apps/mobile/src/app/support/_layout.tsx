@@ -1,0 +1,1 @@
+export { SupportStack as default } from '@/features/navigation/side-layouts'

@@ -1,0 +1,27 @@
+import type { Route } from '@printmarket/contract'
+import { Image, type ImageProps } from 'expo-image'
+import type { ReactNode } from 'react'
+import { locate } from './api'
+
+type Props = Pick<ImageProps, 'style' | 'contentFit'> & {
+  route: Route
+  id: string
+  query?: Record<string, string>
+  /** Empty for a picture that only repeats the words beside it. */
+  label: string
+}
+
+/** A picture from one of the server's file routes, fetched with the bearer header if it needs one. */
+export function ApiImage({ route, id, query, label, ...look }: Props): ReactNode {
+  const { url, headers } = locate(route, { id, query })
+  const source = route.access === 'public' ? { uri: url } : { uri: url, headers }
+  return (
+    <Image
+      source={source}
+      recyclingKey={url}
+      accessibilityLabel={label}
+      transition={120}
+      {...look}
+    />
+  )
+}

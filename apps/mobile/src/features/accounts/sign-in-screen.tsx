@@ -1,0 +1,70 @@
+import { routes } from '@printmarket/contract'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useApi } from '@/data/queries'
+import { Button } from '@/ui/button'
+import { CropMarks } from '@/ui/crop-marks'
+import { Column, Inline } from '@/ui/layout'
+import { Loaded, Skeleton } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { space } from '@/ui/tokens'
+import { ProductPicture } from '../catalogue/product-picture'
+import { Brand, DemoBadge } from '../navigation/brand'
+import { DemoChooser } from './demo-chooser'
+
+const SHOWN = ['visiting-card', 'bill-book', 'banner', 'sticker']
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation()
+  const config = useApi(routes.getConfig)
+  const [choosing, setChoosing] = useState(false)
+  const { bottom } = useSafeAreaInsets()
+  const width = Math.min(useWindowDimensions().width - 88, 380)
+  return (
+    <ScrollView
+      role="main"
+      contentContainerStyle={[styles.page, { paddingBottom: bottom + space.xl }]}
+    >
+      <Column gap="xl" style={styles.column}>
+        <Inline between>
+          <Brand />
+          <DemoBadge />
+        </Inline>
+        <CropMarks width={width} height={width * 0.75}>
+          <Inline wrap gap="none" style={{ width }}>
+            {SHOWN.map((id) => (
+              <View key={id} style={styles.quarter}>
+                <ProductPicture productId={id} />
+              </View>
+            ))}
+          </Inline>
+        </CropMarks>
+        <Column gap="sm">
+          <Text size="display" heading={1}>
+            {t('accounts.signIn.headline')}
+          </Text>
+          <Text color="muted">{t('accounts.signIn.pitch')}</Text>
+        </Column>
+        <Loaded query={config} skeleton={<Skeleton rows={1} height={48} />}>
+          {({ mode }) => (
+            <Button
+              label={t('accounts.signIn.google')}
+              needsNetwork
+              disabledBecause={mode !== 'demo' && t('accounts.signIn.unavailable')}
+              onPress={() => setChoosing(true)}
+            />
+          )}
+        </Loaded>
+      </Column>
+      {choosing && <DemoChooser onClose={() => setChoosing(false)} />}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  quarter: { width: '50%' },
+})

@@ -1,0 +1,78 @@
+import { AnekLatin_600SemiBold } from '@expo-google-fonts/anek-latin/600SemiBold'
+import { AnekLatin_700Bold } from '@expo-google-fonts/anek-latin/700Bold'
+import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { type ReactNode, useEffect, useState } from 'react'
+import { I18nextProvider } from 'react-i18next'
+import { AppState, useColorScheme, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createQueryClient } from '@/data/query-client'
+import { restoreSession, useSession } from '@/data/session'
+import { KeyboardProvider } from '@/platform/keyboard'
+import { Toaster } from '@/platform/toaster'
+import { ConfirmProvider } from '@/ui/confirm'
+import { useColors } from '@/ui/theme'
+import { i18n } from '@/words'
+import { ProfileGate } from '../accounts/profile-gate'
+import { SignInScreen } from '../accounts/sign-in-screen'
+import { SignedInApp } from './signed-in-app'
+
+const fonts = { AnekLatinSemiBold: AnekLatin_600SemiBold, AnekLatinBold: AnekLatin_700Bold }
+
+/** Sign-in stands in front of the address instead of replacing it, so a deep link survives it. */
+function Gate(): ReactNode {
+  const session = useSession()
+  const [publicQueries] = useState(createQueryClient)
+  if (session === undefined) return null
+  return (
+    <QueryClientProvider key={session?.id} client={session?.queryClient ?? publicQueries}>
+      <ConfirmProvider>
+        {session ? (
+          <ProfileGate>
+            <SignedInApp />
+          </ProfileGate>
+        ) : (
+          <SignInScreen />
+        )}
+      </ConfirmProvider>
+    </QueryClientProvider>
+  )
+}
+
+export function RootLayout(): ReactNode {
+  const colors = useColors()
+  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const { top, left, right } = useSafeAreaInsets()
+  const [fontsLoaded, fontError] = useFonts(fonts)
+  useEffect(() => {
+    void restoreSession()
+    const watching = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    )
+    return () => watching.remove()
+  }, [])
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: colors.ground } }}>
+        <KeyboardProvider>
+          <View
+            style={{
+              flex: 1,
+              paddingTop: top,
+              paddingLeft: left,
+              paddingRight: right,
+              backgroundColor: colors.ground,
+            }}
+          >
+            <StatusBar style="auto" />
+            {(fontsLoaded || fontError) && <Gate />}
+          </View>
+          <Toaster />
+        </KeyboardProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  )
+}

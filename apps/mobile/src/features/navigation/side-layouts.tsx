@@ -1,0 +1,58 @@
+import type { Role } from '@printmarket/contract'
+import { Redirect, Stack, usePathname } from 'expo-router'
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useMe } from '@/data/use-me'
+import { useColors, useIsWide } from '@/ui/theme'
+import { tabsOf } from './sides'
+import { TabLinks } from './tab-links'
+
+const options = { headerShown: false }
+
+function TabBar({ side }: { side: Role }): ReactNode {
+  const colors = useColors()
+  const { bottom } = useSafeAreaInsets()
+  if (useIsWide()) return null
+  return (
+    <View
+      style={{
+        paddingBottom: bottom,
+        borderTopWidth: 1,
+        borderTopColor: colors.hairline,
+        backgroundColor: colors.card,
+      }}
+    >
+      <TabLinks side={side} />
+    </View>
+  )
+}
+
+function SideTabs({ side }: { side: Role }): ReactNode {
+  return (
+    <Tabs backBehavior="history" screenOptions={options} tabBar={() => <TabBar side={side} />} />
+  )
+}
+
+export const CustomerTabs = (): ReactNode => <SideTabs side="customer" />
+export const SellerTabs = (): ReactNode => <SideTabs side="seller" />
+export const SupportTabs = (): ReactNode => <SideTabs side="support" />
+
+/** Until a seller has a shop, setting one up is all that their side holds. */
+export function SellerStack(): ReactNode {
+  const me = useMe()
+  const pathname = usePathname()
+  if (!me.roles.includes('seller')) return <Redirect href="/account" />
+  const mustOnboard =
+    !me.shopId && pathname.startsWith('/seller') && pathname !== '/seller/onboarding'
+  return mustOnboard ? <Redirect href="/seller/onboarding" /> : <Stack screenOptions={options} />
+}
+
+export function SupportStack(): ReactNode {
+  return useMe().roles.includes('support') ? (
+    <Stack screenOptions={options} />
+  ) : (
+    <Redirect href="/account" />
+  )
+}

@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Column, Inline } from '@/ui/layout'
+import { makeStyles, useIsWide } from '@/ui/theme'
+import { space } from '@/ui/tokens'
+import { Brand, DemoBadge } from './brand'
+import { useChosenSide, useSide } from './sides'
+import { TabLinks } from './tab-links'
+
+/** The screens, beside a rail that stays put on a wide display. */
+export function SignedInApp(): ReactNode {
+  const styles = useStyles()
+  const side = useSide()
+  const [chosenSide] = useChosenSide()
+  const wide = useIsWide()
+  if (!chosenSide) return null
+  return (
+    <View style={styles.app}>
+      {wide && (
+        <Column role="navigation" gap="xl" style={styles.rail}>
+          <View style={styles.inset}>
+            <Brand />
+          </View>
+          <Column grow>
+            <TabLinks side={side} rail />
+          </Column>
+          <Inline style={styles.inset}>
+            <DemoBadge />
+          </Inline>
+        </Column>
+      )}
+      <View role="main" style={styles.main}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  app: { flex: 1, flexDirection: 'row' },
+  rail: {
+    width: 216,
+    padding: space.md,
+    paddingVertical: space.xl,
+    borderRightWidth: 1,
+    borderRightColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  inset: { paddingHorizontal: space.sm },
+  main: { flex: 1 },
+}))

@@ -1,0 +1,70 @@
+import type { Role } from '@printmarket/contract'
+import { router, usePathname } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Count } from '@/ui/count'
+import { Icon } from '@/ui/icon'
+import { Text } from '@/ui/text'
+import { makeStyles } from '@/ui/theme'
+import { MIN_TARGET, radius, space } from '@/ui/tokens'
+import { Touch } from '@/ui/touch'
+import { isUnder, tabsOf } from './sides'
+
+function open(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path)
+  else router.navigate(path)
+}
+
+/** A side's tabs, as a phone's bottom bar or a wide screen's rail lays them out. */
+export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const pathname = usePathname()
+  const unread = 0
+  const tabs = tabsOf[side]
+  const here = tabs.filter((tab) => isUnder(pathname, tab.path)).at(-1)
+  return (
+    <View role="tablist" aria-label={t('navigation.main')} style={rail ? styles.rail : styles.bar}>
+      {tabs.map((tab) => {
+        const label = t(`navigation.tabs.${tab.name}`)
+        const count = tab.name === 'chats' ? unread : 0
+        const selected = tab === here
+        const color = selected ? 'accent' : 'muted'
+        return (
+          <Touch
+            key={tab.path}
+            role="tab"
+            aria-selected={selected}
+            aria-label={count ? t('navigation.unread', { label, count }) : label}
+            onPress={() => open(tab.path)}
+            style={rail ? [styles.railTab, selected && styles.selected] : styles.barTab}
+          >
+            <View>
+              <Icon icon={tab.icon} size={22} color={color} />
+              <Count value={count} />
+            </View>
+            <Text size={rail ? 'body' : 'caption'} strong color={color} numberOfLines={1}>
+              {label}
+            </Text>
+          </Touch>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { flexDirection: 'row' },
+  barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  rail: { gap: space.xs },
+  railTab: {
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.accentWash },
+}))

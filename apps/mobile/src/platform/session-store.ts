@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store'
+
+const KEY = 'session'
+
+export const sessionStore = {
+  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
+  /** `perTab` matters only in a browser. */
+  write: (session: string, _perTab: boolean): Promise<void> => SecureStore.setItemAsync(KEY, session),
+  clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
+}

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { Icon, type IconType } from './icon'
+import { Inline } from './layout'
+import { Text } from './text'
+import { makeStyles } from './theme'
+import { MIN_TARGET, radius, space } from './tokens'
+import { Touch } from './touch'
+
+type ChipProps = {
+  label: string
+  onPress: () => void
+  /** A second, quieter word, such as a price. */
+  detail?: string
+  icon?: IconType
+  role?: 'button' | 'radio' | 'checkbox'
+  selected?: boolean
+}
+
+export function Chip({
+  label,
+  detail,
+  icon,
+  onPress,
+  role = 'button',
+  selected = false,
+}: ChipProps): ReactNode {
+  const styles = useStyles()
+  const ink = selected ? 'accent' : 'ink'
+  return (
+    <Touch
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} size={16} color={ink} />}
+      <Text size="label" strong color={ink}>
+        {label}
+      </Text>
+      {detail ? (
+        <Text size="label" color={selected ? 'accent' : 'muted'}>
+          {detail}
+        </Text>
+      ) : null}
+    </Touch>
+  )
+}
+
+type ChoiceChipsProps<Value> = {
+  label: string
+  choices: readonly { value: Value; label: string; detail?: string }[]
+  value: Value | undefined
+  onChange: (value: Value) => void
+  /** In one line that scrolls, instead of wrapping. */
+  scroll?: boolean
+}
+
+/** One of a few short choices. */
+export function ChoiceChips<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  scroll,
+}: ChoiceChipsProps<Value>): ReactNode {
+  const styles = useStyles()
+  const chips = (
+    <Inline wrap={!scroll} role="radiogroup" aria-label={label}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          role="radio"
+          label={choice.label}
+          detail={choice.detail}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </Inline>
+  )
+  if (!scroll) return chips
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
+      {chips}
+    </ScrollView>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  // Runs to the screen's edges, past its gutters.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  scrolled: { paddingHorizontal: space.lg },
+}))

@@ -1,0 +1,61 @@
+import { Children, type ReactNode } from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { space } from './tokens'
+
+type Props = ViewProps & {
+  gap?: keyof typeof space
+  align?: 'flex-start' | 'center' | 'flex-end' | 'stretch' | 'baseline'
+  grow?: boolean
+}
+
+export function Column({ gap = 'md', align, grow, style, ...props }: Props): ReactNode {
+  return (
+    <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...props} />
+  )
+}
+
+export function Inline({
+  gap = 'sm',
+  align = 'center',
+  grow,
+  wrap,
+  between,
+  style,
+  ...props
+}: Props & { wrap?: boolean; between?: boolean }): ReactNode {
+  return (
+    <View
+      style={[
+        styles.inline,
+        { gap: space[gap], alignItems: align },
+        grow && styles.grow,
+        wrap && styles.wrap,
+        between && styles.between,
+        style,
+      ]}
+      {...props}
+    />
+  )
+}
+
+/** Equal columns, with the cells of each row as tall as its tallest. */
+export function Grid({ columns, children }: { columns: number; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {Children.map(
+        children,
+        (child) =>
+          child && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{child}</View>,
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row' },
+  grow: { flex: 1, minWidth: 0 },
+  wrap: { flexWrap: 'wrap' },
+  between: { justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
+  cell: { padding: space.md / 2 },
+})

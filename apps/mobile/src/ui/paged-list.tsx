@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from './button'
+import { Column } from './layout'
+import { Awaiting, type Loading, Skeleton } from './states'
+import { space } from './tokens'
+
+export type Paged<Item> = Loading<Item[]> & {
+  hasNextPage: boolean
+  isFetchNextPageError: boolean
+  fetchNextPage: () => unknown
+}
+
+type Props<Item> = {
+  query: Paged<Item>
+  renderItem: (item: Item) => ReactElement
+  empty: ReactNode
+  header?: ReactNode
+}
+
+/** A long list with all its states. It scrolls by itself, so its screen is `fixed`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation()
+  const [refreshing, setRefreshing] = useState(false)
+  const more = query.isFetchNextPageError ? (
+    <Button kind="secondary" label={t('ui.retry')} onPress={query.fetchNextPage} />
+  ) : (
+    <Skeleton rows={1} />
+  )
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="lg" style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={<>{query.data ? empty : <Awaiting query={query} />}</>}
+      ListFooterComponent={query.hasNextPage ? more : null}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      refreshing={refreshing}
+      onRefresh={() => {
+        setRefreshing(true)
+        void Promise.resolve(query.refetch()).finally(() => setRefreshing(false))
+      }}
+      // New things arrive at the top, and should be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg },
+  header: { paddingBottom: space.lg },
+  item: { paddingBottom: space.md },
+})

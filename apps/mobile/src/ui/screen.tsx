@@ -1,0 +1,124 @@
+import type { Href } from 'expo-router'
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KeyboardAvoidingView } from '@/platform/keyboard'
+import { goBack } from './go-back'
+import { IconButton } from './icon-button'
+import { Column, Inline } from './layout'
+import { Text } from './text'
+import { makeStyles, useIsWide } from './theme'
+import { contentWidths, space } from './tokens'
+
+type Props = {
+  title: string
+  subtitle?: string
+  /** Where Back leads when there is no history. A tab's own screen has none. */
+  back?: Href
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode
+  /** Stays at the bottom, above the keyboard: the main action, and its price. */
+  bar?: ReactNode
+  width?: keyof typeof contentWidths
+  /** For content that scrolls by itself, such as a list. It gets no padding. */
+  fixed?: boolean
+  children: ReactNode
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  bar,
+  width = 'narrow',
+  fixed,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const column = [styles.column, { maxWidth: contentWidths[width] }]
+  // Under a tab's screen, it is the tab bar that clears the home bar.
+  const clearance = { paddingBottom: back ? insets.bottom : 0 }
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={insets.top}
+      style={styles.screen}
+    >
+      <Inline gap="xs" style={[column, styles.header, back !== undefined && styles.headerWithBack]}>
+        {back && (
+          <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={() => goBack(back)} />
+        )}
+        <Column gap="none" grow>
+          <Text size={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="caption" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {actions}
+      </Inline>
+      {fixed ? (
+        <View style={[column, styles.fill, !bar && clearance]}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={bar ? undefined : clearance}
+        >
+          <Column gap="xl" style={[column, styles.content]}>
+            {children}
+          </Column>
+        </ScrollView>
+      )}
+      {bar ? (
+        <View style={[styles.bar, clearance]}>
+          <Column gap="sm" style={[column, styles.barContent]}>
+            {bar}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  )
+}
+
+/** A list and its chosen item: side by side where there is room, and otherwise whichever the address names. */
+export function Split({
+  list,
+  detail,
+  placeholder,
+}: {
+  list: ReactNode
+  detail?: ReactNode
+  placeholder?: ReactNode
+}): ReactNode {
+  const styles = useStyles()
+  if (!useIsWide()) return detail ?? list
+  return (
+    <View style={styles.split}>
+      <View style={styles.list}>{list}</View>
+      <View style={[styles.fill, styles.detail]}>{detail ?? placeholder}</View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { minHeight: 56, paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  headerWithBack: { paddingLeft: space.xs },
+  content: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+  bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
+  barContent: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  list: { width: '40%', maxWidth: 420, borderRightWidth: 1, borderRightColor: colors.hairline },
+  detail: { justifyContent: 'center' },
+}))

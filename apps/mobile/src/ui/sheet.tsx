@@ -1,0 +1,91 @@
+import XIcon from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KeyboardAvoidingView } from '@/platform/keyboard'
+import { IconButton } from './icon-button'
+import { Column, Inline } from './layout'
+import { Text } from './text'
+import { makeStyles, useIsWide } from './theme'
+import { space } from './tokens'
+
+type Props = {
+  open: boolean
+  title: string
+  onClose: () => void
+  /** Stays under the scrolling content. */ bar?: ReactNode
+  children: ReactNode
+}
+
+/** Rises from the bottom of a phone, and sits in the middle of a wide screen. */
+export function Sheet({ open, title, onClose, bar, children }: Props): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const wide = useIsWide()
+  const insets = useSafeAreaInsets()
+  if (!open) return null
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.floating,
+            { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Inline style={styles.header}>
+            <Text size="title" heading={2} grow>
+              {title}
+            </Text>
+            <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {bar ? (
+            <Column gap="sm" style={styles.bar}>
+              {bar}
+            </Column>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: space.lg,
+    borderTopRightRadius: space.lg,
+    backgroundColor: colors.ground,
+  },
+  floating: { borderRadius: space.lg, marginBottom: space.xl },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  bar: { padding: space.lg, paddingTop: space.sm },
+}))

@@ -1,0 +1,7 @@
+import * as burnt from 'burnt'
+
+/** A passing word. Anything that needs an answer, such as a retry, belongs on the screen. */
+export const toast = {
+  done: (title: string): void => burnt.toast({ title, preset: 'done', duration: 3 }),
+  error: (title: string): void => burnt.toast({ title, preset: 'error', duration: 5 }),
+}

@@ -1,0 +1,55 @@
+import '@formatjs/intl-pluralrules/polyfill.js'
+import '@formatjs/intl-pluralrules/locale-data/en.js'
+import { type ContractWords, i18n } from '@printmarket/contract'
+import { accounts } from './features/accounts/words'
+import { artworks } from './features/artworks/words'
+import { cart } from './features/cart/words'
+import { catalogue } from './features/catalogue/words'
+import { chat } from './features/chat/words'
+import { checkout } from './features/checkout/words'
+import { deletion } from './features/deletion/words'
+import { designs } from './features/designs/words'
+import { ledger } from './features/ledger/words'
+import { listings } from './features/listings/words'
+import { location } from './features/location/words'
+import { navigation } from './features/navigation/words'
+import { notifications } from './features/notifications/words'
+import { orders } from './features/orders/words'
+import { payments } from './features/payments/words'
+import { shops } from './features/shops/words'
+import { subscriptions } from './features/subscriptions/words'
+import { support } from './features/support/words'
+import { ui } from './ui/words'
+
+const en = {
+  accounts,
+  artworks,
+  cart,
+  catalogue,
+  chat,
+  checkout,
+  deletion,
+  designs,
+  ledger,
+  listings,
+  location,
+  navigation,
+  notifications,
+  orders,
+  payments,
+  shops,
+  subscriptions,
+  support,
+  ui,
+}
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'translation'
+    resources: { translation: typeof en; contract: ContractWords }
+  }
+}
+
+i18n.addResourceBundle('en', 'translation', en)
+
+export { i18n }
