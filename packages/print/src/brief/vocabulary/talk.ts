@@ -1,0 +1,63 @@
+/** What people say to the designer, as opposed to what they want printed. */
+export const talk = {
+  /** Always an instruction. */
+  request: `make, create, generate, prepare, need, needed, want, wanted, require, required, would like,
+    looking for, please, pls, plz, kindly, can you, can u, could you, help me, give me, should, must,
+    put, write, mention, include, add, keep, use, send, to print, print it, printed, get, thanks, thank you, thx,
+    hi, hello, hey, good morning, good evening, namaste, forwarded, urgent, urgently, asap, i run, i have, i own, we run, we have,
+    banao, bnao, banado, bana, banana hai, banani, banaye, banaiye, banwana, banwani, banvana, chahiye,
+    chaiye, chahie, chahta, chahti, karo, kardo, kar do, kar dena, karna, likho, likhna, likh, daalo, dalo, daal do, dal do,
+    dalna, daalna, daal dena, rakho, rakhna, chhapna, chapwana, jaldi, mujhe, hume, humko, hona,
+    बनाओ, बनाइए, बनाइये, बनाएं, बनाएँ, बनायें, बना, बनाना, बनवाना, चाहिए, चाहिये, कृपया, मुझे, हमें, लिखें, लिखो, लिखना, करें, नमस्ते,
+    बनवा, बनवायचे, हवे, हवा, हवी, पाहिजे, मला, तयार, करा,
+    চাই, বানান, বানাও, বানিয়ে, তৈরি, করুন, দরকার, লাগবে, બનાવો, બનાવી, બનાવવું, જોઈએ, મારે,
+    ਬਣਾਓ, ਬਣਾ, ਚਾਹੀਦਾ, ਚਾਹੀਦੀ, ਮੈਨੂੰ, ଦରକାର, ତିଆରି, କରନ୍ତୁ, ବନାନ୍ତୁ,
+    வேண்டும், வேணும், தேவை, செய்யவும், உருவாக்கவும், வடிவமைக்கவும், செய்து, எனக்கு,
+    కావాలి, చేయండి, తయారు, నాకు, ಬೇಕು, ಬೇಕಾಗಿದೆ, ಮಾಡಿ, ನನಗೆ, വേണം, ഉണ്ടാക്കുക, തയ്യാറാക്കുക, ഉണ്ടാക്കണം, എനിക്ക്,
+    بنائیں, بنا, بناؤ, چاہیے, چاہئے, مجھے, براہ کرم`,
+  product: `card, visiting card, visting card, visitng card, vising card, business card, buisness card, bussiness card, biz card,
+    bill book, billbook, invoice book, receipt book, cash memo, challan book, flyer, flier, pamphlet, pamplet, phamplet,
+    leaflet, handbill, parcha, brochure, broucher, brocher, poster, banner, baner, flex, hoarding, signboard, sign board,
+    sticker, stiker, label, diary, letterhead, invitation, invite,
+    कार्ड, विजिटिंग, विज़िटिंग, व्हिजिटिंग, बिल बुक, पर्चा, पम्पलेट, पोस्टर, बैनर, बॅनर, स्टिकर, स्टीकर, डायरी,
+    কার্ড, ভিজিটিং, ব্যানার, পোস্টার, লিফলেট, স্টিকার, বিল বই, કાર્ડ, વિઝિટિંગ, વિઝિટીંગ, બેનર, પોસ્ટર, સ્ટીકર, બિલ બુક,
+    ਕਾਰਡ, ਵਿਜ਼ਿਟਿੰਗ, ਬੈਨਰ, ਪੋਸਟਰ, ਬਿੱਲ ਬੁੱਕ, କାର୍ଡ, ଭିଜିଟିଂ, ବ୍ୟାନର, ପୋଷ୍ଟର, ବିଲ ବୁକ,
+    கார்டு, கார்ட், விசிட்டிங், பேனர், போஸ்டர், நோட்டீஸ், பில் புக், కార్డ్, కార్డు, విజిటింగ్, బ్యానర్, పోస్టర్, బిల్ బుక్,
+    ಕಾರ್ಡ್, ವಿಸಿಟಿಂಗ್, ಬ್ಯಾನರ್, ಪೋಸ್ಟರ್, ಬಿಲ್ ಬುಕ್, കാർഡ്, വിസിറ്റിംഗ്, വിസിറ്റിങ്, ബാനർ, പോസ്റ്റർ, നോട്ടീസ്,
+    کارڈ, وزیٹنگ, وزٹنگ, بینر, پوسٹر, بل بک`,
+  qr: 'qr, qr code, qrcode, scanner, scan code, क्यूआर',
+  /** An instruction on its own or beside one, but a fair part of a name: "Smart Look Salon". */
+  style: `design, designed, look, looking, style, theme, colour, color, coloured, colored, shade, tone, background, font, layout, feel, vibe, type,
+    logo, icon, picture, photo, image, border, text, letters, size, side, sided, front, back, double, single, round, matte, glossy, gsm, copies, pcs,
+    a3, a4, a5, a6, ft, feet, print, rang, रंग, रंगों, कलर, डिजाइन, डिज़ाइन, রঙ, রঙের, રંગ, ਰੰਗ, ରଙ୍ଗ, நிறம், நிறத்தில், రంగు, రంగులో, ಬಣ್ಣ, നിറം, رنگ`,
+  praise: `nice, good, beautiful, attractive, best, great, lovely, pretty, cool, smart, unique, awesome, new, small, big, little, local,
+    dark, light, bright, pastel, soft, warm, fresh, accha, acha, achha, achcha, badhiya, badiya, mast, sundar, shandar, naya, nayi, chhoti, choti,
+    अच्छा, सुंदर, बढ़िया, नई, छान, সুন্দর, સુંદર, ਵਧੀਆ, ਸੋਹਣਾ, ସୁନ୍ଦର, அழகான, మంచి, అందమైన, ಸುಂದರ, നല്ല, خوبصورت`,
+  mine: `my, our, mera, meri, mere, hamara, hamari, hamare, मेरा, मेरी, मेरे, हमारी, हमारे, हमारा, माझ्या, माझे, आमच्या,
+    আমার, আমাদের, મારી, મારા, મારું, અમારી, ਮੇਰੀ, ਮੇਰੇ, ਸਾਡੀ, ମୋ, ମୋର, ଆମ, என், எனது, எங்கள், నా, మా, ನನ್ನ, ನಮ್ಮ, എന്റെ, ഞങ്ങളുടെ, میری, میرے, ہماری`,
+  /** Follows the name in Indian languages: "Sharma Sweets ke liye". */
+  of: `ka, ki, ke, ke liye, k liye, keliye, liye, का, की, के, के लिए, के लिये, लिए, साठी, चे, चा, ची, জন্য, এর, માટે, નું, ਲਈ, ਦਾ, ਦੀ, ਦੇ,
+    ପାଇଁ, க்கு, కోసం, కి, కు, ಗೆ, ಗಾಗಿ, വേണ്ടി, کا, کی, کے, کے لیے, کے لئے`,
+  for: 'for',
+  at: 'at, in, from, located at, located in, based in, situated at, visit us at',
+  and: 'and, &, n, aur, or, और, व, आणि, ও, এবং, અને, ਅਤੇ, ਤੇ, ଏବଂ, மற்றும், మరియు, ಮತ್ತು, اور',
+  not: 'no, not, without, avoid, dont, do not, nahi, nahin, mat, bina, नहीं',
+  /** Speaks of the customer or the design, so a fragment with one is rarely meant for print. */
+  chatter: `i, me, it, its, im, ive, id, this, that, these, something, anything, thing, etc, ok, okay, sir, madam, maam, bro, bhaiya, dear,
+    details, detail, below, following, here, too, also, just, really, very, bit, so, but, because, like, hai, hain, he, h, hu, hoon, hun, ho,
+    yeh, ye, isme, usme, bhi, thoda, ekdum, bahut, kuch, है, हैं, हूँ, हूं, हो, भी, आहे, છે, ਹੈ, ہے`,
+  filler: `a, an, the, of, to, on, with, is, are, be, am, as, by, we, us, you, u, can, will, some, one, all, only, both, more, which, have, has,
+    ek, sa, si, se, ko, mein, par, pe, do, de, dena, dijiye, na, wala, wali, saath, bhai, ji, yaar,
+    एक, सा, से, को, में, पर, दो, दें, दीजिए, द्या, একটি, একটা, দিন, દો, એક, આપો, ਇੱਕ, ਦਿਓ, ଏକ, ଗୋଟିଏ, ஒரு, தரவும், ఒక, ಒಂದು, ಕೊಡಿ, ഒരു, ایک, دیں, میں`,
+  /** Introduces a contact detail. */
+  reach: `call, contact, phone, ph, phn, mob, mo, m, mobile, cell, tel, landline, whatsapp, whats app, watsapp, wa, number, num, no, nos, reach,
+    email, mail, gmail, id, website, web, site, gst, gstin, upi, gpay, google pay, phonepe, paytm, pay, payment, insta, instagram, follow,
+    order, booking, enquiry, enquiries, appointment, now, sampark, alternate,
+    फोन, फ़ोन, मोबाइल, मोबाईल, मो, संपर्क, सम्पर्क, नंबर, नं, ईमेल, ফোন, মোবাইল, যোগাযোগ, নম্বর, ફોન, મોબાઇલ, મો, સંપર્ક, નંબર,
+    ਫੋਨ, ਫ਼ੋਨ, ਮੋਬਾਈਲ, ਸੰਪਰਕ, ਨੰਬਰ, ଫୋନ, ଫୋନ୍, ମୋବାଇଲ, ଯୋଗାଯୋଗ, போன், தொலைபேசி, செல், தொடர்புக்கு, அலைபேசி, கைபேசி, எண்,
+    ఫోన్, సెల్, మొబైల్, నంబర్, ಫೋನ್, ಮೊಬೈಲ್, ದೂರವಾಣಿ, ಸಂಪರ್ಕ, ಸಂಖ್ಯೆ, ഫോൺ, മൊബൈൽ, നമ്പർ, فون, موبائل, رابطہ, نمبر`,
+}
+
+/** Endings for "for" and "of" that are written onto the word before: ಬೇಕರಿಗೆ, দোকানের. */
+export const caseEndings = `ासाठी, साठी, ाचे, चे, चा, ची, ের, র, નું, નો, ની, ના, ର, ுக்கு, க்கு, ிற்கு, யின், ின், కి, కు, ಗಾಗಿ, ಗೆ, ಯ,
+  യ്ക്ക്, ക്ക്, ിന്, ിന്റെ, യുടെ`
