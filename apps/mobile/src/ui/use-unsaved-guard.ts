@@ -9,7 +9,7 @@ export function useUnsavedGuard(hasChanges: boolean): (leave: () => void) => voi
   const confirm = useConfirm()
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<{ leave: () => void }>()
-  usePreventRemove(hasChanges && !leaving, async ({ data }) => {
+  usePreventRemove(hasChanges && !leaving, ({ data }) => {
     const question = {
       title: t('ui.unsaved.title'),
       text: t('ui.unsaved.text'),
@@ -17,7 +17,9 @@ export function useUnsavedGuard(hasChanges: boolean): (leave: () => void) => voi
       cancelLabel: t('ui.unsaved.stay'),
       danger: true,
     }
-    if (await confirm(question)) setLeaving({ leave: () => navigation.dispatch(data.action) })
+    void confirm(question).then(
+      (agreed) => agreed && setLeaving({ leave: () => navigation.dispatch(data.action) }),
+    )
   })
   // The guard must be down, which takes a render, before the screen can go.
   useEffect(() => leaving?.leave(), [leaving])

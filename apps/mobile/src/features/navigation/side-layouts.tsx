@@ -31,7 +31,11 @@ function TabBar({ side }: { side: Role }): ReactNode {
 
 function SideTabs({ side }: { side: Role }): ReactNode {
   return (
-    <Tabs backBehavior="history" screenOptions={options} tabBar={() => <TabBar side={side} />} />
+    <Tabs backBehavior="history" screenOptions={options} tabBar={() => <TabBar side={side} />}>
+      {tabsOf[side].map(({ name }, index) => (
+        <Tabs.Screen key={name} name={index === 0 ? 'index' : name} />
+      ))}
+    </Tabs>
   )
 }
 
