@@ -1,1 +1,62 @@
-export const chat = {}
+export const chat = {
+  title: 'Chats',
+  conversation: 'Chat',
+  support: 'Support',
+  formerCustomer: 'Former customer',
+  formerShop: 'Closed shop',
+  between: '{{customer}} and {{shop}}',
+  reconnecting: 'Reconnecting…',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  order: 'Order {{number}}',
+  items_one: '{{name}} · {{total, rupees}}',
+  items_other: '{{count}} items · {{total, rupees}}',
+  list: {
+    unread: '{{count}} unread',
+    yours: 'You: {{text}}',
+    choose: 'Choose a conversation',
+    emptyTitle: 'No chats yet',
+    customer: {
+      text: 'Ask a shop about a job from its page, or from any of your orders.',
+      next: 'Find a shop',
+    },
+    seller: {
+      text: 'Customers’ questions arrive here. You can also write first, from an order.',
+      next: 'See orders',
+    },
+  },
+  messages: {
+    label: 'Messages',
+    photo: 'Photo',
+    openPhoto: 'Open photo',
+    erased: 'This message was deleted',
+    sent: 'Sent',
+    read: 'Read',
+    from: '{{name}}:',
+    you: 'You',
+    report: 'Report this message',
+    loadingEarlier: 'Loading earlier messages',
+    earlierOffline: 'Earlier messages will load when you are back online.',
+    start: {
+      seller: {
+        title: 'Start the conversation',
+        text: 'Ask about paper, timing or delivery, or send a photo.',
+      },
+      support: {
+        title: 'How can we help?',
+        text: 'Tell us what happened. An agent will answer here.',
+      },
+    },
+  },
+  closed: 'Support closed this chat. A new message reopens it.',
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    attach: 'Attach a photo',
+    removePhoto: 'Remove photo',
+    length: '{{length, count}} of {{limit, count}} characters',
+    offline: 'You need to be online to send a message.',
+    failed: 'Not sent',
+    unknown: 'This may not have been sent',
+  },
+}
