@@ -13,6 +13,7 @@ import { space } from '@/ui/tokens'
 import { ProductPicture } from '../catalogue/product-picture'
 import { Brand, DemoBadge } from '../navigation/brand'
 import { DemoChooser } from './demo-chooser'
+import { GoogleSignIn } from './google-sign-in'
 
 const SHOWN = ['visiting-card', 'bill-book', 'banner', 'sticker']
 
@@ -48,14 +49,18 @@ export function SignInScreen(): ReactNode {
           <Text color="muted">{t('accounts.signIn.pitch')}</Text>
         </Column>
         <Loaded query={config} skeleton={<Skeleton rows={1} height={48} />}>
-          {({ mode }) => (
-            <Button
-              label={t('accounts.signIn.google')}
-              needsNetwork
-              disabledBecause={mode !== 'demo' && t('accounts.signIn.unavailable')}
-              onPress={() => setChoosing(true)}
-            />
-          )}
+          {({ mode, google }) =>
+            mode === 'production' && google ? (
+              <GoogleSignIn google={google} />
+            ) : (
+              <Button
+                label={t('accounts.signIn.google')}
+                needsNetwork
+                disabledBecause={mode !== 'demo' && t('accounts.signIn.unavailable')}
+                onPress={() => setChoosing(true)}
+              />
+            )
+          }
         </Loaded>
       </Column>
       {choosing && <DemoChooser onClose={() => setChoosing(false)} />}
