@@ -1,1 +1,42 @@
-export const artworks = {}
+export const artworks = {
+  formats: { pdf: 'PDF', png: 'PNG', jpeg: 'JPG' },
+  design: 'Design',
+  pages_one: '{{count}} page',
+  pages_other: '{{count}} pages',
+  designSides_one: 'one side',
+  designSides_other: 'both sides',
+  kilobytes: '{{size}} kB',
+  megabytes: '{{size}} MB',
+  preview: 'Preview {{title}}',
+  side: 'Side',
+  sides: { front: 'Front', back: 'Back' },
+  sideOf: { front: 'Front of {{title}}', back: 'Back of {{title}}' },
+  firstPage: 'Page 1 of {{count}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  download: 'Download',
+  downloadFailed: 'The file did not download. Please try again.',
+  upload: {
+    button: 'Upload artwork',
+    photo: 'From photos',
+    limits: 'PDF, PNG or JPG, up to 20 MB',
+    sending: 'Uploading {{name}}',
+    checking: 'Checking {{name}}',
+    unreadable: 'That file could not be opened. Save a copy on this device and choose that.',
+  },
+  field: {
+    upload: 'Upload a file',
+    library: 'From library',
+    design: 'Design one',
+    remove: 'Remove {{title}}',
+    laidOutAgain: 'It is laid out again for the size that you order.',
+    otherShape:
+      'This file is not the shape of this item, so the shop would have to crop it or leave a border. Say which in the notes, or upload one that fits.',
+  },
+  picker: {
+    title: 'Choose from your library',
+    emptyTitle: 'Nothing here fits yet',
+    emptyText: 'Files that you upload, and designs that you save for this product, appear here.',
+    more: 'Show more',
+  },
+}

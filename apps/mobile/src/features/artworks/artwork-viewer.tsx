@@ -1,0 +1,79 @@
+import type { ArtworkCard } from '@printmarket/contract'
+import XIcon from 'lucide-react-native/icons/x'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ChoiceChips } from '@/ui/chip'
+import { IconButton } from '@/ui/icon-button'
+import { Column, Inline } from '@/ui/layout'
+import { Text } from '@/ui/text'
+import { makeStyles } from '@/ui/theme'
+import { space } from '@/ui/tokens'
+import { type Side, sidesOf } from './artwork-picture'
+import { describeArtwork } from './describe'
+import { ZoomableArtwork } from './zoomable-artwork'
+
+type Props = { artwork: ArtworkCard; firstSide?: Side; onClose: () => void }
+
+/** Nothing, for an artwork with only one side to show. */
+export function SideChips({
+  artwork,
+  side,
+  onChange,
+}: {
+  artwork: ArtworkCard
+  side: Side
+  onChange: (side: Side) => void
+}): ReactNode {
+  const { t } = useTranslation()
+  const choices = sidesOf(artwork).map((value) => ({ value, label: t(`artworks.sides.${value}`) }))
+  if (choices.length < 2) return null
+  return (
+    <ChoiceChips label={t('artworks.side')} choices={choices} value={side} onChange={onChange} />
+  )
+}
+
+/** An artwork on the whole screen, to be read closely. */
+export function ArtworkViewer({ artwork, firstSide = 'front', onClose }: Props): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { top, bottom } = useSafeAreaInsets()
+  const [side, setSide] = useState(firstSide)
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={artwork.title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Inline style={styles.header}>
+          <Column gap="none" grow>
+            <Text size="title" heading={2} numberOfLines={1}>
+              {artwork.title}
+            </Text>
+            <Text size="caption" color="muted">
+              {describeArtwork(artwork)}
+            </Text>
+          </Column>
+          <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
+        </Inline>
+        <ZoomableArtwork artwork={artwork} side={side}>
+          <SideChips artwork={artwork} side={side} onChange={setSide} />
+          {artwork.source === 'upload' && artwork.pages > 1 && (
+            <Text size="label" color="muted">
+              {t('artworks.firstPage', { count: artwork.pages })}
+            </Text>
+          )}
+        </ZoomableArtwork>
+      </View>
+    </Modal>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  viewer: { flex: 1, backgroundColor: colors.ground },
+  header: { padding: space.sm, paddingLeft: space.lg },
+}))

@@ -1,0 +1,13 @@
+import { File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+export type RemoteFile = { url: string; headers: Record<string, string>; name: string }
+
+/** Fetches a file and opens the share sheet, from which it can be saved, printed or sent on. */
+export async function saveFile({ url, headers, name }: RemoteFile): Promise<void> {
+  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), {
+    headers,
+    idempotent: true,
+  })
+  await shareAsync(file.uri, { mimeType: file.type, dialogTitle: name })
+}
