@@ -7,10 +7,11 @@ import { brotliCompress, gzip } from 'node:zlib'
 import { appFolder, cacheFolder, root } from '../folders.ts'
 import { run, step } from '../run.ts'
 import { ensure } from './lock.ts'
+import { writeServiceWorker } from './service-worker.ts'
 
 const SOURCES = [
   'package-lock.json',
-  'scripts/setup/web-app.ts',
+  'scripts/setup/{web-app,service-worker}.ts',
   'apps/mobile/{*,.env*}',
   'apps/mobile/{src,assets,public}/**',
   'packages/{domain,contract}/{package.json,src/**}',
@@ -55,6 +56,7 @@ async function exportTo(folder: string): Promise<void> {
     cwd: appFolder,
     stdio: ['ignore', 2, 2],
   })
+  await writeServiceWorker(draft)
   await Promise.all(
     globSync(COMPRESSIBLE, { cwd: draft }).map((path) => compress(join(draft, path))),
   )

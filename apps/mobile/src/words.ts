@@ -1,5 +1,4 @@
-import '@formatjs/intl-pluralrules/polyfill.js'
-import '@formatjs/intl-pluralrules/locale-data/en.js'
+import './platform/plural-rules'
 import { type ContractWords, i18n } from '@printmarket/contract'
 import { accounts } from './features/accounts/words'
 import { artworks } from './features/artworks/words'
@@ -14,6 +13,7 @@ import { listings } from './features/listings/words'
 import { location } from './features/location/words'
 import { navigation } from './features/navigation/words'
 import { notifications } from './features/notifications/words'
+import { offline } from './features/offline/words'
 import { orders } from './features/orders/words'
 import { payments } from './features/payments/words'
 import { shops } from './features/shops/words'
@@ -35,6 +35,7 @@ const en = {
   location,
   navigation,
   notifications,
+  offline,
   orders,
   payments,
   shops,

@@ -1,7 +1,9 @@
 import type { Route } from '@printmarket/contract'
 import { Image, type ImageProps } from 'expo-image'
 import type { ReactNode } from 'react'
+import { PrivateImage } from '@/platform/private-image'
 import { locate } from './api'
+import { storageKey } from './session'
 
 type Props = Pick<ImageProps, 'style' | 'contentFit'> & {
   route: Route
@@ -14,14 +16,10 @@ type Props = Pick<ImageProps, 'style' | 'contentFit'> & {
 /** A picture from one of the server's file routes, fetched with the bearer header if it needs one. */
 export function ApiImage({ route, id, query, label, ...look }: Props): ReactNode {
   const { url, headers } = locate(route, { id, query })
-  const source = route.access === 'public' ? { uri: url } : { uri: url, headers }
-  return (
-    <Image
-      source={source}
-      recyclingKey={url}
-      accessibilityLabel={label}
-      transition={120}
-      {...look}
-    />
+  const props = { recyclingKey: url, accessibilityLabel: label, transition: 120, ...look }
+  return route.access === 'public' ? (
+    <Image source={url} {...props} />
+  ) : (
+    <PrivateImage url={url} headers={headers} storedAs={storageKey(`picture:${url}`)} {...props} />
   )
 }

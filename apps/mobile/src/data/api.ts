@@ -10,6 +10,7 @@ import {
 } from '@printmarket/contract'
 import { sendForm } from '@/platform/send-form'
 import { serverAddress } from '@/platform/server-address'
+import { checkConnection } from './connection'
 import { currentSession, forgetSession } from './session'
 
 const TIMEOUT_MS = 10_000
@@ -53,6 +54,7 @@ async function exchange(
       : fetch(url, { method: route.method, headers, body: JSON.stringify(body), signal }))
     return { ok: response.ok, reply: response.status === 204 ? undefined : await response.json() }
   } catch (cause) {
+    checkConnection()
     throw new NetworkError(i18n.t(signal.aborted ? 'ui.timedOut' : 'ui.unreachable'), { cause })
   } finally {
     clearTimeout(timer)

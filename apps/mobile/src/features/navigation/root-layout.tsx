@@ -8,6 +8,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { AppState, useColorScheme, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { watchConnection } from '@/data/connection'
 import { createQueryClient } from '@/data/query-client'
 import { restoreSession, useSession } from '@/data/session'
 import { KeyboardProvider } from '@/platform/keyboard'
@@ -17,6 +18,7 @@ import { useColors } from '@/ui/theme'
 import { i18n } from '@/words'
 import { ProfileGate } from '../accounts/profile-gate'
 import { SignInScreen } from '../accounts/sign-in-screen'
+import { Banners } from '../offline/banners'
 import { SignedInApp } from './signed-in-app'
 
 const fonts = { AnekLatinSemiBold: AnekLatin_600SemiBold, AnekLatinBold: AnekLatin_700Bold }
@@ -47,7 +49,7 @@ export function RootLayout(): ReactNode {
   const { top, left, right } = useSafeAreaInsets()
   const [fontsLoaded, fontError] = useFonts(fonts)
   useEffect(() => {
-    void restoreSession()
+    void watchConnection().then(restoreSession)
     const watching = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     )
@@ -68,6 +70,7 @@ export function RootLayout(): ReactNode {
             }}
           >
             <StatusBar style="auto" />
+            <Banners />
             {(fontsLoaded || fontError) && <Gate />}
           </View>
           <Toaster />

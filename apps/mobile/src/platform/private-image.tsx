@@ -1,0 +1,19 @@
+import { Image, type ImageProps } from 'expo-image'
+import type { ReactNode } from 'react'
+
+export type PrivateImageProps = Omit<ImageProps, 'source'> & {
+  url: string
+  headers: Record<string, string>
+  /** Where a browser keeps it. On a phone, expo-image has a disk cache of its own. */
+  storedAs: string
+}
+
+/** A picture that needs the bearer header, and shows offline once it has been seen. */
+export function PrivateImage({
+  url,
+  headers,
+  storedAs: _,
+  ...props
+}: PrivateImageProps): ReactNode {
+  return <Image source={{ uri: url, headers }} cachePolicy="memory-disk" {...props} />
+}
