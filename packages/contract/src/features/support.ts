@@ -12,7 +12,12 @@ const supportCase = z.object({
   order: order.nullable(),
   /** Every movement of money that the order or its payment caused, oldest first. */
   payments: z.array(
-    z.object({ kind: z.string(), amount: paise, providerRef: z.string().nullable(), at: instant }),
+    z.object({
+      kind: z.enum(['topup', 'payment', 'refund', 'credit', 'earning', 'commission']),
+      amount: paise,
+      providerRef: z.string().nullable(),
+      at: instant,
+    }),
   ),
   /** The customer's chat with the shop about the order, which the agent may read. */
   shopThreadId: id.nullable(),
