@@ -32,11 +32,12 @@ export const chat = {
     erased: 'This message was deleted',
     sent: 'Sent',
     read: 'Read',
-    from: '{{name}}:',
     you: 'You',
-    report: 'Report this message',
-    loadingEarlier: 'Loading earlier messages',
-    earlierOffline: 'Earlier messages will load when you are back online.',
+    pickToReport: 'Report a message',
+    stopPicking: 'Stop choosing a message',
+    pickHint: 'Press the flag beside the message that you want to report.',
+    earlier: 'Show earlier messages',
+    latest: 'Go to the latest message',
     start: {
       seller: {
         title: 'Start the conversation',

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Column, Inline } from '@/ui/layout'
 import { makeStyles, useIsWide } from '@/ui/theme'
 import { space } from '@/ui/tokens'
+import { LiveStatus } from '../notifications/live-status'
 import { Brand, DemoBadge } from './brand'
 import { useChosenSide, useSide } from './sides'
 import { TabLinks } from './tab-links'
@@ -31,6 +32,7 @@ export function SignedInApp(): ReactNode {
         </Column>
       )}
       <View role="main" style={styles.main}>
+        <LiveStatus />
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>

@@ -9,6 +9,7 @@ import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { MIN_TARGET, radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
+import { useUnread } from '../chat/use-unread'
 import { isUnder, tabsOf } from './sides'
 
 function open(path: string): void {
@@ -21,7 +22,7 @@ export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactN
   const { t } = useTranslation()
   const styles = useStyles()
   const pathname = usePathname()
-  const unread = 0
+  const unread = useUnread(side)
   const tabs = tabsOf[side]
   const here = tabs.filter((tab) => isUnder(pathname, tab.path)).at(-1)
   return (

@@ -1,0 +1,53 @@
+import { type PushTarget, routes } from '@printmarket/contract'
+import { useQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
+import { api } from '@/data/api'
+import { useLiveEvents } from '@/data/live'
+import { useMe } from '@/data/use-me'
+import { usePreference } from '@/data/use-preference'
+import { alerts } from '@/platform/alerts'
+import { usePermission } from './use-permission'
+
+function pathTo({ screen, id, as }: PushTarget, onlySells: boolean): string {
+  if (screen === 'wallet') return '/wallet'
+  // Support's replies name the customer's side, which somebody who only sells has never seen.
+  const selling = as === 'seller' || (screen === 'thread' && onlySells)
+  return `${selling ? '/seller' : ''}/${screen === 'order' ? 'orders' : 'chats'}/${id}`
+}
+
+async function registerDevice(): Promise<boolean> {
+  const token = await alerts.pushToken()
+  if (token) await api(routes.registerPushToken, { body: { token } })
+  return token !== null
+}
+
+/** Registers this device for the session's pushes, and opens whatever a tapped alert is about. */
+export function usePushes(): void {
+  const me = useMe()
+  const [permission, ask] = usePermission()
+  const [asked, setAsked] = usePreference<boolean>('notifications-asked')
+
+  // As a query it runs once for each start and sign-in, and after a failure again when the network is back.
+  useQuery({
+    queryKey: ['push-token'],
+    queryFn: registerDevice,
+    enabled: permission === 'granted',
+    staleTime: Infinity,
+  })
+
+  const open = useEffectEvent((target: PushTarget) =>
+    router.push(pathTo(target, me.shopId !== null && !me.roles.includes('customer'))),
+  )
+  useEffect(() => alerts.onOpened((target) => open(target)), [])
+
+  // A phone asks once, when there is first something to wait for: an order just placed, or a reply.
+  useLiveEvents((event) => {
+    const awaitsNews =
+      (event.type === 'order_status' && event.status === 'placed') ||
+      (event.type === 'message' && event.senderId === me.id)
+    if (!awaitsNews || alerts.kind !== 'push' || permission !== 'unasked' || asked !== null) return
+    setAsked(true)
+    void ask()
+  })
+}
