@@ -8,6 +8,7 @@ import {
   checkoutOf,
   clientOf,
   formWith,
+  generate,
   listingBody,
   move,
   newCustomer,
@@ -57,7 +58,19 @@ async function newWorld() {
     })
   }
   const complaint = () => owner.call(routes.openThread, { body: { type: 'support' } })
-  return { callers, owner, seller, order, orderedArtwork, payment, chat, photoMessage, complaint }
+  const concept = async () => (await generate(owner, 'Asha Sweets')).artworks[0]
+  return {
+    concept,
+    callers,
+    owner,
+    seller,
+    order,
+    orderedArtwork,
+    payment,
+    chat,
+    photoMessage,
+    complaint,
+  }
 }
 
 type World = Awaited<ReturnType<typeof newWorld>>
@@ -196,6 +209,33 @@ const table: Record<
       idempotencyKey: 'key',
     }),
   ],
+
+  failNextGeneration: [signedIn],
+  generateDesigns: [
+    signedIn,
+    () => ({ body: { productId: 'sticker', prompt: 'Asha Sweets' }, idempotencyKey: 'key' }),
+  ],
+  getDesignJob: [ownerOnly, ({ owner }) => generate(owner, 'Asha Sweets')],
+  getDesign: [ownerOnly, (world) => world.concept()],
+  saveArtwork: [ownerOnly, (world) => world.concept()],
+  correctDesign: [ownerOnly, (world) => world.concept()],
+  refineDesign: [
+    ownerOnly,
+    async (world) => ({
+      ...(await world.concept()),
+      body: { change: 'darker' },
+      idempotencyKey: 'key',
+    }),
+  ],
+  matchDesign: [
+    ownerOnly,
+    async (world) => ({
+      ...(await world.concept()),
+      body: { productId: 'flyer' },
+      idempotencyKey: 'key',
+    }),
+  ],
+  listAiUsage: [signedIn],
 
   getSubscription: [signedIn],
   restorePlan: [signedIn],

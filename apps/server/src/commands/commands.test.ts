@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { routes } from '@printmarket/contract'
@@ -9,10 +9,12 @@ import { runCommand, startDemo } from '../testing/command.ts'
 import {
   balanceOf,
   clientOf,
+  creditsOf,
   newCustomer,
   newSeller,
   placeOrder,
   signIn,
+  startGenerating,
   topUp,
 } from '../testing/index.ts'
 
@@ -62,6 +64,52 @@ test('the demo applies a deadline that passed while it was stopped', async () =>
     .poll(() => after.call(routes.getOrder, order), { timeout: 45_000 })
     .toMatchObject({ status: 'cancelled' })
 }, 180_000)
+
+test('killing the server in the middle of a design job loses no credit', async () => {
+  const before = await startDemo(['--data', data])
+  const person = await newCustomer(before.origin)
+  // The job is still waiting for the first worker to start.
+  const job = await startGenerating(person, 'Card for Sharma Sweets')
+  await before.stop('SIGKILL')
+  await query(`update design_jobs set created_at = created_at - interval '90 seconds'`)
+  const after = clientOf((await startDemo(['--data', data])).origin, person.token)
+  await expect.poll(() => creditsOf(after), { timeout: 45_000 }).toBe(8)
+  expect(await after.call(routes.getDesignJob, job)).toMatchObject({ status: 'failed' })
+}, 180_000)
+
+test('design writes four concepts and a refinement, and names what it cannot do', async () => {
+  const out = join(data, 'designs')
+  const design = (product, ...more) =>
+    runCommand([
+      'design',
+      '--product',
+      product,
+      '--prompt',
+      'Card for Sharma Sweets, 9876543210',
+      '--out',
+      out,
+      ...more,
+    ])
+  expect(await design('mug')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('visiting-card'),
+  })
+  expect(await design('visiting-card', '--refine', 'hmm')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('did not understand'),
+  })
+  expect(await design('visiting-card', '--refine', 'another layout')).toMatchObject({ code: 0 })
+
+  const names = ['concept-1', 'concept-2', 'concept-3', 'concept-4', 'refined']
+  expect(readdirSync(out)).toEqual(
+    names.flatMap((name) => [`${name}.json`, `${name}.pdf`, `${name}.png`]),
+  )
+  const [first, , , , refined] = names.map((name) =>
+    JSON.parse(readFileSync(join(out, `${name}.json`), 'utf8')),
+  )
+  expect(first.texts).toContain('Sharma Sweets')
+  expect(refined.template).not.toBe(first.template)
+})
 
 test('support grants and revokes the role, and names an id that it cannot find', async () => {
   const id = await query(`select id from users where google_sub = 'demo-customer'`)

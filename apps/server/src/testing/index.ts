@@ -1,5 +1,6 @@
 export * from './chat.ts'
 export * from './client.ts'
+export * from './designs.ts'
 export * from './factories.ts'
 export * from './files.ts'
 export * from './ordering.ts'

@@ -8,7 +8,7 @@ import { notFound } from '../../platform/validation.ts'
 export type ThreadRow = Row<'threads'>
 
 /** Support reads every support thread, and a shop's chat only if one of those links its order or reports it. */
-export function readableBy(
+function readableBy(
   caller: Caller,
 ): (eb: ExpressionBuilder<Tables, 'threads'>) => Expression<SqlBool> {
   return (eb) => {

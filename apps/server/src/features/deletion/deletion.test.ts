@@ -12,6 +12,7 @@ import {
   checkoutOf,
   clientOf,
   formWith,
+  generate,
   move,
   moveThrough,
   newCustomer,
@@ -175,6 +176,8 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
     idempotencyKey: 'key',
     body: { plan: 'basic', paymentMethod: 'wallet' },
   })
+
+  await generate(person, 'Card for "PLANTED Designs"')
 
   const download = await (await person.send(routes.exportData)).text()
   for (const field of ['name', 'line', 'shop', 'choice', 'notes', 'cart', 'message', 'report'])

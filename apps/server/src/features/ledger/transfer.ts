@@ -8,7 +8,7 @@ import { publish } from '../../platform/events.ts'
  * until it goes back or becomes a shop's `earnings` and the operator's `commission`.
  * The operator takes in what is paid for `plans`, and pays support's credits out of `goodwill`.
  */
-export type Account =
+type Account =
   | 'gateway'
   | 'commission'
   | 'plans'
