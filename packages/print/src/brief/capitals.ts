@@ -1,9 +1,11 @@
 import { entriesOf, keyOf } from './phrases.ts'
+import { signs } from './vocabulary/signs.ts'
 
+const CALENDAR = new Set(entriesOf(`${signs.month}, ${signs.day}`))
 const SMALL = new Set(entriesOf('and, of, the, for, to, in, at, on, by, n, ka, ki, ke, da, di, se'))
 const INITIALISMS = new Set(
   entriesOf(
-    'ac, ro, ca, ceo, cto, llp, lic, ngo, ias, iit, jee, neet, cbse, icse, ielts, mbbs, bams, mba, llb, fca, ent, atm, sbi, midc, gidc, sco, abc, led, emi, upsc',
+    'ac, ro, ca, ceo, cto, llp, lic, ngo, ias, iit, jee, neet, cbse, icse, ielts, mbbs, bams, mba, llb, fca, ent, atm, sbi, midc, gidc, sco, abc, led, emi, upsc, apmc, hsr, lkg, ukg',
   ),
 )
 const NOT_INITIALS = new Set(entriesOf('dr, mr, mrs, smt, pvt, ltd, st, rd, nr, pt, sr, rs'))
@@ -19,7 +21,17 @@ function capitalised(word: string, index: number): string {
 /** Capitals for a name typed without any. A word that has one already, like "iFix", is left alone. */
 export function nameCase(text: string): string {
   return text.replace(/[\p{L}\d][\p{L}\p{M}\d.'’-]*/gu, (word: string, index: number) =>
-    word === word.toLowerCase() ? capitalised(word, index) : word,
+    word === word.toLowerCase() && !/m\/$/i.test(text.slice(0, index))
+      ? capitalised(word, index)
+      : word,
+  )
+}
+
+export function datesCase(text: string): string {
+  return sentenceCase(
+    text
+      .replace(/^on /i, '')
+      .replace(/\b[a-z]+/g, (word) => (CALENDAR.has(word) ? sentenceCase(word) : word)),
   )
 }
 

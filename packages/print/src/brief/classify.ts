@@ -15,9 +15,10 @@ import {
 import { isEnding, isGlue, isNumber, type Label, type Term } from './terms.ts'
 
 /** `kind` describes the business, `named` looks like its name, and `loose` is not yet known. */
-type Role = Label | 'occasion' | 'kind' | 'named' | 'loose'
+type Role = Label | 'occasion' | 'kind' | 'named' | 'loose' | 'talk'
 
-export type Piece = Fragment & { role: Role }
+/** `isJoined` says that not even a comma parts it from the piece before. */
+export type Piece = Fragment & { role: Role; isJoined: boolean }
 
 type Rule = [Role, (terms: Term[], fragment: Fragment) => number]
 
@@ -28,7 +29,26 @@ const isLedBy = ({ lead }: Fragment, sign: 'mine' | 'at'): boolean =>
 function describes(terms: Term[], fragment: Fragment): number {
   const length = kindLength(terms)
   const [last, next] = [terms[length - 1], terms[length]]
-  if (length === 0 || !next) return length
+  // "My authentic pickle brand Nani's": whatever comes before the word for the business describes it.
+  const shop = terms.findIndex((term) =>
+    /^(?:shop|brand|business|company|startup|firm|dukaa?n)$/.test(term.key),
+  )
+  const name = terms[shop + 1]
+  if (
+    isLedBy(fragment, 'mine') &&
+    shop > 0 &&
+    name &&
+    !isGlue(name) &&
+    !addressLength(terms.slice(shop + 1))
+  )
+    return shop + 1
+  // "cloud kitchen Biryani Box": the capital shows where the name starts.
+  const capital = terms.findIndex(({ text }) => /^\p{Lu}\p{Ll}/u.test(text))
+  if (capital > 0 && capital <= length && terms.length > capital + 1) return capital
+  if (length === 0 || !next || datesLength(terms.slice(length)) > 0) return length
+  const isNameLike = !isLedBy(fragment, 'mine') && (next.street ?? next.key === 'by')
+  if (isNameLike || (length === 1 && last?.shop && !isLedBy(fragment, 'mine') && !isGlue(next)))
+    return 0
   if (isGlue(next) || next.landmark || (marksAddress(next) && !terms.slice(length).some(isEnding)))
     return length
   if (last?.shop) return next.firm ? 0 : length
@@ -38,7 +58,10 @@ function describes(terms: Term[], fragment: Fragment): number {
 
 /** A name with no telltale ending runs up to the first word that starts something else. */
 function looseLength(terms: Term[], fragment: Fragment): number {
-  const isName = fragment.isSubject || fragment.label === 'business' || terms[0]?.trade
+  const isName =
+    fragment.isSubject ||
+    fragment.label === 'business' ||
+    (terms[0] && isEnding(terms[0]) && offerLength(terms) === 0)
   const length = leading(
     terms,
     (term, index) =>
@@ -59,13 +82,33 @@ function looseLength(terms: Term[], fragment: Fragment): number {
     : 0
 }
 
-function nameLength(terms: Term[], fragment: Fragment): number {
-  return businessLength(terms) || looseLength(terms, fragment) || terms.length
+/** In "X ka card" the name runs right up to the request, whatever its last word is. */
+function namedLength(terms: Term[], fragment: Fragment): number {
+  if (terms[0] && isNumber(terms[0]) && terms.some((term) => term.street)) return 0
+  const length = businessLength(terms)
+  const last = terms[length]
+  const isMarked =
+    fragment.label === 'business' || (fragment.isSubject && !fragment.lead.some((term) => term.for))
+  return length > 0 && isMarked && last && length + 1 === terms.length && !marksAddress(last)
+    ? terms.length
+    : length
+}
+
+/** "We deliver in Kothrud": the words before "in" are no part of the address. */
+function prefaceLength(terms: Term[]): number {
+  const length = leading(
+    terms,
+    (term) => !term.at && !marksAddress(term) && !isNumber(term) && !term.offer,
+  )
+  return terms[length]?.at && addressLength(terms.slice(length + 1)) > 0 ? length : 0
 }
 
 /** How much of a labelled fragment belongs to its label. */
 const LABELLED: Partial<Record<Label, Rule[1]>> = {
-  business: nameLength,
+  business: (terms, fragment) =>
+    namedLength(terms, fragment) || looseLength(terms, fragment) || terms.length,
+  goods: (terms) =>
+    leading(terms, (term, index) => !term.at || !addressLength(terms.slice(index + 1, index + 4))),
   person: (terms) =>
     businessLength(terms) && !personLength(terms)
       ? 0
@@ -76,19 +119,31 @@ const LABELLED: Partial<Record<Label, Rule[1]>> = {
 
 /** The first rule that takes any terms wins, and the rest of the fragment is read again. */
 const RULES: Rule[] = [
+  // "For our society" is no address.
+  [
+    'talk',
+    ([first], { lead }) =>
+      first?.street &&
+      !first.trade &&
+      lead.some((term) => term.mine ?? term.for) &&
+      !/^\p{Lu}/u.test(first.text)
+        ? 1
+        : 0,
+  ],
   ['tagline', (terms) => (terms[0]?.since && terms[1] && isNumber(terms[1]) ? 2 : 0)],
   ['dates', datesLength],
   ['occasion', occasionLength],
-  ['title', (terms) => (personLength(terms) ? 0 : titleLength(terms))],
+  [
+    'title',
+    (terms, { isSubject }) =>
+      personLength(terms) || (isSubject && kindLength(terms) === terms.length)
+        ? 0
+        : titleLength(terms),
+  ],
   ['person', (terms) => personLength(terms)],
   ['kind', describes],
-  [
-    'named',
-    (terms) =>
-      terms[0] && isNumber(terms[0]) && terms.some((term) => term.street)
-        ? 0
-        : businessLength(terms),
-  ],
+  ['named', namedLength],
+  ['talk', prefaceLength],
   [
     'loose',
     (terms, fragment) =>
@@ -107,7 +162,13 @@ const RULES: Rule[] = [
   ['offer', offerLength],
   [
     'address',
-    (terms, fragment) => (isLedBy(fragment, 'at') && terms.length <= 3 ? terms.length : 0),
+    (terms, fragment) =>
+      isLedBy(fragment, 'at') &&
+      terms.length <= 3 &&
+      !terms.every(isEnding) &&
+      !terms.some(isNumber)
+        ? terms.length
+        : 0,
   ],
   ['loose', beforeDates],
 ]
@@ -130,7 +191,7 @@ function readLabelled(fragment: Fragment, terms: Term[]): [Role, number] | undef
 }
 
 /** Cuts a fragment into pieces that each play one role. */
-export function classify(fragment: Fragment): Piece[] {
+export function classify(fragment: Fragment, isJoined = false): Piece[] {
   const all = fragment.terms
   const isWording = fragment.quoted || fragment.label === 'tagline'
   const skipped = leading(all, (term, index) =>
@@ -166,5 +227,8 @@ export function classify(fragment: Fragment): Piece[] {
     isSubject:
       Boolean(next?.for) || (role === 'kind' && !(next && (isGlue(next) || marksAddress(next)))),
   }
-  return [{ ...led, terms: terms.slice(0, length), role }, ...classify(rest)]
+  return [
+    { ...led, terms: terms.slice(0, length), role, isJoined: isJoined && skipped === 0 },
+    ...classify(rest, true),
+  ]
 }

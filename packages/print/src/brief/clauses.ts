@@ -17,13 +17,31 @@ const isColon = (term?: Term): boolean => term !== undefined && /^[:=-]$/.test(t
 function labelAt(terms: Term[], index: number, startsClause: boolean): Label | undefined {
   const { announces, heads, key } = terms[index] ?? {}
   const next = terms[index + 1]
+  // "Contact Meera 98765 43210".
+  const isCallee =
+    next &&
+    !next.contact &&
+    !next.reach &&
+    !isGlue(next) &&
+    !isPunctuation(next) &&
+    terms.slice(index + 2, index + 5).some((term) => term.contact)
+  if ((key === 'contact' || key === 'call') && isCallee) return 'person'
   if (announces) return announces
   if (
     key === 'name' ||
     (startsClause && (isColon(next) || next?.key === 'is' || next?.key === 'are'))
   )
     return heads
-  return startsClause && key === 'venue' ? heads : undefined
+  return startsClause && (key === 'venue' || key === 'brand') ? heads : undefined
+}
+
+/** "Yadav Dairy ke naam se", "Yadav Dairy naam ki dukan". */
+function followsName(terms: Term[], index: number): boolean {
+  const next = terms[index + 1]
+  return (
+    /^(?:naam|नाम)$/.test(terms[index]?.key ?? '') &&
+    Boolean(next?.of ?? /^(?:se|से)$/.test(next?.key ?? ''))
+  )
 }
 
 /** Cuts at punctuation and before each label. What stands in quotes is never cut. */
@@ -43,7 +61,11 @@ export function clausesOf(terms: Term[]): Clause[] {
     }
     if (term.text === '"') close({ quoted: !open.quoted && closesOnThisLine() })
     else if (open.quoted && !term.contact) open.terms.push(term)
-    else if (label) close({ label })
+    else if (label === 'business' && open.terms.length > 0 && followsName(terms, index)) {
+      const name = open.terms.splice(open.terms.findLastIndex((word) => word.chatter) + 1)
+      close({ terms: name, label })
+      close()
+    } else if (label) close({ label })
     else if (ENDS_SENTENCE.test(term.text) && isPunctuation(term))
       close({ sentence: open.sentence + 1 })
     else if (
@@ -53,7 +75,10 @@ export function clausesOf(terms: Term[]): Clause[] {
     )
       open.terms.push(term)
     else if (isPunctuation(term)) close()
-    else open.terms.push(term)
+    else if (term.contact) {
+      open.terms.push(term)
+      close({ sentence: open.sentence + 1, label: undefined })
+    } else open.terms.push(term)
   }
   close()
   return clauses

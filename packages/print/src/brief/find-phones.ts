@@ -12,6 +12,9 @@ function tidy(typed: string): string | undefined {
   if (digits.length < 8 || digits.length > 15 || DATE.test(typed)) return undefined
   const number = parsePhone(typed)
   if (!number) return /^1800\d{6,7}$/.test(digits) ? typed : undefined
+  // Many area codes also start mobile numbers, so a landline keeps the break that it was typed with.
+  const [, area, line] = /^\(?(0\d{2,4})[ ).-]{1,3}(\d{6,7})$/.exec(typed) ?? []
+  if (area) return `${area} ${line}`
   const printed = formatPhone(number)
   return digits.length > 11 ? printed : printed.replace('+91 ', digits.length === 11 ? '0' : '')
 }

@@ -12,10 +12,15 @@ export type Fragment = {
   lead: Term[]
   /** Whether it is what the design is for: "card for X", "X ka card". */
   isSubject: boolean
+  /** Whether it is left over from a request, like "ladoo" in "put a picture of a ladoo". */
+  isAside: boolean
+  /** Whether it only says what the product is about: "dog walker flyer". */
+  isTopic: boolean
 }
 
 const isOrder = (term: Term): boolean =>
-  Boolean(term.request ?? term.product ?? term.qr ?? term.contact)
+  !term.place && Boolean(term.request ?? term.product ?? term.qr ?? term.contact)
+const DICTATES = /^(?:write|mention|highlight|likh.*|लिख.*)$/
 const isMeasure = ({ key }: Term): boolean => /^\d+(?:x\d+(?:ft)?|gsm|pcs|ft)$|^x$/.test(key)
 
 /** "500 cards" is an order, but "Sector 5 call…" is not. */
@@ -32,6 +37,7 @@ function mayBeTalk(term: Term, index: number, terms: Term[]): boolean {
     return false
   return (
     isOrder(term) ||
+    Boolean(term.product) ||
     isGlue(term) ||
     isLook(term) ||
     Boolean(term.reach) ||
@@ -42,8 +48,13 @@ function mayBeTalk(term: Term, index: number, terms: Term[]): boolean {
 /** Whether words that could all be talk really are. "Green" alone in "Green Leaf Cafe" is not. */
 function isInstruction(run: Term[], isWhole: boolean, endsClause: boolean): boolean {
   const wishes = run.filter((term) => term.colour ?? term.mood)
-  if (isWhole || run.some(isOrder)) return true
+  if (run.some(isOrder) || (isWhole && !run.some((term) => term.place))) return true
+  if (run.some((term, index) => term.for && run[index + 1]?.mine)) return true
+  if (run.length > 2 && run.some(isLook) && run.some((term) => term.chatter ?? term.not))
+    return true
   if (wishes.length === 0) return false
+  if (run.some((term) => term.key === 'with') || wishes.filter((term) => term.mood).length > 1)
+    return true
   return (
     (run.some((term) => term.style) && (endsClause || run.some((term) => term.colour))) ||
     (endsClause && (run.length > 1 || run.every((term) => term.colour)))
@@ -64,11 +75,12 @@ function keptByName(before: Term[], run: Term[]): number {
 }
 
 /** How many of an instruction's last words start the name after it: "card for Royal Bakery". */
-function startsName(run: Term[]): number {
+function startsName(run: Term[], next?: Term): number {
+  if (!next || next.landmark || isNumber(next)) return 0
   return leading(
     run.toReversed(),
     (term) =>
-      (!isOrder(term) && !isGlue(term) && !isNumber(term) && !term.reach) ||
+      (!isOrder(term) && !isGlue(term) && !/\d/.test(term.key) && !term.reach) ||
       (term.trade && !isOrder(term)),
   )
 }
@@ -85,19 +97,27 @@ export function separate({ terms, label, ...clause }: Clause): {
     const words = terms.slice(from, to)
     const lead = [...(talk.at(-1) ?? []), ...words.slice(0, leading(words, isGlue))]
     const glue = lead.slice(lead.findLastIndex((term) => !isGlue(term)) + 1)
-    const isSubject = glue.some((term) => term.for) || following.some((term) => term.product)
+    const isSubject =
+      glue.some((term) => term.for) ||
+      (following.some((term) => term.product) && following.some((term) => term.of))
+    const around = [...lead, ...following]
+    const isAside =
+      around.some((term) => term.request ?? term.product ?? isLook(term)) &&
+      !around.some(({ key }) => DICTATES.test(key))
     if (!words.every(isGlue))
       fragments.push({
         ...clause,
         terms: words,
         lead: glue,
         isSubject,
+        isAside,
+        isTopic: Boolean(following[0]?.product),
         label: fragments.length === 0 ? label : undefined,
       })
   }
   for (
     let start = 0;
-    start < terms.length && !(clause.quoted && !terms.some((term) => term.product));
+    start < terms.length && !(clause.quoted && !terms.some((term) => term.product ?? term.contact));
   ) {
     const length = leading(terms.slice(start), (term, index) =>
       mayBeTalk(term, start + index, terms),
@@ -113,7 +133,7 @@ export function separate({ terms, label, ...clause }: Clause): {
       isInstruction(run, length === terms.length, endsClause)
     ) {
       const first = keptByName(terms.slice(from, start), run)
-      const last = endsClause ? length : Math.max(first, length - startsName(run))
+      const last = Math.max(first, length - startsName(run, terms[start + length]))
       keep(start + first, run)
       talk.push(run.slice(first, last))
       from = start + last

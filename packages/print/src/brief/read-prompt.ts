@@ -14,7 +14,9 @@ export function readPrompt(text: string): Brief {
   const { rest, contacts } = findContacts(cleanText(text))
   const terms = termsOf(rest, contacts)
   const clauses = clausesOf(terms).map(separate)
-  const pieces = settle(clauses.flatMap(({ fragments }) => fragments).flatMap(classify))
+  const pieces = settle(
+    clauses.flatMap(({ fragments }) => fragments).flatMap((fragment) => classify(fragment)),
+  )
   const words = writeWords(
     pieces,
     terms.flatMap((term) => term.contact ?? []),

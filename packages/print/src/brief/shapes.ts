@@ -21,6 +21,7 @@ const isNameWord = (term: Term): boolean =>
   !term.degree &&
   !term.rank &&
   !term.offer &&
+  !term.occasion &&
   (!isGlue(term) || term.key.length === 1) &&
   (!term.place || Boolean(term.surname))
 
@@ -48,7 +49,11 @@ export function beforeDates(terms: Term[]): number {
 }
 
 export function offerLength(terms: Term[]): number {
-  const span = terms.slice(0, beforeDates(terms))
+  const beforePlace = leading(terms, (term) => !term.place && !term.landmark)
+  const span = terms.slice(
+    0,
+    Math.min(beforeDates(terms), beforePlace - (terms[beforePlace - 1]?.at ? 1 : 0)),
+  )
   const isOffer = span.some(
     (term) => isAmount(term) || (term.offer && (term.key !== 'flat' || span.some(isAmount))),
   )
@@ -62,16 +67,21 @@ export function occasionLength(terms: Term[]): number {
     (term) => term.occasion ?? term.greeting ?? /^(?:sale|offers?|dhamaka|सेल|ऑफर)$/.test(term.key),
   )
   const next = terms[length]
-  return terms.slice(0, length).some((term) => term.occasion) && !(next && isEnding(next))
-    ? length
-    : 0
+  const qualifies = next && (isEnding(next) || /^(?:orders?|season|work)$/.test(next.key))
+  return terms.slice(0, length).some((term) => term.occasion) && !qualifies ? length : 0
 }
 
 export function addressLength(terms: Term[]): number {
   const end = leading(
     terms,
     (term, index) =>
-      index === 0 || !(isAmount(term) || term.since || (term.offer && term.key !== 'flat')),
+      index === 0 ||
+      !(
+        isAmount(term) ||
+        term.since ||
+        (term.chatter && term.key.length > 1) ||
+        (term.offer && term.key !== 'flat')
+      ),
   )
   const span = terms.slice(0, Math.min(end, beforeDates(terms)))
   return span.some(marksAddress) ? span.length : 0
@@ -85,6 +95,7 @@ export function titleLength(terms: Term[]): number {
   )
   const length = span.findLastIndex((term) => term.title ?? term.degree) + 1
   const next = terms[length]
+  if (length > 0 && next?.key === 'of' && terms[length + 1]?.place) return length + 2
   return next && isEnding(next) ? 0 : length
 }
 
@@ -102,6 +113,9 @@ export function personLength(terms: Term[], isExpected = false): number {
   const rest = terms.slice(length)
   if (words.length === 0) return 0
   if (isExpected || titleLength(rest) > 0) return length
+  const isOwnTrade =
+    honorific && words.length > 1 && rest[0]?.trade && !rest.some((term) => term.shop ?? term.firm)
+  if (isOwnTrade) return length
   if (rest[0] && (isEnding(rest[0]) || rest[0].street || rest[0].and)) return 0
   return honorific || surname !== -1 ? length : 0
 }
@@ -126,8 +140,11 @@ export function businessLength(terms: Term[]): number {
     return 0
   const run = leading(terms.slice(first), (term, index) => {
     const next = terms[first + index + 1]
+    // After "Tea Stall", another trade word is one of the goods.
+    if (index > 0 && terms[first + index - 1]?.shop && !term.and && !isEnding(term)) return false
     return (
       isEnding(term) ||
+      (term.key.endsWith('ing') && !term.street && !term.offer && !term.when) ||
       (next &&
         isEnding(next) &&
         !term.landmark &&
@@ -135,7 +152,7 @@ export function businessLength(terms: Term[]): number {
         !term.place &&
         !term.offer &&
         !isNumber(term) &&
-        (term.and ?? !isGlue(term)))
+        (term.and ?? (!isGlue(term) && (next.shop ?? next.firm))))
     )
   })
   return terms[first + run]?.street &&
@@ -153,9 +170,10 @@ export function kindLength(terms: Term[]): number {
     (term) =>
       term.trade ??
       term.shop ??
+      term.occasion ??
       term.and ??
       term.of ??
-      /^(?:new|small|little|local|home|ladies|gents|family|online|wholesale|nayi|नई)$/.test(
+      /^(?:new|small|little|local|home|ladies|gents|family|online|wholesale|homemade|nayi|नई)$/.test(
         term.key,
       ),
   )

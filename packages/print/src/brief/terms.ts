@@ -71,13 +71,30 @@ function withoutEnding(token: Token): Token[] {
     : [token]
 }
 
+/** "in Dombivli". */
+function isPlaceByPosition({ key, text }: Token, before?: Token): boolean {
+  return before?.text === 'in' && !book.has(key) && /^\p{Lu}\p{Ll}{3}/u.test(text)
+}
+
 /** The terms of clean text, whose contacts `findContacts` has taken out. */
 export function termsOf(text: string, contacts: Contact[] = []): Term[] {
-  return recognise<Meaning>(tokenise(text).flatMap(withoutEnding), book).map((term) => ({
-    ...term,
-    contact: contactAt(term.text, contacts),
-    place: term.place ?? (placeEnding.test(term.key) || undefined),
-  }))
+  return recognise<Meaning>(tokenise(text).flatMap(withoutEnding), book).map(
+    (term, index, all) => ({
+      ...term,
+      ...(term.relative && all[index - 1]?.mine && { chatter: true }),
+      // "No. 8" starts an address.
+      ...(term.key === 'no' &&
+        /^\d/.test(all[index + 1]?.key ?? '') && {
+          not: undefined,
+          reach: undefined,
+          landmark: true,
+        }),
+      contact: contactAt(term.text, contacts),
+      place:
+        term.place ??
+        (placeEnding.test(term.key) || isPlaceByPosition(term, all[index - 1]) || undefined),
+    }),
+  )
 }
 
 export const isNumber = ({ key }: Term): boolean => /^[#₹]?\d/.test(key)

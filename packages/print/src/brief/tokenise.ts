@@ -6,12 +6,17 @@ const INSIDE = String.raw`['’/-]|(?<=\d)[.:](?=\d)|(?<=\d),(?=\d{2,3}\b)|(?<=(
 const TOKEN = new RegExp(String.raw`( *)(${LETTERS}(?:(?:${INSIDE})${LETTERS})*(?:/-)?|[^ ])`, 'gu')
 
 const ABBREVIATIONS = new Set(
-  entriesOf(`dr, mr, mrs, ms, smt, adv, er, prof, pt, prop, no, opp, nr, st, pvt, rs, ph, mob, mo, tel, est, estd, dist, sr, sec,
+  entriesOf(`dr, mr, mrs, ms, smt, adv, er, prof, pt, prop, no, opp, nr, st, pvt, ltd, rs, ph, mob, mo, tel, est, estd, dist, sr, sec,
     डॉ, डा, पं, प्रो, मो, नं, रु, મો, ડૉ, ਡਾ, డా, ಡಾ, ഡോ`),
 )
 
 function isShortened({ text, key }: Token): boolean {
-  return ABBREVIATIONS.has(key) || /^(?:\p{L}\.)*\p{L}$/u.test(text)
+  return ABBREVIATIONS.has(key) || /^(?!है)(?:\p{L}\.)*\p{L}\p{M}{0,2}$/u.test(text)
+}
+
+/** Initials are spelt out in Indian scripts, so the second of "ಬಿ.ಎಚ್." has two letters. */
+function isLaterInitial({ text }: Token, before?: Token): boolean {
+  return Boolean(before?.text.endsWith('.')) && /^(?:\p{Lo}\p{M}{0,2}){2}$/u.test(text)
 }
 
 /** Words and punctuation marks. The full stop of an abbreviation or an initial stays with it. */
@@ -19,7 +24,8 @@ export function tokenise(text: string): Token[] {
   const tokens: Token[] = []
   for (const [, gap = '', typed = ''] of text.matchAll(TOKEN)) {
     const last = tokens.at(-1)
-    if (typed === '.' && !gap && last && isShortened(last)) last.text += '.'
+    if (typed === '.' && !gap && last && (isShortened(last) || isLaterInitial(last, tokens.at(-2))))
+      last.text += '.'
     else
       tokens.push({
         text: typed,

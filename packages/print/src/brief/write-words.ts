@@ -1,5 +1,5 @@
 import type { Words } from './brief.ts'
-import { nameCase, sentenceCase } from './capitals.ts'
+import { datesCase, nameCase, sentenceCase } from './capitals.ts'
 import type { Piece } from './classify.ts'
 import type { Contact } from './find-contacts.ts'
 import type { Trade } from './lexicon/trade.ts'
@@ -11,6 +11,12 @@ function textsOf(pieces: Piece[], role: Piece['role']): string[] {
   return [
     ...new Set(pieces.filter((piece) => piece.role === role).map(({ terms }) => textOf(terms))),
   ]
+}
+
+/** A trade word that comes after a name with a trade in it is only one of the goods. */
+function isDescription(piece: Piece, pieces: Piece[]): boolean {
+  const earlier = pieces.slice(0, pieces.indexOf(piece))
+  return !earlier.some(({ role, terms }) => role === 'business' && terms.some((term) => term.trade))
 }
 
 /** The trade that the customer stated, or else the one in the name, or else any that came up. */
@@ -26,7 +32,11 @@ export function tradeIn(pieces: Piece[]): Trade | undefined {
     'tagline',
   ]
   return roles
-    .flatMap((role) => pieces.filter((piece) => piece.role === role))
+    .flatMap((role) =>
+      pieces.filter(
+        (piece) => piece.role === role && (role !== 'kind' || isDescription(piece, pieces)),
+      ),
+    )
     .flatMap(({ terms }) =>
       terms.slice(
         terms.findLastIndex(
@@ -65,7 +75,7 @@ export function writeWords(pieces: Piece[], contacts: Contact[]): Words {
     title: texts('title').map(nameCase).join(', '),
     tagline: texts('tagline').map(sentenceCase).join(' · '),
     offer: texts('offer').map(sentenceCase).join(' · '),
-    dates: sentenceCase(texts('dates').join(', ')),
+    dates: datesCase(texts('dates').join(', ')),
     goods: texts('goods')
       .flatMap((text) => text.split(/ (?:and|aur|और) /))
       .map(nameCase),

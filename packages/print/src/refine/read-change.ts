@@ -17,7 +17,8 @@ const isOnly = (terms: ChangeTerm[], test: (term: ChangeTerm) => unknown): boole
 function continues(clause: ChangeTerm[], part: ChangeTerm[]): boolean {
   const own = wordsOf(part)
   const last = wordsOf(clause).at(-1)
-  if (isOnly(clause, (term) => term.field) || isOnly(part, () => undefined)) return true
+  if (isOnly(clause, (term) => term.field ?? term.link) || isOnly(part, () => undefined))
+    return true
   if (isOnly(part, (term) => term.field ?? term.contact) && !own.some((term) => term.contact))
     return true
   if (last?.contact && isOnly(part, (term) => term.contact)) return true

@@ -68,7 +68,7 @@ export const smallWords = {
   jagah: 'ki jagah, ke jagah, ke badle',
   filler: `a, an, the, it, its, this, that, my, our, me, i, we, you, u, can, could, would, will, please, pls, plz, kindly, make, use, try, give, keep, want, need,
     like, should, must, look, looks, feel, bit, little, slightly, much, lot, very, some, just, only, all, of, in, on, for, from, at, are, one, now, too,
-    instead, size, align, aligned, alignment, move, side, tone, card, flyer, poster, banner, sticker, thanks, thank you, ok, go, turn, wrong, second,
+    instead, size, align, aligned, alignment, move, side, tone, card, flyer, poster, banner, sticker, thanks, thank you, ok, go, turn, wrong, galat, sahi, second,
     karo, kar, kardo, kro, karna, kijiye, do, de, dena, dijiye, banao, bana, rakho, dikhao, chahiye, hona, hai, ho, ko, ka, ki, ke, mein, se, ek, sa, isko, ise,
     thoda, thodi, thora, zara, bhi, bhai, yaar, mera, meri, wala, taraf, करो, कर, दो, करें, को, का, थोड़ा, में`,
   /** Parts one clause from the next. */

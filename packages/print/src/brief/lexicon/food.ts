@@ -43,7 +43,11 @@ export const food = [
     [
       ['Café', 'coffee mug', 'cafe, café, coffee, कैफे'],
       ['Tea & Snacks', 'teapot mug', 'tea, chai, chaiwala, चाय, चहा'],
-      ['Home-style Meals', 'bowl-spoon soup', 'tiffin, dabba, kitchen, rasoi, food, टिफिन, रसोई'],
+      [
+        'Home-style Meals',
+        'bowl-spoon soup',
+        'tiffin, dabba, kitchen, cloud kitchen, rasoi, food, टिफिन, रसोई',
+      ],
       ['South Indian Food', 'leaf bowl', 'dosa, idli, udupi, darshini'],
     ],
   ),

@@ -9,7 +9,10 @@ export const places = `mumbai, bombay, navi mumbai, delhi, new delhi, bengaluru,
   bihar, kerala, karnataka, tamil nadu, telangana, odisha, assam, west bengal, uttar pradesh, madhya pradesh, andhra pradesh,
   दिल्ली, मुंबई, पुणे, जयपुर, लखनऊ, कानपुर, इंदौर, भोपाल, पटना, वाराणसी, आगरा, नाशिक, नागपूर, কলকাতা, হাওড়া, অসম, અમદાવાદ, સુરત, રાજકોટ, વડોદરા,
   ਅੰਮ੍ਰਿਤਸਰ, ਲੁਧਿਆਣਾ, ਜਲੰਧਰ, ਪਟਿਆਲਾ, ଭୁବନେଶ୍ୱର, କଟକ, ପୁରୀ, சென்னை, மதுரை, கோவை, திருச்சி, சேலம், హైదరాబాద్, విజయవాడ, గుంటూరు,
-  ಬೆಂಗಳೂರು, ಮೈಸೂರು, ಹುಬ್ಬಳ್ಳಿ, കൊച്ചി, കോഴിക്കോട്, തൃശൂർ, തിരുവനന്തപുരം, دہلی, لکھنؤ, حیدرآباد`
+  ಬೆಂಗಳೂರು, ಮೈಸೂರು, ಹುಬ್ಬಳ್ಳಿ, കൊച്ചി, കോഴിക്കോട്, തൃശൂർ, തിരുവനന്തപുരം, دہلی, لکھنؤ, حیدرآباد,
+    shirdi, anand, karnal, panipat, rohtak, hisar, ambala, bathinda, bikaner, alwar, sikar, bhilwara, jhansi, ayodhya, gaya, dhanbad, bhilai, satara, sangli, latur,
+  nanded, akola, jalgaon, amravati, vashi, kalyan, vapi, navsari, bharuch, erode, vellore, tirunelveli, thanjavur, hosur, pondicherry, nellore, kurnool, kakinada,
+  belgaum, davangere, kollam, kottayam, kannur, palakkad, puri, rourkela, asansol, shillong, imphal, agartala, haldwani, malad, powai, thane, wakad, hadapsar`
 
 /** Endings that make a word a place: Hazratganj, Shivajinagar, Kolhapur. */
 export const placeEnding =

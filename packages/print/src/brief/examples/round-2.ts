@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round2: Example[] = [
+  ['visiting card - Bhatia Opticals, 17 Mall Road Shimla, 0177-2654321, eye testing free', 'Bhatia Opticals', '17 mall road shimla | 01772654321', 'visiting card'],
+  ['hello i want to make banner for my juice shop name is Fresh Sip put fruits photo and number 9346012345', 'Fresh Sip', '9346012345', 'hello want make banner name put photo number'],
+  ['lakshmi xerox and stationery tirupati 9490012345', 'Lakshmi Xerox and Stationery', 'tirupati | 9490012345', ''],
+  ['mere papa ki dukaan hai Verma Cloth House, unke liye bill book banwani hai, GST no 09AAEPV1234C1Z2, Aminabad Lucknow', 'Verma Cloth House', '09AAEPV1234C1Z2 | aminabad lucknow', 'mere papa unke liye bill banwani'],
+  ['[10:15, 03/01/2027] +91 98111 00000: Sir matter is below\n[10:16, 03/01/2027] +91 98111 00000: KHANNA TENT HOUSE\nAll types of decoration\nB-12 Rajouri Garden, New Delhi\n9811054321', 'KHANNA TENT HOUSE', 'b-12 rajouri garden new delhi | 9811054321', 'sir matter below'],
+  ["We're a two-person architecture practice, Studio Mitti, based in Auroville. Earthy tones please. studiomitti.com / hello@studiomitti.com", 'Studio Mitti', 'auroville | studiomitti.com | hello@studiomitti.com', "earthy tones please based we're"],
+  ['जय माता दी ट्रांसपोर्ट, ट्रांसपोर्ट नगर, कानपुर, 9839012345, पीले रंग में बैनर', 'जय माता दी ट्रांसपोर्ट', 'ट्रांसपोर्ट नगर कानपुर | 9839012345', 'पीले रंग बैनर'],
+  ['poster: 50% discount on all shoes this weekend only!!! Metro Footwear, Brigade Road', 'Metro Footwear', 'brigade road', 'poster'],
+  ['pawfect pet grooming 9886012345 koramangala cute design with dog', 'Pawfect Pet Grooming', '9886012345 | koramangala', 'cute design dog'],
+  ['ஸ்ரீ அம்மன் டெக்ஸ்டைல்ஸ், பெரிய கடை வீதி, கோவை. போன்: 9842012345. தீபாவளி பேனர் தேவை', 'ஸ்ரீ அம்மன் டெக்ஸ்டைல்ஸ்', 'பெரிய கடை வீதி கோவை | 9842012345', 'பேனர் தேவை'],
+  ['Dr Farah Siddiqui, gynaecologist, Noor Maternity Home, timings 10am-1pm, 5pm-8pm, Tolichowki Hyderabad, 040 23561234', 'Noor Maternity Home', 'tolichowki hyderabad | 04023561234', 'timings'],
+  ['make it look expensive. real estate. Skyline Realty. Vikram Rao 9849012345 vikram@skylinerealty.in', 'Skyline Realty', '9849012345 | vikram@skylinerealty.in', 'make look expensive'],
+  ['M/s Jai Ambe Steel, Gala No 5, Sakinaka, Andheri East, Mumbai - 400072, Mob. +91-9820012345', 'M/s Jai Ambe Steel', 'gala no 5 sakinaka andheri east mumbai 400072 | +919820012345', 'mob'],
+  ['home tuition flyer class 1 to 10 all subjects call 8527012345', '', '8527012345', 'flyer call'],
+  ['দত্ত জুয়েলার্সের জন্য লাল রঙের ব্যানার বানিয়ে দিন, বউবাজার, ফোন 9831012345', 'দত্ত জুয়েলার্স', 'বউবাজার | 9831012345', 'জন্য ব্যানার বানিয়ে দিন'],
+  ['label for honey jars, brand Wild Hive, 500g, wildhive.in', 'Wild Hive', 'wildhive.in', 'label brand'],
+  ['sir mujhe apne salon ke liye pamphlet chahiye Looks Unisex Salon haircut 99 rs facial 299 rs contact 7011012345', 'Looks Unisex Salon', '7011012345', 'sir mujhe apne pamphlet chahiye'],
+  ['Sri Venkateswara Borewells, Prop: K. Srinivas Reddy, Cell: 9440012345, 9440054321, Kurnool', 'Sri Venkateswara Borewells', '9440012345 | 9440054321 | kurnool', 'prop cell'],
+  ['card 4 my cafe brew bros, insta brew.bros, 9920012345', 'Brew Bros', 'instagram.com/brew.bros | 9920012345', 'card 4 my'],
+  ['✨ *Henna by Hiba* ✨\nBridal | Arabic | Party\nDM or WhatsApp 9746012345', 'Henna by Hiba', '9746012345', 'dm whatsapp'],
+  ['I have a hardware and paints shop in Belgaum by name Desai Brothers. Require bill book with GSTIN 29AAAFD1234E1Z9 and phone 0831 2401234', 'Desai Brothers', 'belgaum | 29AAAFD1234E1Z9 | 08312401234', 'require bill name have'],
+  ['ಶ್ರೀ ಗಣೇಶ ಮೆಡಿಕಲ್ಸ್, ಎಂ.ಜಿ. ರಸ್ತೆ, ತುಮಕೂರು, ಮೊಬೈಲ್ 9448012345, ವಿಸಿಟಿಂಗ್ ಕಾರ್ಡ್ ಮಾಡಿ ಕೊಡಿ', 'ಶ್ರೀ ಗಣೇಶ ಮೆಡಿಕಲ್ಸ್', 'ಎಂ.ಜಿ. ರಸ್ತೆ ತುಮಕೂರು | 9448012345', 'ಕಾರ್ಡ್ ಮಾಡಿ ಕೊಡಿ'],
+  ['birthday banner for my daughter Aanya turning 5, pink with balloons', '', '', 'banner my daughter pink balloons'],
+  ['golden fork restaurant veg & non veg free home delivery 9123456780', 'Golden Fork Restaurant', '9123456780', ''],
+  ["pls design one brochure for our school St. Mary's Convent School, Civil Lines, Jabalpur. website www.stmarysjbp.org ph 0761 2621234", "St. Mary's Convent School", 'civil lines jabalpur | www.stmarysjbp.org | 07612621234', 'pls design brochure our'],
+  ['ખોડિયાર ઓટો ગેરેજ નું વિઝિટિંગ કાર્ડ બનાવી આપો, વરાછા, સુરત 9909012345', 'ખોડિયાર ઓટો ગેરેજ', 'વરાછા સુરત | 9909012345', 'કાર્ડ બનાવી આપો'],
+  ['electrician card name imran 9892012345 all wiring work', 'Imran', '9892012345', 'card name'],
+  ['Quick Fix Laptop Care | Nehru Place | 9810012345 | pay: quickfix@ybl | add qr code', 'Quick Fix Laptop Care', 'nehru place | 9810012345 | quickfix@ybl', 'add qr code pay'],
+  ['eid mubarak poster from Zam Zam Biryani, Frazer Town, green and gold with moon', 'Zam Zam Biryani', 'frazer town', 'poster green gold moon'],
+  ['Our NGO Asha Kiran Foundation needs a flyer asking for volunteers, mail us at join@ashakiran.org', 'Asha Kiran Foundation', 'join@ashakiran.org', 'needs flyer asking our'],
+]

@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round3: Example[] = [
+  ['shiv shakti auto parts, gt road panipat, 9896012345, bill book 3 copies', 'Shiv Shakti Auto Parts', 'gt road panipat | 9896012345', 'bill book copies'],
+  ['Hey! Launching my candle business "Ember & Oak" next month, need thank you stickers. IG: @emberandoak', 'Ember & Oak', 'instagram.com/emberandoak', 'hey launching need stickers'],
+  ['गुप्ता मेडिकल स्टोर का बिल बुक बनाना है, स्टेशन रोड, बरेली, फोन 0581-2512345', 'गुप्ता मेडिकल स्टोर', 'स्टेशन रोड बरेली | 05812512345', 'बिल बनाना है'],
+  ['Anjali Deshpande\nInterior Designer\nNest Interiors\n+91 98230 12345\nanjali@nestinteriors.co.in', 'Nest Interiors', '+919823012345 | anjali@nestinteriors.co.in', ''],
+  ['ek banner banana hai Balaji Fast Food ke liye, chowmein momos burger, zomato swiggy pe available, 8076012345', 'Balaji Fast Food', '8076012345', 'banner banana hai liye'],
+  ['need a flyer, Sparkle Dry Cleaners, free pickup and drop, 15% off first order, Sector 56 Gurgaon, 9999012345', 'Sparkle Dry Cleaners', 'sector 56 gurgaon | 9999012345', 'need flyer'],
+  ['modern tailors hazratganj lucknow 9415054321', 'Modern Tailors', 'hazratganj lucknow | 9415054321', ''],
+  ['Forwarded\n*SRI KRISHNA CATERING SERVICE*\n_Pure Veg_\nNo.8, 3rd Street, T.Nagar, Chennai-17\n☎️ 9841012345', 'SRI KRISHNA CATERING SERVICE', 'no 8 3rd street t nagar chennai 17 | 9841012345', 'forwarded'],
+  ['ਸੰਧੂ ਟਰਾਂਸਪੋਰਟ ਕੰਪਨੀ ਦਾ ਵਿਜ਼ਿਟਿੰਗ ਕਾਰਡ ਚਾਹੀਦਾ ਹੈ, ਮੋਬਾਈਲ 9815012345, ਬਠਿੰਡਾ', 'ਸੰਧੂ ਟਰਾਂਸਪੋਰਟ ਕੰਪਨੀ', '9815012345 | ਬਠਿੰਡਾ', 'ਕਾਰਡ ਚਾਹੀਦਾ'],
+  ['I teach Hindustani vocal at home in Dombivli. My name is Smita Gokhale, number 9819012345. Would like a small poster for the society notice board', '', 'dombivli | 9819012345', 'would like poster notice board'],
+  ['car wash poster Aqua Shine 9539012345 blue theme', 'Aqua Shine', '9539012345', 'poster blue theme'],
+  ['Company: Orbit Logistics LLP; GSTIN: 24AAKFO1234B1ZC; Address: 501 Iscon Emporio, Satellite, Ahmedabad 380015; Tel: 079 4001 2345', 'Orbit Logistics LLP', '24AAKFO1234B1ZC | 501 iscon emporio satellite ahmedabad 380015 | 07940012345', 'company gstin address tel'],
+  ['something colourful for kids summer camp at Bright Minds Academy 1 May to 31 May, register on 9008012345', 'Bright Minds Academy', '9008012345', 'something colourful'],
+  ['సాయి బాలాజీ మొబైల్స్ కి బ్యానర్ తయారు చేయండి, మెయిన్ రోడ్, ఖమ్మం, సెల్ 9866012345', 'సాయి బాలాజీ మొబైల్స్', 'మెయిన్ రోడ్ ఖమ్మం | 9866012345', 'బ్యానర్ తయారు చేయండి'],
+  ['pandit ramakant shastri jyotish vastu kundli milan 9425012345 ujjain saffron colour om symbol', '', '9425012345 | ujjain', 'saffron colour symbol'],
+  ['dont use red. card for Lifeline Diagnostics, home sample collection, 1800 123 4567, lifelinelabs.com', 'Lifeline Diagnostics', '18001234567 | lifelinelabs.com', 'dont use red card'],
+  ['my shop name is new india furniture and address is 22 lakkad bazar saharanpur phone 9897012345 make good design', 'New India Furniture', '22 lakkad bazar saharanpur | 9897012345', 'shop name address phone make good design'],
+  ['കൃഷ്ണ ട്രാവൽസ്, ഗുരുവായൂർ, മൊബൈൽ 9447054321, നീല നിറത്തിൽ ഒരു കാർഡ് വേണം', 'കൃഷ്ണ ട്രാവൽസ്', 'ഗുരുവായൂർ | 9447054321', 'നീല നിറത്തിൽ കാർഡ് വേണം'],
+  ['2027 diary for Kapoor Insurance Services, gift for clients, navy with gold foil, 9810054321', 'Kapoor Insurance Services', '9810054321', 'diary gift clients navy foil'],
+  ['Mamta Ladies Tailor & Boutique - blouse, suit, lehenga, fall pico - Gali No 3 Laxmi Nagar Delhi - 9268012345', 'Mamta Ladies Tailor & Boutique', 'gali no 3 laxmi nagar delhi | 9268012345', ''],
+  ['PLEASE MAKE VISITING CARD FOR RAJ ELECTRICALS MOBILE NO 9829054321 EMAIL RAJELEC@GMAIL.COM', 'RAJ ELECTRICALS', '9829054321 | rajelec@gmail.com', 'please make card mobile email'],
+  ['خان ٹیلرز کا وزیٹنگ کارڈ چاہیے، چارمینار، حیدرآباد، موبائل 9849054321', 'خان ٹیلرز', 'چارمینار حیدرآباد | 9849054321', 'کارڈ چاہیے'],
+  ['we are opening a new cafe called Third Cup on 14 feb at Lane 6 Koregaon Park, make a launch poster', 'Third Cup', 'lane 6 koregaon park', 'opening called make poster'],
+  ['dog walker flyer, Rohan, 9833012345, Bandra & Khar', 'Rohan', '9833012345 | bandra & khar', 'flyer'],
+  ['Jai Kisan Beej Bhandar, anaj mandi, Sirsa. khad beej dawai. 94160-54321. hare rang ka board', 'Jai Kisan Beej Bhandar', 'anaj mandi sirsa | 9416054321', 'hare rang board'],
+  ['business card pls. Meghna Iyer, Product Manager, Finlo, meghna@finlo.app', 'Finlo', 'meghna@finlo.app', 'business card pls'],
+  ['ମା ତାରିଣୀ ହାର୍ଡୱେର, ଷ୍ଟେସନ ରୋଡ, ବାଲେଶ୍ୱର, ମୋବାଇଲ 9438012345, ବ୍ୟାନର ତିଆରି କରନ୍ତୁ', 'ମା ତାରିଣୀ ହାର୍ଡୱେର', 'ଷ୍ଟେସନ ରୋଡ ବାଲେଶ୍ୱର | 9438012345', 'ବ୍ୟାନର ତିଆରି'],
+  ['scan and pay sticker for chaurasia paan bhandar upi id 9305012345@paytm', 'Chaurasia Paan Bhandar', '9305012345@paytm', 'sticker upi'],
+  ['Make a brochure about our resort. Name - Misty Woods Resort, Munnar. Facilities - pool, spa, trekking, campfire. Bookings 04865 230123 or stay@mistywoods.in', 'Misty Woods Resort', 'munnar | 04865230123 | stay@mistywoods.in', 'make brochure about name facilities'],
+  ['hamari mobile ki shop hai Star Communication naam se, recharge repairing sab hota hai, no. 7007012345', 'Star Communication', '7007012345', 'hamari hai naam hota'],
+]

@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round4: Example[] = [
+  ["card for Mother's Pride Daycare, ages 1 to 5, Vasant Kunj, call 9871012345", "Mother's Pride Daycare", 'vasant kunj | 9871012345', 'card call'],
+  ['sagar ice cream parlour banner 6x3 bright colours near city bus stand hubli 9845054321', 'Sagar Ice Cream Parlour', 'near city bus stand hubli | 9845054321', 'banner 6x3 bright colours'],
+  ['Hi team, attaching details for the visiting card\nNitin Chawla\nDirector\nChawla Plastics Pvt. Ltd.\nD-45, Okhla Phase 2, New Delhi 110020\n9811198111', 'Chawla Plastics Pvt. Ltd.', 'd-45 okhla phase 2 new delhi 110020 | 9811198111', 'hi team attaching details card'],
+  ['मुझे अपनी दुकान के लिए सुंदर सा कार्ड चाहिए। दुकान का नाम श्री श्याम फर्नीचर है। मोबाइल नंबर 9414012345', 'श्री श्याम फर्नीचर', '9414012345', 'मुझे अपनी सुंदर कार्ड चाहिए नाम है'],
+  ['friends chicken corner 9906012345', 'Friends Chicken Corner', '9906012345', ''],
+  ['Poster for Navratri garba night by Yuva Mandal, 3 Oct 8pm, Sardar Patel Ground, Anand, passes 9879012345', 'Yuva Mandal', 'sardar patel ground anand | 9879012345', 'poster'],
+  ['i sell homemade chocolates under the name cocoa tales, orders on whatsapp 9163012345, brown and gold', 'Cocoa Tales', '9163012345', 'under name whatsapp brown gold'],
+  ['bill book a5 Mahalaxmi Jewellers Sarafa Bazar Indore GST 23ABKPS1234L1Z8 ph 0731-2541234', 'Mahalaxmi Jewellers', 'sarafa bazar indore | 23ABKPS1234L1Z8 | 07312541234', 'bill a5 ph'],
+  ['[5/1, 8:03 PM] Manoj: Royal Cars\n[5/1, 8:03 PM] Manoj: buy sell exchange\n[5/1, 8:04 PM] Manoj: 9837054321 dehradun\n[5/1, 8:05 PM] Manoj: black card bana dena', 'Royal Cars', '9837054321 | dehradun', 'manoj black card bana'],
+  ['அன்னபூர்ணா ஹோட்டல் பேனர் வேண்டும், பேருந்து நிலையம் அருகில், சேலம், 9842054321', 'அன்னபூர்ணா ஹோட்டல்', 'பேருந்து நிலையம் அருகில் சேலம் | 9842054321', 'பேனர் வேண்டும்'],
+  ['minimal card, Kavya Menon, clinical psychologist, kavyamenon.com', '', 'kavyamenon.com', 'minimal card'],
+  ['flyer for FitZone Gym new year offer 3 months at ₹2,999 Wakad Pune 7020012345', 'FitZone Gym', 'wakad pune | 7020012345', 'flyer'],
+  ['apni dairy ke liye sticker chahiye - Gokul Dairy Farm - shudh desi ghee - 9928012345', 'Gokul Dairy Farm', '9928012345', 'apni liye sticker chahiye'],
+  ['Design a premium looking brochure for Greenfield Developers. 2 & 3 BHK flats in Whitefield. Contact: sales@greenfield.in, +91 80 4567 8901', 'Greenfield Developers', 'whitefield | sales@greenfield.in | +918045678901', 'design premium looking brochure contact'],
+  ['সেন মেডিকেল হল, স্টেশন রোড, বারাসাত, মোবাইল ৯৮৩৬০১২৩৪৫, একটি সুন্দর কার্ড তৈরি করুন', 'সেন মেডিকেল হল', 'স্টেশন রোড বারাসাত | 9836012345', 'সুন্দর কার্ড তৈরি'],
+  ['ac repair wala card 9718012345', '', '9718012345', 'wala card'],
+  ['Pixel Perfect Photography | weddings, pre-wedding, maternity | 9048012345 | www.pixelperfect.studio', 'Pixel Perfect Photography', '9048012345 | www.pixelperfect.studio', ''],
+  ["My uncle has a cycle shop, Janta Cycle Store, in Sitapur. He doesn't have email. Just put his phone 9450054321 in big letters", 'Janta Cycle Store', 'sitapur | 9450054321', "uncle has doesn't email put phone big letters"],
+  ['ગાયત્રી ટ્રાવેલ્સ, સ્ટેશન રોડ, ભાવનગર, ફોન ૯૮૭૯૦૫૪૩૨૧, વાદળી રંગનું કાર્ડ જોઈએ છે', 'ગાયત્રી ટ્રાવેલ્સ', 'સ્ટેશન રોડ ભાવનગર | 9879054321', 'વાદળી રંગનું કાર્ડ જોઈએ'],
+  ['advocate p.k. mishra chamber no 112 district court varanasi 9415112233', '', 'chamber no 112 district court varanasi | 9415112233', ''],
+  ['Urban Roots nursery, indoor plants & pots, sticker with qr to urbanroots.in', 'Urban Roots Nursery', 'urbanroots.in', 'sticker qr'],
+  ['banner banao BHOLE NATH TEA STALL kulhad chai 10 rupaye', 'BHOLE NATH TEA STALL', '', 'banner banao'],
+  ["Can I get a card for Safe Hands Packers and Movers? We're in Nagpur. Numbers are 9372012345 and 9372054321.", 'Safe Hands Packers and Movers', 'nagpur | 9372012345 | 9372054321', "can get card numbers we're"],
+  ['ನಂದಿ ಹಾರ್ಡ್\u200cವೇರ್ ಅಂಗಡಿಗೆ ಬಿಲ್ ಬುಕ್ ಬೇಕು, ಬಿ.ಎಚ್. ರಸ್ತೆ, ಶಿವಮೊಗ್ಗ, 9480012345', 'ನಂದಿ ಹಾರ್ಡ್\u200cವೇರ್ ಅಂಗಡಿ', 'ಬಿ.ಎಚ್. ರಸ್ತೆ ಶಿವಮೊಗ್ಗ | 9480012345', 'ಬಿಲ್ ಬೇಕು'],
+  ['Shop: Noor Fabrics\nTiming: 11am to 9pm\nAddress: 14 Commercial Street, Bengaluru 560001\nUPI: noorfabrics@icici', 'Noor Fabrics', '14 commercial street bengaluru 560001 | noorfabrics@icici', 'shop timing address upi'],
+  ['spoken english classes pamphlet, speakwell institute, demo class free, 8888012345, make it attractive for students', 'Speakwell Institute', '8888012345', 'pamphlet make attractive students'],
+  ['🙏 Shree Ganesh Flour Mill 🙏 atta besan masala pisai 📱9753012345', 'Shree Ganesh Flour Mill', '9753012345', ''],
+  ["a fun poster for our society's christmas party on 24 dec 7pm", '', '', 'fun poster our'],
+  ['vet clinic card. Dr Arjun Rao BVSc. Happy Tails. 24x7 emergency 9980012345', 'Happy Tails', '9980012345', 'card'],
+  ['rk solar energy systems jodhpur rksolar@gmail.com 9414054321 green white professional', 'RK Solar Energy Systems', 'jodhpur | rksolar@gmail.com | 9414054321', 'green white professional'],
+]

@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round5: Example[] = [
+  ['Visiting card for Deccan Book Depot, Abids, Hyderabad. Ph 040-24751234', 'Deccan Book Depot', 'abids hyderabad | 04024751234', 'visiting card ph'],
+  ['bhaiya Radhika Beauty Parlour ka pamphlet bana do, bridal makeup pe 30% chhoot, 9691012345', 'Radhika Beauty Parlour', '9691012345', 'bhaiya pamphlet bana'],
+  ['I run a small accounting firm, Ledger & Co, and need letter-style business cards. ledgerandco.in, 9867012345. Nothing fancy', 'Ledger & Co', 'ledgerandco.in | 9867012345', 'run need cards nothing fancy'],
+  ['royal tyres 9828012345 ajmer road jaipur', 'Royal Tyres', '9828012345 | ajmer road jaipur', ''],
+  ['*Shubham Electricals*\nFans, coolers, wiring\nMain Market, Dewas\nMo. 9827012345\nisko banner me daal do', 'Shubham Electricals', 'main market dewas | 9827012345', 'isko banner daal'],
+  ['होटल राजहंस के लिए पोस्टर बना दीजिए, बस स्टैंड के पास, अलवर, संपर्क 9414098765', 'होटल राजहंस', 'बस स्टैंड के पास अलवर | 9414098765', 'लिए पोस्टर बना दीजिए संपर्क'],
+  ['sticker for cloud kitchen Biryani Box, order at biryanibox.in', 'Biryani Box', 'biryanibox.in', 'sticker'],
+  ['Need bill book. Arihant Marbles, NH 8, Kishangarh. GSTIN 08AAHFA1234C1ZQ. Mobile 9829098290', 'Arihant Marbles', 'nh 8 kishangarh | 08AAHFA1234C1ZQ | 9829098290', 'need bill book mobile'],
+  ['சரவணா ஜுவல்லர்ஸ், கடை வீதி, ஈரோடு, தொலைபேசி 9443054321, அழகான கார்டு வேண்டும்', 'சரவணா ஜுவல்லர்ஸ்', 'கடை வீதி ஈரோடு | 9443054321', 'அழகான கார்டு வேண்டும்'],
+  ["guitar lessons flyer - Joel D'Souza - 9822054321 - Margao", '', '9822054321 | margao', 'flyer'],
+  ["can u make a card for my brother's garage its called Speed Motors near ring road surat his no is 9825098250", 'Speed Motors', 'near ring road surat | 9825098250', "make card brother's called his"],
+  ['KAVERI NURSING HOME 24 HOURS EMERGENCY PH 0431 2765432 TRICHY', 'KAVERI NURSING HOME', '04312765432 | trichy', 'ph'],
+  ['మా షాప్ పేరు వెంకటేశ్వర స్వీట్స్, గాంధీ నగర్, విజయవాడ, ఫోన్ 9849098490, పోస్టర్ కావాలి', 'వెంకటేశ్వర స్వీట్స్', 'గాంధీ నగర్ విజయవాడ | 9849098490', 'పేరు పోస్టర్ కావాలి'],
+  ['Black and gold card for Aurum Salon, Jubilee Hills, appointments 9000012345, instagram @aurumsalon', 'Aurum Salon', 'jubilee hills | 9000012345 | instagram.com/aurumsalon', 'black gold card'],
+  ['[9:02 am, 04/01/2027] Sunita: Sunita Tiffin Service\n[9:02 am, 04/01/2027] Sunita: ghar jaisa khana\n[9:03 am, 04/01/2027] Sunita: 9910012345\n[9:03 am, 04/01/2027] Sunita: bas itna hi likhna', 'Sunita Tiffin Service', '9910012345', 'bas itna likhna'],
+  ['poster for a toy shop sale', '', '', 'poster'],
+  ['diary for Vertex Pharma with our website vertexpharma.com on the cover, keep it corporate', 'Vertex Pharma', 'vertexpharma.com', 'diary our cover keep corporate'],
+  ['রায় টেইলার্স, কলেজ রোড, শিলিগুড়ি, ফোন 9832012345 ব্যানার লাগবে', 'রায় টেইলার্স', 'কলেজ রোড শিলিগুড়ি | 9832012345', 'ব্যানার লাগবে'],
+  ['anand driving school learn car in 15 days 9845098450 jayanagar 4th block', 'Anand Driving School', '9845098450 | jayanagar 4th block', ''],
+  ['Name: Harpreet Singh\nDesignation: Sales Head\nCompany: Northline Agro Pvt Ltd\nPhone: +91 98140 98140\nEmail: harpreet@northlineagro.com', 'Northline Agro Pvt Ltd', '+919814098140 | harpreet@northlineagro.com', 'name designation company phone email'],
+  ['ganesh chaturthi banner, Jay Bhavani Mitra Mandal, Lalbaug Mumbai, bhagwa colour', 'Jay Bhavani Mitra Mandal', 'lalbaug mumbai', 'banner bhagwa colour'],
+  ['meri pharmacy ka card chahiye Apna Medical Store 24 ghante khula 9935098765', 'Apna Medical Store', '9935098765', 'meri card chahiye'],
+  ['ਖਾਲਸਾ ਸਵੀਟਸ, ਹਾਲ ਬਾਜ਼ਾਰ, ਅੰਮ੍ਰਿਤਸਰ, 9888012345, ਵਧੀਆ ਜਿਹਾ ਬੈਨਰ ਬਣਾ ਦਿਓ', 'ਖਾਲਸਾ ਸਵੀਟਸ', 'ਹਾਲ ਬਾਜ਼ਾਰ ਅੰਮ੍ਰਿਤਸਰ | 9888012345', 'ਵਧੀਆ ਜਿਹਾ ਬੈਨਰ ਬਣਾ'],
+  ['Brochure for Himalayan Trails, we organise treks and camping trips. Office at Old Manali. 9816012345, info@himalayantrails.in', 'Himalayan Trails', 'old manali | 9816012345 | info@himalayantrails.in', 'brochure'],
+  ['pest control card 🐜 SafeHome Pest Control 📞 8448012345 ✉️ safehome@gmail.com', 'SafeHome Pest Control', '8448012345 | safehome@gmail.com', 'card'],
+  ['شفا کلینک، ڈاکٹر عمران خان، امین آباد، لکھنؤ، رابطہ 9335012345', 'شفا کلینک', 'امین آباد لکھنؤ | 9335012345', 'رابطہ'],
+  ['just the name Tulsi Organics and number 9560098765 nothing else', 'Tulsi Organics', '9560098765', 'just name number nothing else'],
+  ['flyer, Chopra Properties, 2bhk 3bhk for rent and sale, Dwarka Sector 12, 9810098100 / 011-45671234', 'Chopra Properties', 'dwarka sector 12 | 9810098100 | 01145671234', 'flyer'],
+  ['അൽ അമീൻ ടെക്സ്റ്റൈൽസ്, മിഠായി തെരുവ്, കോഴിക്കോട്, ഫോൺ 9895012345, ഓണം പോസ്റ്റർ വേണം', 'അൽ അമീൻ ടെക്സ്റ്റൈൽസ്', 'മിഠായി തെരുവ് കോഴിക്കോട് | 9895012345', 'പോസ്റ്റർ വേണം'],
+  ["Hello, I'm Pooja Nair and I bake cakes from home as Sugar Petals. Could you do a pretty sticker with my number 9895098950?", 'Sugar Petals', '9895098950', "hello i'm could pretty sticker number"],
+]
