@@ -8,6 +8,7 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import SettingsIcon from 'lucide-react-native/icons/settings'
 import ShoppingBagIcon from 'lucide-react-native/icons/shopping-bag'
 import StoreIcon from 'lucide-react-native/icons/store'
+import TrashIcon from 'lucide-react-native/icons/trash'
 import WalletIcon from 'lucide-react-native/icons/wallet'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -83,6 +84,15 @@ function AccountScreen({ side }: { side: Role }): ReactNode {
           />
         ))}
         <Row icon={LogOutIcon} title={t('accounts.signOut')} trailing={null} onPress={signOut} />
+      </Rows>
+      <Rows>
+        <Row
+          danger
+          icon={TrashIcon}
+          title={t('deletion.title')}
+          detail={t('deletion.rowDetail')}
+          onPress={() => router.push('/account/delete')}
+        />
       </Rows>
     </Screen>
   )

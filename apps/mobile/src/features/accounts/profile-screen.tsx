@@ -12,6 +12,7 @@ import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
 import { useAccountPath } from '../navigation/sides'
+import { CopyAccountId } from './copy-account-id'
 import { ProfileFields } from './profile-fields'
 
 export function ProfileScreen(): ReactNode {
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
       }
     >
       <ProfileFields control={form.control} onSubmit={submit} />
+      <CopyAccountId />
     </Screen>
   )
 }

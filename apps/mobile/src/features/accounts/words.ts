@@ -34,6 +34,12 @@ export const accounts = {
   phoneHint: 'Shared only with the other side of an order.',
   title: 'Account',
   profile: 'Profile',
+  id: {
+    copy: 'Copy my account id',
+    detail: 'In case our team asks you for it',
+    copied: 'Account id copied',
+    notCopied: 'This device did not allow copying',
+  },
   agent: 'Support agent',
   wallet: 'Wallet',
   shopSettings: 'Shop settings',
