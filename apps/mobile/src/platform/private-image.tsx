@@ -12,7 +12,7 @@ export type PrivateImageProps = Omit<ImageProps, 'source'> & {
 export function PrivateImage({
   url,
   headers,
-  storedAs: _,
+  storedAs: _storedAs,
   ...props
 }: PrivateImageProps): ReactNode {
   return <Image source={{ uri: url, headers }} cachePolicy="memory-disk" {...props} />
