@@ -9,6 +9,9 @@ import {
 import Constants from 'expo-constants'
 import { offlineStore } from '@/platform/offline-store'
 
+/** The catalogue is cached by place, so offline the app browses from where the device last was. */
+export const DEVICE_KEY = ['device-location']
+
 /** These are stored first, however old, since the app's first screens cannot do without them. */
 const ESSENTIAL: unknown[] = [
   routes.getProfile,
@@ -17,7 +20,9 @@ const ESSENTIAL: unknown[] = [
   routes.getCart,
   routes.listAddresses,
   routes.listCategories,
-].map(({ path }) => path)
+]
+  .map(({ path }): string => path)
+  .concat(DEVICE_KEY)
 
 /** Payments, searches and the support inbox are left out: they mean nothing offline, or are other people's. */
 const KEPT: unknown[] = [

@@ -3,11 +3,10 @@ import type { Point } from '@printmarket/domain'
 import { useQuery } from '@tanstack/react-query'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
+import { DEVICE_KEY } from '@/data/offline-cache'
 import { useApi } from '@/data/queries'
 import { usePreference } from '@/data/use-preference'
 import { locateDevice } from '@/platform/device-location'
-
-export const DEVICE_KEY = ['device-location']
 
 /** What the customer has picked to browse from. With no choice made, it is the device. */
 type LocationChoice = 'device' | { addressId: string } | { point: Point; label: string }
@@ -20,7 +19,7 @@ export function useLocationChoice(): [
 }
 
 export function areaLabel(t: TFunction, area: Area): string {
-  return area.locality ? t('location.area', { ...area }) : area.city
+  return area.locality ? t('location.area', { replace: area }) : area.city
 }
 
 export type Location = {
@@ -46,7 +45,6 @@ export function useLocation(): Location {
     queryKey: DEVICE_KEY,
     queryFn: locateDevice,
     enabled: usesDevice,
-    networkMode: 'always',
     staleTime: ({ state }) => (state.data === 'denied' ? Infinity : 10 * 60_000),
   })
 
