@@ -41,7 +41,7 @@ export function AddressesScreen(): ReactNode {
                   key={address.id}
                   icon={MapPinIcon}
                   title={address.label}
-                  detail={t('accounts.addresses.full', { ...address })}
+                  detail={t('accounts.addresses.full', { replace: address })}
                   onPress={() => router.push(`/account/addresses/${address.id}`)}
                 />
               ))}

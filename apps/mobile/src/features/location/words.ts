@@ -5,7 +5,7 @@ export const location = {
   device: 'Where you are now',
   pinned: 'The place you pinned',
   area: '{{locality}}, {{city}}',
-  elsewhere: 'Somewhere else',
+
   use: 'Show shops near here',
   missing: {
     title: 'Where should we look?',

@@ -1,0 +1,112 @@
+import { type CartItem, routes } from '@printmarket/contract'
+import { formatCount, limits } from '@printmarket/domain'
+import { router } from 'expo-router'
+import MinusIcon from 'lucide-react-native/icons/minus'
+import PencilIcon from 'lucide-react-native/icons/pencil'
+import PlusIcon from 'lucide-react-native/icons/plus'
+import TrashIcon from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useAction } from '@/data/use-action'
+import { useConfirm } from '@/ui/confirm'
+import { IconButton } from '@/ui/icon-button'
+import { Column, Inline } from '@/ui/layout'
+import { ErrorNotice, Notice } from '@/ui/notice'
+import { Text } from '@/ui/text'
+import { makeStyles } from '@/ui/theme'
+import { radius } from '@/ui/tokens'
+import { LineSummary } from '../orders/line-summary'
+import { LargerForLess } from './larger-for-less'
+
+const refreshes = [routes.getCart]
+
+/** Moves in lots of the shop's minimum, since nobody wants 501 cards. Edit takes any number. */
+function Stepper({
+  item: { qty, minQty },
+  busy,
+  onChange,
+}: {
+  item: CartItem
+  busy: boolean
+  onChange: (qty: number) => void
+}): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <Inline gap="none" style={styles.stepper}>
+      <IconButton
+        icon={MinusIcon}
+        label={t('cart.fewer')}
+        disabled={busy || qty <= minQty}
+        onPress={() => onChange(Math.max(minQty, qty - minQty))}
+      />
+      <Text strong center style={styles.qty}>
+        {formatCount(qty)}
+      </Text>
+      <IconButton
+        icon={PlusIcon}
+        label={t('cart.more')}
+        disabled={busy || qty >= limits.qty}
+        onPress={() => onChange(Math.min(limits.qty, qty + minQty))}
+      />
+    </Inline>
+  )
+}
+
+export function CartLine({ item }: { item: CartItem }): ReactNode {
+  const { t } = useTranslation()
+  const confirm = useConfirm()
+  const update = useAction(routes.updateCartItem, { refreshes })
+  const remove = useAction(routes.removeCartItem, { refreshes })
+  const { id, listingId, productName: name } = item
+  const setQty = (qty: number): void => update.mutate({ id, body: { qty } })
+
+  async function askToRemove(): Promise<void> {
+    const question = {
+      title: t('cart.removeTitle', { name }),
+      text: t('cart.removeText'),
+      confirmLabel: t('ui.remove'),
+      danger: true,
+    }
+    if (!item.available || (await confirm(question))) remove.mutate({ id })
+  }
+
+  return (
+    <Column>
+      <LineSummary line={item} />
+      {!item.available && <Notice tone="red" text={t('cart.unavailable')} />}
+      <LargerForLess quote={item.largerForLess} onTake={setQty} />
+      <ErrorNotice error={update.error ?? remove.error} />
+      <Inline between>
+        {item.available ? (
+          <Stepper item={item} busy={update.isPending} onChange={setQty} />
+        ) : (
+          <View />
+        )}
+        <Inline gap="none">
+          <IconButton
+            icon={PencilIcon}
+            color="muted"
+            label={t('cart.editItem', { name })}
+            onPress={() =>
+              router.push({ pathname: '/customise/[id]', params: { id: listingId, lineId: id } })
+            }
+          />
+          <IconButton
+            icon={TrashIcon}
+            color="muted"
+            label={t('cart.removeItem', { name })}
+            disabled={remove.isPending}
+            onPress={askToRemove}
+          />
+        </Inline>
+      </Inline>
+    </Column>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  stepper: { borderWidth: 1, borderRadius: radius.control, borderColor: colors.outline },
+  qty: { minWidth: 48 },
+}))

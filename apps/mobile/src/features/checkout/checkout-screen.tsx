@@ -1,0 +1,165 @@
+import { type Address, type CartGroup, isRefusal, routes } from '@printmarket/contract'
+import { formatRupees, type PaymentMethod } from '@printmarket/domain'
+import { router, useLocalSearchParams } from 'expo-router'
+import ShoppingCartIcon from 'lucide-react-native/icons/shopping-cart'
+import WalletIcon from 'lucide-react-native/icons/wallet'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useApi } from '@/data/queries'
+import { useAction } from '@/data/use-action'
+import { useConfig } from '@/data/use-me'
+import { usePreference } from '@/data/use-preference'
+import { Button } from '@/ui/button'
+import { Chip } from '@/ui/chip'
+import { ErrorNotice } from '@/ui/notice'
+import { Screen } from '@/ui/screen'
+import { Empty, Loaded } from '@/ui/states'
+import { PriceBar } from '../cart/price-bar'
+import { TopUpSheet } from '../ledger/top-up-sheet'
+import { useLocation, useLocationChoice } from '../location/use-location'
+import { type Picks, planCheckout } from './checkout-plan'
+import {
+  AddressSection,
+  DeliverySection,
+  PaymentSection,
+  SummarySection,
+} from './checkout-sections'
+
+function CheckoutForm({
+  groups,
+  addresses,
+}: {
+  groups: CartGroup[]
+  addresses: Address[]
+}): ReactNode {
+  const { t } = useTranslation()
+  const config = useConfig()
+  const { addressId } = useLocation()
+  const [, chooseLocation] = useLocationChoice()
+  const [usualMethod, setUsualMethod] = usePreference<PaymentMethod>('payment-method')
+  const [methods, setMethods] = useState<Picks['methods']>({})
+  const [topUp, setTopUp] = useState<number>()
+  const plan = planCheckout(
+    groups,
+    addresses,
+    { addressId, methods, paymentMethod: usualMethod ?? undefined },
+    config?.onlinePayments ?? true,
+  )
+
+  const place = useAction(routes.placeOrders, {
+    refreshes: [routes.getCart, routes.listOrders, routes.getWallet],
+    about: groups.flatMap((group) => group.items.map((item) => item.id)),
+    onSuccess({ orders: [first, second], payment }) {
+      router.dismissTo('/orders')
+      if (payment) router.push(`/payments/${payment.id}`)
+      else if (first && !second) router.push(`/orders/${first.id}`)
+    },
+  })
+  function submit(): void {
+    const deliveries = plan.shipments.map(({ group, method }) => ({
+      sellerId: group.sellerId,
+      method,
+    }))
+    place.mutate({
+      body: {
+        addressId: plan.address?.id ?? '',
+        paymentMethod: plan.paymentMethod,
+        deliveries,
+        expectedTotal: plan.total,
+      },
+    })
+  }
+
+  const shortfall = isRefusal(place.error, 'insufficient_balance')
+    ? place.error.facts.shortfall
+    : undefined
+  const bar = (
+    <>
+      <ErrorNotice error={place.error}>
+        {shortfall !== undefined && config?.topUps && (
+          <Chip
+            icon={WalletIcon}
+            label={t('checkout.topUp')}
+            onPress={() => {
+              setTopUp(shortfall)
+              place.reset()
+            }}
+          />
+        )}
+      </ErrorNotice>
+      <PriceBar
+        label={t('checkout.total')}
+        amount={formatRupees(plan.total)}
+        note={t('checkout.taxIncluded')}
+      >
+        <Button
+          grow
+          needsNetwork
+          label={t('checkout.place')}
+          busy={place.isPending}
+          disabledBecause={
+            !plan.address &&
+            t(addresses.length > 0 ? 'checkout.needsReach' : 'checkout.needsAddress')
+          }
+          onPress={submit}
+        />
+      </PriceBar>
+    </>
+  )
+  return (
+    <Screen title={t('checkout.title')} back="/cart" bar={bar}>
+      <AddressSection
+        groups={groups}
+        addresses={addresses}
+        value={plan.address?.id}
+        onChange={(id) => chooseLocation({ addressId: id })}
+      />
+      {plan.shipments.map((shipment) => (
+        <DeliverySection
+          key={shipment.group.sellerId}
+          shipment={shipment}
+          named={groups.length > 1}
+          onChange={(method) => setMethods({ ...methods, [shipment.group.sellerId]: method })}
+        />
+      ))}
+      <PaymentSection
+        groups={groups}
+        value={plan.paymentMethod}
+        onChange={(method) => {
+          setUsualMethod(method)
+          if (!place.isPending) place.reset()
+        }}
+      />
+      <SummarySection plan={plan} />
+      {topUp !== undefined && (
+        <TopUpSheet open suggested={topUp} onClose={() => setTopUp(undefined)} />
+      )}
+    </Screen>
+  )
+}
+
+/** Checks out the whole cart, or with `shop` only that shop's part of it. */
+export function CheckoutScreen(): ReactNode {
+  const { t } = useTranslation()
+  const { shop } = useLocalSearchParams<{ shop?: string }>()
+  const cart = useApi(routes.getCart)
+  const addresses = useApi(routes.listAddresses)
+  const groups = cart.data?.groups.filter((group) => !shop || group.sellerId === shop) ?? []
+  if (groups.length > 0 && addresses.data)
+    return <CheckoutForm groups={groups} addresses={addresses.data.items} />
+  return (
+    <Screen title={t('checkout.title')} back="/cart">
+      <Loaded<unknown> query={cart.data ? addresses : cart}>
+        {() => (
+          <Empty
+            icon={ShoppingCartIcon}
+            title={t('checkout.gone.title')}
+            text={t('checkout.gone.text')}
+          >
+            <Button label={t('checkout.gone.orders')} onPress={() => router.dismissTo('/orders')} />
+          </Empty>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
