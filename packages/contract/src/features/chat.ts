@@ -36,7 +36,15 @@ export const thread = z.object({
   openerName: z.string(),
   shop: z.object({ id, shopName: z.string() }).nullable(),
   order: orderSummary
-    .pick({ id: true, number: true, status: true, items: true, total: true })
+    .pick({
+      id: true,
+      number: true,
+      status: true,
+      paymentMethod: true,
+      paymentStatus: true,
+      items: true,
+      total: true,
+    })
     .nullable(),
   lastMessage: message.nullable(),
   unread: z.int(),

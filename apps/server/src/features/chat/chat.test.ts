@@ -42,7 +42,7 @@ test('there is one thread for each order and one for questions, whichever side o
   expect(await about(customer, order)).toMatchObject({
     id: ofOrder.id,
     side: 'opener',
-    order: { number: order.number },
+    order: { number: order.number, paymentMethod: 'offline', paymentStatus: 'pending' },
   })
   expect(ofOrder.id).not.toBe(thread.id)
 

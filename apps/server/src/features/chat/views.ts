@@ -24,7 +24,7 @@ export async function describeThreads(
     .execute()
   const orders = await db
     .selectFrom('orders')
-    .select(['id', 'number', 'status', 'items', 'total'])
+    .select(['id', 'number', 'status', 'paymentMethod', 'paymentStatus', 'items', 'total'])
     .where('id', '=', anyOf(threads.flatMap((thread) => thread.orderId ?? [])))
     .execute()
   const lastMessages = await selectMessages(db)
