@@ -5,6 +5,7 @@ import { Column, Inline } from '@/ui/layout'
 import { makeStyles, useIsWide } from '@/ui/theme'
 import { space } from '@/ui/tokens'
 import { LiveStatus } from '../notifications/live-status'
+import { ReadAhead } from '../offline/read-ahead'
 import { Brand, DemoBadge } from './brand'
 import { useChosenSide, useSide } from './sides'
 import { TabLinks } from './tab-links'
@@ -33,6 +34,7 @@ export function SignedInApp(): ReactNode {
       )}
       <View role="main" style={styles.main}>
         <LiveStatus />
+        {side !== 'support' && <ReadAhead side={side} />}
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>
