@@ -48,6 +48,13 @@ test('the shop downloads the customer’s very bytes, even after they leave the 
   })
 })
 
+test.each([
+  ['a phone', encodeURIComponent('आशा 50% off.pdf')],
+  ['a browser', 'आशा 50% off.pdf'],
+])('a file keeps its name as %s sends it', async (_, name) => {
+  expect((await upload(customer, await cardPdf(), name)).title).toBe('आशा 50% off')
+})
+
 test('a PDF’s thumbnail shows its first page, in its colours', async () => {
   const thumbnail = sharp(
     await bytesOf(

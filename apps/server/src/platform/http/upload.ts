@@ -2,11 +2,21 @@ import { invalidField, refusal } from '@printmarket/contract'
 import type { FastifyRequest } from 'fastify'
 import type { Upload } from './endpoint.ts'
 
+/** The phone app's fetch percent-encodes a file's name. A browser's does not, so "50% off" stays as it is. */
+function decodedName(name: string): string {
+  try {
+    return decodeURIComponent(name)
+  } catch {
+    return name
+  }
+}
+
 async function firstFile(request: FastifyRequest, maxBytes: number): Promise<Upload | null> {
   const part = request.isMultipart()
     ? await request.file({ limits: { fileSize: maxBytes } })
     : undefined
-  return part?.fieldname === 'file' ? { name: part.filename, bytes: await part.toBuffer() } : null
+  if (part?.fieldname !== 'file') return null
+  return { name: decodedName(part.filename), bytes: await part.toBuffer() }
 }
 
 /** The form's `file`. Whatever stops it being read, such as a form that breaks off, is the sender's. */
