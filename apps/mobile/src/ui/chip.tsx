@@ -64,9 +64,8 @@ export function ChoiceChips<Value>({
   onChange,
   scroll,
 }: ChoiceChipsProps<Value>): ReactNode {
-  const styles = useStyles()
-  const chips = (
-    <Inline wrap={!scroll} role="radiogroup" aria-label={label}>
+  return (
+    <ChipStrip role="radiogroup" label={label} scroll={scroll}>
       {choices.map((choice) => (
         <Chip
           key={choice.label}
@@ -77,6 +76,26 @@ export function ChoiceChips<Value>({
           onPress={() => onChange(choice.value)}
         />
       ))}
+    </ChipStrip>
+  )
+}
+
+/** Chips that wrap, or with `scroll` keep to one line. */
+export function ChipStrip({
+  role,
+  label,
+  scroll,
+  children,
+}: {
+  role: 'radiogroup' | 'group'
+  label: string
+  scroll?: boolean
+  children: ReactNode
+}): ReactNode {
+  const styles = useStyles()
+  const chips = (
+    <Inline wrap={!scroll} role={role} aria-label={label}>
+      {children}
     </Inline>
   )
   if (!scroll) return chips

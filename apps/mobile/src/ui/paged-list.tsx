@@ -18,6 +18,8 @@ type Props<Item> = {
   renderItem: (item: Item) => ReactElement
   empty: ReactNode
   header?: ReactNode
+  /** For tiles, side by side. */
+  columns?: number
 }
 
 /** A long list with all its states. It scrolls by itself, so its screen is `fixed`. */
@@ -26,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  columns = 1,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation()
   const [refreshing, setRefreshing] = useState(false)
@@ -38,7 +41,10 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      numColumns={columns}
+      renderItem={({ item }) => (
+        <View style={[styles.item, columns > 1 && styles.tile]}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={
         header ? (
           <Column gap="lg" style={styles.header}>
@@ -58,7 +64,7 @@ export function PagedList<Item extends { id: string }>({
       // New things arrive at the top, and should be seen there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={columns > 1 ? styles.tiles : styles.content}
     />
   )
 }
@@ -67,4 +73,6 @@ const styles = StyleSheet.create({
   content: { padding: space.lg },
   header: { paddingBottom: space.lg },
   item: { paddingBottom: space.md },
+  tiles: { paddingVertical: space.lg, paddingHorizontal: space.lg - space.md / 2 },
+  tile: { flexGrow: 1, paddingHorizontal: space.md / 2 },
 })

@@ -5,9 +5,18 @@ import { Text } from './text'
 import { makeStyles, useColors } from './theme'
 import { radius } from './tokens'
 
+/** Only a picture of a share: the words beside it must say the same. */
+export function Meter({ fraction }: { fraction: number }): ReactNode {
+  const styles = useStyles()
+  return (
+    <View style={styles.track}>
+      <View style={[styles.done, { width: `${fraction * 100}%` }]} />
+    </View>
+  )
+}
+
 /** What is under way and, where that is known, how much of it is done. */
 export function ProgressBar({ label, fraction }: { label: string; fraction?: number }): ReactNode {
-  const styles = useStyles()
   const colors = useColors()
   const percent = fraction === undefined ? undefined : Math.round(fraction * 100)
   return (
@@ -18,11 +27,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction?: num
           {label}
         </Text>
       </Inline>
-      {percent !== undefined && (
-        <View style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
-      )}
+      {fraction !== undefined && <Meter fraction={fraction} />}
     </Column>
   )
 }

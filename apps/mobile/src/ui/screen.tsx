@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router'
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
-import type { ReactNode } from 'react'
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -24,6 +24,8 @@ type Props = {
   width?: keyof typeof contentWidths
   /** For content that scrolls by itself, such as a list. It gets no padding. */
   fixed?: boolean
+  /** Whenever this changes, the screen scrolls back to its top. */
+  scrollKey?: string
   children: ReactNode
 }
 
@@ -35,11 +37,16 @@ export function Screen({
   bar,
   width = 'narrow',
   fixed,
+  scrollKey,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
+  useEffect(() => {
+    if (scrollKey) scroller.current?.scrollTo({ y: 0 })
+  }, [scrollKey])
   const column = [styles.column, { maxWidth: contentWidths[width] }]
   // Under a tab's screen, it is the tab bar that clears the home bar.
   const clearance = { paddingBottom: back ? insets.bottom : 0 }
@@ -69,6 +76,7 @@ export function Screen({
         <View style={[column, styles.fill, !bar && clearance]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={bar ? undefined : clearance}

@@ -2,7 +2,9 @@ import type { Role } from '@printmarket/contract'
 import { formatPhone } from '@printmarket/domain'
 import { router } from 'expo-router'
 import CircleUserRoundIcon from 'lucide-react-native/icons/circle-user-round'
+import CoinsIcon from 'lucide-react-native/icons/coins'
 import HeadsetIcon from 'lucide-react-native/icons/headset'
+import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy'
 import LogOutIcon from 'lucide-react-native/icons/log-out'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import SettingsIcon from 'lucide-react-native/icons/settings'
@@ -21,6 +23,7 @@ import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
 import { useIsWide } from '@/ui/theme'
 import { DemoBadge } from '../navigation/brand'
+import { NotificationsSetting } from '../notifications/permission-prompts'
 import { signOut } from './sign-in'
 import { useSwitchSide } from './use-switch-side'
 
@@ -72,8 +75,21 @@ function AccountScreen({ side }: { side: Role }): ReactNode {
             title={t('accounts.wallet')}
             onPress={() => router.push('/wallet')}
           />
+          {side === 'customer' && (
+            <Row
+              icon={CoinsIcon}
+              title={t('subscriptions.title')}
+              onPress={() => router.push('/subscription')}
+            />
+          )}
+          <Row
+            icon={LifeBuoyIcon}
+            title={t('support.help.title')}
+            onPress={() => router.push(side === 'seller' ? '/seller/help' : '/help')}
+          />
         </Rows>
       )}
+      {side !== 'support' && <NotificationsSetting side={side} />}
       <Rows>
         {otherSides.map((other) => (
           <Row

@@ -1,1 +1,72 @@
-export const subscriptions = {}
+export const subscriptions = {
+  title: 'Subscription',
+  plans: { free: 'Free', basic: 'Basic', pro: 'Pro' },
+  planName: '$t(subscriptions.plans.{{plan}}) plan',
+  credits_one: '{{count}} credit',
+  credits_other: '{{count}} credits',
+  creditsLeft_one: '{{count}} credit left',
+  creditsLeft_other: '{{count}} credits left',
+  allowance: 'of {{count}} a month',
+  costs:
+    'Four new concepts take {{generate}} credits, and a change takes {{refine}}. Correcting words is free.',
+  standing: {
+    resets: 'Your credits reset on {{day}}.',
+    renews: 'Renews on {{day}}, for {{price, rupees}} from your wallet.',
+    steps:
+      'Changes to $t(subscriptions.plans.{{nextPlan}}) on {{day}}, for {{price, rupees}} from your wallet.',
+    ends: 'Ends on {{day}}. After that you are on the Free plan.',
+    overdue: 'Renewal was due on {{day}}.',
+  },
+  badges: { renews: 'Active', steps: 'Changing', ends: 'Ending', overdue: 'Payment due' },
+  grace: {
+    title: 'Your wallet could not pay for the renewal',
+    text: 'Have {{price, rupees}} in it by {{moment}} to keep your plan. After that you move to the Free plan.',
+    topUp: 'Top up wallet',
+  },
+  expired: 'Your last plan ended because your wallet could not pay for its renewal.',
+  upgrade: 'Upgrade',
+  buyAgain: 'Get more credits',
+  restore: 'Restore purchase',
+  restored: {
+    free: 'This account has no paid plan to restore',
+    basic: 'Your Basic plan is on this device',
+    pro: 'Your Pro plan is on this device',
+  },
+  buy: {
+    title: 'Choose a plan',
+    paywallTitle: 'You need more credits',
+    orWait: 'Choose a plan, or wait for new credits on {{day}}.',
+    plan: 'Plan',
+    price: '{{price, shortRupees}} a month',
+    gives: '{{credits}} credits, enough for {{sets}} sets of concepts',
+    payWith: 'Pay with',
+    methods: { wallet: 'Wallet', online: 'Online' },
+    balance: '{{balance, rupees}}',
+    engineTitle: 'What you are paying for',
+    engine:
+      'Designs come from a template-based design engine on our own server. It sets your words in ready layouts, colours and typefaces. It is not a generative image model, and cannot invent photos or illustrations.',
+    terms:
+      'A new month starts today, and unused credits do not carry over. The plan renews from your wallet for {{price, shortRupees}} each month until you cancel, however you pay now.',
+    button: 'Get $t(subscriptions.plans.{{plan}}) for {{price, shortRupees}}',
+    done: 'You are on the $t(subscriptions.plans.{{plan}}) plan',
+  },
+  manage: {
+    title: 'Manage plan',
+    from: 'Your plan and credits stay as they are until {{day}}. What should happen then?',
+    now: 'Your month is over, so what you choose here takes effect now.',
+    keep: 'Keep $t(subscriptions.plans.{{plan}})',
+    move: 'Move to $t(subscriptions.plans.{{plan}})',
+    cancel: 'Cancel the plan',
+    paid: '{{credits}} credits a month, for {{price, shortRupees}} from your wallet',
+    free: 'Pay nothing more, and get {{credits}} free credits a month',
+    confirm: 'Confirm',
+    done: 'Your plan is updated',
+  },
+  usage: {
+    title: 'Usage history',
+    actions: { generate: 'Generate', refine: 'Refine', match: 'Matching design' },
+    emptyTitle: 'No credits used yet',
+    emptyText: 'Each design that you make is listed here, and opens again for 30 days.',
+    start: 'Make a design',
+  },
+}
