@@ -1,3 +1,3 @@
 export { type Catalogue, findProduct, loadCatalogue, productCard } from './load-catalogue.ts'
 export { catalogueEndpoints } from './routes.ts'
-export { drawCoverPictures } from './pictures.ts'
+export { preparePictures } from './pictures.ts'
