@@ -1,0 +1,1 @@
+export { CustomerChatsScreen as default } from '@/features/chat/chats-screen'

@@ -1,0 +1,1 @@
+export { CustomerHelpScreen as default } from '@/features/support/help-screen'

@@ -1,0 +1,1 @@
+export { SellerChatsScreen as default } from '@/features/chat/chats-screen'

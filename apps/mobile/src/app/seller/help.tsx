@@ -1,0 +1,1 @@
+export { SellerHelpScreen as default } from '@/features/support/help-screen'

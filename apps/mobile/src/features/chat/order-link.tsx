@@ -1,0 +1,60 @@
+import type { Thread } from '@printmarket/contract'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Card } from '@/ui/card'
+import { Column } from '@/ui/layout'
+import { Text } from '@/ui/text'
+import { MIN_TARGET, space } from '@/ui/tokens'
+import { Touch } from '@/ui/touch'
+import { ArtworkThumb } from '../artworks/artwork-thumb'
+import { ProductPicture } from '../catalogue/product-picture'
+import { StatusBadge } from '../orders/status-badge'
+import type { ChatSide } from './use-open-thread'
+
+const ordersPaths = { customer: '/orders', seller: '/seller/orders' } as const
+
+type Props = { order: NonNullable<Thread['order']>; side: ChatSide }
+
+export function OrderLink({ order, side }: Props): ReactNode {
+  const { t } = useTranslation()
+  const { id, number, items, total } = order
+  const [first] = items
+  const artwork = items.find((item) => item.artwork)?.artwork
+  return (
+    <Card style={styles.card}>
+      {artwork ? (
+        <ArtworkThumb artwork={artwork} size={MIN_TARGET} />
+      ) : (
+        first && <ProductPicture productId={first.productId} width={56} />
+      )}
+      <Touch
+        role="link"
+        style={styles.link}
+        onPress={() => router.push(`${ordersPaths[side]}/${id}`)}
+      >
+        <Column gap="none" grow>
+          <Text size="label" strong numberOfLines={1}>
+            {t('chat.order', { number })}
+          </Text>
+          <Text size="caption" color="muted" numberOfLines={1}>
+            {t('chat.items', { count: items.length, name: first?.productName, total })}
+          </Text>
+        </Column>
+        <StatusBadge order={order} as={side} />
+      </Touch>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingRight: space.md },
+  link: {
+    flex: 1,
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+})

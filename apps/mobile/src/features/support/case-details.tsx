@@ -1,0 +1,108 @@
+import { routes, type SupportCase } from '@printmarket/contract'
+import { formatPhone, formatRupees } from '@printmarket/domain'
+import FlagIcon from 'lucide-react-native/icons/flag'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { ApiImage } from '@/data/api-image'
+import { Card, Rows, Section } from '@/ui/card'
+import { formatMoment } from '@/ui/dates'
+import { Notice } from '@/ui/notice'
+import { Fact, Row } from '@/ui/row'
+import { Text } from '@/ui/text'
+import { space } from '@/ui/tokens'
+import { OrderFacts } from '../orders/order-facts'
+
+function Amount({ of }: { of: number }): ReactNode {
+  return <Text strong>{formatRupees(of)}</Text>
+}
+
+/** Everything that an agent may see about a case, and can change none of from here. */
+export function CaseDetails({ supportCase }: { supportCase: SupportCase }): ReactNode {
+  const { t } = useTranslation()
+  const { opener, order, payments, reports, credits } = supportCase
+  return (
+    <>
+      <Card>
+        {opener.phone ? (
+          <Fact name={t('support.case.phone')} value={formatPhone(opener.phone)} />
+        ) : null}
+        <Fact name={t('support.case.wallet')} value={formatRupees(opener.walletBalance)} />
+      </Card>
+      {reports.length > 0 && (
+        <Section title={t('support.case.reports')}>
+          <Rows>
+            {reports.map(({ kind, targetId, about }) => (
+              <Row
+                key={targetId}
+                icon={FlagIcon}
+                title={t(`support.case.reported.${kind}`)}
+                detail={about || t('support.case.noWords')}
+              >
+                {kind === 'design' && about ? (
+                  <ApiImage
+                    route={routes.getArtworkPreview}
+                    id={targetId}
+                    label={about}
+                    contentFit="contain"
+                    style={styles.design}
+                  />
+                ) : null}
+              </Row>
+            ))}
+          </Rows>
+        </Section>
+      )}
+      {credits.length > 0 && (
+        <Section title={t('support.case.credits')}>
+          <Rows>
+            {credits.map(({ amount, reason, chargedToShop, at }, index) => (
+              <Row
+                key={index}
+                title={reason}
+                detail={
+                  chargedToShop
+                    ? t('support.case.chargedToShop', { when: formatMoment(at) })
+                    : formatMoment(at)
+                }
+                trailing={<Amount of={amount} />}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+      {order ? (
+        <>
+          <Section title={t('support.case.payments')}>
+            {payments.length === 0 ? (
+              <Text color="muted">{t('support.case.noPayments')}</Text>
+            ) : (
+              <Rows>
+                {payments.map(({ kind, amount, providerRef, at }, index) => (
+                  <Row
+                    key={index}
+                    title={t(`support.case.kinds.${kind}`)}
+                    detail={
+                      providerRef
+                        ? t('support.case.reference', {
+                            when: formatMoment(at),
+                            reference: providerRef,
+                          })
+                        : formatMoment(at)
+                    }
+                    trailing={<Amount of={amount} />}
+                  />
+                ))}
+              </Rows>
+            )}
+          </Section>
+          <OrderFacts order={order} />
+        </>
+      ) : (
+        <Notice text={t('support.case.noOrder')} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ design: { height: 200, marginTop: space.sm } })
