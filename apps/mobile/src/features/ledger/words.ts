@@ -1,1 +1,28 @@
-export const ledger = {}
+export const ledger = {
+  title: 'Wallet',
+  balance: 'Balance',
+  balanceHint: 'Pay for orders and design plans with it. Refunds arrive here.',
+  history: 'History',
+  none: 'No transactions yet',
+  noneHint: 'Top-ups, payments and refunds will be listed here.',
+  moneyIn: '+{{amount, rupees}}',
+  moneyOut: '−{{amount, rupees}}',
+  entry: {
+    topup: 'Top-up',
+    payment: 'Design plan',
+    payment_order: 'Order {{number}}',
+    refund: 'Payment that came too late',
+    refund_order: 'Refund for {{number}}',
+    credit: 'Credit from support',
+    credit_order: 'Credit from support for {{number}}',
+  },
+  topUp: {
+    button: 'Top up',
+    title: 'Top up your wallet',
+    amount: 'Amount in rupees',
+    limit: 'Up to {{limit, shortRupees}} at a time.',
+    quick: 'Quick amounts',
+    continue: 'Continue to payment',
+    off: 'Wallet top-ups are not available here.',
+  },
+}

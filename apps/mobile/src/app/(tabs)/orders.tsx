@@ -1,0 +1,1 @@
+export { CustomerOrdersScreen as default } from '@/features/orders/orders-screens'

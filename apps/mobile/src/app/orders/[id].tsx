@@ -1,0 +1,1 @@
+export { CustomerOrderScreen as default } from '@/features/orders/orders-screens'

@@ -1,0 +1,1 @@
+export { SellerOrderScreen as default } from '@/features/orders/orders-screens'

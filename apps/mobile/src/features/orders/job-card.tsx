@@ -1,0 +1,80 @@
+import type { ArtworkCard, OrderItem } from '@printmarket/contract'
+import { formatRupees } from '@printmarket/domain'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card, Divider } from '@/ui/card'
+import { Column, Inline } from '@/ui/layout'
+import { Notice } from '@/ui/notice'
+import { Fact } from '@/ui/row'
+import { Text } from '@/ui/text'
+import { ArtworkThumb } from '../artworks/artwork-thumb'
+import { DownloadButton } from '../artworks/download-button'
+
+function PrintFile({ artwork, side }: { artwork: ArtworkCard; side: string }): ReactNode {
+  const { t } = useTranslation()
+  const format = artwork.format.toUpperCase()
+  return (
+    <Inline gap="md">
+      <ArtworkThumb artwork={artwork} size={96} />
+      <Column gap="sm" align="flex-start" grow>
+        <Column gap="none" style={{ maxWidth: '100%' }}>
+          <Text size="label" strong numberOfLines={2}>
+            {artwork.fileName}
+          </Text>
+          <Text size="caption" color="muted">
+            {t('orders.job.pages', { side, format, count: artwork.pages })}
+          </Text>
+        </Column>
+        <DownloadButton artwork={artwork} />
+      </Column>
+    </Inline>
+  )
+}
+
+/** One item as the press needs it: how many, of what, on what, from which files. */
+export function JobCard({ item }: { item: OrderItem }): ReactNode {
+  const { t } = useTranslation()
+  const { artwork, backArtwork, piece, qty, productName } = item
+  const facts = [
+    t('orders.job.sizeMm', piece.size),
+    t('orders.job.gsm', { gsm: piece.gsm }),
+    t('orders.job.sides', { count: piece.sides }),
+    ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
+  ]
+  return (
+    <Card>
+      <Column gap="none">
+        <Inline between align="flex-start">
+          <Text strong grow heading={3}>
+            {t('orders.line.job', { qty, productName })}
+          </Text>
+          <Text strong>{formatRupees(item.total)}</Text>
+        </Inline>
+        <Text size="label">{facts.join(' · ')}</Text>
+      </Column>
+      <Column gap="sm">
+        {item.choices.map(({ group, label }) => (
+          <Fact key={group} name={group} value={label} />
+        ))}
+        <Fact
+          name={t('orders.job.turnaround')}
+          value={t('orders.job.days', { count: item.turnaroundDays })}
+        />
+      </Column>
+      {item.notes ? <Notice title={t('orders.job.notes')} text={item.notes} /> : null}
+      <Divider />
+      {artwork && (
+        <PrintFile
+          artwork={artwork}
+          side={t(backArtwork ? 'orders.job.front' : 'orders.job.file')}
+        />
+      )}
+      {backArtwork && <PrintFile artwork={backArtwork} side={t('orders.job.back')} />}
+      {!artwork && !backArtwork && (
+        <Text size="label" color="muted">
+          {t('orders.job.noFile')}
+        </Text>
+      )}
+    </Card>
+  )
+}

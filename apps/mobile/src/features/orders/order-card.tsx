@@ -1,0 +1,93 @@
+import type { OrderItem, OrderSummary } from '@printmarket/contract'
+import { awaitsOnlinePayment, formatRupees } from '@printmarket/domain'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '@/ui/card'
+import { formatMoment } from '@/ui/dates'
+import { Column, Inline } from '@/ui/layout'
+import { Text } from '@/ui/text'
+import { space } from '@/ui/tokens'
+import { Touch } from '@/ui/touch'
+import { ArtworkPicture } from '../artworks/artwork-picture'
+import { ProductPicture } from '../catalogue/product-picture'
+import { NextStep } from './next-step'
+import { nextStepOf, ordersPaths, paymentStateOf, type Side } from './standing'
+import { PaymentBadge, StatusBadge } from './status-badge'
+import { TimeLeft } from './time-left'
+import { useOtherParty } from './use-other-party'
+
+const PICTURE = 64
+
+function Picture({ item: { artwork, productId } }: { item: OrderItem }): ReactNode {
+  if (!artwork) return <ProductPicture productId={productId} width={PICTURE} />
+  return (
+    <View style={styles.artwork}>
+      <ArtworkPicture artwork={artwork} box={{ width: PICTURE, height: PICTURE }} />
+    </View>
+  )
+}
+
+type Props = {
+  order: OrderSummary
+  as: Side
+  selected?: boolean
+  /** Instead of going to the order's own screen. */
+  onPress?: () => void
+}
+
+export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
+  const { t } = useTranslation()
+  const otherParty = useOtherParty(order, as)
+  const [first, ...others] = order.items
+  const job = first && t('orders.line.job', { qty: first.qty, productName: first.productName })
+  const unpaid = awaitsOnlinePayment(order)
+  const tellsOfMoney = as === 'seller' || paymentStateOf(order) === 'refundDue'
+  return (
+    <Card flush selected={selected}>
+      <Touch
+        aria-current={selected}
+        onPress={() => (onPress ? onPress() : router.push(`${ordersPaths[as]}/${order.id}`))}
+        style={styles.summary}
+      >
+        <Inline align="flex-start" gap="md">
+          {first && <Picture item={first} />}
+          <Column gap="none" grow>
+            <Inline between align="flex-start">
+              <Text strong grow numberOfLines={1}>
+                {otherParty}
+              </Text>
+              <Text strong>{formatRupees(order.total)}</Text>
+            </Inline>
+            <Text size="label" numberOfLines={2}>
+              {others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job}
+            </Text>
+            <Text size="caption" color="muted">
+              {t('orders.placed', { number: order.number, at: formatMoment(order.createdAt) })}
+            </Text>
+          </Column>
+        </Inline>
+        <Inline wrap>
+          <StatusBadge order={order} as={as} />
+          {tellsOfMoney && <PaymentBadge order={order} as={as} />}
+          {order.expiresAt && (unpaid || as === 'seller') && (
+            <TimeLeft until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
+          )}
+        </Inline>
+      </Touch>
+      {as === 'seller' && nextStepOf(order) && (
+        <View style={styles.step}>
+          {/* A list reuses its cards, and one order's request must not show on another. */}
+          <NextStep key={order.id} order={order} small />
+        </View>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.lg, gap: space.md },
+  artwork: { width: PICTURE, alignItems: 'center', paddingTop: space.xs },
+  step: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+})

@@ -1,0 +1,129 @@
+import { type Order, routes } from '@printmarket/contract'
+import {
+  awaitsOfflinePayment,
+  awaitsOnlinePayment,
+  formatRupees,
+  isActive,
+} from '@printmarket/domain'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useApi } from '@/data/queries'
+import { Button } from '@/ui/button'
+import { Section } from '@/ui/card'
+import { Column, Inline } from '@/ui/layout'
+import { Screen } from '@/ui/screen'
+import { Loaded, Skeleton } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { useIsWide } from '@/ui/theme'
+import { HelpButton } from '../support/help-button'
+import { Bill } from './bill'
+import { CancelButton } from './cancel-button'
+import { Delivery } from './delivery'
+import { JobCard } from './job-card'
+import { NextStep, OfflinePaymentButton } from './next-step'
+import { OrderFacts } from './order-facts'
+import { OrderHead } from './order-head'
+import { RejectButton } from './reject-button'
+import { nextStepOf, ordersPaths, type Side } from './standing'
+import { TimeLeft } from './time-left'
+import { Timeline } from './timeline'
+import { TrackingRow } from './tracking-row'
+
+function PayBar({ order: { total, expiresAt, payment } }: { order: Order }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Inline gap="lg">
+      <Column gap="none" grow>
+        <Text size="title">{formatRupees(total)}</Text>
+        {expiresAt && <TimeLeft until={expiresAt} to="toPay" />}
+      </Column>
+      {payment && (
+        <Button
+          grow
+          label={t('orders.payNow')}
+          needsNetwork
+          onPress={() => router.push(`/payments/${payment.id}`)}
+        />
+      )}
+    </Inline>
+  )
+}
+
+function StepBar({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      {order.expiresAt && <TimeLeft until={order.expiresAt} to="toAnswer" />}
+      <Inline align="flex-start">
+        <RejectButton order={order} />
+        <Column grow>
+          <NextStep order={order} />
+        </Column>
+      </Inline>
+    </>
+  )
+}
+
+function barOf(order: Order): ReactNode {
+  if (order.viewer === 'seller') return nextStepOf(order) && <StepBar order={order} />
+  return order.viewer === 'customer' && awaitsOnlinePayment(order) && <PayBar order={order} />
+}
+
+function ForCustomer({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      <OrderHead order={order} />
+      <OrderFacts order={order} />
+      <Column gap="sm">
+        <CancelButton order={order} />
+        <HelpButton orderId={order.id} />
+      </Column>
+    </>
+  )
+}
+
+function ForSeller({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <>
+      <OrderHead order={order} />
+      <Section title={t('orders.job.title')}>
+        {order.items.map((item) => (
+          <JobCard key={item.id} item={item} />
+        ))}
+      </Section>
+      <Delivery order={order} tracking={isActive(order.status) && <TrackingRow order={order} />} />
+      <Bill order={order}>
+        {awaitsOfflinePayment(order) && nextStepOf(order) !== 'received' && (
+          <OfflinePaymentButton order={order} was="received" small />
+        )}
+      </Bill>
+      <Timeline order={order} />
+      <HelpButton orderId={order.id} />
+    </>
+  )
+}
+
+const bodies = { customer: ForCustomer, seller: ForSeller, support: OrderFacts }
+
+/** What the person is to the order decides what they see of it, whichever side's address led here. */
+export function OrderDetail({ id, side }: { id: string; side: Side }): ReactNode {
+  const { t } = useTranslation()
+  const wide = useIsWide()
+  const query = useApi(routes.getOrder, { id })
+  const { data } = query
+  return (
+    <Screen
+      title={data ? t('orders.numbered', { number: data.number }) : t('orders.order')}
+      back={wide ? undefined : ordersPaths[side]}
+      bar={data && barOf(data)}
+    >
+      <Loaded query={query} skeleton={<Skeleton height={160} />}>
+        {(order) => {
+          const Body = bodies[order.viewer]
+          return <Body order={order} />
+        }}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,31 @@
+import type { Order } from '@printmarket/contract'
+import { Fragment, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card, Divider, Section } from '@/ui/card'
+import { Column } from '@/ui/layout'
+import { Bill } from './bill'
+import { Delivery } from './delivery'
+import { LineSummary } from './line-summary'
+import { Timeline } from './timeline'
+
+/** Everything about an order, with nothing that changes it. */
+export function OrderFacts({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Column gap="xl">
+      <Timeline order={order} />
+      <Section title={t('orders.items')}>
+        <Card>
+          {order.items.map((item, place) => (
+            <Fragment key={item.id}>
+              {place > 0 && <Divider />}
+              <LineSummary line={item} />
+            </Fragment>
+          ))}
+        </Card>
+      </Section>
+      <Bill order={order} />
+      <Delivery order={order} />
+    </Column>
+  )
+}

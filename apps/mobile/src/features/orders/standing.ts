@@ -1,0 +1,55 @@
+import type { Order } from '@printmarket/contract'
+import {
+  type Actor,
+  awaitsOfflinePayment,
+  awaitsOnlinePayment,
+  decideMove,
+  isPrepaid,
+  isRefundDueFromShop,
+  movesFor,
+  type OrderState,
+  type OrderStatus,
+  type Transition,
+} from '@printmarket/domain'
+import type { orders } from './words'
+
+export type Viewer = Order['viewer']
+
+export const ordersPaths = { customer: '/orders', seller: '/seller/orders' }
+export type Side = keyof typeof ordersPaths
+
+/** The option that picks a sentence's `_seller` form, where it has one. */
+export function voiceFor(viewer: Viewer): { context: 'seller' | undefined } {
+  return { context: viewer === 'seller' ? 'seller' : undefined }
+}
+
+/** The one thing that the shop does next: move the order on, or vouch for offline money. */
+export function nextStepOf(order: OrderState): OrderStatus | 'received' | 'returned' | undefined {
+  if (isRefundDueFromShop(order)) return 'returned'
+  const move = movesFor('seller', order.status).find(({ money }) => money !== 'refund')
+  return move && decideMove(order, move) === 'payment_due' ? 'received' : move?.to
+}
+
+/** The move by which this side backs out, while it still can. */
+export function moveOut(actor: Actor, status: OrderStatus): Transition | undefined {
+  return movesFor(actor, status).find((move) => move.money === 'refund')
+}
+
+/** Who has the money, which decides what backing out does with it. */
+export function refundKind(order: OrderState): 'prepaid' | 'paidToShop' | 'nothingPaid' {
+  if (isPrepaid(order)) return 'prepaid'
+  return order.paymentStatus === 'paid' ? 'paidToShop' : 'nothingPaid'
+}
+
+export type PaymentState = Exclude<keyof typeof orders.bill.state, `${string}_seller`>
+
+/** A summary has no `payment`, and so cannot tell of late money. */
+export function paymentStateOf(order: OrderState & Partial<Pick<Order, 'payment'>>): PaymentState {
+  if (order.payment?.late) return 'late'
+  if (awaitsOnlinePayment(order)) return order.paymentStatus === 'failed' ? 'failed' : 'unpaid'
+  if (awaitsOfflinePayment(order)) return 'due'
+  if (isRefundDueFromShop(order)) return 'refundDue'
+  if (order.paymentStatus === 'refunded')
+    return order.paymentMethod === 'offline' ? 'returned' : 'refunded'
+  return order.paymentStatus === 'paid' ? order.paymentMethod : 'notCharged'
+}
