@@ -2,7 +2,7 @@ import { type ErrorBoundaryProps, router } from 'expo-router'
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert'
 import SearchXIcon from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { I18nextProvider, useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/ui/button'
 import { Screen } from '@/ui/screen'
@@ -28,14 +28,16 @@ export function NotFoundScreen(): ReactNode {
 /** Shown in place of the whole app, so it can count on none of its providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().ground }}>
-      <Empty
-        icon={CircleAlertIcon}
-        title={i18n.t('navigation.crashed.title')}
-        text={i18n.t('navigation.crashed.text')}
-      >
-        <Button label={i18n.t('ui.retry')} onPress={retry} />
-      </Empty>
-    </View>
+    <I18nextProvider i18n={i18n}>
+      <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().ground }}>
+        <Empty
+          icon={CircleAlertIcon}
+          title={i18n.t('navigation.crashed.title')}
+          text={i18n.t('navigation.crashed.text')}
+        >
+          <Button label={i18n.t('ui.retry')} onPress={retry} />
+        </Empty>
+      </View>
+    </I18nextProvider>
   )
 }
