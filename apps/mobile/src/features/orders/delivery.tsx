@@ -13,7 +13,7 @@ export function Delivery({ order, tracking }: { order: Order; tracking?: ReactNo
   const { t } = useTranslation()
   const { address, customerName, customerPhone, trackingRef } = order
   const lines = [
-    address.line ? t('orders.delivery.address', address) : t('orders.delivery.erased'),
+    address.line ? t('orders.delivery.address', { replace: address }) : t('orders.delivery.erased'),
     formatPhone(customerPhone),
   ]
   return (
