@@ -8,6 +8,7 @@ import { inTransaction, json, type Row } from '../../platform/database/index.ts'
 import { notFound } from '../../platform/validation.ts'
 import { deleteFiles, recordFiles, writeFile } from '../files/index.ts'
 import { commissionOf, type DesignRow, findDesign, redraw } from './concepts.ts'
+import { updateArtwork } from './library.ts'
 
 /** An artwork's file to print. A design's is made on first use, and is the same file ever after. */
 export async function printFileOf(
@@ -55,7 +56,10 @@ async function laidOutFor(
     .where('parentId', '=', original.id)
     .where(sql`recipe - 'leftOut'`, '=', sql`${json(recipe)}::jsonb - 'leftOut'`)
     .executeTakeFirst()
-  return findDesign(ctx.db, caller, (madeBefore ?? (await redraw(ctx, original, recipe))).id)
+  if (madeBefore) return findDesign(ctx.db, caller, madeBefore.id)
+  const { id } = await redraw(ctx, original, recipe)
+  await updateArtwork(ctx.db, caller, id, { title: original.title })
+  return findDesign(ctx.db, caller, id)
 }
 
 /** The artwork to order for a piece: an upload as it is, or a design laid out for that piece with its PDF made. */

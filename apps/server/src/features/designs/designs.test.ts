@@ -181,8 +181,10 @@ test('a design is laid out again for the size ordered, and the shop gets that PD
       optionGroups: [{ name: 'Size', choices: [{ label: 'Large', priceDelta: 0, size }] }],
     },
   })
+  await person.call(routes.renameArtwork, { id: concept.id, body: { title: 'Diwali card' } })
   await addToCart(person, seller, 100, { artworkId: concept.id })
   const { items } = await placeOrder(person, seller, 'offline', 200, { artworkId: concept.id })
+  expect(items[0].artwork).toMatchObject({ title: 'Diwali card' })
   expect(items[1].artwork).toEqual(items[0].artwork)
 
   const pdf = await bytesOf(seller, routes.getArtworkFile, items[0].artwork)
