@@ -11,6 +11,10 @@ export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style'> & {
   hideLabel?: boolean
   hint?: string
   error?: string
+  /** For a field too narrow to hold a sentence, whose row shows the error instead. */
+  hideError?: boolean
+  /** For text that heads what follows. */
+  strong?: boolean
   /** Inside the box: a unit such as ₹, or an icon. */
   before?: ReactNode
   after?: ReactNode
@@ -32,6 +36,8 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  hideError,
+  strong,
   before,
   after,
   grow,
@@ -56,7 +62,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, strong && styles.strong, input.multiline && styles.multiline]}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)
@@ -69,7 +75,7 @@ export function TextField({
         />
         {affix(after)}
       </Inline>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote error={hideError ? undefined : error} hint={hint} />
     </Column>
   )
 }
@@ -113,5 +119,6 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  strong: { fontWeight: '600' },
   multiline: { minHeight: 92, paddingVertical: space.md, textAlignVertical: 'top' },
 }))
