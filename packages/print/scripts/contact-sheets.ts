@@ -9,7 +9,8 @@ import { sampleWords } from '../src/design/sample-words.ts'
 import { directionIds } from '../src/design/taste.ts'
 import { rasterise } from '../src/output/raster.ts'
 import { formatOf, sampleDesign, sampleShops } from '../src/pictures/sample-shops.ts'
-import { sheetOf } from './sheet.ts'
+import { times } from '../src/scene/geometry.ts'
+import { justifiedSheet } from './sheet.ts'
 
 const SHEET_PX = 2000
 const { values, positionals: wanted } = parseArgs({
@@ -34,6 +35,9 @@ for (const [offset, product] of standardProducts.entries()) {
   const pictures = await Promise.all(scenes.map((scene) => rasterise(scene, 700).png().toBuffer()))
   const aspect = product.piece.size.widthMm / product.piece.size.heightMm
   const across = aspect > 1.2 ? 4 : aspect > 0.6 ? 6 : 8
-  const sheet = await sheetOf(pictures, SHEET_PX, Math.floor((SHEET_PX / across - 24) / aspect))
+  const rows = times(pictures.length / across, (row) =>
+    pictures.slice(row * across, (row + 1) * across),
+  )
+  const sheet = await justifiedSheet(rows, SHEET_PX, Math.floor(SHEET_PX / across / aspect))
   await sheet.toFile(`${folder}/${product.id}.png`)
 }

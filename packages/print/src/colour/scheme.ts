@@ -47,7 +47,12 @@ function toneOn(wanted: Ink, inks: Inks): Tone {
   const stands = (ink: Ink, ratio: number): boolean => contrast(ink, ground) >= ratio
 
   const tints = isDark
-    ? [mix(ground, main, 0.4), mix(ground, deep, 0.22), mix(ground, accent, 0.12)]
+    ? [
+        mix(ground, main, 0.4),
+        mix(ground, main, 0.22),
+        mix(ground, deep, 0.22),
+        mix(ground, accent, 0.12),
+      ]
     : [
         mix(ground, accent, 0.14),
         mix(ground, main, 0.06),

@@ -1,4 +1,5 @@
 import { standardProducts } from '@printmarket/domain'
+import * as fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { colourNames } from '../brief/brief.ts'
 import { luminance } from '../colour/ink.ts'
@@ -8,7 +9,7 @@ import { reformat } from './design.ts'
 import { layOut } from './lay-out.ts'
 import { proposeDesigns } from './propose.ts'
 import { sampleWords } from './sample-words.ts'
-import { directionIds } from './taste.ts'
+import { directionIds, fontPairIds } from './taste.ts'
 
 const format = (id) => formatOf(standardProducts.find((product) => product.id === id))
 const words = {
@@ -212,4 +213,31 @@ describe('refining', () => {
     expect(edited({ kind: 'qr', qr: 'site' })).toEqual(card)
     expect(edited({ kind: 'qr', qr: null })).toStrictEqual(card)
   })
+})
+
+test('whatever is typed, a design is drawn or refused, and nothing is thrown', async () => {
+  const letter = fc.oneof(
+    fc.integer({ min: 0, max: 0x2ff }),
+    fc.integer({ min: 0x600, max: 0x6ff }),
+    fc.integer({ min: 0x900, max: 0xd7f }),
+    fc.integer({ min: 0x2000, max: 0x27ff }),
+    fc.constantFrom(0x20, 0x200d, 0x200c, 0x301, 0x94d, 0xd83d, 0xfdf2, 0xfe0f, 0x1f64f),
+  )
+  const text = fc.string({ unit: letter.map((code) => String.fromCodePoint(code)), maxLength: 5 })
+  const anyWords = fc.record({
+    business: text,
+    offer: text,
+    goods: fc.array(text, { maxLength: 2 }),
+  })
+  const isAnswered = fc.asyncProperty(
+    anyWords,
+    fc.constantFrom(...fontPairIds),
+    async (typed, fonts) => {
+      const layout = layOut({ ...card, fonts, words: typed })
+      expect(layout.problem ?? JSON.stringify(layout.scenes)).not.toMatch(
+        /NaN|Infinity|null|does_not_fit/,
+      )
+    },
+  )
+  await fc.assert(isAnswered, { seed: 3, numRuns: Number(process.env.LAYOUT_RUNS ?? 1) * 300 })
 })

@@ -16,6 +16,7 @@ export type Design = {
   /** By value, so that a stored design keeps its colours when the list of palettes changes. */
   palette: Palette
   fonts: FontPairId
+  /** A Tabler icon's name, `initials`, or null for none. */
   motif: string | null
   qr?: QrKind
   /** The customer's own choices, over the direction's. Colours are `#rrggbb`. */

@@ -134,6 +134,15 @@ const anyEdit = fc.oneof(
   fc.record({ kind: fc.constant('ornament'), toward: fc.constantFrom('more', 'less') }),
 )
 
+const anyPicture = fc.option(
+  fc.record({
+    role: fc.constantFrom('logo', 'photo'),
+    aspect: fc.constantFrom(0.6, 1, 3),
+    isLight: fc.boolean(),
+  }),
+  { nil: undefined, freq: 2 },
+)
+
 function anyDesign({ id, categoryId, piece, starter }, template, script) {
   const offered = starter.optionGroups
     .flatMap((group) => group.choices)
@@ -170,8 +179,9 @@ test.concurrent.for(directionIds)(
       const script = sampleWords[(index + offset) % sampleWords.length]
       const keepsPromises = fc.asyncProperty(
         anyDesign(product, template, script),
-        async (design) => {
-          const layout = layOut(design)
+        anyPicture,
+        async (design, picture) => {
+          const layout = layOut(design, picture)
           const isTiny = design.format.size.widthMm < 110 && design.format.size.heightMm < 150
           if (
             layout.problem === 'does_not_fit' &&

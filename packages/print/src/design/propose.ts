@@ -1,6 +1,6 @@
 import type { Brief } from '../brief/brief.ts'
 import { type DirectionId, directions } from '../directions/index.ts'
-import { isMotif } from '../ornament/motifs.ts'
+import { INITIALS, isMotif } from '../ornament/motifs.ts'
 import type { Format } from '../structures/structure.ts'
 import type { Design } from './design.ts'
 import { directionsFor, fontsFor, palettesFor } from './taste.ts'
@@ -20,12 +20,18 @@ export function proposeDesigns({ words, qr, ...wishes }: Brief, format: Format):
   const seed = words.business ?? words.person ?? ''
   const palettes = palettesFor(wishes, seed)
   const motifs = wishes.suits.motifs.filter(isMotif)
-  return varied(directionsFor(wishes, seed)).flatMap((template, index) => {
+  const designs: Design[] = []
+  for (const [index, template] of varied(directionsFor(wishes, seed)).entries()) {
     const palette = palettes[index % palettes.length]
-    const motif = motifs[index === 2 ? 1 : 0] ?? motifs[0] ?? null
-    const fonts = fontsFor(template, wishes, seed)
-    return palette
-      ? [{ format, words, wishes, template, palette, fonts, motif, ...(qr && { qr }) }]
-      : []
-  })
+    const motif = motifs[index === 2 ? 1 : 0] ?? motifs[0] ?? INITIALS
+    const fonts = fontsFor(
+      template,
+      wishes,
+      seed,
+      designs.map((design) => design.fonts),
+    )
+    if (palette)
+      designs.push({ format, words, wishes, template, palette, fonts, motif, ...(qr && { qr }) })
+  }
+  return designs
 }

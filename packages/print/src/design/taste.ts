@@ -52,15 +52,21 @@ export function directionsFor(wishes: Wishes, seed: string): DirectionId[] {
   })
 }
 
-/** The direction's own font pairs, with any that has the mood asked for first. */
-export function fontsFor(template: DirectionId, { mood }: Wishes, seed: string): FontPairId {
+/** The one of the direction's own font pairs that best suits the mood, and is not taken yet. */
+export function fontsFor(
+  template: DirectionId,
+  wishes: Wishes,
+  seed: string,
+  taken: FontPairId[],
+): FontPairId {
   const { fonts } = directions[template]
   const [chosen = fonts[0]] = ranked(
     fonts,
     (id) =>
-      (mood ? standing<Mood>(fontPairs[id].moods, mood) : 0) +
+      0.5 * moodMerit(fontPairs[id].moods, wishes) +
       0.5 * standing(fonts, id) +
-      0.5 * chance(seed, template, id),
+      0.5 * chance(seed, template, id) -
+      Number(taken.includes(id)),
   )
   return chosen
 }
@@ -97,14 +103,15 @@ export function palettesFor(wishes: Wishes, seed: string): Palette[] {
     palettes,
     ({ lead, foil, moods, colours: { main } }) =>
       1.6 * standing(suits.colours, lead) +
-      0.5 * standing(suits.colours, foil) +
+      0.3 * standing(suits.colours, foil) +
       0.6 * moodMerit(moods, wishes) +
       0.4 * chance(seed, main),
   )
-  // The best of each hue comes before the second best of any, so that concepts differ in colour.
-  const varied = ranked(suited, (each) =>
-    suited.find(({ lead }) => lead === each.lead) === each ? 1 : 0,
-  )
+  // The hues that suit the trade take turns, so that concepts differ in colour.
+  const varied = ranked(suited, (each) => {
+    const place = suited.filter(({ lead }) => lead === each.lead).indexOf(each)
+    return (suits.colours.includes(each.lead) ? 1.5 : 0) - place
+  })
   const [paper] = colours
   return varied.map((each) => ({ ...each.colours, ...(paper && { paper: swatches[paper].full }) }))
 }

@@ -17,7 +17,7 @@ function awning(canvas: Canvas, depth: number): Item[] {
   const flap = (index: number, drop: number): Path =>
     d`M${index * step} ${eave - 0.02 * u}V${depth - step / 2 + drop}a${step / 2} ${step / 2} 0 0 0 ${step} 0V${eave - 0.02 * u}Z`
   const slope = (index: number): Path => {
-    const back = (x: number): number => w / 2 + (x - w / 2) * 0.84
+    const back = (x: number): number => x - (x / w - 0.5) * 18 * u
     return d`M${back(index * step)} ${all.y}H${back((index + 1) * step)}L${(index + 1) * step} ${eave}H${index * step}Z`
   }
   const every = (first: number, shape: (index: number) => Path): Path =>

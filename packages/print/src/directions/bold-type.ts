@@ -32,6 +32,7 @@ export const boldType: Direction = {
   stage(canvas) {
     const { w, h, u, m, all, wide, rich, tones, bodyMm } = canvas
     const { base, band } = tones
+    const inked = base.isDark ? base : { ...base, trim: band.ground }
     const foot = footer(canvas, band, 'left')
     const stripe = 3 * u * rich
     const floor = Math.min(foot.top - stripe - 5 * u, h - m)
@@ -42,14 +43,11 @@ export const boldType: Direction = {
     const disc = { x: w - m - r, y: wide ? (m + floor) / 2 : m + r - 2 * u, r }
     return {
       ...overFooter(canvas, area, base, 'left', foot),
-      emblem: { disc, tone: { ...base, trim: band.ground } },
+      emblem: { disc, tone: inked },
       art: () => [
         place(at(w, 0, (wide ? 105 : 85) * u * rich), fill(HALFTONE, base.tint)),
         ...foot.art(
-          frieze(borders.slashes, box(all.x, foot.top - stripe * 0.95, all.w, stripe), {
-            ...base,
-            trim: band.ground,
-          }),
+          frieze(borders.slashes, box(all.x, foot.top - stripe * 0.95, all.w, stripe), inked),
         ),
       ],
     }

@@ -49,6 +49,8 @@ export type Direction = {
   /** Motifs of trades and occasions that this direction's ornament would be wrong for. */
   unsuitedTo?: RegExp
   ground: keyof Palette | 'white'
+  /** Its ornament is lost on a bright ground, so a bright palette lends it the deep colour. */
+  needsDark?: boolean
   fonts: [FontPairId, ...FontPairId[]]
   border: Border
   emblem: 'ring' | 'initials' | 'disc' | 'rosette'

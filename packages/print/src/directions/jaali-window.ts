@@ -2,7 +2,7 @@ import { mix } from '../colour/ink.ts'
 import type { Tone } from '../colour/scheme.ts'
 import { borders } from '../ornament/borders.ts'
 import { at, between, type Box, inset, type Point, times } from '../scene/geometry.ts'
-import { d, diamond, star } from '../scene/paths.ts'
+import { d, diamond, rect, star } from '../scene/paths.ts'
 import { fill, type Item, type Path, repeat, stroke } from '../scene/scene.ts'
 import type { Direction } from './direction.ts'
 import { stacked } from './zones.ts'
@@ -68,7 +68,7 @@ function cartouche({ x, y, w, h }: Box, rise: number): Path {
 
 export const jaaliWindow: Direction = {
   moods: ['traditional', 'elegant', 'festive'],
-  ground: 'deep',
+  ground: 'paper',
   fonts: ['ceremonial', 'engraved', 'oldStyle'],
   border: borders.arcade,
   emblem: 'ring',
@@ -79,8 +79,7 @@ export const jaaliWindow: Direction = {
   letterhead: 'centre',
   stage(canvas) {
     const { w, h, u, all, wide, rich, tones } = canvas
-    const { base } = tones
-    const inner = tones.opposite
+    const { base, band } = tones
     const edge = 8.5 * u * rich
     const opening = wide
       ? between(edge * 0.7, edge * 0.85, w - edge * 0.7, h - edge * 0.85)
@@ -92,13 +91,14 @@ export const jaaliWindow: Direction = {
       ? inset(opening, rise * 0.95, 6 * u)
       : between(edge + 7 * u, edge + rise * 0.68, w - edge - 7 * u, h - edge - 6 * u)
     return {
-      ...stacked(canvas, area, inner, 'centre'),
+      ...stacked(canvas, area, base, 'centre'),
       art: () => [
-        lattice(all, w / 2, (wide ? 14 : 9) * u, base),
-        stroke(outline(0), base.ground, 4.4 * u),
-        stroke(outline(0), base.trim, 1.8 * u),
-        fill(outline(0), inner.ground),
-        stroke(outline(1.8 * u), inner.trim, 0.28 * u),
+        fill(rect(all), band.ground),
+        lattice(all, w / 2, (wide ? 14 : 9) * u, band),
+        stroke(outline(0), band.ground, 4.4 * u),
+        stroke(outline(0), band.trim, 1.8 * u),
+        fill(outline(0), base.ground),
+        stroke(outline(1.8 * u), base.trim, 0.28 * u),
       ],
     }
   },

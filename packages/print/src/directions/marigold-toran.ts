@@ -56,6 +56,7 @@ export const marigoldToran: Direction = {
   moods: ['festive', 'traditional'],
   unsuitedTo: OTHER_FAITHS,
   ground: 'main',
+  needsDark: true,
   fonts: ['painted', 'ceremonial', 'script'],
   border: borders.garland,
   emblem: 'ring',

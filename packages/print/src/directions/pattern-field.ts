@@ -1,14 +1,14 @@
 import { borders } from '../ornament/borders.ts'
 import { tossed } from '../ornament/tossed.ts'
 import { between, inset } from '../scene/geometry.ts'
-import { circle, roundRect } from '../scene/paths.ts'
+import { circle, rect, roundRect } from '../scene/paths.ts'
 import { fill, stroke } from '../scene/scene.ts'
 import type { Direction } from './direction.ts'
 import { stacked } from './zones.ts'
 
 export const patternField: Direction = {
   moods: ['playful', 'modern', 'festive'],
-  ground: 'main',
+  ground: 'paper',
   fonts: ['rounded', 'script', 'oldStyle'],
   border: borders.confetti,
   emblem: 'rosette',
@@ -19,7 +19,8 @@ export const patternField: Direction = {
   letterhead: 'left',
   stage(canvas) {
     const { w, h, u, wide, rich, tones, bodyMm } = canvas
-    const inner = tones.opposite
+    const { base } = tones
+    const wrapper = base.isDark ? tones.band : tones.main
     const edge = 8 * u * rich
     const r = (wide ? 17 : bodyMm ? 13 : 19) * u * rich
     const crown = bodyMm ? 22 * u * rich : h * 0.24 * rich
@@ -32,13 +33,14 @@ export const patternField: Direction = {
       ? between(disc.x + r + 5 * u, inside.y, inside.x + inside.w, inside.y + inside.h)
       : between(inside.x, disc.y + r + 4 * u, inside.x + inside.w, inside.y + inside.h)
     return {
-      ...stacked(canvas, area, inner, wide ? 'left' : 'centre'),
-      emblem: { disc, tone: inner },
+      ...stacked(canvas, area, base, wide ? 'left' : 'centre'),
+      emblem: { disc, tone: base },
       art: () => [
-        ...tossed(canvas.mark(tones.base), canvas.all, (wide ? 26 : 17) * u, tones.base.secondTrim),
-        stroke(roundRect(label, 5 * u), tones.base.ground, 3 * u),
-        fill(roundRect(label, 5 * u), inner.ground),
-        fill(circle(disc.x, disc.y, r * 1.14), inner.ground),
+        fill(rect(canvas.all), wrapper.ground),
+        ...tossed(canvas.mark(wrapper), canvas.all, (wide ? 26 : 17) * u, wrapper.secondTrim),
+        stroke(roundRect(label, 5 * u), wrapper.ground, 3 * u),
+        fill(roundRect(label, 5 * u), base.ground),
+        fill(circle(disc.x, disc.y, r * 1.14), base.ground),
       ],
     }
   },

@@ -48,7 +48,7 @@ export const silkLines: Direction = {
     } = canvas
     const depth = rich * (wide ? 52 * u : headroom(canvas) * 0.38)
     const area = wide
-      ? between(m, m, w - depth - 2 * u, h - m)
+      ? between(m, m, w - depth - 4 * u, h - m)
       : between(m, depth + 2 * u, w - m, h - m)
     const frame: Matrix = wide ? [0, h, -depth, 0, w, 0] : [w, 0, 0, depth, 0, 0]
     return {

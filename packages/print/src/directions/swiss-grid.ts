@@ -1,6 +1,6 @@
 import type { Ink } from '../colour/ink.ts'
 import { borders } from '../ornament/borders.ts'
-import { at, between, box, times } from '../scene/geometry.ts'
+import { at, between, box, inset, times } from '../scene/geometry.ts'
 import { circle, rect, rule } from '../scene/paths.ts'
 import { fill, type Item, type Path, place, stroke } from '../scene/scene.ts'
 import type { Canvas, Direction } from './direction.ts'
@@ -70,7 +70,7 @@ export const swissGrid: Direction = {
           wide ? at(left, -side, side) : at(-side, -side, side),
           ...tiles(canvas, columns + 2, rows + (wide ? 2 : 1)),
         ),
-        fill(rect(plinth), tones.accent.ground),
+        fill(rect(inset(plinth, -0.002 * side)), tones.accent.ground),
         fill(circle(x, y, r), tones.deep.ground),
         ...(footMm
           ? [stroke(rule(m, zones.foot.box.y - 3 * u, area.w), tones.base.heading, 0.3 * u)]

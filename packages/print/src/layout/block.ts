@@ -69,10 +69,12 @@ export function apart(
 
 function packed(blocks: Block[], width: number, gap: number): Block[][] {
   const rows: Block[][] = []
+  let used = Infinity
   for (const block of blocks) {
-    const last = rows.at(-1)
-    if (last && row([...last, block], gap).w <= width) last.push(block)
-    else rows.push([block])
+    const isFull = used + gap + block.w > width
+    if (isFull) rows.push([block])
+    else rows.at(-1)?.push(block)
+    used = isFull ? block.w : used + gap + block.w
   }
   return rows
 }

@@ -1,10 +1,10 @@
 import { BLACK, type Ink, WHITE } from '../colour/ink.ts'
 import type { Tone } from '../colour/scheme.ts'
 import { wreath } from '../ornament/borders.ts'
-import { icon } from '../ornament/motifs.ts'
+import { icon, INITIALS } from '../ornament/motifs.ts'
 import { around, at, type Box, box, type Disc, inset } from '../scene/geometry.ts'
 import { circle, roundRect, scalloped } from '../scene/paths.ts'
-import { clip, fill, type Item, place, stroke } from '../scene/scene.ts'
+import { clip, fill, type Item, type Path, place, stroke } from '../scene/scene.ts'
 import { outlines, shapeLine } from '../type/shape-line.ts'
 import { type Block, figure } from './block.ts'
 import type { Kit, PictureFacts } from './kit.ts'
@@ -12,7 +12,7 @@ import type { Kit, PictureFacts } from './kit.ts'
 /** The motif, or else the initials, within the square from −1 to 1. */
 export function mark(kit: Kit, ink: Ink): Item {
   const { motif, initials, direction, fonts } = kit
-  if (motif && direction.emblem !== 'initials') return icon(motif, ink, 1.45)
+  if (motif && motif !== INITIALS && direction.emblem !== 'initials') return icon(motif, ink, 1.45)
   const line = shapeLine(initials, fonts.display)
   const size = 2 / Math.hypot(line.width, line.ascent + line.descent)
   const [x, y] = [(-line.width * size) / 2, ((line.ascent - line.descent) * size) / 2]
@@ -43,6 +43,11 @@ function seal(kit: Kit, tone: Tone): Item[] {
   }
 }
 
+/** The picture over the whole of an area, cropped to it. */
+export function photoIn(area: Box, { aspect }: PictureFacts, outline: Path): Item {
+  return clip(outline, scaledTo(area, aspect, Math.max))
+}
+
 function scaledTo(area: Box, aspect: number, choose: (a: number, b: number) => number): Item {
   const w = choose(area.w, area.h * aspect)
   return { kind: 'picture', box: inset(area, (area.w - w) / 2, (area.h - w / aspect) / 2) }
@@ -65,8 +70,7 @@ export function emblemAt(kit: Kit, disc: Disc, tone: Tone, bare = false): Item[]
   }
   const outline = circle(x, y, r)
   const rim = stroke(outline, tone.trim, r * 0.035)
-  if (picture.role === 'photo')
-    return [clip(outline, scaledTo(around(disc), picture.aspect, Math.max)), rim]
+  if (picture.role === 'photo') return [photoIn(around(disc), picture, outline), rim]
   const h = (2 * r * Math.min(0.96, 0.84 * kit.scale('logo'))) / Math.hypot(picture.aspect, 1)
   const area = box(x - (h * picture.aspect) / 2, y - h / 2, h * picture.aspect, h)
   return [fill(outline, plateFor(picture)), { kind: 'picture', box: area }, rim]
@@ -90,10 +94,7 @@ export function emblemBlock(
   if (picture.role === 'photo') {
     return figure(Math.min(width, height * Math.max(1, picture.aspect)), height, (area) => {
       const outline = roundRect(area, height * 0.05)
-      return [
-        clip(outline, scaledTo(area, picture.aspect, Math.max)),
-        stroke(outline, tone.trim, height * 0.012),
-      ]
+      return [photoIn(area, picture, outline), stroke(outline, tone.trim, height * 0.012)]
     })
   }
   const w = Math.min(width, height * picture.aspect, height * Math.sqrt(picture.aspect))

@@ -37,17 +37,33 @@ function arrange(
   const setting = { ...outer, size }
   const isPhoto = kit.picture?.role === 'photo'
   const largest = (sizes.emblemMm ?? 0) * kit.scale('logo') * (isPhoto && how === 'above' ? 2 : 1)
-  const least = largest * clamp((0.7 * most) / sizes.nameMm, 0.52, 0.66) * (isPhoto ? 0.7 : 1)
+  const least =
+    largest *
+    clamp((0.7 * most) / sizes.nameMm, 0.52, 0.66) *
+    (isPhoto && how === 'above' ? 0.85 : 1)
   const weight = (sizes.nameWeight ?? 1) * Math.max(1, kit.scale('business')) ** 3
   const pitch = briefPitch(kit, setting, clamp((most * 0.48) / size, 1, 1.3))
   const finish = (head: Block, nameMm: number): Lockup => ({
     block: column([head, pitch], size * 1.05, align),
     nameMm,
-    merit: MERIT[how] ** (1 / weight ** 2) * (nameMm / sizes.nameMm) ** weight,
+    merit:
+      (isPhoto && how === 'beside' ? 0.5 : MERIT[how]) ** (1 / weight ** 2) *
+      (nameMm / sizes.nameMm) ** weight,
   })
 
   if (how === 'beside') {
-    const emblem = emblemBlock(kit, tone, Math.min(least * 1.35, height), width * 0.3)
+    const emblem = emblemBlock(
+      kit,
+      tone,
+      Math.min(least * 1.3, height),
+      width * (align === 'centre' ? 0.2 : 0.3),
+    )
+    const between = width - 2 * (emblem.w + size * 1.6)
+    // A centred name stays centred between two emblems, as on a signboard.
+    if (align === 'centre' && !kit.picture) {
+      const plate = nameplate(kit, { ...setting, width: between }, most)
+      return finish(row([emblem, plate, emblem], size * 1.6), plate.nameMm)
+    }
     const side = align === 'right' ? 'right' : 'left'
     const plate = nameplate(
       kit,

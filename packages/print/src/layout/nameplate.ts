@@ -1,8 +1,9 @@
 import { mix, RICH_BLACK, WHITE } from '../colour/ink.ts'
+import { frieze } from '../ornament/borders.ts'
 import { box } from '../scene/geometry.ts'
 import { diamond, rect, rule } from '../scene/paths.ts'
 import { fill, stroke } from '../scene/scene.ts'
-import { breakInto, breakToWidth, widestEm } from '../type/break-lines.ts'
+import { breakToWidth, nameBreaks, widestEm } from '../type/break-lines.ts'
 import type { FontPair, Voice } from '../type/font-pairs.ts'
 import { type Block, column, figure, padded } from './block.ts'
 import type { Kit, Setting } from './kit.ts'
@@ -26,8 +27,7 @@ function breakName(
   width: number,
 ): { lines: string[]; size: number } {
   const voice = kit.fonts.display
-  const tries = [1, 2, 3, 4].map((count) => {
-    const lines = breakInto(name, voice, count)
+  const tries = nameBreaks(name, voice).map((lines) => {
     const size = Math.min(most, width / widestEm(lines, voice))
     return { lines, size, merit: size * (kit.scale('business') > 1 ? 0.95 : 0.84) ** lines.length }
   })
@@ -37,6 +37,12 @@ function breakName(
 }
 
 export function divider(kit: Kit, { tone, size, width }: Setting): Block | undefined {
+  if (kit.ornament < 0) return undefined
+  if (kit.ornament > 0) {
+    return figure(Math.min(width, size * (7 + 4 * kit.ornament)), size * 0.8, (area) => [
+      frieze(kit.direction.border, area, tone),
+    ])
+  }
   if (kit.direction.divider === 'bar') {
     return figure(size * 2.6, size * 0.4, ({ x, y, w }) => [
       fill(rect(box(x, y + size * 0.1, w, size * 0.2)), tone.trim),
@@ -53,6 +59,27 @@ export function divider(kit: Kit, { tone, size, width }: Setting): Block | undef
       fill(gems.join(''), tone.trim),
     ]
   })
+}
+
+/** A greeting or an event is news, where a trade is only a label. */
+const OCCASION =
+  /\b(?:happy|mubarak|wishes|greetings|shubh|sale|opening|welcome)\b|शुभ|बधाई|मुबारक|مبارک/i
+
+function tradeLine(kit: Kit, trade: string, setting: Setting, nameMm: number): Block {
+  const { fonts, direction, words } = kit
+  const { width, tone, align } = setting
+  const size = setting.size * 0.95 * kit.scale('trade')
+  const style = { size, ink: tone.emphasis, align }
+  if (OCCASION.test(trade)) {
+    const headline = Math.max(size, nameMm * 0.56 * kit.scale('trade'))
+    return paragraph(trade, { ...style, voice: fonts.display, size: headline }, width)
+  }
+  if (direction.divider === 'plate' && !words.offer) return plated(kit, trade, { ...setting, size })
+  return paragraph(
+    trade,
+    { ...style, voice: trade.length > 30 ? fonts.strong : spacedVoice(fonts) },
+    width,
+  )
 }
 
 /** The name at up to `most`, and what goes under it. `nameMm` is the size that it reached. */
@@ -73,17 +100,7 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
   })
 
   const { size } = setting
-  const tradeSetting = { ...setting, size: size * 0.95 * kit.scale('trade') }
-  const voice = (words.trade ?? '').length > 30 ? fonts.strong : spacedVoice(fonts)
-  const trade =
-    words.trade &&
-    (direction.divider === 'plate' && !words.offer
-      ? plated(kit, words.trade, tradeSetting)
-      : paragraph(
-          words.trade,
-          { voice, size: tradeSetting.size, ink: tone.emphasis, align },
-          width,
-        ))
+  const trade = words.trade && tradeLine(kit, words.trade, setting, nameMm)
   const taglineStyle = {
     voice: fonts.text,
     size: size * kit.scale('tagline'),
@@ -91,7 +108,8 @@ export function nameplate(kit: Kit, setting: Setting, most: number): Block & { n
     align,
   }
   const tagline = words.tagline && paragraph(words.tagline, taglineStyle, width)
-  const flourish = (trade || tagline) && nameMm > 2.2 * size && divider(kit, setting)
+  const hasRoom = Boolean(trade || tagline) && nameMm > 2.2 * size
+  const flourish = (hasRoom || kit.ornament > 0) && divider(kit, setting)
 
   const identity = column(
     [padded(heading, 0, nameMm * 0.09), flourish, trade, tagline],

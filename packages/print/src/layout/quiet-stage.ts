@@ -32,7 +32,12 @@ export function quietStage(border: Border, tone: Tone): (canvas: Canvas) => Stag
     const { w, h, u, m, rich } = canvas
     const depth = 4.6 * u * rich
     return {
-      ...stacked(canvas, inset(box(0, 0, w, h), m, depth * 1.8 + 6 * u * rich), tone, 'centre'),
+      ...stacked(
+        canvas,
+        inset(box(0, 0, w, h), m * (1 + 0.4 * rich ** 2), depth * 1.8 + 6 * u * rich),
+        tone,
+        'centre',
+      ),
       art: () => borderedGround(canvas, border, tone, depth),
     }
   }

@@ -9,6 +9,9 @@ const icons = new Map<string, IconNode[]>(
   Object.entries(createRequire(import.meta.url)('@tabler/icons/tabler-nodes-outline.json')),
 )
 
+/** The motif of a business whose trade is not known: its own initials. */
+export const INITIALS = 'initials'
+
 export function isMotif(name: string): boolean {
   return icons.has(name)
 }

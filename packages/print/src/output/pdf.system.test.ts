@@ -60,7 +60,11 @@ async function mismatch(file, page, { widthMm, heightMm, bleedMm }, preview) {
     sharp(join(folder, `${file}.png`)).extract({ left: bleed, top: bleed, width, height }),
   )
   const ours = await small(sharp(preview).ensureAlpha())
+  // Poppler also draws a sticker's die line, which is never printed.
+  const isAtEdge = (pixel) =>
+    [pixel % 200, Math.floor(pixel / 200)].some((at) => at === 0 || at === 199)
   const differs = (pixel) =>
+    !isAtEdge(pixel) &&
     ours[pixel * 4 + 3] === 255 &&
     [0, 1, 2].some(
       (channel) => Math.abs(ours[pixel * 4 + channel] - theirs[pixel * 3 + channel]) > 48,
@@ -214,4 +218,16 @@ test('joined letters and a logo with transparency print as they preview', async 
     { picture, encoding: 'png' },
   )
   expect(await mismatch(file, 1, scene, other.sides[0].preview)).toBeGreaterThan(0.005)
+})
+
+test('a 20 ft banner keeps its size within the limit on page units', async () => {
+  const size = { widthMm: 6096, heightMm: 1219.2 }
+  const file = await print(
+    'long',
+    sampleDesign(sampleShops.dhaba, 'bazaar-signboard', { ...format('banner'), size }),
+  )
+  const objects = await run('qpdf', '--qdf', file, '-')
+  const [left, , right] = /\/TrimBox \[([^\]]*)/.exec(objects)[1].trim().split(/\s+/)
+  expect(Number(right)).toBeLessThan(14_400)
+  expect(((right - left) * /\/UserUnit (\d+)/.exec(objects)[1]) / PT_PER_MM).toBeCloseTo(6096)
 })

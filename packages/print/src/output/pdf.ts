@@ -22,8 +22,11 @@ const cutResources = {
   ExtGState: { Overprint: { Type: 'ExtGState', OP: true, op: true, OPM: 1 } },
 }
 
-function pageContent({ items, cut, heightMm, bleedMm }: Scene): string {
-  const toPoints = [1, 0, 0, -1, bleedMm, heightMm + bleedMm].map((mm) => mm * PT_PER_MM)
+/** Readers refuse a page over 200 inches, so a longer banner is measured in larger units. */
+const LONGEST_PAGE_UNITS = 14_400
+
+function pageContent({ items, cut, heightMm, bleedMm }: Scene, unitsPerMm: number): string {
+  const toPoints = [1, 0, 0, -1, bleedMm, heightMm + bleedMm].map((mm) => mm * unitsPerMm)
   const dieLine = cut ? `/Overprint gs /Cut CS 1 SCN 0.1 w ${pathOperators(cut)} S` : ''
   return `q ${numbers(toPoints)} cm 1 J 1 j\n${contentOf(items)}\n${dieLine} Q`
 }
@@ -62,15 +65,21 @@ export async function writePdf(
   const images = plates && { XObject: { [PICTURE_NAME]: embed(pdf, plates) } }
 
   for (const scene of scenes) {
+    const { widthMm, heightMm, bleedMm } = scene
+    const userUnit = Math.ceil(
+      ((Math.max(widthMm, heightMm) + 2 * bleedMm) * PT_PER_MM) / LONGEST_PAGE_UNITS,
+    )
+    const unitsPerMm = PT_PER_MM / userUnit
     const [width, height, bleed] = [
-      scene.widthMm * PT_PER_MM,
-      scene.heightMm * PT_PER_MM,
-      scene.bleedMm * PT_PER_MM,
+      widthMm * unitsPerMm,
+      heightMm * unitsPerMm,
+      bleedMm * unitsPerMm,
     ]
     const page = pdf.addPage([width + 2 * bleed, height + 2 * bleed])
     page.setBleedBox(0, 0, width + 2 * bleed, height + 2 * bleed)
     page.setTrimBox(bleed, bleed, width, height)
-    const content = pageContent(scene)
+    if (userUnit > 1) page.node.set(PDFName.of('UserUnit'), context.obj(userUnit))
+    const content = pageContent(scene, unitsPerMm)
     digest.update(content)
     page.node.set(
       PDFName.of('Resources'),

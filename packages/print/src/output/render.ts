@@ -19,7 +19,7 @@ export type Previews = Omit<Layout, 'scenes'> & {
   sides: SidePictures[]
 }
 
-const PICTURE_PX = { preview: 800, print: 2400 }
+const PICTURE_PX = { preview: 1100, print: 2400 }
 
 async function prepare(
   design: Design,

@@ -161,11 +161,11 @@ function closed(outside: Print, productId: string, widthPx: number): string {
 
 export const standingBrochure: Mockup = (outside, inside) =>
   put(-104, -18, 0, opened(inside, 'brochure', 196, 0.14)) +
-  put(268, 44, 7, closed(outside, 'brochure', 196))
+  put(258, 44, 6, closed(outside, 'brochure', 196))
 
 export const openBooklet: Mockup = (outside, inside) =>
-  put(112, -58, 5, opened(inside, 'half-fold-brochure', 260, 0)) +
-  put(-232, 72, -8, closed(outside, 'half-fold-brochure', 256))
+  put(118, -62, 5, opened(inside, 'half-fold-brochure', 244, 0)) +
+  put(-236, 74, -6, closed(outside, 'half-fold-brochure', 250))
 
 export const menuWithCoffee: Mockup = (outside, inside) =>
   put(104, -52, -5, opened(inside, 'folded-menu', 178, 0)) +
@@ -190,7 +190,7 @@ export const deskDiary: Mockup = (front) =>
     -44,
     -18,
     -7,
-    lifted('low', shape('M70 200h20v92l-10 -11l-10 11Z', '#c79a3c')),
+    lifted('small', shape('M70 200h20v92l-10 -11l-10 11Z', '#c79a3c')),
     hardback(front, 336, '#0d1a38'),
   ) + put(236, 20, 9, pen('#1b1815'))
 
@@ -212,7 +212,7 @@ export const wireNotebook: Mockup = (front) => {
   )
   const ruling = times(19, (index) => `M-150 ${index * 22 - 190}h304`).join('')
   const page = lifted('low', slab(bounds, '#fdfbf5', 5)) + line(ruling, '#b7cbe0', 1.2)
-  return put(130, 8, 13, page) + put(-56, -8, -5, deck(front, 340, 10), lifted('low', ...rings))
+  return put(130, 8, 13, page) + put(-56, -8, -5, deck(front, 340, 10), lifted('small', ...rings))
 }
 
 export const stickerSheet: Mockup = (front) => {

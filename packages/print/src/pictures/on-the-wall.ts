@@ -118,7 +118,7 @@ export const counterStand: Mockup = (front) => {
       acrylic,
       printed(front, 330),
       slab(bounds, 'url(#sheen)'),
-      lifted('low', block),
+      lifted('small', block),
     ) +
     put(256, 240, 0, plant(0.72))
   )

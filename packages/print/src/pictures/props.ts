@@ -3,7 +3,7 @@ import { centred, dot, group, lifted, line, put, shape, slab, WIDTH_PX } from '.
 
 export function pen(colour: string): string {
   return lifted(
-    'low',
+    'small',
     shape('M-9 130L0 166L9 130Z', '#c9a75d'),
     slab(centred(20, 270), colour, 8),
     slab(box(-10, -42, 20, 7), '#d9b96e'),
@@ -29,14 +29,14 @@ export function calculator(): string {
 }
 
 export function coin(): string {
-  return lifted('low', dot(0, 0, 30, '#d2ab54'), dot(0, 0, 21, 'url(#metal)'))
+  return lifted('small', dot(0, 0, 30, '#d2ab54'), dot(0, 0, 21, 'url(#metal)'))
 }
 
 export function coffee(): string {
   return (
     lifted('high', dot(0, 0, 84, '#f7f3ec')) +
     dot(0, 0, 62, '#ebe5da') +
-    lifted('low', slab(box(40, -9, 42, 18), '#fff', 8), dot(0, 0, 52, '#fff')) +
+    lifted('small', slab(box(40, -9, 42, 18), '#fff', 8), dot(0, 0, 52, '#fff')) +
     dot(0, 0, 43, '#a8703c') +
     dot(2, 2, 36, '#c8965c') +
     shape('M2 24C-34 2 -16 -26 2 -8C20 -26 38 2 2 24Z', '#f6e7cf')

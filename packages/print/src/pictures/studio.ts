@@ -49,8 +49,8 @@ export function printed(print: Print, widthPx: number): string {
   return group(`translate(${x} ${y}) scale(${widthPx / print.w})`, print.svg)
 }
 
-/** The parts with a soft shadow: `low` for paper on a table, `high` for what stands off it. */
-export function lifted(height: 'low' | 'high', ...parts: string[]): string {
+/** The parts with a soft shadow: `low` for paper and `small` for trinkets on a table, or `high` off it. */
+export function lifted(height: 'small' | 'low' | 'high', ...parts: string[]): string {
   return `<g filter="url(#${height})">${parts.join('')}</g>`
 }
 
@@ -75,14 +75,15 @@ export function pile(bounds: Box, sheets: number, edges: [string, string], radiu
 
 export const PAPER_EDGES: [string, string] = ['#f8f5ee', '#d5cec1']
 
-function shadow(id: string, drop: number, blur: number, opacity: number): string {
+/** `margin` is how far past the object the shadow is worked out, as a share of its size. */
+function shadow(id: string, drop: number, blur: number, opacity: number, margin: number): string {
   const layer = (name: string, share: number, strength: number): string =>
     `<feGaussianBlur in="SourceAlpha" stdDeviation="${blur * share}"/><feOffset dx="${drop * share * 0.4}" dy="${drop * share}"/>` +
     `<feColorMatrix result="${name}" values="0 0 0 0 .16 0 0 0 0 .1 0 0 0 0 .06 0 0 0 ${strength} 0"/>`
   const merged = ['far', 'near', 'SourceGraphic']
     .map((name) => `<feMergeNode in="${name}"/>`)
     .join('')
-  const region = 'filterUnits="userSpaceOnUse" x="-520" y="-460" width="1040" height="920"'
+  const region = `x="${-margin}" y="${-margin}" width="${1 + 2 * margin}" height="${1 + 2 * margin}"`
   return `<filter id="${id}" ${region} color-interpolation-filters="sRGB">${layer('far', 1, opacity)}${layer('near', 0.16, 0.3)}<feMerge>${merged}</feMerge></filter>`
 }
 
@@ -97,8 +98,9 @@ function gradient(id: string, to: [x: number, y: number], ...stops: Stop[]): str
 }
 
 const LIGHTING = [
-  shadow('low', 7, 7, 0.26),
-  shadow('high', 16, 15, 0.36),
+  shadow('small', 7, 7, 0.26, 1.2),
+  shadow('low', 7, 7, 0.26, 0.14),
+  shadow('high', 16, 15, 0.36, 0.28),
   gradient(
     'sheen',
     [1, 1],

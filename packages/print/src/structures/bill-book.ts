@@ -1,6 +1,6 @@
 import { WHITE } from '../colour/ink.ts'
 import { type Block, column, drawIn, fits, row } from '../layout/block.ts'
-import { frameOf } from '../layout/compose.ts'
+import { frameOf } from '../layout/frame.ts'
 import { SMALLEST_MM } from '../layout/paragraph.ts'
 import { between, type Box, descending } from '../scene/geometry.ts'
 import { rect } from '../scene/paths.ts'
@@ -61,7 +61,11 @@ const cashMemo = itemised('CASH MEMO', (pen) => [pair(pen, 'Name', 'Phone')], {
 
 const taxInvoice = itemised(
   'TAX INVOICE',
-  (pen) => [pair(pen, 'Billed to', 'GSTIN'), pair(pen, 'Address', 'State')],
+  (pen) => [
+    ...(pen.kit.words.gstin ? [] : [blank(pen, 'Our GSTIN', pen.width * 0.6)]),
+    pair(pen, 'Billed to', 'GSTIN'),
+    pair(pen, 'Address', 'State'),
+  ],
   {
     columns: [
       ['No.', 0.07],

@@ -1,4 +1,5 @@
-import { compose, type Frame, frameOf } from '../layout/compose.ts'
+import { compose } from '../layout/compose.ts'
+import { type Frame, frameOf } from '../layout/frame.ts'
 import { IDENTITY, type Kit } from '../layout/kit.ts'
 import { between, box, inset } from '../scene/geometry.ts'
 import type { Item } from '../scene/scene.ts'

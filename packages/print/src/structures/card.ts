@@ -1,10 +1,8 @@
-import { drawIn, fits } from '../layout/block.ts'
-import { compose, type Frame, frameOf, type Plan } from '../layout/compose.ts'
-import { captionedQr } from '../layout/contacts.ts'
-import { CONTACTS, IDENTITY, type Kit, PERSON, PITCH } from '../layout/kit.ts'
+import { compose, type Plan } from '../layout/compose.ts'
+import { frameOf } from '../layout/frame.ts'
+import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { SMALLEST_MM } from '../layout/paragraph.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
-import type { Item } from '../scene/scene.ts'
 import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
 
 const front: Plan = {
@@ -17,38 +15,21 @@ const front: Plan = {
   handheld: true,
 }
 
-/** The brand and what it sells, with the QR code at the side. */
-function back(kit: Kit, frame: Frame): Item[] | undefined {
-  const tone = kit.tones.opposite
-  const code = captionedQr(kit, 19, { width: 19, tone, align: 'centre', size: SMALLEST_MM })
-  const room = code ? code.w + 5 : 0
-  const rest = compose(
-    kit,
-    { ...frame, safe: { ...frame.safe, w: frame.safe.w - room } },
-    {
-      ...front,
-      lead: [...IDENTITY, ...PITCH],
-      foot: [],
-      nameMm: 7.2,
-      emblemMm: 16,
-      stage: quietStage(kit.direction.border, tone),
-    },
-  )
-  if (!rest || !code) return rest
-  const area = { ...frame.safe, w: frame.safe.w - 2 }
-  return fits(code, { ...area, h: area.h - 6 })
-    ? [...rest, ...drawIn(code, area, 'right')]
-    : undefined
+const everything: Plan = {
+  ...front,
+  lead: [...IDENTITY, ...PITCH],
+  contacts: { phoneScale: 1, qrEm: 6 },
 }
 
-/** The front has every contact detail, so that it can be printed alone. */
+/** The front says how to get in touch. The back has the brand, what it sells and the QR code. */
 export const card: Structure = {
   spare: ['goods', 'dates', 'offer', 'tagline', 'qr'],
   build(kit, { size, sides }) {
     const frame = frameOf(size.widthMm, size.heightMm, BLEED_MM, SAFE_MM)
-    const alone = { ...front, lead: [...IDENTITY, ...PITCH], contacts: { phoneScale: 1, qrEm: 6 } }
-    const faces =
-      sides === 1 ? [compose(kit, frame, alone)] : [compose(kit, frame, front), back(kit, frame)]
-    return faces.map((items) => sceneOf(frame, items))
+    const stage = quietStage(kit.direction.border, kit.tones.opposite)
+    const back: Plan = { ...everything, foot: [], nameMm: 7.2, emblemMm: 16, stage }
+    return (sides === 1 ? [everything] : [front, back]).map((plan) =>
+      sceneOf(frame, compose(kit, frame, plan)),
+    )
   },
 }

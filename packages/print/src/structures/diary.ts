@@ -1,4 +1,5 @@
-import { compose, frameOf } from '../layout/compose.ts'
+import { compose } from '../layout/compose.ts'
+import { frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON } from '../layout/kit.ts'
 import { frieze } from '../ornament/borders.ts'
 import { at, between, box } from '../scene/geometry.ts'

@@ -1,4 +1,5 @@
-import { compose, type Frame, frameOf, type Plan } from '../layout/compose.ts'
+import { compose, type Plan } from '../layout/compose.ts'
+import { type Frame, frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
 import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'

@@ -1,4 +1,5 @@
-import { compose, frameOf } from '../layout/compose.ts'
+import { compose } from '../layout/compose.ts'
+import { frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { circle, roundRect } from '../scene/paths.ts'
 import { roundSticker } from './round-sticker.ts'

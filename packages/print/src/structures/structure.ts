@@ -1,5 +1,5 @@
 import type { SizeMm } from '@printmarket/domain'
-import type { Frame } from '../layout/compose.ts'
+import type { Frame } from '../layout/frame.ts'
 import type { Field, Kit } from '../layout/kit.ts'
 import type { Item, Scene } from '../scene/scene.ts'
 

@@ -1,4 +1,5 @@
 import type { Voice } from './font-pairs.ts'
+import { remembered } from './remembered.ts'
 import { shapeLine } from './shape-line.ts'
 
 /** Words, with a number kept beside the next, so that a phone or a PIN code stays whole. */
@@ -34,9 +35,10 @@ function evenOut(words: string[], voice: Voice, count: number, start: string[]):
   }
 }
 
-export function breakInto(text: string, voice: Voice, count: number): string[] {
-  return evenOut(wordsOf(text), voice, count, [text])
-}
+/** The most even setting of a name in at most one, two, three and four lines. */
+export const nameBreaks = remembered((name, voice) =>
+  [1, 2, 3, 4].map((count) => evenOut(wordsOf(name), voice, count, [name])),
+)
 
 /** As few even lines as the width allows. An address too long for one breaks at its punctuation. */
 export function breakToWidth(text: string, voice: Voice, widthEm: number): string[] {

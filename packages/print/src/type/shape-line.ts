@@ -5,6 +5,7 @@ import { fill, type Item, place } from '../scene/scene.ts'
 import { faceFor, isLatin, JOINER } from './coverage.ts'
 import type { Face, Glyph } from './faces.ts'
 import type { Voice } from './font-pairs.ts'
+import { remembered } from './remembered.ts'
 
 type PlacedGlyph = { glyph: Glyph; x: number; y: number; unitsPerEm: number }
 
@@ -83,19 +84,7 @@ function shape(source: string, voice: Voice): ShapedLine {
   }
 }
 
-const REMEMBERED_LINES = 2000
-const shapedBy = new WeakMap<Voice, Map<string, ShapedLine>>()
-
-/** Fitting a layout measures the same lines many times over, so recent ones are remembered. */
-export function shapeLine(text: string, voice: Voice): ShapedLine {
-  const lines = shapedBy.get(voice) ?? new Map<string, ShapedLine>()
-  const known = lines.get(text)
-  if (known) return known
-  if (lines.size >= REMEMBERED_LINES) lines.clear()
-  const line = shape(text, voice)
-  shapedBy.set(voice, lines.set(text, line))
-  return line
-}
+export const shapeLine = remembered(shape)
 
 export function outlines(
   line: ShapedLine,
