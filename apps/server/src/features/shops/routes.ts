@@ -27,7 +27,7 @@ export const shopEndpoints = [
 
   endpoint(routes.getSeller, (ctx, { id }) => getSeller(ctx, id)),
   endpoint(routes.listSellers, (ctx, { query }) => listSellers(ctx.db, query)),
-  endpoint(routes.listAreas, async (ctx) => onePage(await listAreas(ctx.db))),
+  endpoint(routes.listAreas, async (ctx) => onePage(await listAreas(ctx))),
   endpoint(routes.listCategoryProducts, async ({ db, catalogue }, { id, query }) => {
     const products = [...catalogue.products.values()].filter((product) => product.categoryId === id)
     if (products.length === 0) throw notFound()

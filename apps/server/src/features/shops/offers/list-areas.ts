@@ -1,11 +1,13 @@
 import type { Area } from '@printmarket/contract'
 import { sql } from 'kysely'
+import type { Context } from '../../../context.ts'
 import type { Db } from '../../../platform/database/index.ts'
+import { later, MINUTE_MS } from '../../../platform/time.ts'
 
 const MOST_AREAS = 200
 
 /** The localities that open shops name. Each stands at the median of its shops, which one wrong pin cannot move. */
-export async function listAreas(db: Db): Promise<Area[]> {
+async function readAreas(db: Db): Promise<Area[]> {
   const { rows } = await sql<Area>`
     select locality, city, lat, lng, shop_count from (
       select
@@ -24,4 +26,15 @@ export async function listAreas(db: Db): Promise<Area[]> {
     order by city_count desc, city, shop_count desc, locality
   `.execute(db)
   return rows
+}
+
+const remembered = new WeakMap<Db, { areas: Area[]; until: Date }>()
+
+/** Finding the areas reads every shop, and they hardly change, so each process does so once a minute. */
+export async function listAreas({ db, now }: Context): Promise<Area[]> {
+  const known = remembered.get(db)
+  if (known && now() < known.until) return known.areas
+  const areas = await readAreas(db)
+  remembered.set(db, { areas, until: later(now(), MINUTE_MS) })
+  return areas
 }

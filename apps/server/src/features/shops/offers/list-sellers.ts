@@ -1,7 +1,7 @@
 import { id, type Near, type Page, type PageQuery, type ShopCard } from '@printmarket/contract'
 import { sql, type SqlBool } from 'kysely'
 import { z } from 'zod'
-import { containing, type Db } from '../../../platform/database/index.ts'
+import { containing, type Db, inTransaction } from '../../../platform/database/index.ts'
 import { readCursor, toPage } from '../../../platform/paging.ts'
 import { shopColumns } from '../shop.ts'
 import { offersNear, rankingFor } from './offers-near.ts'
@@ -9,7 +9,7 @@ import type { Scope } from './scope.ts'
 
 const MOST_FOUND = 20
 /** Lets one wrong letter through in a word of six. */
-const LEAST_LIKENESS = 0.4
+const LEAST_LIKENESS = '0.4'
 
 const cardColumns = [
   ...shopColumns,
@@ -62,15 +62,20 @@ export async function listSellers(
 
 /** Shops in reach whose name or locality is like the text, the likest first. */
 export function searchSellers(db: Db, text: string, near: Near): Promise<ShopCard[]> {
-  const name = sql`shop_name || ' ' || locality`
-  const likeness = sql<number>`case when ${name} ilike ${containing(text)} then 1 else word_similarity(${text}, ${name}) end`
-  return db
-    .selectFrom(offersNear('all', near).as('offer'))
-    .innerJoin('shops', 'shops.id', 'shopId')
-    .select(cardColumns)
-    .where(likeness, '>=', LEAST_LIKENESS)
-    .orderBy(likeness, 'desc')
-    .orderBy(rankingFor(near))
-    .limit(MOST_FOUND)
-    .execute()
+  const name = sql`(shop_name || ' ' || locality)`
+  return inTransaction(db, async (trx) => {
+    // The index serves only the operator `<%`, which takes its threshold from this setting.
+    await sql`select set_config('pg_trgm.word_similarity_threshold', ${LEAST_LIKENESS}, true)`.execute(
+      trx,
+    )
+    return trx
+      .selectFrom(offersNear('all', near).as('offer'))
+      .innerJoin('shops', 'shops.id', 'shopId')
+      .select(cardColumns)
+      .where(sql<SqlBool>`(${text} <% ${name} or ${name} ilike ${containing(text)})`)
+      .orderBy(sql`word_similarity(${text}, ${name})`, 'desc')
+      .orderBy(rankingFor(near))
+      .limit(MOST_FOUND)
+      .execute()
+  })
 }

@@ -32,6 +32,7 @@ create table shops (
   rating_count int not null default 0,
   paused boolean not null default false
 );
+create index on shops using gin ((shop_name || ' ' || locality) gin_trgm_ops);
 
 -- A deleted listing stays, so that a cart can still name the line that became unavailable.
 create table listings (
