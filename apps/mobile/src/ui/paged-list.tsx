@@ -52,7 +52,11 @@ export function PagedList<Item extends { id: string }>({
           </Column>
         ) : null
       }
-      ListEmptyComponent={<>{query.data ? empty : <Awaiting query={query} />}</>}
+      ListEmptyComponent={
+        <View style={columns > 1 && styles.tile}>
+          {query.data ? empty : <Awaiting query={query} />}
+        </View>
+      }
       ListFooterComponent={query.hasNextPage ? more : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={1}

@@ -30,8 +30,10 @@ export function ArtworkPicture({
   side = 'front',
   label = '',
 }: Props & { box: Box }): ReactNode {
-  const size = fitInside(artwork.aspect, box)
-  const isSmall = Math.max(size.width, size.height) <= THUMBNAIL_POINTS
+  const { width, height } = fitInside(artwork.aspect, box)
+  // At a fraction of a point, a line of the paper shows beside the picture.
+  const size = { width: Math.ceil(width), height: Math.ceil(height) }
+  const isSmall = Math.max(width, height) <= THUMBNAIL_POINTS
   return (
     <View style={[useStyles().sheet, size]}>
       <ApiImage
@@ -39,6 +41,7 @@ export function ArtworkPicture({
         id={artwork.id}
         query={{ side }}
         label={label}
+        contentFit="fill"
         style={size}
       />
     </View>

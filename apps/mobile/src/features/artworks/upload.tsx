@@ -13,7 +13,7 @@ import { ProgressBar } from '@/ui/progress-bar'
 
 type Picker = () => Promise<PickedFile | null>
 
-export type Upload = {
+type Upload = {
   /** Opens a picker, and puts whatever is chosen in the library. */
   start: (pick: Picker) => void
   sending: { name: string; fraction?: number } | undefined

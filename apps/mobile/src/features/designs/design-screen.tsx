@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import ImagesIcon from 'lucide-react-native/icons/images'
 import PenToolIcon from 'lucide-react-native/icons/pen-tool'
 import { type ReactNode, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
 import { useAction } from '@/data/use-action'
@@ -12,7 +13,7 @@ import { Button } from '@/ui/button'
 import { Rows } from '@/ui/card'
 import { Chip } from '@/ui/chip'
 import { SwitchRow } from '@/ui/choice-list'
-import { Inline } from '@/ui/layout'
+import { Column, Inline } from '@/ui/layout'
 import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Awaiting, Empty } from '@/ui/states'
@@ -48,6 +49,11 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
     if (failNext && canAfford) sabotage.mutate({}, { onSuccess: () => work.start({ body }) })
     else work.start({ body })
   })
+  const [productId, prompt] = useWatch({ control: form.control, name: ['productId', 'prompt'] })
+  const isRepeat =
+    job.data?.status === 'succeeded' &&
+    job.data.productId === productId &&
+    job.data.prompt === prompt.trim()
   const busy = work.busy || sabotage.isPending
   const retry = (
     <Button
@@ -76,11 +82,13 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
         <>
           <ErrorNotice error={work.refusal ?? sabotage.error} />
           <Inline gap="lg">
-            <Text size="label" color="muted" grow>
-              {t('designs.cost', { count: creditCosts.generate })}
-            </Text>
+            <Column gap="none" grow>
+              <Text strong>{t('subscriptions.credits', { count: creditCosts.generate })}</Text>
+              <Text size="caption" color="muted">
+                {t(isRepeat ? 'designs.sameAgain' : 'designs.gives')}
+              </Text>
+            </Column>
             <Button
-              grow={!wide}
               icon={PenToolIcon}
               label={t('designs.generate')}
               needsNetwork

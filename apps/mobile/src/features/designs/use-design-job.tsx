@@ -50,7 +50,7 @@ export function useDesignJob(
 
 type Starter = (typeof routes)['generateDesigns' | 'refineDesign' | 'matchDesign']
 
-export type PaidWork<R extends Starter> = {
+type PaidWork<R extends Starter> = {
   start: (request: Omit<RequestOf<R>, 'idempotencyKey'>) => void
   busy: boolean
   /** Why the job did not start. */

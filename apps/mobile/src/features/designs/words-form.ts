@@ -19,7 +19,7 @@ export const wordsForm = designWords.extend({
   phones: typedList(designWords.shape.phones, /[\n,;]/),
 })
 
-export type TypedWords = z.input<typeof wordsForm>
+type TypedWords = z.input<typeof wordsForm>
 
 export function wordsAsTyped({ goods = [], phones = [], ...lines }: DesignWords): TypedWords {
   return { ...lines, goods: goods.join('\n'), phones: phones.join('\n') }

@@ -67,7 +67,8 @@ export const designs = {
     detail: 'Demo only. It shows that a failure costs nothing.',
   },
   generate: 'Generate',
-  cost: 'Four concepts for {{count}} credits',
+  gives: 'For four concepts',
+  sameAgain: 'Same words, same concepts',
   making: 'Making your concepts',
   failed: 'The design could not be made',
   concepts: {
@@ -86,7 +87,7 @@ export const designs = {
     zoom: 'Zoom',
     open: 'Enlarge {{title}}',
     needsName: 'This design shows a placeholder where your name goes. Adding it is free.',
-    addName: 'Add your business name',
+    addName: 'Add your name',
     leftOut: 'Left out, as this design has no place for it: {{list}}.',
     save: 'Save',
     saved: 'Saved to your library',

@@ -2,7 +2,7 @@ import type { SubscriptionView } from '@printmarket/contract'
 import { isLowerPlan, type PaidPlan, paidPlans, type Plan, plans } from '@printmarket/domain'
 
 type Held = Pick<SubscriptionView, 'plan' | 'nextPlan' | 'status'>
-export type Standing = 'resets' | 'renews' | 'steps' | 'ends' | 'overdue'
+type Standing = 'resets' | 'renews' | 'steps' | 'ends' | 'overdue'
 
 /** What the end of the period holds. */
 export function standingOf({ plan, nextPlan, status }: Held): Standing {

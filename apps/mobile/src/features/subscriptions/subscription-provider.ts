@@ -7,7 +7,7 @@ import { withIdempotencyKey } from '@/data/idempotency'
 export type PlanPayment = z.input<typeof planPurchase>['paymentMethod']
 
 /** With a payment, the plan starts only once that has been made. */
-export type Purchase = SubscriptionView & { payment: { id: string } | null }
+type Purchase = SubscriptionView & { payment: { id: string } | null }
 
 /** How the app buys and changes plans. An app store's billing would be a second implementation. */
 type SubscriptionProvider = {
