@@ -33,7 +33,7 @@ export type Attempt = { merit: number; draw(): Item[] }
 function backdrop(kit: Kit, { all, w, h }: Canvas, stage: Stage): Item {
   const { base } = kit.tones
   const { emblem } = stage
-  const corners = [at(0, h, Math.max(w, h) * 0.55), at(w, 0, Math.max(w, h) * 0.45)]
+  const corners = [at(0, h, Math.max(w, h) * 0.55), at(w, 0, Math.max(w, h) * 0.45, 180)]
   return clip(
     rect(all),
     fill(rect(all), base.ground),

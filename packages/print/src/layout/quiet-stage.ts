@@ -20,7 +20,7 @@ export function borderedGround(
   const radius = Math.max(w, h) * 0.36
   return [
     fill(rect(all), tone.ground),
-    repeat([at(0, h, radius), at(w, 0, radius)], ...watermark(border, tone)),
+    repeat([at(0, h, radius), at(w, 0, radius, 180)], ...watermark(border, tone)),
     ...edge,
     place([1, 0, 0, -1, 0, h], ...edge),
   ]

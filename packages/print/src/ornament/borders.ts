@@ -54,10 +54,16 @@ export function wreath(border: Border, inner: number, tone: Tone): Item[] {
   ]
 }
 
-/** Wreath within wreath in the tone's tint, faint enough to lie behind text. */
+/**
+ * Wreath within wreath in the tone's tint, faint enough to lie behind text. It belongs on a corner,
+ * so only the quarter above and to the right of the origin is drawn.
+ */
 export function watermark(border: Border, tone: Tone): Item[] {
   const faint = { ...tone, trim: tone.tint, secondTrim: tone.tint }
-  return times(4, (index) =>
-    place(at(0, 0, 0.76 ** index, index * 9), ...wreath(border, 0.8, faint)),
+  const quarter = wreath(border, 0.8, faint).map((item) =>
+    item.kind === 'group'
+      ? { ...item, at: item.at.filter(([, , , , x, y]) => x > -0.3 && y < 0.3) }
+      : item,
   )
+  return times(4, (index) => place(at(0, 0, 0.76 ** index), ...quarter))
 }
