@@ -4,10 +4,14 @@ import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { enableScreens } from 'react-native-screens'
 import { useMe } from '@/data/use-me'
 import { useColors, useIsWide } from '@/ui/theme'
 import { tabsOf } from './sides'
 import { TabLinks } from './tab-links'
+
+// It is off on the web, where a tab that was left would then stay within the keyboard's reach.
+enableScreens()
 
 const options = { headerShown: false }
 
