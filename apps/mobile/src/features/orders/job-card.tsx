@@ -35,12 +35,12 @@ function PrintFile({ artwork, side }: { artwork: ArtworkCard; side: string }): R
 export function JobCard({ item }: { item: OrderItem }): ReactNode {
   const { t } = useTranslation()
   const { artwork, backArtwork, piece, qty, productName } = item
-  const facts = [
+  const unsaid = [
     t('orders.job.sizeMm', piece.size),
     t('orders.job.gsm', { gsm: piece.gsm }),
     t('orders.job.sides', { count: piece.sides }),
     ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
-  ]
+  ].filter((fact) => !item.choices.some((choice) => choice.label.includes(fact)))
   return (
     <Card>
       <Column gap="none">
@@ -50,7 +50,7 @@ export function JobCard({ item }: { item: OrderItem }): ReactNode {
           </Text>
           <Text strong>{formatRupees(item.total)}</Text>
         </Inline>
-        <Text size="label">{facts.join(' · ')}</Text>
+        {unsaid.length > 0 && <Text size="label">{unsaid.join(' · ')}</Text>}
       </Column>
       <Column gap="sm">
         {item.choices.map(({ group, label }) => (

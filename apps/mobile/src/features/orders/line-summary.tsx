@@ -2,8 +2,10 @@ import type { CartItem, OrderItem } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
+import { space } from '@/ui/tokens'
 import { ArtworkThumb } from '../artworks/artwork-thumb'
 import { ProductPicture } from '../catalogue/product-picture'
 
@@ -29,11 +31,13 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
         <Inline align="flex-start">
           <Column gap="none" grow>
             <Text strong>{line.productName}</Text>
-            {choices.length > 0 && (
-              <Text size="label" color="muted">
-                {choices.map((choice) => t('orders.line.choice', choice)).join(' · ')}
-              </Text>
-            )}
+            <Inline wrap gap="none" style={styles.choices}>
+              {choices.map(({ group, label }) => (
+                <Text key={group} size="label" color="muted">
+                  {t('orders.line.choice', { group, label })}
+                </Text>
+              ))}
+            </Inline>
           </Column>
           {trailing}
         </Inline>
@@ -48,3 +52,5 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
     </Inline>
   )
 }
+
+const styles = StyleSheet.create({ choices: { columnGap: space.md } })

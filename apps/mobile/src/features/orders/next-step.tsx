@@ -14,6 +14,16 @@ import { useOrderAction } from './use-order-action'
 /** No step can be undone, so the second half of a double tap must not land on the step after. */
 const DOUBLE_TAP_MS = 500
 
+let lastTap = { orderId: '', atMs: 0 }
+
+/** Nor on the next order, whose card slides into place when a list is filtered by stage. */
+function isMeant(orderId: string): boolean {
+  const atMs = Date.now()
+  if (orderId !== lastTap.orderId && atMs - lastTap.atMs < DOUBLE_TAP_MS) return false
+  lastTap = { orderId, atMs }
+  return true
+}
+
 const offlineRoutes = { received: routes.markOfflinePaid, returned: routes.markOfflineRefunded }
 
 /** A `small` button is one of many, in a list or a card, and leaves the accent to its screen. */
@@ -70,7 +80,7 @@ function AdvanceButton({ order, small, to }: Props & { to: OrderStatus }): React
         spokenLabel={small ? t('orders.step.spoken', { step, number }) : undefined}
         needsNetwork
         busy={advance.busy || justMoved}
-        onPress={() => advance.run({ id, body: { status: to } })}
+        onPress={() => isMeant(id) && advance.run({ id, body: { status: to } })}
       />
     </Column>
   )

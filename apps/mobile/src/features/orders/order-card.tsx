@@ -55,7 +55,7 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
           {first && <Picture item={first} />}
           <Column gap="none" grow>
             <Inline between align="flex-start">
-              <Text strong grow numberOfLines={1}>
+              <Text strong grow numberOfLines={2}>
                 {otherParty}
               </Text>
               <Text strong>{formatRupees(order.total)}</Text>

@@ -77,7 +77,6 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
           />
         )}
         <ChoiceChips
-          scroll
           label={t('orders.list.show')}
           choices={stages.map((value) => ({ value, label: t(`orders.list.stages.${value}`) }))}
           value={stage}
