@@ -72,6 +72,7 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
     )
   }
 
+  const latest = t('chat.messages.latest')
   const hasEarlier = oldest.seq > 1
   const top = earlier.isError ? (
     <Button
@@ -106,7 +107,11 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
         <View style={styles.jump}>
           <IconButton
             icon={ArrowDownIcon}
-            label={t('chat.messages.latest')}
+            label={
+              thread.unread
+                ? t('navigation.unread', { label: latest, count: thread.unread })
+                : latest
+            }
             count={thread.unread}
             onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
           />

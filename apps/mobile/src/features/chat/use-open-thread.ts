@@ -11,7 +11,7 @@ export type ChatSide = 'customer' | 'seller'
 
 export const chatsPaths = { customer: '/chats', seller: '/seller/chats' } as const
 
-export function useChatSide(): ChatSide {
+function useChatSide(): ChatSide {
   return useSide() === 'seller' ? 'seller' : 'customer'
 }
 

@@ -2,12 +2,14 @@ import { routes, type SupportCase } from '@printmarket/contract'
 import { movesFor } from '@printmarket/domain'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useAction } from '@/data/use-action'
 import { Button } from '@/ui/button'
 import { goBack } from '@/ui/go-back'
 import { Inline } from '@/ui/layout'
 import { ErrorNotice } from '@/ui/notice'
 import { toast } from '@/ui/toast'
+import { space } from '@/ui/tokens'
 import { CancelSheet } from './cancel-sheet'
 import { CreditSheet } from './credit-sheet'
 
@@ -23,17 +25,12 @@ export function CaseActions({ supportCase }: { supportCase: SupportCase }): Reac
       goBack('/support')
     },
   })
-  const each = { small: true, needsNetwork: true, kind: 'secondary' } as const
+  const each = { small: true, needsNetwork: true, kind: 'quiet' } as const
   return (
     <>
-      <Inline wrap align="flex-start">
+      <Inline wrap gap="none" align="flex-start" style={styles.actions}>
         {order && movesFor('support', order.status).length > 0 && (
-          <Button
-            {...each}
-            kind="danger"
-            label={t('support.cancel.action')}
-            onPress={() => setSheet('cancel')}
-          />
+          <Button {...each} label={t('support.cancel.action')} onPress={() => setSheet('cancel')} />
         )}
         <Button {...each} label={t('support.credit.action')} onPress={() => setSheet('credit')} />
         {thread.status === 'open' && (
@@ -51,3 +48,8 @@ export function CaseActions({ supportCase }: { supportCase: SupportCase }): Reac
     </>
   )
 }
+
+// The buttons' own padding stands in for the bar's, so that three fit on a small phone.
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -space.md, marginVertical: -space.xs },
+})

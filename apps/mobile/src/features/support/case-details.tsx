@@ -82,16 +82,15 @@ export function CaseDetails({ supportCase }: { supportCase: SupportCase }): Reac
                   <Row
                     key={index}
                     title={t(`support.case.kinds.${kind}`)}
-                    detail={
-                      providerRef
-                        ? t('support.case.reference', {
-                            when: formatMoment(at),
-                            reference: providerRef,
-                          })
-                        : formatMoment(at)
-                    }
+                    detail={formatMoment(at)}
                     trailing={<Amount of={amount} />}
-                  />
+                  >
+                    {providerRef ? (
+                      <Text size="caption" color="muted" selectable>
+                        {t('support.case.reference', { providerRef })}
+                      </Text>
+                    ) : null}
+                  </Row>
                 ))}
               </Rows>
             )}

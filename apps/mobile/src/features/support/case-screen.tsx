@@ -48,10 +48,14 @@ function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
       subtitle={order ? t('support.case.about', order) : undefined}
       back={INBOX}
       actions={thread.status === 'closed' && <Badge label={t('support.case.closed')} />}
-      bar={view === thread.id && <Composer threadId={thread.id} />}
+      bar={
+        <>
+          <CaseActions supportCase={supportCase} />
+          {view === thread.id && <Composer threadId={thread.id} />}
+        </>
+      }
     >
       <Column gap="sm" style={styles.above}>
-        <CaseActions supportCase={supportCase} />
         <ChoiceChips
           scroll
           label={t('support.case.views')}

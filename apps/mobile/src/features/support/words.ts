@@ -44,7 +44,7 @@ export const support = {
     noOrder: 'No order is linked to this thread.',
     payments: 'Payments',
     noPayments: 'No money has passed through the marketplace for this order.',
-    reference: '{{when}} · {{reference}}',
+    reference: 'Gateway reference {{providerRef}}',
     kinds: {
       topup: 'Top-up',
       payment: 'Payment',
