@@ -22,6 +22,9 @@ export type Piece = Fragment & { role: Role; isJoined: boolean }
 
 type Rule = [Role, (terms: Term[], fragment: Fragment) => number]
 
+const GOODS_IN_NAMES =
+  /^(?:cake|biryani|chai|tea|coffee|pizza|burger|juice|yoga|dance|music|hair|nail|beauty|fashion|spice|book|pet|car|bike|gift|flower|tattoo|fitness|dosa|momo)$/
+
 const isLedBy = ({ lead }: Fragment, sign: 'mine' | 'at'): boolean =>
   lead.some((term) => term[sign])
 
@@ -46,7 +49,9 @@ function describes(terms: Term[], fragment: Fragment): number {
   const capital = terms.findIndex(({ text }) => /^\p{Lu}\p{Ll}/u.test(text))
   if (capital > 0 && capital <= length && terms.length > capital + 1) return capital
   if (length === 0 || !next || datesLength(terms.slice(length)) > 0) return length
-  const isNameLike = !isLedBy(fragment, 'mine') && (next.street ?? next.key === 'by')
+  const isNameLike =
+    !isLedBy(fragment, 'mine') &&
+    (next.street ?? (next.key === 'by' && !/^\p{Ll}/u.test(terms[0]?.text ?? '')))
   if (isNameLike || (length === 1 && last?.shop && !isLedBy(fragment, 'mine') && !isGlue(next)))
     return 0
   if (isGlue(next) || next.landmark || (marksAddress(next) && !terms.slice(length).some(isEnding)))
@@ -82,6 +87,16 @@ function looseLength(terms: Term[], fragment: Fragment): number {
     : 0
 }
 
+/** "The Cake" and "Royal Biryani" wait for another word, as "Sharma Sweets" and "Om Store" do not. */
+function isUnfinished(name: Term[]): boolean {
+  const [first, last] = [name[0], name.at(-1)]
+  return (
+    Boolean(last?.trade) &&
+    !last?.shop &&
+    (first?.key === 'the' || GOODS_IN_NAMES.test(last?.key ?? ''))
+  )
+}
+
 /** In "X ka card" the name runs right up to the request, whatever its last word is. */
 function namedLength(terms: Term[], fragment: Fragment): number {
   if (terms[0] && isNumber(terms[0]) && terms.some((term) => term.street)) return 0
@@ -89,9 +104,8 @@ function namedLength(terms: Term[], fragment: Fragment): number {
   const last = terms[length]
   const isMarked =
     fragment.label === 'business' || (fragment.isSubject && !fragment.lead.some((term) => term.for))
-  return length > 0 && isMarked && last && length + 1 === terms.length && !marksAddress(last)
-    ? terms.length
-    : length
+  if (length === 0 || !last || length + 1 < terms.length || marksAddress(last)) return length
+  return isMarked || isUnfinished(terms.slice(0, length)) ? terms.length : length
 }
 
 /** "We deliver in Kothrud": the words before "in" are no part of the address. */

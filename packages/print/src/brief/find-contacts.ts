@@ -12,7 +12,7 @@ export function contactAt(mark: string, contacts: Contact[]): Contact | undefine
 
 /** Without "www", only these endings make a site: "sweets.call" and "B.Com" are none. */
 const BARE_SITE =
-  /^[^/]{2,}\.(?:com|in|org|net|co|io|biz|info|me|app|dev|ai|shop|store|online|site|studio|tech|xyz|edu|ee|ly)(?:\/|$)/i
+  /^[^/]{2,}\.(?:com|in|org|net|co|io|biz|info|me|app|dev|ai|shop|store|online|site|studio|tech|xyz|edu|ee|ly|cafe|clinic|art|design|life|club|fit|photo|events)(?:\/|$)/i
 
 function site(typed: string): string | undefined {
   if (!isLink(typed, 'url') || !(/^(?:https?:|www\.)/i.test(typed) || BARE_SITE.test(typed)))

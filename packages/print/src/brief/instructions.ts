@@ -67,6 +67,17 @@ function keptByName(before: Term[], run: Term[]): number {
   const words = leading(run, (term) => !isOrder(term) && !isGlue(term))
   if (name.length === 0) return 0
   if (run[words]?.of) return words
+  // "Nritya Kala", "Malabar Gold": the capital shows that this colour is part of the name.
+  const isProper = (term?: Term): boolean => /^\p{Lu}\p{Ll}/u.test(term?.text ?? '')
+  if (
+    words === 1 &&
+    !run[1]?.and &&
+    isProper(run[0]) &&
+    isProper(name.at(-1)) &&
+    (name.length === 1 || !name.some(isEnding)) &&
+    run[0]?.colour
+  )
+    return 1
   const isFullName = name.length > 1 && name.at(-1)?.surname
   const isShort =
     name.length < 3 &&

@@ -1,14 +1,21 @@
 import type { Piece } from './classify.ts'
 import { personLength } from './shapes.ts'
-import { isGlue, isNumber } from './terms.ts'
+import { isEnding, isGlue, isLook, isNumber, type Term } from './terms.ts'
 
 const isShort = ({ terms }: Piece, most: number): boolean => terms.length <= most
 const hasDigit = ({ terms }: Piece): boolean => terms.some(({ key }) => /\d/.test(key))
 const isOpen = ({ role }: Piece): boolean => role === 'loose' || role === 'named' || role === 'kind'
 
+/** "dark and moody": a word for the look, paired with one that the vocabulary lacks. */
+function isAboutLook(terms: Term[]): boolean {
+  const isPair =
+    terms.length === 3 && Boolean(terms[1]?.and) && !/^\p{Lu}/u.test(terms[2]?.text ?? '')
+  return isPair && terms.some(isLook) && !terms.some(isEnding)
+}
+
 /** Talk that the vocabulary only partly knows: "my son usually does this". */
 function isChatter({ terms, lead, quoted, isAside }: Piece): boolean {
-  if (isAside && !quoted) return true
+  if (!quoted && (isAside || isAboutLook(terms))) return true
   return (
     !quoted &&
     [...lead, ...terms].some(
@@ -24,6 +31,7 @@ function couldBeName(piece: Piece): boolean {
     role === 'loose' &&
     isShort(piece, 5) &&
     isPlain &&
+    !isAboutLook(terms) &&
     !terms.every((term) => isNumber(term) || isGlue(term))
   )
 }
@@ -47,6 +55,8 @@ function nameScore(piece: Piece, isFirst: boolean, before?: Piece): number {
     [isSubject, 1],
     [quoted, 1],
     [piece.isTopic, -1],
+    // "AC fridge cooler repair", after another name, lists the work done.
+    [!isFirst && piece.terms.length > 3 && piece.terms.at(-1)?.key.startsWith('repair'), -4],
     [
       /^\p{Lu}/u.test(piece.terms[0]?.text ?? '') && (before?.role === 'title' || before?.isTopic),
       1,

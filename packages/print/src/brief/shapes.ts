@@ -91,7 +91,16 @@ export function addressLength(terms: Term[]): number {
 export function titleLength(terms: Term[]): number {
   const span = terms.slice(
     0,
-    leading(terms, (term) => term.title ?? term.degree ?? term.rank ?? term.trade ?? term.and),
+    leading(
+      terms,
+      (term, index) =>
+        term.title ??
+        term.degree ??
+        term.rank ??
+        term.trade ??
+        term.and ??
+        (terms[index - 1]?.rank && terms[index + 1]?.title),
+    ),
   )
   const length = span.findLastIndex((term) => term.title ?? term.degree) + 1
   const next = terms[length]
@@ -142,6 +151,9 @@ export function businessLength(terms: Term[]): number {
     const next = terms[first + index + 1]
     // After "Tea Stall", another trade word is one of the goods.
     if (index > 0 && terms[first + index - 1]?.shop && !term.and && !isEnding(term)) return false
+    // "Aluminium & Glass Works".
+    const last = terms[first + index + 2]
+    if (term.and && next && isNameWord(next) && (last?.shop ?? last?.firm)) return true
     return (
       isEnding(term) ||
       (term.key.endsWith('ing') && !term.street && !term.offer && !term.when) ||

@@ -81,13 +81,33 @@ export function termsOf(text: string, contacts: Contact[] = []): Term[] {
   return recognise<Meaning>(tokenise(text).flatMap(withoutEnding), book).map(
     (term, index, all) => ({
       ...term,
-      ...(term.relative && all[index - 1]?.mine && { chatter: true }),
+      // "My father's" and "papa ki dukan" say whose shop it is.
+      ...(term.relative &&
+        (all[index - 1]?.mine ?? (all[index + 1]?.of && all[index + 2]?.shop)) && {
+          chatter: true,
+        }),
       // "No. 8" starts an address.
       ...(term.key === 'no' &&
         /^\d/.test(all[index + 1]?.key ?? '') && {
           not: undefined,
           reach: undefined,
           landmark: true,
+        }),
+      // "Buy 2 get 1 free" is no request.
+      ...(term.key === 'get' &&
+        all.slice(Math.max(0, index - 4), index).some(({ key }) => key === 'buy') && {
+          request: undefined,
+        }),
+      // "Plots" are for sale, and "plot 12" is an address.
+      ...(term.key === 'plots' && { landmark: undefined }),
+      ...(/^(?:nh|sh|chamber|flat|shop|gala|booth|ward)$/.test(term.key) &&
+        /^\d+[a-z]?$/.test(all[index + 1]?.key ?? '') &&
+        !all[index + 2]?.offer &&
+        !all[index - 1]?.trade && { landmark: true }),
+      ...(term.key === 'ca' &&
+        all[index + 1]?.shop && {
+          honorific: undefined,
+          trade: book.get('chartered accountant')?.trade,
         }),
       contact: contactAt(term.text, contacts),
       place:

@@ -6,7 +6,7 @@ const INSIDE = String.raw`['’/-]|(?<=\d)[.:](?=\d)|(?<=\d),(?=\d{2,3}\b)|(?<=(
 const TOKEN = new RegExp(String.raw`( *)(${LETTERS}(?:(?:${INSIDE})${LETTERS})*(?:/-)?|[^ ])`, 'gu')
 
 const ABBREVIATIONS = new Set(
-  entriesOf(`dr, mr, mrs, ms, smt, adv, er, prof, pt, prop, no, opp, nr, st, pvt, ltd, rs, ph, mob, mo, tel, est, estd, dist, sr, sec,
+  entriesOf(`dr, mr, mrs, ms, smt, adv, col, capt, maj, ar, er, prof, pt, prop, no, opp, nr, st, pvt, ltd, rs, ph, mob, mo, tel, est, estd, dist, sr, sec,
     डॉ, डा, पं, प्रो, मो, नं, रु, મો, ડૉ, ਡਾ, డా, ಡಾ, ഡോ`),
 )
 

@@ -5,6 +5,9 @@ import type { Contact } from './find-contacts.ts'
 import type { Trade } from './lexicon/trade.ts'
 import { textOf } from './phrases.ts'
 
+const GENERAL_TRADES =
+  /^(?:clinic|hospital|academy|classes|institute|school|cafe|restaurant|garage|boutique|studio|kitchen)$/
+
 const isLatin = (text: string): boolean => /[a-z]/i.test(text)
 
 function textsOf(pieces: Piece[], role: Piece['role']): string[] {
@@ -38,9 +41,13 @@ export function tradeIn(pieces: Piece[]): Trade | undefined {
       ),
     )
     .flatMap(({ terms }) =>
+      // A name ends in its trade, but "Dental Clinic" says more than "Clinic" and a list leads with the main one.
       terms.slice(
         terms.findLastIndex(
-          (term, index) => term.trade && !terms[index - 1]?.trade && !terms[index - 1]?.and,
+          (term, index) =>
+            term.trade &&
+            !terms[index - 1]?.and &&
+            !(terms[index - 1]?.trade && GENERAL_TRADES.test(term.key)),
         ),
       ),
     )

@@ -6,7 +6,15 @@ import { occasions, trades } from '../brief/lexicon/index.ts'
 import { listsOf, phrasebook, recognise, type Token } from '../brief/phrases.ts'
 import { tokenise } from '../brief/tokenise.ts'
 import { colourWords, moodWords } from '../brief/vocabulary/looks.ts'
-import { fieldWords, motifWords, partWords, smallWords, verbWords, wayWords } from './vocabulary.ts'
+import {
+  fieldWords,
+  motifWords,
+  partWords,
+  smallWords,
+  verbWords,
+  wayWords,
+  wordingWords,
+} from './vocabulary.ts'
 
 type Meaning = Record<keyof typeof smallWords, true> & {
   field: keyof Words
@@ -17,6 +25,7 @@ type Meaning = Record<keyof typeof smallWords, true> & {
   mood: Mood
   motif: string
   contact: Contact
+  wording: true
   /** Text that stood in quotes, to be printed as it is. */
   quoted: true
 }
@@ -45,7 +54,10 @@ const motifs: List[] = [
     .map((motif): List => [motif.replace(/-2$/, '').replaceAll('-', ' '), { motif }]),
   ...lexicon.map(({ names, motifs: [motif] }): List => [names, { motif }]),
 ]
-const book = new Map([...phrasebook(motifs), ...commandBook])
+const book = new Map([
+  ...phrasebook([...motifs, [wordingWords, { wording: true }]]),
+  ...commandBook,
+])
 
 const spellings = new MiniSearch<{ id: string }>({ fields: ['id'] })
 spellings.addAll(

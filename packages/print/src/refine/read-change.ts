@@ -40,6 +40,22 @@ function continues(clause: ChangeTerm[], part: ChangeTerm[]): boolean {
   return hasValue && !isNew && !/[.!?\n]/.test(part[0]?.text ?? '')
 }
 
+/** "Navy background with white text" and "white text on a navy base" each ask for two colours. */
+function partPairs(terms: ChangeTerm[]): ChangeTerm[] {
+  const isColoured = (side: ChangeTerm[]): boolean =>
+    side.some((term) => term.colour) &&
+    side.some((term) => term.field ?? (term.part !== 'colours' && term.part))
+  return terms.map((term, index) => {
+    const [before, after] = [
+      terms.slice(Math.max(0, index - 3), index),
+      terms.slice(index + 1, index + 4),
+    ]
+    const isBetween =
+      /^(?:with|on|pe|par)$/.test(term.key) && isColoured(before) && isColoured(after)
+    return isBetween ? { text: term.text, gap: term.gap, key: 'and', and: true } : term
+  })
+}
+
 function clausesOf(terms: ChangeTerm[]): ChangeTerm[][] {
   const parts: ChangeTerm[][] = []
   for (const [index, term] of terms.entries()) {
@@ -56,10 +72,24 @@ function clausesOf(terms: ChangeTerm[]): ChangeTerm[][] {
   return clauses.map((clause) => trimmed(clause, isBreak))
 }
 
+/** "Keep the layout" and "don't change the name" need no edit, since the rest stays anyway. */
+function asksToKeep(clause: ChangeTerm[]): boolean {
+  return (
+    clause.some((term) => term.keep) &&
+    isOnly(clause, (term) => term.keep ?? term.part ?? term.field ?? term.link)
+  )
+}
+
 /** In "remove the email and the QR code", the second clause borrows the verb of the first. */
 function withVerb(clause: ChangeTerm[], before: ChangeTerm[] = []): ChangeTerm[] {
   const isBare = isOnly(clause, (term) => term.part ?? term.field ?? term.contact)
-  return isBare ? [...before.filter((term) => term.verb ?? term.way), ...clause] : clause
+  if (isBare) return [...before.filter((term) => term.verb ?? term.way), ...clause]
+  // In "the name is too small, make it bigger", "it" is the name.
+  const isOfIt =
+    clause.some((term) => term.key === 'it') &&
+    clause.some((term) => term.way === 'bigger' || term.way === 'smaller') &&
+    !clause.some((term) => term.field ?? term.part)
+  return isOfIt ? [...before.filter((term) => term.field ?? term.part), ...clause] : clause
 }
 
 /**
@@ -67,7 +97,7 @@ function withVerb(clause: ChangeTerm[], before: ChangeTerm[] = []): ChangeTerm[]
  * pays for half a change.
  */
 export function readChange(text: string, words: Words): Edit[] | null {
-  const clauses = clausesOf(changeTermsOf(text))
+  const clauses = clausesOf(partPairs(changeTermsOf(text))).filter((clause) => !asksToKeep(clause))
   const edits: Edit[] = []
   let reworded = words
   for (const [index, typed] of clauses.entries()) {
@@ -87,5 +117,7 @@ export function readChange(text: string, words: Words): Edit[] | null {
     reworded = changed
   }
   if (reworded !== words) edits.push({ kind: 'words', words: withoutBlanks(reworded) })
-  return edits.length > 0 ? edits : null
+  // A complaint and its remedy ask for one step, not two.
+  const distinct = [...new Map(edits.map((edit) => [JSON.stringify(edit), edit])).values()]
+  return distinct.length > 0 ? distinct : null
 }

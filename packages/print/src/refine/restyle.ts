@@ -157,6 +157,8 @@ function wanted(terms: ChangeTerm[]): ChangeTerm[] {
 /** The edits of a clause about the look. None if it has a word that is not known. */
 export function restyle(terms: ChangeTerm[]): Edit[] {
   if (!terms.every((term) => isCommand(term) || term.motif)) return []
+  // "Keep it simple" asks for something, and "don't change to red" does not.
+  if (terms.some((term) => term.keep && !/^keep$|same$/.test(term.key))) return []
   const said = hear(wanted(terms))
   const isAboutWords = said.fields.length > 0 && !said.parts.has('qr')
   if (isAboutWords && (said.motif ?? said.verbs.has('remove'))) return []

@@ -38,6 +38,17 @@ const isClosing = (term: ChangeTerm): boolean =>
     term.key,
   )
 
+/** "Something catchy" and "in Hindi" say what the words should be like, and are not the words. */
+function describesWording(value: ChangeTerm[]): boolean {
+  const [first, second] = value
+  if (!first || first.quoted) return false
+  return (
+    /^(?:something|anything|kuch|koi|not|more|less)$/.test(first.key) ||
+    value.every((term) => term.wording ?? term.mood ?? isSmall(term)) ||
+    Boolean(first.key === 'in' && second?.wording)
+  )
+}
+
 function withContact(words: Words, { field, value }: Contact, isAdded: boolean): Words {
   if (field !== 'phones') return { ...words, [field]: value }
   const others = isAdded
@@ -175,6 +186,7 @@ const fieldThenValue: Reader = (terms, words) => {
   const isRemark =
     value.every(isCommand) ||
     value[0]?.too ||
+    describesWording(value) ||
     (command.some((term) => /^(?:is|should be|be)$/.test(term.key)) &&
       value.some((term) => term.way ?? term.instead))
   return isPlain && !isRemark ? withText(words, field, value, says(command, 'add')) : undefined

@@ -2,7 +2,7 @@ import type { Words } from '../brief/brief.ts'
 
 export const fieldWords: Record<keyof Words, string> = {
   business:
-    'name, business name, shop name, store name, company name, brand name, firm name, heading, headline, naam, dukan ka naam, नाम',
+    'name, rename, rename it, call it, business name, shop name, store name, company name, brand name, firm name, heading, headline, naam, dukan ka naam, नाम',
   person: 'person, owner, owner name, owners name, person name, proprietor, contact person, malik',
   title: 'title, designation, qualification, degree, job title',
   trade: 'trade, trade line, subtitle, subheading, category, occasion',
@@ -35,8 +35,8 @@ export const partWords = {
 
 /** Words that are a change by themselves. */
 export const wayWords = {
-  bigger:
-    'bigger, big, larger, large, enlarge, huge, prominent, stand out, readable, bada, badi, bade, bara, बड़ा, बड़े',
+  bigger: `bigger, big, larger, large, enlarge, huge, prominent, stand out, readable, bada, badi, bade, bara, बड़ा, बड़े,
+    not visible, not readable, hard to read, cant read, cannot read, more visible, dikh nahi raha`,
   smaller: 'smaller, small, tiny, shrink, chhota, chota, chhoti, choti, chhote, chote, छोटा',
   darker: 'darker, dark, darken, deeper, deep, gehra, gahra, गहरा',
   lighter:
@@ -52,8 +52,7 @@ export const verbWords = {
   add: 'add, include, put, insert, show, write, mention, also add, jodo, daalo, dalo, daal, dal, likho, likh, lagao, laga, जोड़ो, डालो, लिखो',
   remove: `remove, delete, drop, hide, erase, no, without, get rid of, take out, take off, dont want, dont need, do not want, dont show,
     hatao, hata, htao, nikalo, nikal, mitao, nahi chahiye, हटाओ, हटा`,
-  change: `change, replace, update, set, correct, fix, edit, swap, switch, another, different, other, new, something else, dont like,
-    badlo, badal, badal ke, badal kar, badalkar, dusra, doosra, dusri, alag, naya, koi aur, बदलो, बदल, दूसरा`,
+  change: `change, replace, update, set, correct, fix, edit, swap, switch, another, different, other, new, something else, dont like, kuch aur, badlo, badal, badal ke, badal kar, badalkar, dusra, doosra, dusri, alag, naya, koi aur, बदलो, बदल, दूसरा`,
   more: 'more, increase, extra, zyada, jyada, badhao, badha, ज्यादा',
   less: 'less, fewer, reduce, decrease, kam, ghatao, कम',
 }
@@ -61,6 +60,7 @@ export const verbWords = {
 export const smallWords = {
   /** Reverses a word: "too big" asks for smaller. */
   too: 'too, too much, too many, bahut',
+  keep: 'keep, same, the same, dont change, do not change, dont touch, as it is, rest, everything else, baaki, baki, mat badlo, rehne do',
   /** Comes between a field and its new value. */
   link: 'to, as, is, with, into, should be, should say, should read, say, says, be, :, =, -',
   instead: 'instead of, in place of, rather than, not',
@@ -74,6 +74,11 @@ export const smallWords = {
   /** Parts one clause from the next. */
   and: 'and, &, also, then, but, plus, aur, phir, और',
 }
+
+/** What no edit can do to words. A change that asks for it is refused, and is never printed. */
+export const wordingWords = `hindi, english, marathi, bengali, gujarati, punjabi, odia, tamil, telugu, kannada, malayalam, urdu,
+  capitals, capital letters, caps, uppercase, lowercase, italic, italics, underlined, shorter, longer, better, catchy, catchier,
+  top, bottom, back, front, up, down, visible, clear, clearer, missing, misspelt, misspelled, incorrect`
 
 /** Everyday names for icons. The lexicon's own motifs and trades are understood as well. */
 export const motifWords = {

@@ -7,7 +7,8 @@ export const signs = {
     merchant, स्टोअर्स, शॉप,
     practice,
     services, part, spare, কোম্পানি, कंपनी, ਕੰਪਨੀ, કંપની,
-    lessons`,
+    lessons,
+    cart, truck, counter, unit`,
   /** Ends a business's name. */
   firm: `traders, trading, enterprise, industries, agencies, associates, sons, brothers, bros, co, pvt, ltd, private limited, limited, llp, inc,
     corporation, group, solutions, systems, ventures, works, mart, emporium, house, home, hub, point, corner, zone, world, palace, gallery, collection,
@@ -16,8 +17,8 @@ export const signs = {
     டிரேடர்ஸ், பவன், ట్రేడర్స్, ಟ್ರೇಡರ್ಸ್, ಭವನ, ട്രേഡേഴ്സ്, ٹریڈرز, ہاؤس,
     communication, products, international, sales corporation, supplies, essentials, arts, mill, depot, villa, inn, residency,
     developers, architects, engineers, consultants, designers, advisors, advocates, photographers`,
-  honorific:
-    'dr, mr, mrs, ms, smt, adv, ca, er, prof, pt, pandit, डॉ, डा, पं, पंडित, ডাঃ, ડૉ, ਡਾ, டாக்டர், డా, ಡಾ, ഡോ, ڈاکٹر',
+  honorific: `dr, mr, mrs, ms, smt, adv, ca, er, prof, pt, pandit, डॉ, डा, पं, पंडित, ডাঃ, ડૉ, ਡਾ, டாக்டர், డా, ಡಾ, ഡോ, ڈاکٹر,
+    col, capt, maj, ar`,
   degree: `mbbs, md, bds, mds, bams, bhms, bpt, mpt, dnb, dgo, llb, llm, fca, aca, mba, phd, bcom, mcom, bsc, msc, btech, mtech, barch, ba, ms,
     bvsc, bums, dpharm, bpharm, dch, frcs, mrcp, cfa, bed`,
   title: `founder, cofounder, ceo, cto, director, managing director, manager, partner, executive, officer, head, president, secretary, engineer,
@@ -34,7 +35,7 @@ export const signs = {
     das, sen, bose, ghosh, roy, banerjee, chatterjee, mukherjee, mohanty, sahu, sinha, prasad, chaudhary, choudhary, thomas, joseph, george, dsouza, fernandes,
     शर्मा, वर्मा, गुप्ता, सिंह, कुमार, यादव, पाटील, जोशी, দাস, ঘোষ, પટેલ, શાહ, ਸਿੰਘ, ਕੌਰ, குமார், రెడ్డి, خان`,
   /** Starts an address. */
-  landmark: `near, nr, opp, opposite, behind, beside, next to, above, shop no, shop number, plot, flat no, house no, h no, door no, gali no, sector, sec, sco,
+  landmark: `near, nr, opp, opposite, behind, beside, next to, above, shop no, shop number, plot, plot no, flat no, house no, h no, door no, gali no, sector, sec, sco,
     village, dist, district, ground floor, first floor, second floor, 1st floor, 2nd floor, 3rd floor, सेक्टर, निकट, ग्राम, نزد,
     gala no, office no, room no, stall no, unit no`,
   /** Ends a part of an address. */
@@ -48,7 +49,8 @@ export const signs = {
     kunj, khand, wadi, pura, gunj, hills, heights, garh, basti, galli, chawl, bridge, depot road`,
   offer: `off, sale, offer, discount, free, buy, cashback, combo, dhamaka, chhoot, chhut, admission, admissions open, starting, starts, upto, up to, flat, rs,
     छूट, ऑफर, सेल, मुफ्त, फ्री, सूट, सवलत, ছাড়, অফার, ડિસ્કાઉન્ટ, ઓફર, ਛੋਟ, ରିହାତି, தள்ளுபடி, சலுகை, తగ్గింపు, ఆఫర్, ರಿಯಾಯಿತಿ, കിഴിവ്, ഓഫർ, رعایت,
-    rupees, rupaye, rupay, रुपये`,
+    rupees, rupaye, rupay, रुपये,
+    at your doorstep, doorstep service, home delivery`,
   month: `jan, january, feb, february, mar, march, apr, april, may, jun, june, jul, july, aug, august, sep, sept, september, oct, october, nov, november, dec, december,
     जनवरी, फरवरी, मार्च, अप्रैल, मई, जून, जुलाई, अगस्त, सितंबर, अक्टूबर, नवंबर, दिसंबर`,
   day: `monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat, weekend, daily, all days, रविवार, सोमवार, शनिवार`,
