@@ -15,14 +15,29 @@ function varied(ranking: DirectionId[]): DirectionId[] {
   return ranking.filter((id, index) => !isThird(id, index)).slice(0, CONCEPTS)
 }
 
-/** Four concepts in four art directions, best first. The same brief always gives the same four. */
-export function proposeDesigns({ words, qr, ...wishes }: Brief, format: Format): Design[] {
+/** The directions of a round: the best that no earlier round has shown, starting over when too few are left. */
+function directionsOfRound(ranking: DirectionId[], round: number): DirectionId[] {
+  let left = ranking
+  for (let past = 0; past < round; past++) {
+    const shown = varied(left)
+    left = left.filter((id) => !shown.includes(id))
+    if (varied(left).length < CONCEPTS) left = ranking
+  }
+  return varied(left)
+}
+
+/** Four concepts in four art directions, best first. Each `round` of one brief gives another four. */
+export function proposeDesigns(
+  { words, qr, ...wishes }: Brief,
+  format: Format,
+  round = 0,
+): Design[] {
   const seed = words.business ?? words.person ?? ''
   const palettes = palettesFor(wishes, seed)
   const motifs = wishes.suits.motifs.filter(isMotif)
   const designs: Design[] = []
-  for (const [index, template] of varied(directionsFor(wishes, seed)).entries()) {
-    const palette = palettes[index % palettes.length]
+  for (const [index, template] of directionsOfRound(directionsFor(wishes, seed), round).entries()) {
+    const palette = palettes[(index + round) % palettes.length]
     const motif = motifs[index === 2 ? 1 : 0] ?? motifs[0] ?? INITIALS
     const fonts = fontsFor(
       template,
