@@ -13,17 +13,29 @@ import { because, type Problem, sayProblem } from './words/index.ts'
 // oxlint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/u
 
-/** Trimmed text that may be empty. */
+/** Trimmed text that may be empty, as it is if nothing in it can be seen. */
 export function freeText(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite((text) => (/[^\s\u200b-\u200f\u2060]/.test(text) ? text.trim() : ''))
     .max(maxLength)
     .refine((text) => !UNPRINTABLE.test(text), because('unprintable'))
 }
 
 export function requiredText(maxLength: number): z.ZodString {
   return freeText(maxLength).min(1)
+}
+
+/** A name or a label: one line, without the marks that would turn the text after it around. */
+export function nameText(maxLength: number): z.ZodString {
+  return freeText(maxLength)
+    .overwrite((text) =>
+      text
+        .replace(/[\u202a-\u202e\u2066-\u2069]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
+    .min(1)
 }
 
 /** The id of a record, or of a catalogue entry. */

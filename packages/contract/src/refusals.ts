@@ -48,6 +48,7 @@ export const refusalStatuses = {
   support_role_required: 403,
   read_only_thread: 403,
   own_case: 403,
+  account_gone: 409,
   daily_credit_cap: 409,
   earnings_too_low: 409,
   active_orders: 409,

@@ -19,6 +19,8 @@ test.each([
   ['₹ 1200.50', 120_050],
   ['Rs. 2/-', 200],
   ['rs2', 200],
+  ['Rs.50', 5000],
+  ['₹ -50', -5000],
   ['१,२००', 120_000],
   ['௫௦', 5000],
   ['1,00,000', 10_000_000],
@@ -35,12 +37,26 @@ test.each([
   expect(parseRupees(typed)).toBe(paise)
 })
 
-test.each(['', '₹', '12,50', '1.200', '1.234', '1.2.3', '1e3', '2k', '10-20', '9'.repeat(20)])(
-  '"%s" is not guessed at',
-  (typed) => {
-    expect(parseRupees(typed)).toBeNull()
-  },
-)
+test.each([
+  '',
+  '₹',
+  '12,50',
+  '1.200',
+  '1.234',
+  '1.2.3',
+  '1e3',
+  '2k',
+  '₹.50/-',
+  'INR.50',
+  '2rs50',
+  '2/-50',
+  'Rs-50',
+  '-₹ -5',
+  '10-20',
+  '9'.repeat(20),
+])('"%s" is not guessed at', (typed) => {
+  expect(parseRupees(typed)).toBeNull()
+})
 
 test('any amount that is shown reads back as itself', async () => {
   await fc.assert(

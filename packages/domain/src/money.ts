@@ -14,17 +14,19 @@ export function formatRupees(amount: Paise, { short = false }: { short?: boolean
   return `${amount < 0 ? '-' : ''}₹${rupees}${decimals}`
 }
 
-const CURRENCY = /₹|rupees?|rs\.?|re\.?|inr|रुपये|रुपए|रु\.?|रू\.?/i
+const CURRENCY = '(?:₹|rupees?|inr|रुपये|रुपए|(?:rs|re|रु|रू)\\.?)'
+/** A mark, a sign and a figure. "₹.50" and "Rs-50" are left out: each is written for two different amounts. */
+const RUPEES = new RegExp(
+  String.raw`^([+-]?) ?(?:${CURRENCY}(?!-)(?! ?\.) ?([+-]?))? ?([\d.,][\d., ]*?) ?(?:/[-=]?)? ?${CURRENCY}? ?(?:only\.?)?$`,
+  'i',
+)
 
 /** Reads rupees as people type them: "1,200", "₹ 1200.50", "Rs. 2/-", "-५०". Null if unclear. */
 export function parseRupees(text: string): Paise | null {
-  const signed = plainDigits(text)
-    .replace(/only\.?$/i, '')
-    .replace(/\/[-=]/, '')
-    .replace(CURRENCY, '')
-    .trim()
-  const paise = parseScaled(signed.replace(/^[+-]/, ''), 2)
-  return paise && signed.startsWith('-') ? -paise : paise
+  const [, before = '', after = '', figure = ''] =
+    RUPEES.exec(plainDigits(text).replace(/\s+/g, ' ')) ?? []
+  const paise = before && after ? null : parseScaled(figure, 2)
+  return paise && before + after === '-' ? -paise : paise
 }
 
 /** amount × count × basisPoints ÷ 10,000, exactly, rounded half up once. */

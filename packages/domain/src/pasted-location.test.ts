@@ -25,6 +25,8 @@ test.each([
 test.each([
   ['https://maps.app.goo.gl/AbCdEf', 'short_link'],
   ['12, 4th Cross, Koramangala', 'no_coordinates'],
+  ['geo:0,0?q=Sri+Ganesh+Printers', 'no_coordinates'],
+  ['https://www.google.com/maps/dir/12.93,77.62/13.19,77.70/@13.06,77.55,12z', 'no_coordinates'],
   ['12,97', 'no_coordinates'],
   ['120.5, 77.1', 'off_the_map'],
 ])('%s is refused as %s', (pasted, problem) => {

@@ -16,9 +16,10 @@ const LINK_FORMS = [
   `[?&](?:q|query|ll|coordinate|destination|daddr)=(?:loc:)?${PAIR}`,
   `/(?:place|search)/${PAIR}`,
   `geo:${PAIR}`,
-  `@${PAIR}`,
+  // A route's camera hangs somewhere between its ends.
+  `^(?!.*/dir/).*?@${PAIR}`,
   String.raw`#map=\d+/${DECIMAL}/${DECIMAL}`,
-].map((form) => new RegExp(form))
+].map((form) => new RegExp(form, 's'))
 
 const SHORT_LINK = /goo\.gl\/|g\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|osm\.org\/go\//
 
@@ -51,7 +52,9 @@ function fromCoordinates(text: string): Point | null {
 export function parsePastedLocation(pasted: string): PastedLocation {
   const text = plainDigits(pasted.slice(0, LONGEST_PASTE))
   const point = fromLink(text) ?? fromCoordinates(text)
-  if (!point) return { problem: SHORT_LINK.test(text) ? 'short_link' : 'no_coordinates' }
+  // A link to a place known only by name carries 0,0.
+  if (!point || (point.lat === 0 && point.lng === 0))
+    return { problem: SHORT_LINK.test(text) ? 'short_link' : 'no_coordinates' }
   const onEarth = Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180
   return onEarth ? { point } : { problem: 'off_the_map' }
 }

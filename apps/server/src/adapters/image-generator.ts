@@ -1,6 +1,6 @@
 import { type Refusal, refusal } from '@printmarket/contract'
-import type { Design, Format, Picture } from '@printmarket/print'
-import type { Concept, Problem } from '../platform/workers/design-tasks.ts'
+import type { Design, Picture } from '@printmarket/print'
+import type { Concept, DesignRequest, Problem } from '../platform/workers/design-tasks.ts'
 import type { Workers } from '../platform/workers/pool.ts'
 
 export const GENERATION_TIMEOUT_MS = 90_000
@@ -10,7 +10,7 @@ export type Commission = { userId: string; picture?: Picture }
 
 /** Whatever makes designs. A refusal says what the customer can change; any other error is a fault. */
 export type ImageGenerator = {
-  generate(prompt: string, format: Format, commission: Commission): Promise<Concept[]>
+  generate(request: DesignRequest, commission: Commission): Promise<Concept[]>
   refine(design: Design, change: string, commission: Commission): Promise<Concept>
   /** Draws a design whose words, size or picture have been set directly. */
   draw(design: Design, commission: Commission): Promise<Concept>
@@ -41,8 +41,8 @@ export async function orRefuse<Result extends object>(
 export function localGenerator(workers: Workers): ImageGenerator {
   const ms = GENERATION_TIMEOUT_MS
   return {
-    generate: (prompt, format, { picture }) =>
-      orRefuse(workers.run('generateConcepts', [prompt, format, { picture }], ms)),
+    generate: (request, { picture }) =>
+      orRefuse(workers.run('generateConcepts', [request, { picture }], ms)),
     refine: (design, change, { picture }) =>
       orRefuse(workers.run('refineConcept', [design, change, { picture }], ms)),
     draw: (design, { picture }) => orRefuse(workers.run('drawConcept', [design, { picture }], ms)),

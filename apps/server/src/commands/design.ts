@@ -41,8 +41,11 @@ export async function design({
 
   const concepts = await orRefuse(
     generateConcepts(
-      prompt,
-      { categoryId: product.categoryId, productId, size: product.piece.size },
+      {
+        prompt,
+        format: { categoryId: product.categoryId, productId, size: product.piece.size },
+        round: 0,
+      },
       rendering,
     ),
   )

@@ -9,13 +9,16 @@ const RETRY_MS = 500
 /** User ids, `shop:ID` for whoever owns a shop, and `support` for every agent. */
 export type Audience = string[]
 
+export type LiveNotice = {
+  kind: 'live'
+  to: Audience
+  except?: Audience
+  event: Exclude<LiveEvent, { type: 'message' }> | { type: 'message'; id: string }
+}
+
 /** What one process tells the others. Ids only: a message would not fit in a NOTIFY. */
 export type Notice =
-  | {
-      kind: 'live'
-      to: Audience
-      event: Exclude<LiveEvent, { type: 'message' }> | { type: 'message'; id: string }
-    }
+  | LiveNotice
   /** A token, or every token of a person, has stopped working or now means something else. */
   | { kind: 'recheck'; tokenHash?: string; userId?: string }
   | { kind: 'wake'; job: string }

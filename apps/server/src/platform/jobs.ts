@@ -49,6 +49,10 @@ export async function startJobs(
   })
   boss.on('error', onError)
   await (engine === 'postgres' ? inTurn(pool, () => boss.start()) : boss.start())
+  const wakers = new Map<string, () => Promise<void>>()
+  events.on('notice', (notice) => {
+    if (notice.kind === 'wake') void wakers.get(notice.job)?.()
+  })
   for (const { name, cron, run } of jobs) {
     await boss.createQueue(name, { policy: 'short', retryLimit: 0, deleteAfterSeconds: 3600 })
     await boss.schedule(name, cron)
@@ -57,9 +61,7 @@ export async function startJobs(
     )
     const wake = (): Promise<void> =>
       boss.send(name).then(() => boss.notifyWorker(workerId), onError)
-    events.on('notice', (notice) => {
-      if (notice.kind === 'wake' && notice.job === name) void wake()
-    })
+    wakers.set(name, wake)
     // Deadlines may have passed while nothing was running.
     await wake()
   }

@@ -1,6 +1,6 @@
 import { plainDigits } from '@printmarket/domain'
 import { z } from 'zod'
-import { id, lat, lng, phone, requiredText } from '../fields.ts'
+import { id, lat, lng, phone, nameText } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
@@ -18,7 +18,7 @@ const user = z.object({
 })
 export type User = z.infer<typeof user>
 
-export const profileInput = z.object({ role: chosenRole, name: requiredText(80), phone })
+export const profileInput = z.object({ role: chosenRole, name: nameText(80), phone })
 
 const postcode = z
   .string()
@@ -26,9 +26,9 @@ const postcode = z
   .transform((text) => plainDigits(text).replace(/[\s-]/g, ''))
 
 export const addressInput = z.object({
-  label: requiredText(40),
-  line: requiredText(200),
-  city: requiredText(80),
+  label: nameText(40),
+  line: nameText(200),
+  city: nameText(80),
   postcode: postcode.pipe(z.string().regex(/^[1-9]\d{5}$/, because('postcode'))),
   lat,
   lng,

@@ -1,6 +1,6 @@
 import { limits } from '@printmarket/domain'
 import { z } from 'zod'
-import { id, instant, requiredText } from '../fields.ts'
+import { id, instant, nameText } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 
@@ -30,7 +30,7 @@ export const artwork = artworkCard.extend({
 })
 export type Artwork = z.input<typeof artwork>
 
-export const artworkTitle = z.object({ title: requiredText(80) })
+export const artworkTitle = z.object({ title: nameText(80) })
 
 export const artworkRoutes = {
   uploadArtwork: {

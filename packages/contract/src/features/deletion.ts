@@ -7,7 +7,12 @@ export const deletionInput = z.object({
 })
 
 /** `owed` is the wallet and the shop's unpaid earnings, which the operator repays by hand. */
-const consequences = z.object({ activeOrders: z.array(z.string()), owed: paise })
+const consequences = z.object({
+  activeOrders: z.array(z.string()),
+  owed: paise,
+  /** Offline payments that shops have yet to return, which is between the person and those shops. */
+  dueFromShops: paise,
+})
 
 export const deletionRoutes = {
   previewDeletion: {

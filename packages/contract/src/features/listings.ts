@@ -5,7 +5,7 @@ import {
   multiplierBasisPoints,
 } from '@printmarket/domain'
 import { z } from 'zod'
-import { amountBetween, distinctBy, id, paise, requiredText } from '../fields.ts'
+import { amountBetween, distinctBy, id, paise, nameText } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
@@ -15,13 +15,13 @@ import { shop } from './shops.ts'
 /** A choice or group keeps its id through an edit if it is sent back, or if its name is unchanged. */
 export const choiceInput = choiceFacts.extend({
   id: id.optional(),
-  label: requiredText(60),
+  label: nameText(60),
   priceDelta: amountBetween(-limits.piecePrice, limits.piecePrice),
 })
 
 export const optionGroupInput = z.object({
   id: id.optional(),
-  name: requiredText(40),
+  name: nameText(40),
   choices: z
     .array(choiceInput)
     .min(1)

@@ -1,12 +1,12 @@
 import { deliveryMethods, limits } from '@printmarket/domain'
 import { z } from 'zod'
-import { distinctBy, freeText, id, lat, lng, requiredText } from '../fields.ts'
+import { distinctBy, freeText, id, lat, lng, nameText } from '../fields.ts'
 import type { Route } from '../route.ts'
 
 export const deliveryMethod = z.enum(deliveryMethods)
 
 export const shopInput = z.object({
-  shopName: requiredText(80),
+  shopName: nameText(80),
   lat,
   lng,
   radiusKm: z.int().min(1).max(limits.radiusKm),

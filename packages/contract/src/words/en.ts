@@ -53,10 +53,12 @@ const refusals = {
   support_role_required: 'Only support agents can do that.',
   read_only_thread: 'You can read this chat, but not write in it.',
   own_case: 'This concerns your own wallet, order or shop. Leave it to another agent.',
+  account_gone: 'This person has deleted their account.',
   daily_credit_cap: 'You can credit {{left, rupees}} more in this 24 hours.',
   earnings_too_low:
     'The shop has {{chargeable, rupees}} of unpaid earnings on this order to charge.',
-  active_orders: 'Your account cannot be deleted while an order is active: {{list}}.',
+  active_orders:
+    'Your account cannot be deleted while an order is active or you owe its refund: {{list}}.',
   try_again: 'We could not do that just now. Please try again.',
   server_fault: 'Something went wrong on our side. Please try again.',
 } satisfies Record<RefusalCode, string>

@@ -18,7 +18,11 @@ const formats: Record<string, UploadFormat> = { pdf: 'pdf', png: 'png', apng: 'p
 export async function inspectUpload(bytes: Uint8Array): Promise<Inspected | UploadProblem> {
   if (bytes.length === 0) return 'empty'
   const extension = (await fileTypeFromBuffer(bytes))?.ext ?? ''
-  const format = formats[extension]
+  // Readers accept a PDF whose header comes anywhere in its first kilobyte, and some writers rely on that.
+  const format =
+    !extension && Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-')
+      ? 'pdf'
+      : formats[extension]
   if (!format) return extension === 'heic' ? 'heic' : 'wrong_type'
 
   const opened = format === 'pdf' ? await openPdf(bytes) : await openImage(bytes)

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test } from '@jest/globals'
 import { fitInside, suitsSize } from './shape'
 
 const card = { widthMm: 89, heightMm: 51 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test } from '@jest/globals'
 import { followFingers, keptInFrame, MOST_ZOOM, WHOLE, zoomedBy } from './zoom'
 
 const at = (pageX: number, pageY = 0) => ({ pageX, pageY })

@@ -22,7 +22,11 @@ import { toast } from '@/ui/toast'
 import { useAccountPath } from '../navigation/sides'
 import { DownloadData } from './download-data'
 
-function Consequences({ activeOrders, owed }: ReplyOf<typeof routes.previewDeletion>): ReactNode {
+function Consequences({
+  activeOrders,
+  owed,
+  dueFromShops,
+}: ReplyOf<typeof routes.previewDeletion>): ReactNode {
   const { t } = useTranslation()
   const { shopId } = useMe()
   const count = activeOrders.length
@@ -45,6 +49,9 @@ function Consequences({ activeOrders, owed }: ReplyOf<typeof routes.previewDelet
             />
           )}
         </Column>
+      )}
+      {dueFromShops > 0 && (
+        <Notice tone="amber" text={t('deletion.dueFromShops', { dueFromShops })} />
       )}
       <Section title={t('deletion.effects')}>
         <Rows>

@@ -3,9 +3,12 @@ export const deletion = {
   rowDetail: 'Or download a copy of your data',
   blockedTitle_one: 'An order is still active',
   blockedTitle_other: '{{count}} orders are still active',
-  blocked: '{{list}} must be delivered or cancelled before you can delete your account.',
+  blocked:
+    '{{list}} must be delivered, or cancelled and refunded, before you can delete your account.',
   owedTitle: '{{owed, rupees}} will be repaid to you',
   owed: 'We repay it by hand, and keep your phone number for up to 30 days to reach you about it.',
+  dueFromShops:
+    'Shops still owe you {{dueFromShops, rupees}} for cancelled orders. Collect it first: they will lose your number.',
   effects: 'What happens',
   erased: 'Your details are erased',
   erasedDetail: 'Your name, phone number, addresses, artwork and messages.',

@@ -49,11 +49,6 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
     if (failNext && canAfford) sabotage.mutate({}, { onSuccess: () => work.start({ body }) })
     else work.start({ body })
   })
-  const [productId, prompt] = useWatch({ control: form.control, name: ['productId', 'prompt'] })
-  const isRepeat =
-    job.data?.status === 'succeeded' &&
-    job.data.productId === productId &&
-    job.data.prompt === prompt.trim()
   const busy = work.busy || sabotage.isPending
   const retry = (
     <Button
@@ -85,7 +80,7 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
             <Column gap="none" grow>
               <Text strong>{t('subscriptions.credits', { count: creditCosts.generate })}</Text>
               <Text size="caption" color="muted">
-                {t(isRepeat ? 'designs.sameAgain' : 'designs.gives')}
+                {t('designs.gives')}
               </Text>
             </Column>
             <Button

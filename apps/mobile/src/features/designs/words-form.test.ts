@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test } from '@jest/globals'
 import { wordsAsTyped, wordsForm } from './words-form'
 
 test('words come back from the form as they went in', () => {

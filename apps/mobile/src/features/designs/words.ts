@@ -68,7 +68,6 @@ export const designs = {
   },
   generate: 'Generate',
   gives: 'For four concepts',
-  sameAgain: 'Same words, same concepts',
   making: 'Making your concepts',
   failed: 'The design could not be made',
   concepts: {

@@ -1,5 +1,5 @@
+import { expect, test } from '@jest/globals'
 import { standardProducts } from '@printmarket/domain'
-import { expect, test } from 'vitest'
 import { factsForm } from './choice-facts'
 import { listingAsTyped, listingForm } from './listing-form'
 import { priceRows, readPriceList } from './price-preview'

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test } from '@jest/globals'
 import { plansToBuy, plansToFollow, standingOf } from './standing'
 
 const pro = { plan: 'pro', nextPlan: 'pro', status: 'active' } as const

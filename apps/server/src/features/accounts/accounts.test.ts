@@ -47,6 +47,13 @@ test('the phone number 12345 is refused by name, and changes nothing', async () 
   expect(await person.call(routes.getProfile)).toEqual(person.user)
 })
 
+test('a name is one visible line', async () => {
+  const person = await newPerson(origin, 'customer')
+  const rename = (name) => person.call(routes.updateProfile, { body: { name } })
+  expect(await rename('\u202eAsha\n Rao')).toMatchObject({ name: 'Asha Rao' })
+  await expect(rename('\u200b')).rejects.toMatchObject({ status: 400 })
+})
+
 test('an account can take the seller role too, but never the support role', async () => {
   const person = await newPerson(origin, 'customer')
   for (const role of ['seller', 'seller', 'customer'] as const)

@@ -2,7 +2,17 @@ import type { Row, Trx } from '../../platform/database/index.ts'
 import { publish } from '../../platform/events.ts'
 import type { PersonalData } from '../../platform/personal-data.ts'
 
-/** Parts a locked account from its Google id, which ends every session and closes every socket. */
+/** The strongest lock, taken before anything else: work that so much as refers to the person goes first or waits. */
+export function seizeAccount(trx: Trx, id: string): Promise<Row<'users'>> {
+  return trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow()
+}
+
+/** Parts a seized account from its Google id, which ends every session and closes every socket. */
 export async function closeAccount(trx: Trx, { id, googleSub }: Row<'users'>): Promise<void> {
   await trx.deleteFrom('sessions').where('googleSub', '=', googleSub).execute()
   await trx.updateTable('users').set({ googleSub: null, roles: [] }).where('id', '=', id).execute()

@@ -102,13 +102,21 @@ test.each([
   ['file_damaged', async () => half(await cardPdf())],
   ['file_damaged', async () => half(await photo(400, 400).jpeg().toBuffer())],
   ['file_damaged', async () => half(await photo(400, 400).png().toBuffer())],
-  ['file_too_large', () => padded(limits.artworkBytes + 1)],
+  ...[1, 100, 5000, 60_000].map(
+    (over) => ['file_too_large', () => padded(limits.artworkBytes + over)] as const,
+  ),
 ])('a bad file named card.jpg is refused as %s, and nothing is kept', async (code, make) => {
   const person = await newCustomer(origin)
   await expect(upload(person, await make(), 'card.jpg')).rejects.toMatchObject({ code })
   expect(
     await ctx.db.selectFrom('files').select('id').where('ownerId', '=', person.user.id).execute(),
   ).toEqual([])
+})
+
+test('a PDF that starts with a blank line is still a PDF', async () => {
+  expect(
+    await upload(customer, Buffer.concat([Buffer.from('\r\n'), await cardPdf()])),
+  ).toMatchObject({ format: 'pdf' })
 })
 
 test('a file of exactly 20 MB is accepted', async () => {

@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import type { Concept } from '../../platform/workers/design-tasks.ts'
 import { findProduct } from '../catalogue/index.ts'
-import { readFile, recordFiles, writeFile } from '../files/index.ts'
+import { readFile, recordFiles, type StoredFile, writeFile } from '../files/index.ts'
 import { type Artwork, artworkColumns } from './library.ts'
 import { titleFrom } from './title.ts'
 
@@ -50,12 +50,12 @@ export async function commissionOf(
   }
 }
 
-/** Writes a concept's pictures to disk. Gives the function that records it, for a transaction to call. */
+/** Writes a concept's pictures to disk. `record` then makes it an artwork, in a transaction. */
 export async function stageConcept(
   ctx: Context,
   { picture, ...origin }: Origin,
   { design, sides, aspect, needsName, leftOut }: Concept,
-): Promise<(trx: Trx) => Promise<Artwork>> {
+): Promise<{ files: StoredFile[]; record: (trx: Trx) => Promise<Artwork> }> {
   const id = newId()
   const files = await Promise.all(
     sides
@@ -81,7 +81,7 @@ export async function stageConcept(
     backThumbnailId,
     backPreviewId,
   }
-  return async (trx) => {
+  async function record(trx: Trx): Promise<Artwork> {
     await recordFiles(trx, files)
     return trx
       .insertInto('artworks')
@@ -98,6 +98,7 @@ export async function stageConcept(
       .returning(artworkColumns)
       .executeTakeFirstOrThrow()
   }
+  return { files, record }
 }
 
 /** A new version of a design, drawn from a changed recipe, at no cost in credits. */
@@ -109,5 +110,5 @@ export async function redraw(
   const { design, picture } = { ...parent.recipe, ...change }
   const origin = { userId: parent.userId, picture, parentId: parent.id, prompt: '' }
   const concept = await ctx.imageGenerator.draw(design, await commissionOf(ctx, origin))
-  return inTransaction(ctx.db, await stageConcept(ctx, origin, concept))
+  return inTransaction(ctx.db, (await stageConcept(ctx, origin, concept)).record)
 }

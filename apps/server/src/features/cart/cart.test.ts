@@ -78,6 +78,10 @@ test.each([
     'minimum has risen',
     (id: string) => [routes.updateListing, { id, body: { minQty: 1000 } }] as const,
   ],
+  [
+    'listing is now another product',
+    (id: string) => [routes.updateListing, { id, body: { productId: 'sticker' } }] as const,
+  ],
   ['shop has paused', () => [routes.updateShop, { body: { paused: true } }] as const],
 ])('a line whose %s blocks checkout until it is removed', async (_, change) => {
   const [seller, other, customer] = [

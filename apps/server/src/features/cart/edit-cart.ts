@@ -19,19 +19,20 @@ type Saved = { id: string; total: Paise }
 async function prepareLine(
   ctx: Context,
   caller: Caller,
-  line: Line,
+  given: Omit<Line, 'productId'> & Partial<Line>,
 ): Promise<{ line: Line; total: Paise }> {
   const offer = await ctx.db
     .selectFrom('listings')
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(offerColumns)
-    .where('listings.id', '=', line.listingId)
+    .where('listings.id', '=', given.listingId)
     .executeTakeFirstOrThrow(notFound)
   if (offer.shopId === caller.shopId) throw refusal('own_shop')
+  const line = { productId: offer.offeredId, ...given }
   const { item, problem } = priceLine(ctx.catalogue, line, offer, new Map())
   if (problem) throw problem
 
-  const product = findProduct(ctx.catalogue, offer.productId)
+  const product = findProduct(ctx.catalogue, line.productId)
   // With a file of its own for the back, each of the two is one side.
   const piece = line.backArtworkId ? { ...item.piece, sides: 1 as const } : item.piece
   const artworkId =
@@ -106,14 +107,17 @@ export async function removeCartItem(ctx: Context, caller: Caller, id: string): 
 
 /** Puts back the lines of orders that were never paid, even into a full cart. */
 export function returnToCart(trx: Trx, userId: string, items: OrderItem[]): Promise<void> {
-  const lines = items.map(({ id, listingId, options, qty, notes, artwork, backArtwork }) => ({
-    id,
-    listingId,
-    options,
-    qty,
-    notes,
-    artworkId: artwork?.id ?? null,
-    backArtworkId: backArtwork?.id ?? null,
-  }))
+  const lines = items.map(
+    ({ id, listingId, productId, options, qty, notes, artwork, backArtwork }) => ({
+      id,
+      listingId,
+      productId,
+      options,
+      qty,
+      notes,
+      artworkId: artwork?.id ?? null,
+      backArtworkId: backArtwork?.id ?? null,
+    }),
+  )
   return insertLines(trx, userId, lines)
 }

@@ -17,7 +17,10 @@ import type { Row } from '../../platform/database/index.ts'
 import { type Catalogue, findProduct } from '../catalogue/index.ts'
 
 export type Line = Omit<Row<'cartItems'>, 'userId'>
-export type Offer = Omit<Row<'listings'>, 'id' | 'deleted'> & { paused: boolean }
+export type Offer = Omit<Row<'listings'>, 'id' | 'productId' | 'deleted'> & {
+  offeredId: string
+  paused: boolean
+}
 
 export type PricedLine = {
   item: OrderItem
@@ -29,7 +32,7 @@ export type PricedLine = {
 
 export const offerColumns = [
   'shopId',
-  'productId',
+  'listings.productId as offeredId',
   'basePrice',
   'minQty',
   'turnaroundDays',
@@ -46,14 +49,15 @@ export function priceLine(
   offer: Offer,
   artworks: Map<string, ArtworkCard>,
 ): PricedLine {
-  const product = findProduct(catalogue, offer.productId)
+  const product = findProduct(catalogue, line.productId)
   const chosen = resolveOptions(offer.optionGroups, line.options)
   const choices = (chosen ?? []).map(({ choice }) => choice)
   const piece = pieceWith(product.piece, choices)
   const total = lineTotal(offer, choices, line.qty)
 
   function findProblem(): Refusal | null {
-    if (!offer.active || offer.paused) return refusal('unavailable')
+    if (!offer.active || offer.paused || offer.offeredId !== line.productId)
+      return refusal('unavailable')
     if (!chosen) return invalidField('options', 'options')
     if (line.qty < offer.minQty) return invalidField('qty', 'min_qty', { limit: offer.minQty })
     if (total > limits.lineTotal)

@@ -1,4 +1,4 @@
-export { findThread, lockThread, type ThreadRow } from './access.ts'
+export { findThread, lockThread, readableBy, type ThreadRow } from './access.ts'
 export { chatData } from './personal-data.ts'
 export { findMessage, loadMessage } from './read-messages.ts'
 export { chatEndpoints } from './routes.ts'

@@ -1,13 +1,12 @@
-import { type messageInput, refusal, say } from '@printmarket/contract'
+import { type messageInput, refusal, say, type Side } from '@printmarket/contract'
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { type Db, inTransaction, type Row, type Trx } from '../../platform/database/index.ts'
-import { publish } from '../../platform/events.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { notify } from '../notifications/index.ts'
-import { audienceOf, lockThread, sideOf, type ThreadRow } from './access.ts'
+import { announce, lockThread, sideOf, type ThreadRow } from './access.ts'
 import { type Message, selectMessages, toMessage } from './read-messages.ts'
 
 const PUSHED_LENGTH = 180
@@ -21,6 +20,24 @@ async function aspectOf(trx: Trx, caller: Caller, imageId: string): Promise<numb
       .where('ownerId', '=', caller.id)
       .executeTakeFirstOrThrow(notFound)
   ).aspect
+}
+
+async function otherSideHasLeft(
+  trx: Trx,
+  { openerId, shopId }: ThreadRow,
+  side: Side,
+): Promise<boolean> {
+  const other =
+    side === 'responder'
+      ? openerId
+      : trx.selectFrom('shops').select('userId').where('id', '=', shopId)
+  return (
+    (await trx
+      .selectFrom('deletions')
+      .select('userId')
+      .where('userId', '=', other)
+      .executeTakeFirst()) !== undefined
+  )
 }
 
 async function pushToOtherSide(
@@ -73,6 +90,8 @@ export function sendMessage(
       .executeTakeFirst()
     if (sentBefore) return toMessage(sentBefore)
 
+    if (await otherSideHasLeft(trx, thread, side)) throw refusal('account_gone')
+
     const imageAspect = imageId ? await aspectOf(trx, caller, imageId) : null
     const [seq, at] = [thread.lastSeq + 1, ctx.now()]
     const message = {
@@ -96,11 +115,7 @@ export function sendMessage(
       .where('id', '=', threadId)
       .execute()
 
-    await publish(trx, {
-      kind: 'live',
-      to: audienceOf(thread),
-      event: { type: 'message', id: message.id },
-    })
+    await announce(trx, thread, { type: 'message', id: message.id })
     await pushToOtherSide(ctx, trx, caller, thread, message)
     return toMessage({ ...message, imageAspect })
   })

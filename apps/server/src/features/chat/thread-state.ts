@@ -1,8 +1,7 @@
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { inTransaction, type Trx } from '../../platform/database/index.ts'
-import { publish } from '../../platform/events.ts'
-import { audienceOf, lockThread, sideOf, type ThreadRow } from './access.ts'
+import { announce, lockThread, sideOf, type ThreadRow } from './access.ts'
 
 /** A read mark only ever moves forward. An agent looking into a shop's chat leaves none. */
 export function markRead(
@@ -23,19 +22,11 @@ export function markRead(
       .where('threadId', '=', threadId)
       .where('seq', '=', seq)
       .executeTakeFirstOrThrow()
-    await publish(trx, {
-      kind: 'live',
-      to: audienceOf(thread),
-      event: { type: 'read', threadId, messageId, seq, userId: caller.id },
-    })
+    await announce(trx, thread, { type: 'read', threadId, messageId, seq, userId: caller.id })
   })
 }
 
 export async function markClosed(trx: Trx, thread: ThreadRow): Promise<void> {
   await trx.updateTable('threads').set({ status: 'closed' }).where('id', '=', thread.id).execute()
-  await publish(trx, {
-    kind: 'live',
-    to: audienceOf(thread),
-    event: { type: 'thread_closed', threadId: thread.id },
-  })
+  await announce(trx, thread, { type: 'thread_closed', threadId: thread.id })
 }

@@ -6,9 +6,9 @@ import type { Caller } from '../../platform/caller.ts'
 import { type Db, inTransaction } from '../../platform/database/index.ts'
 import { publish } from '../../platform/events.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { closeAccount, lockAccount } from '../accounts/index.ts'
+import { closeAccount, seizeAccount } from '../accounts/index.ts'
 import { unpaidEarnings, walletBalance } from '../ledger/index.ts'
-import { activeOrderNumbers } from '../orders/index.ts'
+import { activeOrderNumbers, dueFromShops } from '../orders/index.ts'
 import { updateShop } from '../shops/index.ts'
 import { stopRenewal } from '../subscriptions/index.ts'
 import { ERASE_ACCOUNTS } from './erase-accounts.ts'
@@ -20,6 +20,7 @@ export async function previewDeletion(
   const earnings = caller.shopId ? await unpaidEarnings(db, caller.shopId) : 0
   return {
     activeOrders: await activeOrderNumbers(db, caller),
+    dueFromShops: await dueFromShops(db, caller.id),
     owed: (await walletBalance(db, caller.id)) + earnings,
   }
 }
@@ -28,7 +29,7 @@ export async function previewDeletion(
 export function deleteAccount(ctx: Context, caller: Caller): Promise<{ owed: Paise }> {
   return inTransaction(ctx.db, async (trx) => {
     // A checkout holds this account too, so none can slip an order in after the look below.
-    const account = await lockAccount(trx, caller.id)
+    const account = await seizeAccount(trx, caller.id)
     if (account.googleSub === null) throw refusal('signed_out')
     const { activeOrders, owed } = await previewDeletion(trx, caller)
     if (activeOrders.length > 0)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { routes } from '@printmarket/contract'
 import { sql } from 'kysely'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { DAY_MS } from '../../platform/time.ts'
 import {
   addressBody,
@@ -21,6 +21,7 @@ import {
   photo,
   placeOrder,
   signIn,
+  startGenerating,
   tell,
   topUp,
   upload,
@@ -74,6 +75,69 @@ test('deletion is refused while an order is active, as customer or as seller, an
   expect(
     (await customer.send(routes.deleteAccount, { body: { confirmation: 'yes' } })).status,
   ).toBe(400)
+})
+
+test('a shop cannot leave while it owes a cash refund, and its customer is told of that money', async () => {
+  const [seller, customer] = [await newSeller(origin), await newCustomer(origin)]
+  const order = await seller.call(
+    routes.markOfflinePaid,
+    await placeOrder(customer, seller, 'offline'),
+  )
+  await move(seller, order, 'rejected', 'Busy')
+  await expect(remove(seller)).rejects.toThrow(order.number)
+  expect(await customer.call(routes.previewDeletion)).toMatchObject({
+    activeOrders: [],
+    dueFromShops: 50_000,
+  })
+  await seller.call(routes.markOfflineRefunded, order)
+  const chat = await customer.call(routes.openThread, {
+    body: { type: 'seller', orderId: order.id },
+  })
+  await remove(seller)
+  await expect(tell(customer, chat, 'Hello?')).rejects.toMatchObject({ code: 'account_gone' })
+})
+
+test('a support credit racing a deletion is either counted in what is owed or refused', async () => {
+  const agent = await newAgent()
+  for (let round = 0; round < 12; round++) {
+    const person = await newCustomer(origin)
+    await person.call(routes.registerPushToken, { body: { token: `ExpoPushToken[${round}]` } })
+    const { id } = await person.call(routes.openThread, { body: { type: 'support' } })
+    const credit = agent.call(routes.creditWallet, {
+      id,
+      idempotencyKey: id,
+      body: { amount: 100, reason: 'Sorry' },
+    })
+    const [credited, { owed }] = await Promise.all([
+      credit.then(
+        () => 'ok',
+        (error) => error.code,
+      ),
+      remove(person),
+    ])
+    expect(credited).toBe(owed === 100 ? 'ok' : 'account_gone')
+  }
+})
+
+test('a design that finishes after its owner has been erased leaves no file', async () => {
+  const person = await newCustomer(origin)
+  const { promise: erased, resolve: carryOn } = Promise.withResolvers()
+  const real = ctx.imageGenerator.generate.bind(null)
+  using _slow = vi
+    .spyOn(ctx.imageGenerator, 'generate')
+    .mockImplementation((...args) => erased.then(() => real(...args)))
+  using removals = vi.spyOn(ctx.disk, 'delete')
+  await startGenerating(person, 'Card for Asha Sweets')
+  await remove(person)
+  await runJobs()
+  carryOn(undefined)
+  await expect
+    .poll(
+      async () =>
+        removals.mock.calls.length > 0 && [...(await ctx.disk.listAll(person.user.id)).objects],
+      { timeout: 30_000 },
+    )
+    .toEqual([])
 })
 
 test('every token stops at once, and signing in afresh makes a new account', async () => {
@@ -213,7 +277,11 @@ test('money that is left stays in the ledger, with a phone number to repay it by
     idempotencyKey: 'key',
     body: { plan: 'basic', paymentMethod: 'wallet' },
   })
-  expect(await customer.call(routes.previewDeletion)).toEqual({ activeOrders: [], owed: 10_100 })
+  expect(await customer.call(routes.previewDeletion)).toEqual({
+    activeOrders: [],
+    owed: 10_100,
+    dueFromShops: 0,
+  })
   expect(await remove(customer)).toEqual({ owed: 10_100 })
   const task = () =>
     ctx.db

@@ -64,6 +64,17 @@ test('one sentence gives four concepts with both sides, for 4 credits, once howe
   ])
 })
 
+test('the same sentence again gives four other directions', async () => {
+  const { person } = await designer()
+  await generate(person, PROMPT)
+  const made = await ctx.db
+    .selectFrom('artworks')
+    .select('recipe')
+    .where('userId', '=', person.user.id)
+    .execute()
+  expect(new Set(made.map(({ recipe }) => recipe.design.template)).size).toBe(8)
+})
+
 test('ten simultaneous generates on 8 credits charge for exactly two', async () => {
   const person = await newCustomer(origin)
   const endings = await Promise.allSettled(

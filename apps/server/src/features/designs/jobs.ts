@@ -14,6 +14,7 @@ import { notFound } from '../../platform/validation.ts'
 import type { Concept } from '../../platform/workers/design-tasks.ts'
 import { lockAccount } from '../accounts/index.ts'
 import { commissionOf, findArtworks, type Origin, stageConcept } from '../artworks/index.ts'
+import { discardFiles } from '../files/index.ts'
 import { refundCredits, spendCredits } from '../subscriptions/index.ts'
 
 type JobRow = Row<'designJobs'>
@@ -66,12 +67,19 @@ async function run(
     const staged = await Promise.all(
       (await make(commission)).map((concept) => stageConcept(ctx, origin, concept)),
     )
-    await inTransaction(ctx.db, async (trx) => {
-      if (!(await finish(trx, job, 'succeeded'))) return
+    const kept = await inTransaction(ctx.db, async (trx) => {
+      if (!(await finish(trx, job, 'succeeded'))) return false
       const artworkIds = []
-      for (const record of staged) artworkIds.push((await record(trx)).id)
+      for (const { record } of staged) artworkIds.push((await record(trx)).id)
       await trx.updateTable('designJobs').set({ artworkIds }).where('id', '=', job.id).execute()
+      return true
     })
+    // The job has been refunded meanwhile, or its owner erased.
+    if (!kept)
+      await discardFiles(
+        ctx,
+        staged.flatMap(({ files }) => files),
+      )
   } catch (error) {
     if (!(error instanceof Refusal)) ctx.logFault(error)
     await fail(ctx, job, error instanceof Refusal ? error : refusal('design_failed'))

@@ -42,7 +42,21 @@ export function generateDesigns(
     action: 'generate',
     productId: format.productId,
     origin: { userId: caller.id, picture: picture ?? null, parentId: null, prompt },
-    make: (commission) => ctx.imageGenerator.generate(prompt, format, commission),
+    async make(commission) {
+      // Nobody pays twice for the same four.
+      const same = {
+        userId: caller.id,
+        prompt,
+        productId: format.productId,
+        status: 'succeeded',
+      } as const
+      const earlier = await ctx.db
+        .selectFrom('designJobs')
+        .select('id')
+        .where((eb) => eb.and(same))
+        .execute()
+      return ctx.imageGenerator.generate({ prompt, format, round: earlier.length }, commission)
+    },
   })
 }
 

@@ -1,6 +1,7 @@
 export { inspect } from './inspect.ts'
 export {
   deleteFiles,
+  discardFiles,
   eraseFiles,
   openFile,
   readFile,

@@ -45,6 +45,11 @@ export async function deleteFiles(ctx: Context, ids: string[]): Promise<void> {
     .where('id', '=', anyOf(ids))
     .returningAll()
     .execute()
+  await discardFiles(ctx, files)
+}
+
+/** For files that were written but that no row names. */
+export async function discardFiles(ctx: Context, files: StoredFile[]): Promise<void> {
   for (const file of files) await ctx.disk.delete(keyOf(file))
 }
 

@@ -1,4 +1,4 @@
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely'
+import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely'
 import { type Caller, isAgent } from '../../platform/caller.ts'
 import type { Db, Row, Tables, Trx } from '../../platform/database/index.ts'
 import { notFound } from '../../platform/validation.ts'
@@ -11,6 +11,9 @@ type Condition = (eb: ExpressionBuilder<Tables, 'orders'>) => Expression<SqlBool
 export function ofShop(shopId: string | null): Condition {
   return (eb) => eb.and([eb('orders.shopId', '=', shopId ?? ''), eb.ref('orders.shopSees')])
 }
+
+/** The domain's `isRefundDueFromShop`, for a query. */
+export const refundDueFromShop = sql<SqlBool>`(status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid')`
 
 /** Its customer and its shop see an order, and support does once a support thread links it. */
 export function visibleTo(caller: Caller): Condition {

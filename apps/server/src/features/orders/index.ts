@@ -18,4 +18,4 @@ export {
 export { orderEndpoints } from './routes.ts'
 export { cancelUnansweredOrders } from './unanswered.ts'
 export { detailOf, summaryOf } from './views.ts'
-export { activeOrderNumbers, orderData } from './personal-data.ts'
+export { activeOrderNumbers, dueFromShops, orderData } from './personal-data.ts'

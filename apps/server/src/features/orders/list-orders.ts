@@ -12,7 +12,7 @@ import type { Caller } from '../../platform/caller.ts'
 import { anyOf, containing, type Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { serialBefore, toPage } from '../../platform/paging.ts'
-import { ofShop } from './access.ts'
+import { ofShop, refundDueFromShop } from './access.ts'
 import { type OrderSummary, summaryOf } from './views.ts'
 
 const MOST_REFUNDS_SHOWN = 50
@@ -55,8 +55,7 @@ export async function readDashboard(
     .execute()
   const refundsDue = await orders
     .selectAll()
-    .where('status', 'in', ['cancelled', 'rejected'])
-    .where((eb) => eb.and({ paymentMethod: 'offline', paymentStatus: 'paid' }))
+    .where(refundDueFromShop)
     .orderBy('serial')
     .limit(MOST_REFUNDS_SHOWN)
     .execute()

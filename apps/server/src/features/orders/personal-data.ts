@@ -1,10 +1,10 @@
 import type { OrderItem } from '@printmarket/contract'
-import { activeStatuses } from '@printmarket/domain'
+import { activeStatuses, type Paise, sum } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Expression, ExpressionBuilder, RawBuilder, SqlBool } from 'kysely'
 import { anyOf, type Db, json, type Tables } from '../../platform/database/index.ts'
 import type { PersonalData, Subject } from '../../platform/personal-data.ts'
-import { ofShop } from './access.ts'
+import { ofShop, refundDueFromShop } from './access.ts'
 
 const NO_ADDRESS = { label: '', line: '', city: '', postcode: '', lat: 0, lng: 0 }
 
@@ -22,16 +22,32 @@ function itemsWith(blanks: Partial<OrderItem>): RawBuilder<OrderItem[]> {
   )`
 }
 
-/** The numbers of the orders that a person has yet to see through, as customer or as seller. */
+/** The numbers of the orders that a person has yet to see through, or on which their shop owes a refund. */
 export async function activeOrderNumbers(db: Db, person: Subject): Promise<string[]> {
   const orders = await db
     .selectFrom('orders')
     .select('number')
     .where(ofEitherSide(person))
-    .where('status', '=', anyOf(activeStatuses))
+    .where((eb) =>
+      eb.or([
+        eb('status', '=', anyOf(activeStatuses)),
+        eb.and([ofShop(person.shopId)(eb), refundDueFromShop]),
+      ]),
+    )
     .orderBy('serial')
     .execute()
   return orders.map((order) => order.number)
+}
+
+/** What shops owe a customer for orders paid offline that fell through. */
+export async function dueFromShops(db: Db, customerId: string): Promise<Paise> {
+  const orders = await db
+    .selectFrom('orders')
+    .select('total')
+    .where('customerId', '=', customerId)
+    .where(refundDueFromShop)
+    .execute()
+  return sum(orders.map((order) => order.total))
 }
 
 /** Orders stay, for the other side's accounts, with their products and amounts and nothing of the person. */

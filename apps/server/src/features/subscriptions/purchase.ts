@@ -30,7 +30,10 @@ export function purchasePlan(
     const amount = ctx.settings.planPrices[plan]
     if (paymentMethod === 'online') {
       const payment = await openPayment(ctx, trx, { userId, purpose: 'plan', amount })
-      await trx.insertInto('planPurchases').values({ paymentId: payment.id, plan }).execute()
+      await trx
+        .insertInto('planPurchases')
+        .values({ paymentId: payment.id, plan, periodEnd: current.periodEnd })
+        .execute()
       return { ...viewOf(ctx, current), payment }
     }
 
@@ -48,20 +51,23 @@ export function purchasePlan(
   })
 }
 
-/** Starts the plan that a payment was for, unless its buyer has since moved higher or left. Says whether it did. */
+/** Starts the plan that a payment was for, unless its buyer has since got it, moved higher or left. Says whether it did. */
 export async function startPaidPlan(
   ctx: Context,
   trx: Trx,
   { id: paymentId, userId, amount }: PaymentRow,
 ): Promise<boolean> {
   if ((await lockAccount(trx, userId)).googleSub === null) return false
-  const { plan } = await trx
+  const { plan, periodEnd } = await trx
     .selectFrom('planPurchases')
-    .select('plan')
+    .selectAll()
     .where('paymentId', '=', paymentId)
     .executeTakeFirstOrThrow()
   const current = await lockSubscription(ctx, trx, userId)
-  if (current.status === 'active' && isLowerPlan(plan, current.plan)) return false
+  const boughtMeanwhile =
+    current.plan === plan && current.periodEnd.getTime() !== periodEnd.getTime()
+  if (current.status === 'active' && (boughtMeanwhile || isLowerPlan(plan, current.plan)))
+    return false
   await transfer(trx, {
     reference: `plan:${paymentId}`,
     kind: 'payment',

@@ -68,6 +68,14 @@ test('a plan bought online starts when it is paid, unless its buyer has moved hi
   ])
 })
 
+test('two payments begun for one month buy it once, and the second goes to the wallet', async () => {
+  const person = await newCustomer(origin)
+  const purchases = [await buy(person, 'pro', 'online'), await buy(person, 'pro', 'online')]
+  wait(1000)
+  for (const { payment } of purchases) await pay(person, payment.id)
+  expect([await planOf(person), await balanceOf(person)]).toMatchObject([{ plan: 'pro' }, 29_900])
+})
+
 test('renewal debits the wallet once; if it is short there are 3 days of grace, which grant nothing, and then the free plan', async () => {
   const person = await subscriber('basic', 19_800)
   await spend(person, 60)

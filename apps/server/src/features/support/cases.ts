@@ -12,9 +12,10 @@ import {
   findThread,
   lockThread,
   markClosed,
+  readableBy,
   type ThreadRow,
 } from '../chat/index.ts'
-import { actorOf, findOrder, type OrderRow } from '../orders/index.ts'
+import { findOrder, type OrderRow } from '../orders/index.ts'
 
 export type Case = { thread: ThreadRow; order: OrderRow | null }
 
@@ -22,10 +23,8 @@ export type Case = { thread: ThreadRow; order: OrderRow | null }
 export async function findCase(db: Db, agent: Caller, id: string): Promise<Case> {
   const thread = await findThread(db, agent, id)
   if (thread.type !== 'support') throw notFound()
-  const order = thread.orderId ? await findOrder(db, agent, thread.orderId) : null
-  if (thread.openerId === agent.id || (order && actorOf(agent, order) !== 'support'))
-    throw refusal('own_case')
-  return { thread, order }
+  if (thread.openerId === agent.id) throw refusal('own_case')
+  return { thread, order: thread.orderId ? await findOrder(db, agent, thread.orderId) : null }
 }
 
 export async function listInbox(
@@ -39,19 +38,7 @@ export async function listInbox(
     .where(sql<SqlBool>`type = 'support' and status = 'open'`)
     .where('lastSeq', '>', 0)
     .where('openerId', '<>', agent.id)
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('orders')
-            .select('orders.id')
-            .whereRef('orders.id', '=', 'threads.orderId')
-            .where((own) =>
-              own.or({ 'orders.customerId': agent.id, 'orders.shopId': agent.shopId ?? '' }),
-            ),
-        ),
-      ),
-    )
+    .where(readableBy(agent))
   const after = readMoment(cursor)
   if (after) query = query.where(sql<SqlBool>`(opened_at, id) > (${sql.join(after)})`)
   const rows = await query

@@ -40,8 +40,10 @@ export function creditWallet(
   const caps = ctx.settings.creditCaps
   if (amount > caps.each) throw invalidField('amount', 'amount_at_most', { limit: caps.each })
   return once(ctx, attempt, async (trx) => {
-    await lockAccount(trx, agent.id)
     const { thread, order } = await findCase(trx, agent, threadId)
+    for (const id of [agent.id, thread.openerId].sort()) {
+      if ((await lockAccount(trx, id)).googleSub === null) throw refusal('account_gone')
+    }
     const left = caps.daily - (await creditedInLastDay(ctx, trx, agent))
     if (amount > left) throw refusal('daily_credit_cap', { left: Math.max(0, left) })
     if (chargeShop) {

@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '../../platform/time.ts'
 import {
   balanceOf,
   cardPdf,
+  connect,
   move,
   moveThrough,
   newCustomer,
@@ -15,6 +16,7 @@ import {
   upload,
 } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
+import { setSupportRole } from '../accounts/index.ts'
 
 const { origin, ctx, wait, newAgent } = await startServer({ SUPPORT_DAILY_CAP_RUPEES: '6,000' })
 
@@ -138,13 +140,41 @@ test('an agent never acts on their own wallet or order', async () => {
   const [seller, agent] = [await newSeller(origin), await newAgent()]
   const order = await placeOrder(agent, seller, 'offline')
   await moveThrough(seller, order, 'accepted', 'printing')
-  for (const opener of [agent, seller]) {
+  for (const [opener, code] of [
+    [agent, 'own_case'],
+    [seller, 'not_found'],
+  ]) {
     const thread = await opener.call(routes.openThread, {
       body: { type: 'support', orderId: order.id },
     })
-    await expect(credit(agent, thread, 100)).rejects.toMatchObject({ code: 'own_case' })
+    await expect(credit(agent, thread, 100)).rejects.toMatchObject({ code })
   }
   await expect(move(agent, order, 'cancelled', 'Mine')).rejects.toMatchObject({ status: 409 })
+})
+
+test('an agent with a shop neither reads nor hears a complaint or a report about it', async () => {
+  const [seller, colleague] = [await newSeller(origin), await newAgent()]
+  await setSupportRole(ctx.db, seller.user.id, true, ctx.now())
+  using own = await connect(seller)
+  using other = await connect(colleague)
+  const [buyer, reporter] = [await newCustomer(origin), await newCustomer(origin)]
+  const aboutOrder = await buyer.call(routes.openThread, {
+    body: { type: 'support', orderId: (await placeOrder(buyer, seller, 'online')).id },
+  })
+  await tell(buyer, aboutOrder, 'Help')
+  const { threadId } = await reporter.call(routes.report, {
+    body: { clientId: randomUUID(), kind: 'shop', targetId: seller.shop.id, reason: 'Rude' },
+  })
+
+  for (const id of [aboutOrder.id, threadId]) {
+    for (const route of [routes.getThread, routes.listMessages, routes.getCase, routes.closeThread])
+      expect((await seller.send(route, { id })).status).toBe(404)
+    expect(
+      JSON.stringify(await seller.call(routes.listInbox, { query: { limit: 100 } })),
+    ).not.toContain(id)
+  }
+  await expect.poll(() => other.heard).toHaveLength(2)
+  expect(own.heard).toEqual([])
 })
 
 test('the inbox is oldest first, and a new message puts a closed thread at its back', async () => {

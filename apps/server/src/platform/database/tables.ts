@@ -128,6 +128,7 @@ export type Tables = {
     id: string
     userId: string
     listingId: string
+    productId: string
     options: Options
     qty: number
     artworkId: string | null
@@ -197,7 +198,7 @@ export type Tables = {
     artworkIds: Generated<string[]>
     createdAt: Date
   }
-  planPurchases: { paymentId: string; plan: PaidPlan }
+  planPurchases: { paymentId: string; plan: PaidPlan; periodEnd: Date }
 
   threads: Pick<Thread, 'id' | 'type' | 'status'> & {
     openerId: string

@@ -16,7 +16,10 @@ async function firstFile(request: FastifyRequest, maxBytes: number): Promise<Upl
     ? await request.file({ limits: { fileSize: maxBytes } })
     : undefined
   if (part?.fieldname !== 'file') return null
-  return { name: decodedName(part.filename), bytes: await part.toBuffer() }
+  const bytes = await part.toBuffer()
+  // `toBuffer` misses the cut when the limit falls in the form's last chunk.
+  if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError()
+  return { name: decodedName(part.filename), bytes }
 }
 
 /** The form's `file`. Whatever stops it being read, such as a form that breaks off, is the sender's. */

@@ -1,7 +1,7 @@
 import { closeCodes, type LiveEvent, type ServerFrame } from '@printmarket/contract'
 import type { WebSocket } from 'ws'
 import { type Caller, isAgent } from '../caller.ts'
-import type { Audience } from '../events.ts'
+import type { Audience, LiveNotice } from '../events.ts'
 
 /** A device this far behind is better off reconnecting and reading afresh. */
 const MAX_UNSENT_BYTES = 1024 * 1024
@@ -25,7 +25,7 @@ export type Hub = {
   join(socket: WebSocket, names: Audience): void
   leave(socket: WebSocket): void
   socketsOf(audience: Audience): Set<WebSocket>
-  deliver(audience: Audience, event: LiveEvent): void
+  deliver(audience: Pick<LiveNotice, 'to' | 'except'>, event: LiveEvent): void
   closeAll(): void
 }
 
@@ -46,9 +46,9 @@ export function createHub(): Hub {
       joined.delete(socket)
     },
     socketsOf: (audience) => new Set(audience.flatMap((name) => [...(byName.get(name) ?? [])])),
-    deliver(audience, event) {
+    deliver({ to, except = [] }, event) {
       const frame = JSON.stringify(event)
-      for (const socket of hub.socketsOf(audience)) send(socket, frame)
+      for (const socket of hub.socketsOf(to).difference(hub.socketsOf(except))) send(socket, frame)
     },
     closeAll() {
       for (const socket of joined.keys()) socket.close(closeCodes.reconnect)

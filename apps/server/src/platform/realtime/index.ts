@@ -44,10 +44,10 @@ export async function serveRealtime(
         )
       }
     } else if (notice.kind === 'live' && hub.socketsOf(notice.to).size > 0) {
-      const { event, to } = notice
-      if (event.type !== 'message') return hub.deliver(to, event)
+      const { event } = notice
+      if (event.type !== 'message') return hub.deliver(notice, event)
       const message = await loadMessage(ctx, event.id)
-      hub.deliver(to, { type: 'message', ...message, at: message.at.toISOString() })
+      hub.deliver(notice, { type: 'message', ...message, at: message.at.toISOString() })
     }
   }
 

@@ -14,6 +14,8 @@ import {
 
 export type Concept = Previews & { design: Design }
 export type Problem = DesignProblem | { problem: 'change_not_understood' | 'change_has_no_effect' }
+/** `round` counts the times that this prompt has been answered before. */
+export type DesignRequest = { prompt: string; format: Format; round: number }
 export type Rendering = { picture?: Picture; encoding?: 'webp' | 'png' }
 
 export async function drawConcept(
@@ -26,12 +28,13 @@ export async function drawConcept(
 
 /** A direction that cannot hold the words is left out. Only if none can is that the answer. */
 export async function generateConcepts(
-  prompt: string,
-  format: Format,
+  { prompt, format, round }: DesignRequest,
   rendering: Rendering,
 ): Promise<Concept[] | Problem> {
   const drawn = await Promise.all(
-    proposeDesigns(readPrompt(prompt), format).map((design) => drawConcept(design, rendering)),
+    proposeDesigns(readPrompt(prompt), format, round).map((design) =>
+      drawConcept(design, rendering),
+    ),
   )
   const concepts = drawn.flatMap((concept) => ('problem' in concept ? [] : concept))
   const problem = drawn.find((concept) => 'problem' in concept)

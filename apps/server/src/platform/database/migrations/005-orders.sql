@@ -2,6 +2,8 @@ create table cart_items (
   id id primary key,
   user_id id not null references users,
   listing_id id not null references listings,
+  -- What the listing was for when the line was added.
+  product_id id not null references products,
   options jsonb not null,
   qty int not null,
   artwork_id id references artworks,

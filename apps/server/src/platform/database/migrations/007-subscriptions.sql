@@ -11,7 +11,9 @@ create index on subscriptions (period_end) where plan <> 'free';
 
 create table plan_purchases (
   payment_id id primary key references payments,
-  plan text not null
+  plan text not null,
+  -- The end of the month that was running when the purchase began.
+  period_end timestamptz not null
 );
 
 create table design_jobs (
