@@ -19,7 +19,7 @@ export function stacked(canvas: Canvas, area: Box, tone: Tone, align: Align): Zo
 }
 
 /** Everything from `top` down to the bleed. */
-export function below({ all }: Canvas, top: number): Box {
+function below({ all }: Canvas, top: number): Box {
   return between(all.x, top, all.x + all.w, all.y + all.h)
 }
 

@@ -11,7 +11,7 @@ const FIGURE =
   /^(.*?)((?:\d+\s?[-–]\s?)?\d[\d.]*\s?%(?:\s?(?:off|discount|छूट))?|(?:₹|\bRs\.?)\s?\d[\d,]*(?:\/-)?(?: off)?|buy \d+,? get \d+(?: free)?)(?= |$)(.*)$/i
 
 /** An offer as a headline, with its figure large and the rest of its words around it. */
-export function offerBlock(kit: Kit, offer: string, setting: Setting): Block {
+function offerBlock(kit: Kit, offer: string, setting: Setting): Block {
   const { width, tone, align } = setting
   const size = setting.size * kit.scale('offer')
   const [, before = '', figure = offer, after = ''] = FIGURE.exec(offer) ?? []

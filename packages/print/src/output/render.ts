@@ -9,7 +9,7 @@ import { type Picture, type Plates, proofUrl, separatePicture } from './picture.
 import { rasterise } from './raster.ts'
 
 /** One side as it looks once trimmed: 400 and 1,600 px on the longer edge. */
-export type SidePictures = { thumbnail: Uint8Array; preview: Uint8Array }
+type SidePictures = { thumbnail: Uint8Array; preview: Uint8Array }
 
 export type Previews = Omit<Layout, 'scenes'> & {
   template: Design['template']

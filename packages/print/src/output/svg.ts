@@ -3,7 +3,7 @@ import type { Matrix } from '../scene/geometry.ts'
 import { rounded } from '../scene/paths.ts'
 import type { Item } from '../scene/scene.ts'
 
-export function transformOf(matrix: Matrix): string {
+function transformOf(matrix: Matrix): string {
   return `transform="matrix(${matrix.map(rounded).join(' ')})"`
 }
 

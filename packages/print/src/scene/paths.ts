@@ -14,7 +14,7 @@ export function d(parts: TemplateStringsArray, ...values: (number | Point)[]): P
   return String.raw({ raw: parts }, ...written)
 }
 
-export function polyline(...points: Point[]): Path {
+function polyline(...points: Point[]): Path {
   return points.map((point, index) => (index ? d`L${point}` : d`M${point}`)).join('')
 }
 

@@ -12,7 +12,7 @@ type Group = { kind: 'group'; items: Item[]; at: Matrix[]; clip?: Path }
 type PictureItem = { kind: 'picture'; box: Box }
 
 /** One line of a string, as outlines. It is never inside a group, so `box` is where it prints. */
-export type TextItem = {
+type TextItem = {
   kind: 'text'
   /** The whole string that this line belongs to. */
   source: string
