@@ -19,7 +19,8 @@ export type Session = {
 let current: Session | null | undefined
 const listeners = new Set<() => void>()
 
-function set(session: Session | null): void {
+function set(session: typeof current): void {
+  current?.stopKeeping()
   current = session
   for (const listener of listeners) listener()
 }
@@ -56,6 +57,11 @@ export async function restoreSession(): Promise<void> {
   set(stored === null ? null : await open(JSON.parse(stored)))
 }
 
+/** Lets go of it without signing out, so that after a crash the app starts over from what is stored. */
+export function closeSession(): void {
+  set(undefined)
+}
+
 export async function startSession(token: string, { demo }: { demo: boolean }): Promise<void> {
   const session = { id: randomUUID(), token }
   await sessionStore.write(JSON.stringify(session), demo)
@@ -67,7 +73,6 @@ export async function forgetSession(): Promise<void> {
   const ended = current
   if (!ended) return
   set(null)
-  ended.stopKeeping()
   ended.queryClient.clear()
   await sessionStore.clear()
   const prefix = storageKey('', ended)

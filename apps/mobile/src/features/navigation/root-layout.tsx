@@ -10,7 +10,7 @@ import { AppState, useColorScheme, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { watchConnection } from '@/data/connection'
 import { createQueryClient } from '@/data/query-client'
-import { restoreSession, useSession } from '@/data/session'
+import { closeSession, restoreSession, useSession } from '@/data/session'
 import { KeyboardProvider } from '@/platform/keyboard'
 import { Toaster } from '@/platform/toaster'
 import { ConfirmProvider } from '@/ui/confirm'
@@ -53,7 +53,10 @@ export function RootLayout(): ReactNode {
     const watching = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     )
-    return () => watching.remove()
+    return () => {
+      watching.remove()
+      closeSession()
+    }
   }, [])
 
   return (

@@ -2,7 +2,7 @@ import type { Role } from '@printmarket/contract'
 import { Redirect, Stack, usePathname } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
 import { useMe } from '@/data/use-me'
@@ -11,7 +11,7 @@ import { tabsOf } from './sides'
 import { TabLinks } from './tab-links'
 
 // It is off on the web, where a tab that was left would then stay within the keyboard's reach.
-enableScreens()
+if (Platform.OS === 'web') enableScreens()
 
 const options = { headerShown: false }
 
