@@ -1,0 +1,36 @@
+const { dirname, join } = require('node:path')
+
+const lucide = dirname(require.resolve('lucide-react-native'))
+
+/** Packages that ship only as ES modules or as JSX. */
+const TRANSFORMED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  'burnt',
+]
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testEnvironment: './jest/environment.js',
+  setupFilesAfterEnv: ['./jest/hermes.js', './jest/native-modules.js', './jest/network.js'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/(.*)$': join(lucide, '$1.js'),
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/(@react-native/babel-preset|react-native-reanimated/plugin)/',
+  ],
+})
+
+module.exports = {
+  projects: [phone('ios'), phone('android')],
+  globalSetup: './jest/start-server.js',
+  globalTeardown: './jest/stop-server.js',
+  testTimeout: 240_000,
+}
