@@ -1,6 +1,6 @@
-const { dirname, join } = require('node:path')
+const path = require('node:path')
 
-const lucide = dirname(require.resolve('lucide-react-native'))
+const lucide = path.dirname(require.resolve('lucide-react-native'))
 
 /** Packages that ship only as ES modules or as JSX. */
 const TRANSFORMED = [
@@ -20,7 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['./jest/hermes.js', './jest/native-modules.js', './jest/network.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    '^lucide-react-native/(.*)$': join(lucide, '$1.js'),
+    '^lucide-react-native/(.*)$': path.join(lucide, '$1.js'),
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,

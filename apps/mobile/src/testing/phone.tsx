@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, jest } from '@jest/globals'
+import { afterEach, beforeEach, jest } from '@jest/globals'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configure, fireEvent, render, screen } from '@testing-library/react-native'
 import { randomUUID } from 'expo-crypto'
@@ -21,7 +21,7 @@ afterEach(async () => {
   await Promise.all([sessionStore.clear(), AsyncStorage.clear()])
   const said = complaints.flatMap(({ mock }) => mock.calls)
   for (const complaint of complaints) complaint.mockClear()
-  expect(said).toEqual([])
+  if (said.length > 0) throw new Error(`The app complained:\n${said.join('\n')}`)
 })
 
 /** Starts the whole app. The router's own `renderRouter` fakes the clock, which a real server cannot follow. */
