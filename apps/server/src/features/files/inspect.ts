@@ -8,6 +8,7 @@ const TIMEOUT_MS = 20_000
 export function inspect(ctx: Context, bytes: Uint8Array): Promise<Inspected | UploadProblem> {
   return ctx.workers.run('inspectUpload', [bytes], TIMEOUT_MS).catch((error: unknown) => {
     if (error instanceof Refusal) throw error
+    ctx.logFault(error)
     return 'too_complex'
   })
 }
