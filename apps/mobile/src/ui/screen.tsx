@@ -127,6 +127,12 @@ const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
   barContent: { paddingHorizontal: space.lg, paddingVertical: space.md },
   split: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
-  list: { width: '40%', maxWidth: 420, borderRightWidth: 1, borderRightColor: colors.hairline },
+  list: {
+    width: '40%',
+    minWidth: 320,
+    maxWidth: 420,
+    borderRightWidth: 1,
+    borderRightColor: colors.hairline,
+  },
   detail: { justifyContent: 'center' },
 }))

@@ -10,10 +10,9 @@ import { MIN_TARGET, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { ArtworkThumb } from '../artworks/artwork-thumb'
 import { ProductPicture } from '../catalogue/product-picture'
+import { ordersPaths } from '../orders/standing'
 import { StatusBadge } from '../orders/status-badge'
 import type { ChatSide } from './use-open-thread'
-
-const ordersPaths = { customer: '/orders', seller: '/seller/orders' } as const
 
 type Props = { order: NonNullable<Thread['order']>; side: ChatSide }
 

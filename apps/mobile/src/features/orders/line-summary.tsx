@@ -31,9 +31,9 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
         <Inline align="flex-start">
           <Column gap="none" grow>
             <Text strong>{line.productName}</Text>
-            <Inline wrap gap="none" style={styles.choices}>
+            <Inline wrap gap="none">
               {choices.map(({ group, label }) => (
-                <Text key={group} size="label" color="muted">
+                <Text key={group} size="label" color="muted" style={styles.choice}>
                   {t('orders.line.choice', { group, label })}
                 </Text>
               ))}
@@ -53,4 +53,4 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ choices: { columnGap: space.md } })
+const styles = StyleSheet.create({ choice: { marginRight: space.md } })

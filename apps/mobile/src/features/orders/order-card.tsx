@@ -54,12 +54,9 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
         <Inline align="flex-start" gap="md">
           {first && <Picture item={first} />}
           <Column gap="none" grow>
-            <Inline between align="flex-start">
-              <Text strong grow numberOfLines={2}>
-                {otherParty}
-              </Text>
-              <Text strong>{formatRupees(order.total)}</Text>
-            </Inline>
+            <Text strong numberOfLines={2}>
+              {otherParty}
+            </Text>
             <Text size="label" numberOfLines={2}>
               {others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job}
             </Text>
@@ -68,12 +65,15 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
             </Text>
           </Column>
         </Inline>
-        <Inline wrap>
-          <StatusBadge order={order} as={as} />
-          {tellsOfMoney && <PaymentBadge order={order} as={as} />}
-          {order.expiresAt && (unpaid || as === 'seller') && (
-            <TimeLeft until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
-          )}
+        <Inline align="flex-start">
+          <Inline wrap grow>
+            <StatusBadge order={order} as={as} />
+            {tellsOfMoney && <PaymentBadge order={order} as={as} />}
+            {order.expiresAt && (unpaid || as === 'seller') && (
+              <TimeLeft until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
+            )}
+          </Inline>
+          <Text strong>{formatRupees(order.total)}</Text>
         </Inline>
       </Touch>
       {as === 'seller' && nextStepOf(order) && (

@@ -87,7 +87,7 @@ function ForSeller({ order }: { order: Order }): ReactNode {
   return (
     <>
       <OrderHead order={order} />
-      <Section title={t('orders.job.title')}>
+      <Section title={t(isActive(order.status) ? 'orders.job.title' : 'orders.items')}>
         {order.items.map((item) => (
           <JobCard key={item.id} item={item} />
         ))}
