@@ -17,9 +17,9 @@ export function useUnsavedGuard(hasChanges: boolean): (leave: () => void) => voi
       cancelLabel: t('ui.unsaved.stay'),
       danger: true,
     }
-    void confirm(question).then(
-      (agreed) => agreed && setLeaving({ leave: () => navigation.dispatch(data.action) }),
-    )
+    // Left to itself, dispatch names this screen as the source, and an outer stack ignores that.
+    const leave = (): void => navigation.dispatch({ source: undefined, ...data.action })
+    void confirm(question).then((agreed) => agreed && setLeaving({ leave }))
   })
   // The guard must be down, which takes a render, before the screen can go.
   useEffect(() => leaving?.leave(), [leaving])

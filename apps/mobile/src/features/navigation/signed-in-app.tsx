@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useMe } from '@/data/use-me'
 import { Column, Inline } from '@/ui/layout'
 import { makeStyles, useIsWide } from '@/ui/theme'
 import { space } from '@/ui/tokens'
@@ -16,6 +17,8 @@ export function SignedInApp(): ReactNode {
   const side = useSide()
   const [chosenSide] = useChosenSide()
   const wide = useIsWide()
+  const { shopId } = useMe()
+  const hasTabs = side !== 'seller' || Boolean(shopId)
   if (!chosenSide) return null
   return (
     <View style={styles.app}>
@@ -24,9 +27,7 @@ export function SignedInApp(): ReactNode {
           <View style={styles.inset}>
             <Brand />
           </View>
-          <Column grow>
-            <TabLinks side={side} rail />
-          </Column>
+          <Column grow>{hasTabs && <TabLinks side={side} rail />}</Column>
           <Inline style={styles.inset}>
             <DemoBadge />
           </Inline>
