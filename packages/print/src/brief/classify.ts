@@ -104,7 +104,12 @@ function namedLength(terms: Term[], fragment: Fragment): number {
   const last = terms[length]
   const isMarked =
     fragment.label === 'business' || (fragment.isSubject && !fragment.lead.some((term) => term.for))
-  if (length === 0 || !last || length + 1 < terms.length || marksAddress(last)) return length
+  if (length === 0 || !last || length + 1 < terms.length) return length
+  // A lone "Hall" or "Plaza" is no address, and a plural like "Brokers" is no town.
+  const closesName = !last.place && (last.street ?? /^\p{L}+[^s]s$/u.test(last.key))
+  if (closesName && !terms[length - 1]?.shop && !terms[length - 1]?.key.endsWith('s'))
+    return terms.length
+  if (marksAddress(last)) return length
   return isMarked || isUnfinished(terms.slice(0, length)) ? terms.length : length
 }
 
@@ -117,10 +122,21 @@ function prefaceLength(terms: Term[]): number {
   return terms[length]?.at && addressLength(terms.slice(length + 1)) > 0 ? length : 0
 }
 
+/** "named Dog Ears next month": a name typed with capitals ends where they do. */
+function capitalisedLength(terms: Term[]): number {
+  const length = leading(terms, ({ text }) => /^\p{Lu}/u.test(text))
+  const rest = terms.slice(length)
+  const isPlain = rest.every((term) => /^\p{Ll}/u.test(term.text) && !isEnding(term))
+  return length > 1 && rest.length > 0 && isPlain ? length : 0
+}
+
 /** How much of a labelled fragment belongs to its label. */
 const LABELLED: Partial<Record<Label, Rule[1]>> = {
   business: (terms, fragment) =>
-    namedLength(terms, fragment) || looseLength(terms, fragment) || terms.length,
+    capitalisedLength(terms) ||
+    namedLength(terms, fragment) ||
+    looseLength(terms, fragment) ||
+    terms.length,
   goods: (terms) =>
     leading(terms, (term, index) => !term.at || !addressLength(terms.slice(index + 1, index + 4))),
   person: (terms) =>
@@ -133,7 +149,18 @@ const LABELLED: Partial<Record<Label, Rule[1]>> = {
 
 /** The first rule that takes any terms wins, and the rest of the fragment is read again. */
 const RULES: Rule[] = [
-  // "For our society" is no address.
+  // "To a new place" is no address.
+  [
+    'talk',
+    (terms, { lead }) =>
+      lead.at(-1)?.key === 'a' &&
+      terms.length <= 2 &&
+      terms.at(-1)?.street &&
+      terms.every((term) => term.street ?? term.praise)
+        ? terms.length
+        : 0,
+  ],
+  // Nor is "for our society".
   [
     'talk',
     ([first], { lead }) =>
@@ -225,7 +252,14 @@ export function classify(fragment: Fragment, isJoined = false): Piece[] {
       !/^(?:one|\p{L}|only|all|wala|bhai|ji|us|you)$/u.test(term.key),
   )
   if (terms.length === 0) return []
-  const led = { ...fragment, lead: [...fragment.lead, ...all.slice(0, skipped)] }
+  // Hinglish closes a remark with its verb: "students ko attract kare".
+  const isRemark =
+    terms.length > 2 && all.slice(skipped + terms.length).some((term) => term.chatter)
+  const led = {
+    ...fragment,
+    lead: [...fragment.lead, ...all.slice(0, skipped)],
+    isAside: fragment.isAside || isRemark,
+  }
   let found = readLabelled(led, terms)
   for (const [role, rule] of RULES) {
     const length = found ? 0 : rule(terms, led)

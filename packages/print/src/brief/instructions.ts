@@ -67,7 +67,7 @@ function keptByName(before: Term[], run: Term[]): number {
   const words = leading(run, (term) => !isOrder(term) && !isGlue(term))
   if (name.length === 0) return 0
   if (run[words]?.of) return words
-  // "Nritya Kala", "Malabar Gold": the capital shows that this colour is part of the name.
+  // "Nritya Kala", "Malabar Gold": the capital shows that this word is part of the name.
   const isProper = (term?: Term): boolean => /^\p{Lu}\p{Ll}/u.test(term?.text ?? '')
   if (
     words === 1 &&
@@ -75,7 +75,7 @@ function keptByName(before: Term[], run: Term[]): number {
     isProper(run[0]) &&
     isProper(name.at(-1)) &&
     (name.length === 1 || !name.some(isEnding)) &&
-    run[0]?.colour
+    run.slice(0, 1).some(isLook)
   )
     return 1
   const isFullName = name.length > 1 && name.at(-1)?.surname
@@ -113,7 +113,8 @@ export function separate({ terms, label, ...clause }: Clause): {
       (following.some((term) => term.product) && following.some((term) => term.of))
     const around = [...lead, ...following]
     const isAside =
-      around.some((term) => term.request ?? term.product ?? isLook(term)) &&
+      (glue[0]?.key === 'with' ||
+        around.some((term) => term.request ?? term.product ?? isLook(term))) &&
       !around.some(({ key }) => DICTATES.test(key))
     if (!words.every(isGlue))
       fragments.push({

@@ -55,6 +55,13 @@ function nameScore(piece: Piece, isFirst: boolean, before?: Piece): number {
     [isSubject, 1],
     [quoted, 1],
     [piece.isTopic, -1],
+    // "A sticker for parcels" says what it is used on.
+    [
+      piece.terms.length === 1 &&
+        lead.at(-1)?.for &&
+        /^\p{Ll}+s$/u.test(piece.terms[0]?.text ?? ''),
+      -3,
+    ],
     // "AC fridge cooler repair", after another name, lists the work done.
     [!isFirst && piece.terms.length > 3 && piece.terms.at(-1)?.key.startsWith('repair'), -4],
     [

@@ -83,7 +83,9 @@ export function termsOf(text: string, contacts: Contact[] = []): Term[] {
       ...term,
       // "My father's" and "papa ki dukan" say whose shop it is.
       ...(term.relative &&
-        (all[index - 1]?.mine ?? (all[index + 1]?.of && all[index + 2]?.shop)) && {
+        (all[index - 1]?.mine ??
+          (all[index + 1]?.of &&
+            all.slice(index + 2, index + 5).some(({ key }) => /^(?:dukaa?n|shop)$/.test(key)))) && {
           chatter: true,
         }),
       // "No. 8" starts an address.
@@ -98,8 +100,11 @@ export function termsOf(text: string, contacts: Contact[] = []): Term[] {
         all.slice(Math.max(0, index - 4), index).some(({ key }) => key === 'buy') && {
           request: undefined,
         }),
-      // "Plots" are for sale, and "plot 12" is an address.
-      ...(term.key === 'plots' && { landmark: undefined }),
+      // "Plots" and "extensions" are for sale, though each word alone marks an address.
+      ...(/^(?:plots|extensions|blocks|gates|floors)$/.test(term.key) && {
+        landmark: undefined,
+        street: undefined,
+      }),
       ...(/^(?:nh|sh|chamber|flat|shop|gala|booth|ward)$/.test(term.key) &&
         /^\d+[a-z]?$/.test(all[index + 1]?.key ?? '') &&
         !all[index + 2]?.offer &&

@@ -12,7 +12,8 @@ export const places = `mumbai, bombay, navi mumbai, delhi, new delhi, bengaluru,
   ಬೆಂಗಳೂರು, ಮೈಸೂರು, ಹುಬ್ಬಳ್ಳಿ, കൊച്ചി, കോഴിക്കോട്, തൃശൂർ, തിരുവനന്തപുരം, دہلی, لکھنؤ, حیدرآباد,
     shirdi, anand, karnal, panipat, rohtak, hisar, ambala, bathinda, bikaner, alwar, sikar, bhilwara, jhansi, ayodhya, gaya, dhanbad, bhilai, satara, sangli, latur,
   nanded, akola, jalgaon, amravati, vashi, kalyan, vapi, navsari, bharuch, erode, vellore, tirunelveli, thanjavur, hosur, pondicherry, nellore, kurnool, kakinada,
-  belgaum, davangere, kollam, kottayam, kannur, palakkad, puri, rourkela, asansol, shillong, imphal, agartala, haldwani, malad, powai, thane, wakad, hadapsar`
+  belgaum, davangere, kollam, kottayam, kannur, palakkad, puri, rourkela, asansol, shillong, imphal, agartala, haldwani, malad, powai, thane, wakad, hadapsar,
+    ભાવનગર, જામનગર, ગાંધીનગર`
 
 /** Endings that make a word a place: Hazratganj, Shivajinagar, Kolhapur. */
 export const placeEnding =
