@@ -47,6 +47,7 @@ test('check 2: a shop 3 km away is listed with 3.0 km', async ({ page, browser }
   const phone = await openOnAnotherDevice(browser, customer)
   await openVisitingCards(phone)
   await expect(button(phone, new RegExp(shopName))).toContainText('3.0 km')
+  await phone.context().close()
 })
 
 test('check 3: from 15 km away, the same customer no longer sees the shop', async ({ page }) => {
@@ -92,6 +93,7 @@ test('check 4: base ₹2, Matte ₹0.50 and 500 at 0.8 come to ₹1,000', async 
   await expect
     .poll(async () => (await customer.call(routes.getCart)).groups[0]?.subtotal)
     .toBe(100_000)
+  await phone.context().close()
 })
 
 test('an edit keeps ids and facts, a mistake keeps what was typed, and deleting asks', async ({
@@ -175,5 +177,15 @@ test('a shop works from its dashboard, changes its settings, pauses and resumes'
 
   await button(page, '1 In progress').click()
   await expect(page).toHaveURL(/\/seller\/orders\?stage=inProgress/)
-  await expect(shown(page, 'Meena Rao')).toHaveCount(1)
+  await expect(button(page, /Meena Rao/)).toHaveCount(1)
+})
+
+test('someone half way through setting up a shop can go and buy instead', async ({ page }) => {
+  await openAs(page, await newPerson(origin, 'seller'), '/seller')
+  await field(page, 'Shop name').fill('Kaveri Press')
+  await button(page, 'Open shop').click()
+  await expect(shown(page, 'Set where your shop is.')).toBeVisible()
+  await button(page, 'Buy instead').click()
+  await button(page, 'Leave').click()
+  await expect(button(page, /Visiting Cards/)).toBeVisible()
 })

@@ -122,12 +122,12 @@ export function DashboardScreen(): ReactNode {
                 </Rows>
               )}
             </Column>
+            <NewOrders />
             {refundsDue.length > 0 && (
               <Section title={t('shops.dashboard.refunds')} hint={t('shops.dashboard.refundsHint')}>
                 <OrderCards orders={refundsDue} />
               </Section>
             )}
-            <NewOrders />
           </>
         )}
       </Loaded>
