@@ -152,13 +152,7 @@ const RULES: Rule[] = [
   // "To a new place" is no address.
   [
     'talk',
-    (terms, { lead }) =>
-      lead.at(-1)?.key === 'a' &&
-      terms.length <= 2 &&
-      terms.at(-1)?.street &&
-      terms.every((term) => term.street ?? term.praise)
-        ? terms.length
-        : 0,
+    (terms) => (terms.length === 2 && terms[0]?.praise && terms[1]?.key === 'place' ? 2 : 0),
   ],
   // Nor is "for our society".
   [

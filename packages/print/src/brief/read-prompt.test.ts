@@ -4,18 +4,50 @@ import { isMotif } from '../ornament/motifs.ts'
 import { readChange } from '../refine/read-change.ts'
 import { motifWords } from '../refine/vocabulary.ts'
 import { missesIn } from './examples/example.ts'
+import { misread } from './examples/misread.ts'
 import { round1 } from './examples/round-1.ts'
 import { round2 } from './examples/round-2.ts'
 import { round3 } from './examples/round-3.ts'
 import { round4 } from './examples/round-4.ts'
 import { round5 } from './examples/round-5.ts'
+import { round6 } from './examples/round-6.ts'
+import { round7 } from './examples/round-7.ts'
+import { round8 } from './examples/round-8.ts'
+import { round9 } from './examples/round-9.ts'
+import { round10 } from './examples/round-10.ts'
+import { round11 } from './examples/round-11.ts'
 import { occasions, trades } from './lexicon/index.ts'
 import { readPrompt } from './read-prompt.ts'
 
-const examples = [...round1, ...round2, ...round3, ...round4, ...round5]
+const examples = [
+  round1,
+  round2,
+  round3,
+  round4,
+  round5,
+  round6,
+  round7,
+  round8,
+  round9,
+  round10,
+  round11,
+].flat()
 
 test.each(examples)('model-written prompt: %j', (...example) => {
   expect(missesIn(example)).toEqual([])
+})
+
+test.each(misread)('a misread prompt still keeps its phones: %j', (prompt, _business, contacts) => {
+  const phones = readPrompt(prompt).words.phones?.map((phone) => phone.replaceAll(' ', ''))
+  expect(phones).toEqual(contacts.split(' | ').filter((detail) => /^\+?\d+$/.test(detail)))
+})
+
+test.each([
+  ['Smile Craft Dental Clinic', { trade: 'Dental Care' }],
+  ['Fashion Hub, Buy 2 Get 1 Free', { offer: 'Buy 2 Get 1 Free' }],
+  ['Skyline Realty. We deal in flats, plots and villas', { goods: ['Flats', 'Plots', 'Villas'] }],
+])('the other words of %j are whole', (prompt, words) => {
+  expect(readPrompt(prompt).words).toMatchObject(words)
 })
 
 test('a sentence gives its words and wishes, and the trade gives the rest', () => {

@@ -1,0 +1,35 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round10: Example[] = [
+  ['tirupati balaji tiles and marbles ring road raipur 9827112233', 'Tirupati Balaji Tiles and Marbles', '9827112233 | Ring Road Raipur', ''],
+  ['Hey, my sister and I started a home salon, we call it Two Sisters Beauty. Need cards, soft pink. Our number is 9711876540', 'Two Sisters Beauty', '9711876540', 'hey need cards pink started'],
+  ['dukan ka naam Mishra Pustak Bhandar, pata Katra Prayagraj, mobile 9415234567, simple sa card', 'Mishra Pustak Bhandar', '9415234567 | Katra Prayagraj', 'naam pata simple card'],
+  ['06/01/27, 9:30 am - Anil Sir: Vidya Coaching Centre\n06/01/27, 9:30 am - Anil Sir: Class 6 to 12, all subjects\n06/01/27, 9:31 am - Anil Sir: 9304512345\n06/01/27, 9:33 am - Anil Sir: kal tak chahiye', 'Vidya Coaching Centre', '9304512345', 'anil kal chahiye'],
+  ['AL AMEEN CHICKEN CENTRE 9447812345 FREE HOME DELIVERY FLEX', 'AL AMEEN CHICKEN CENTRE', '9447812345', 'flex'],
+  ['मुझे अपनी दुकान जय अम्बे फर्नीचर के लिए विजिटिंग कार्ड चाहिए, नंबर 9784012345', 'जय अम्बे फर्नीचर', '9784012345', 'मुझे कार्ड चाहिए अपनी'],
+  ['রায় মেডিকেল হল, কলেজ রোড, শিলিগুড়ি, 9832045671, নীল রঙের ব্যানার চাই', 'রায় মেডিকেল হল', '9832045671 | কলেজ রোড শিলিগুড়ি', 'ব্যানার চাই রঙের'],
+  ['ખોડિયાર ડેરી\nબસ સ્ટેન્ડ પાસે, ભાવનગર\nમો. ૯૮૯૮૦૧૨૩૪૫', 'ખોડિયાર ડેરી', '9898012345 | બસ સ્ટેન્ડ પાસે ભાવનગર', ''],
+  ['ਬਰਾੜ ਮੋਬਾਈਲ ਸੈਂਟਰ ਲਈ ਬੈਨਰ, 9876123450, ਬਠਿੰਡਾ', 'ਬਰਾੜ ਮੋਬਾਈਲ ਸੈਂਟਰ', '9876123450 | ਬਠਿੰਡਾ', 'ਬੈਨਰ ਲਈ'],
+  ['ମୋ ଦୋକାନ ନାମ ଲକ୍ଷ୍ମୀ ଜୁଏଲର୍ସ, ଫୋନ 9937012345, କାର୍ଡ ଦରକାର', 'ଲକ୍ଷ୍ମୀ ଜୁଏଲର୍ସ', '9937012345', 'କାର୍ଡ ଦରକାର ନାମ'],
+  ['கண்ணன் ஸ்டோர்ஸ்\n12, கடை வீதி, ஈரோடு\nதொடர்புக்கு 9952012345', 'கண்ணன் ஸ்டோர்ஸ்', '9952012345 | 12 கடை வீதி ஈரோடு', 'தொடர்புக்கு'],
+  ['అన్నపూర్ణ స్వీట్స్ కి ఎరుపు రంగులో బ్యానర్ కావాలి 9700123456', 'అన్నపూర్ణ స్వీట్స్', '9700123456', 'బ్యానర్ కావాలి ఎరుపు'],
+  ['ಅಕ್ಷಯ ಹೋಟೆಲ್, ಗಾಂಧಿ ನಗರ, ಬೆಂಗಳೂರು, 080 26612345', 'ಅಕ್ಷಯ ಹೋಟೆಲ್', '08026612345 | ಗಾಂಧಿ ನಗರ ಬೆಂಗಳೂರು', ''],
+  ['ജനത മെഡിക്കൽസ്, കൊല്ലം, 9846123450, നല്ല ഒരു കാർഡ് ഉണ്ടാക്കി തരൂ', 'ജനത മെഡിക്കൽസ്', '9846123450 | കൊല്ലം', 'കാർഡ് ഉണ്ടാക്കി തരൂ'],
+  ['کشمیر بیکری، لال چوک، فون ۹۴۱۹۰۱۲۳۴۵', 'کشمیر بیکری', '9419012345 | لال چوک', 'فون'],
+  ['Visiting card: Rahul Nair, Sales Manager, Coastal Marine Exports, rahul@coastalmarine.in, 9895512345', 'Coastal Marine Exports', 'rahul@coastalmarine.in | 9895512345', 'visiting card'],
+  ['make a poster for our restaurant, we serve thali and chaat, 9826123490', '', '9826123490', 'make poster'],
+  ['✨ Aura Nail Lounge ✨\nGel nails • Extensions • Nail art\nDM @auranails.pune\n☎ 7719012345', 'Aura Nail Lounge', '7719012345 | @auranails.pune', 'dm'],
+  ['invoice book for Sagar Enterprises with GST 27AAPFS1234H1Z9 and upi sagarent@icici, black and white only', 'Sagar Enterprises', '27AAPFS1234H1Z9 | sagarent@icici', 'invoice only black'],
+  ['guddu bike service centre ka board banana hai 8960123456 hero honda bajaj sab ki service', 'Guddu Bike Service Centre', '8960123456', 'board banana'],
+  ['Clinic name: Netra Eye Care\nDoctor: Dr. K. Lakshmi\nAddress: 7 Temple Street, Kakinada\nPh: 0884-2367890', 'Netra Eye Care', '08842367890 | 7 Temple Street Kakinada', 'name address'],
+  ["I'm launching a granola brand called Good Grain and need a label that looks healthy and natural. goodgrain.co", 'Good Grain', 'goodgrain.co', 'launching label healthy natural'],
+  ['Design a bold flyer for Thunder Fitness Club, first month free, Kothrud Pune, 9960012345. Target is college students', 'Thunder Fitness Club', '9960012345 | Kothrud Pune', 'design bold target students'],
+  ['mamta saree centre karva chauth offer 30% off 9756012345', 'Mamta Saree Centre', '9756012345', ''],
+  ['red chilli fast food, 9038012345, rolls chowmein momos', 'Red Chilli Fast Food', '9038012345', ''],
+  ['Brochure for Evergreen Public School, admissions open for nursery to class 8, visit evergreenschool.edu.in or call 0522 4012345', 'Evergreen Public School', 'evergreenschool.edu.in | 05224012345', 'brochure visit call'],
+  ['ek visiting card chahiye Pandit Ramakant Shastri jyotish aur puja path 9450987654 bhagwa rang me', '', '9450987654', 'chahiye card bhagwa rang'],
+  ['sticker, Bee Happy Honey, 100% pure, 9459012345, round, yellow', 'Bee Happy Honey', '9459012345', 'sticker round yellow'],
+  ['Can you make something for Kwality Ice Cream Parlour? Station Road Bhusawal. 9423012345. Kids should like it', 'Kwality Ice Cream Parlour', '9423012345 | Station Road Bhusawal', 'make something kids should'],
+]

@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round11: Example[] = [
+  ['shree ganesh plywood and hardware gandhi road vapi 9825098761', 'Shree Ganesh Plywood and Hardware', '9825098761 | Gandhi Road Vapi', ''],
+  ['Hello, I would like a flyer for my cloud kitchen, Tiffin Tales. We deliver lunch to offices. Orders at 9920456781. Thank you so much!', 'Tiffin Tales', '9920456781', 'hello flyer thank much'],
+  ['bhai ek banner bana do Chaudhary Beej Bhandar naam se, mobile 9758123409, hara rang rakhna', 'Chaudhary Beej Bhandar', '9758123409', 'bhai banner hara rakhna naam'],
+  ['[06/01/27, 7:45 pm] Didi: *Suhag Bangles*\n[06/01/27, 7:45 pm] Didi: Sarafa Bazar, Gwalior\n[06/01/27, 7:46 pm] Didi: 9301245678\n[06/01/27, 7:50 pm] Didi: make it shiny', 'Suhag Bangles', '9301245678 | Sarafa Bazar Gwalior', 'didi make shiny'],
+  ['CITY LIGHT HOUSE, LED BULBS FANS WIRES, PH 9431567802, VISITING CARD', 'CITY LIGHT HOUSE', '9431567802', 'visiting card ph'],
+  ['कृपया सोनी ज्वेलर्स का सुंदर कार्ड बनाएं, सर्राफा बाजार, रतलाम, 9425103456', 'सोनी ज्वेलर्स', '9425103456 | सर्राफा बाजार रतलाम', 'कृपया कार्ड बनाएं सुंदर'],
+  ['মিত্র টেইলার্স, ফোন 9830456712, একটা সুন্দর ভিজিটিং কার্ড লাগবে', 'মিত্র টেইলার্স', '9830456712', 'কার্ড লাগবে সুন্দর'],
+  ['ઉમિયા હાર્ડવેર માટે પોસ્ટર જોઈએ છે, મહેસાણા, 9879456123', 'ઉમિયા હાર્ડવેર', '9879456123 | મહેસાણા', 'પોસ્ટર જોઈએ'],
+  ['ਸਿੱਧੂ ਮੈਡੀਕਲ ਸਟੋਰ\nਜੀ.ਟੀ. ਰੋਡ, ਫਗਵਾੜਾ\nਫੋਨ 9814567023', 'ਸਿੱਧੂ ਮੈਡੀਕਲ ਸਟੋਰ', '9814567023 | ਜੀ.ਟੀ. ਰੋਡ ਫਗਵਾੜਾ', 'ਫੋਨ'],
+  ['ପଣ୍ଡା ମୋବାଇଲ ସେଣ୍ଟର, ପୁରୀ, 9853012467', 'ପଣ୍ଡା ମୋବାଇଲ ସେଣ୍ଟର', '9853012467 | ପୁରୀ', ''],
+  ['எங்கள் கடை செல்வி சில்க்ஸ், போன் 9790123465, சிவப்பு நிறத்தில் கார்டு செய்து தரவும்', 'செல்வி சில்க்ஸ்', '9790123465', 'கார்டு தரவும் எங்கள் சிவப்பு'],
+  ['రవి ఆటో వర్క్స్, గుంటూరు, ఫోన్ 9885012346, బిల్ బుక్ కావాలి', 'రవి ఆటో వర్క్స్', '9885012346 | గుంటూరు', 'కావాలి బిల్'],
+  ['ಕಾವೇರಿ ಬೇಕರಿಗೆ ಒಂದು ಪೋಸ್ಟರ್ ಮಾಡಿ, 9900123467', 'ಕಾವೇರಿ ಬೇಕರಿ', '9900123467', 'ಪೋಸ್ಟರ್ ಮಾಡಿ'],
+  ['ശ്രീലക്ഷ്മി ടെക്സ്റ്റൈൽസ്, എം.ജി. റോഡ്, കൊച്ചി, 0484 2356780', 'ശ്രീലക്ഷ്മി ടെക്സ്റ്റൈൽസ്', '04842356780 | എം.ജി. റോഡ് കൊച്ചി', ''],
+  ['مدینہ جنرل اسٹور کے لیے بل بک چاہیے، رابطہ 9885467012', 'مدینہ جنرل اسٹور', '9885467012', 'چاہیے رابطہ'],
+  ['card - Aditi Kapoor, Founder, Papertrail Studio - aditi@papertrail.in - 9810567234', 'Papertrail Studio', 'aditi@papertrail.in | 9810567234', 'card'],
+  ['need a banner for fruit shop 9047123568', '', '9047123568', 'need banner'],
+  ['🚗 *Shine Car Spa* 🚗\nFoam wash ₹299\n📍 Sector 45, Gurgaon\n📞 9654012378', 'Shine Car Spa', '9654012378 | Sector 45 Gurgaon', ''],
+  ['Bill book needed. Navkar Textiles, 112 Ring Road, Surat 395002, GSTIN 24AAGFN5521K1Z8, 9374012356. Two copies each', 'Navkar Textiles', '24AAGFN5521K1Z8 | 9374012356 | 112 Ring Road Surat 395002', 'needed copies two each'],
+  ['pappu chaat corner ka poster golgappe tikki 9335678120 mast colourful', 'Pappu Chaat Corner', '9335678120', 'poster mast colourful'],
+  ['Business: Silverline Tax Consultants\nPhone: 9848234501\nEmail: silverlinetax@gmail.com\nServices: GST filing, ITR, audit', 'Silverline Tax Consultants', '9848234501 | silverlinetax@gmail.com', 'business phone services'],
+  ['so basically i make crochet toys and my brand is Loopy Loo, need stickers to seal the packets, loopyloo.in', 'Loopy Loo', 'loopyloo.in', 'basically stickers seal packets'],
+  ['Please create a traditional poster for Annapurna Caterers, wedding orders taken, contact 9443567120 and 9443567121', 'Annapurna Caterers', '9443567120 | 9443567121', 'please create traditional poster contact'],
+  ['khushi mobile diwali offer free earphones with every phone 7415012368', 'Khushi Mobile', '7415012368', ''],
+  ["I'm a physio. Dr. Tanya Mathew, MoveWell Physiotherapy, Panampilly Nagar, 9746012358. I don't want any cartoon pictures", 'MoveWell Physiotherapy', '9746012358 | Panampilly Nagar', 'cartoon pictures want'],
+  ['golden harvest dry fruits, 9906701235, almonds walnuts saffron', 'Golden Harvest Dry Fruits', '9906701235', ''],
+  ['Flyer for Mozart Music Academy. Guitar, keyboard and vocals. Free demo class this Sunday. www.mozartmusic.in', 'Mozart Music Academy', 'www.mozartmusic.in', 'flyer'],
+  ['hamari company Shivam Packers Movers hai, card chahiye, dono number daalna 9312045678 9312045679', 'Shivam Packers Movers', '9312045678 | 9312045679', 'hamari card dono daalna'],
+  ['diary, Meridian Builders Pvt Ltd, dark green, logo in the centre, 040 2335 6780', 'Meridian Builders Pvt Ltd', '04023356780', 'diary dark logo centre'],
+  ['Something eye-catching for Bombay Vada Pav, opp Dadar station, 9867012453, people should see it from far', 'Bombay Vada Pav', '9867012453 | Opp Dadar Station', 'something people far should'],
+]

@@ -1,0 +1,35 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round8: Example[] = [
+  ['deepak tea stall railway station road gondia 9765401234', 'Deepak Tea Stall', '9765401234 | Railway Station Road Gondia', ''],
+  ["Hi there! I run a tiny pottery studio, Mud & Moon, in Auroville. I'd love a card that feels handmade. My email is anya@mudandmoon.in", 'Mud & Moon', 'anya@mudandmoon.in | Auroville', 'love feels hi tiny'],
+  ['papa ki dukan ke liye bill book chahiye Bansal Iron Store Hapur GST no 09AAHFB2231Q1ZD phone 9837123450', 'Bansal Iron Store', '9837123450 | 09AAHFB2231Q1ZD | Hapur', 'papa chahiye bill'],
+  ['[5:41 pm, 05/01/2027] Meenu: *Glow Up Beauty Studio*\n[5:41 pm, 05/01/2027] Meenu: Facial, waxing, threading\n[5:42 pm, 05/01/2027] Meenu: 📞 98711 22334', 'Glow Up Beauty Studio', '9871122334', 'meenu'],
+  ['ROYAL CATERERS ALL TYPES OF PARTY ORDERS 9849912345 GOLDEN DESIGN', 'ROYAL CATERERS', '9849912345', 'design golden'],
+  ['शिव शक्ति हार्डवेयर के लिए बिल बुक चाहिए। पता: गांधी चौक, सीकर। फोन 9413056789', 'शिव शक्ति हार्डवेयर', '9413056789 | गांधी चौक, सीकर', 'चाहिए बिल'],
+  ['নিউ বেঙ্গল সুইটস এর জন্য একটি ব্যানার, ৯৪৩৩০৫৬৭৮১', 'নিউ বেঙ্গল সুইটস', '9433056781', 'ব্যানার জন্য'],
+  ['મારી દુકાન અંબિકા પ્રોવિઝન સ્ટોર માટે સરસ કાર્ડ બનાવી આપો 9909912345', 'અંબિકા પ્રોવિઝન સ્ટોર', '9909912345', 'સરસ કાર્ડ મારી'],
+  ['ਖਾਲਸਾ ਡੇਅਰੀ\nਮੇਨ ਬਾਜ਼ਾਰ, ਖੰਨਾ\n98555 12340', 'ਖਾਲਸਾ ਡੇਅਰੀ', '9855512340 | ਮੇਨ ਬਾਜ਼ਾਰ, ਖੰਨਾ', ''],
+  ['ସାହୁ ମେଡିକାଲ ଷ୍ଟୋର ପାଇଁ ଗୋଟିଏ ବ୍ୟାନର ତିଆରି କରନ୍ତୁ, ଫୋନ 9438123456', 'ସାହୁ ମେଡିକାଲ ଷ୍ଟୋର', '9438123456', 'ବ୍ୟାନର ତିଆରି'],
+  ['சரவணா ஹோட்டல், பேருந்து நிலையம் அருகில், திருச்சி, 9894012345', 'சரவணா ஹோட்டல்', '9894012345 | பேருந்து நிலையம் அருகில், திருச்சி', ''],
+  ['మా షాప్ పేరు బాలాజీ జ్యువెలర్స్, నెల్లూరు, 9849076543, కార్డ్ కావాలి', 'బాలాజీ జ్యువెలర్స్', '9849076543 | నెల్లూరు', 'పేరు కావాలి'],
+  ['ಶ್ರೀ ರಾಘವೇಂದ್ರ ಸ್ಟೋರ್ಸ್, ಎಂ.ಜಿ. ರಸ್ತೆ, ತುಮಕೂರು, ಮೊಬೈಲ್ 9845567890', 'ಶ್ರೀ ರಾಘವೇಂದ್ರ ಸ್ಟೋರ್ಸ್', '9845567890 | ಎಂ. ಜಿ. ರಸ್ತೆ, ತುಮಕೂರು', ''],
+  ['കൈരളി ട്രാവൽസിന് ഒരു വിസിറ്റിംഗ് കാർഡ് വേണം 9847034567', 'കൈരളി ട്രാവൽസ്', '9847034567', 'വേണം കാർഡ്'],
+  ['رحمان ٹیلرز، چوک بازار، لکھنؤ، 9335123456', 'رحمان ٹیلرز', '9335123456 | چوک بازار, لکھنؤ', ''],
+  ['poster: Republic Day offer at Vijay Sales Corner, 26% off everything, 24-26 Jan, ph 9820456123', 'Vijay Sales Corner', '9820456123', 'poster'],
+  ['need stickers for my candle business Wick & Whimsy, just the name and wickandwhimsy.com, minimal', 'Wick & Whimsy', 'wickandwhimsy.com', 'just name minimal'],
+  ['Dr Sameer Kulkarni MBBS DCH, Little Steps Child Clinic, timings 10am-1pm, Karve Nagar, 9422012345', 'Little Steps Child Clinic', '9422012345 | Karve Nagar', ''],
+  ['yaar ek mast sa poster bana de Chaska Momos ke liye, 9560123478, students ko attract kare', 'Chaska Momos', '9560123478', 'mast attract kare yaar'],
+  ['Company: Apex Security Services\nContact person: Col. R. S. Rana\nTel: 0124 4012345\nWeb: apexsecurity.co.in\nStyle: corporate, navy', 'Apex Security Services', '01244012345 | apexsecurity.co.in', 'style corporate navy'],
+  ['lucky xerox and stationery opp govt college 9032145678', 'Lucky Xerox and Stationery', '9032145678 | Opp Govt College', ''],
+  ['I need a banner. The old one faded in the sun. Annapoorna Mess, meals Rs 80, 9787012345', 'Annapoorna Mess', '9787012345', 'old faded banner'],
+  ['visiting card for electrician, no shop name, just put 9971234560', '', '9971234560', 'just put shop'],
+  ['sai kripa property dealer 9810198101 9810298102 dwarka mor red white', 'Sai Kripa Property Dealer', '9810198101 | 9810298102 | Dwarka Mor', 'red white'],
+  ['diary for our staff - Orion Pharma Ltd - tagline "Care in every dose" - orionpharma.in', 'Orion Pharma Ltd', 'orionpharma.in', 'staff diary tagline'],
+  ['mera naam Pooja Tiwari hai, boutique ka naam Rangrez hai, number 7007123456, pink card banao', 'Rangrez', '7007123456', 'banao naam pink'],
+  ['Flyer pls 🙏 FitZone Gym new year offer ₹999 per month call 9136012345', 'FitZone Gym', '9136012345', 'flyer pls'],
+  ['could you do a thank you sticker for Crumbs by Kavya with upi qr kavya.b@oksbi', 'Crumbs by Kavya', 'kavya.b@oksbi', 'could sticker qr'],
+  ['Janta Auto Parts, Kashmere Gate Delhi 110006, 011-23861234, 9811012345. Use a tyre icon and dont make it too crowded', 'Janta Auto Parts', '01123861234 | 9811012345 | Kashmere Gate Delhi 110006', 'crowded icon dont'],
+]

@@ -1,0 +1,36 @@
+import type { Example } from './example.ts'
+
+/** Model-written. */
+// prettier-ignore
+export const round9: Example[] = [
+  ['balaji cement agency bypass road karimnagar 9866701234', 'Balaji Cement Agency', '9866701234 | Bypass Road Karimnagar', ''],
+  ['Good afternoon. We are opening a bookshop named Dog Ears next month and would like a poster. Phone is 9830765412. Nothing too loud please.', 'Dog Ears', '9830765412', 'afternoon poster loud please month'],
+  ['chacha ki mithai ki dukan hai Bikaner Misthan Bhandar uska banner banwana hai 9829345671', 'Bikaner Misthan Bhandar', '9829345671', 'chacha banner banwana uska'],
+  ['[06/01/27, 10:15 am] Rohit Printwala: send matter\n[06/01/27, 10:17 am] Me: Kapoor Dry Cleaners\n[06/01/27, 10:17 am] Me: 18 Mall Road, Shimla\n[06/01/27, 10:18 am] Me: 94180 76543', 'Kapoor Dry Cleaners', '9418076543 | 18 Mall Road Shimla', 'send matter rohit'],
+  ['MODERN SCOOTER WORKS, NEAR CLOCK TOWER, DEHRADUN, 9412056789, YELLOW BOARD', 'MODERN SCOOTER WORKS', '9412056789 | Near Clock Tower Dehradun', 'yellow board'],
+  ['अन्नपूर्णा भोजनालय, मंदिर मार्ग, उज्जैन, संपर्क 9826543210, लाल रंग का पोस्टर बनाओ', 'अन्नपूर्णा भोजनालय', '9826543210 | मंदिर मार्ग उज्जैन', 'पोस्टर बनाओ रंग संपर्क'],
+  ['দাস ইলেকট্রনিক্স\nস্টেশন রোড, বর্ধমান\nমোবাইল ৯৭৩২১৪৫৬৭৮', 'দাস ইলেকট্রনিক্স', '9732145678 | স্টেশন রোড বর্ধমান', 'মোবাইল'],
+  ['પટેલ ટ્રેડર્સ નું બિલ બુક બનાવવું છે, ફોન 9824312345', 'પટેલ ટ્રેડર્સ', '9824312345', 'બિલ બનાવવું છે'],
+  ['ਮੇਰੀ ਦੁਕਾਨ ਦਾ ਨਾਮ ਗੁਰੂ ਨਾਨਕ ਸਵੀਟਸ ਹੈ, ਨੰਬਰ 9815067890, ਕਾਰਡ ਚਾਹੀਦਾ ਹੈ', 'ਗੁਰੂ ਨਾਨਕ ਸਵੀਟਸ', '9815067890', 'ਕਾਰਡ ਚਾਹੀਦਾ ਮੇਰੀ'],
+  ['ଉତ୍କଳ ବସ୍ତ୍ରାଳୟ, ଭୁବନେଶ୍ୱର, ମୋବାଇଲ ୯୪୩୭୧୨୩୪୫୬', 'ଉତ୍କଳ ବସ୍ତ୍ରାଳୟ', '9437123456 | ଭୁବନେଶ୍ୱର', 'ମୋବାଇଲ'],
+  ['லட்சுமி பேக்கரிக்கு ஒரு அழகான போஸ்டர் வேண்டும், செல் 9865012347', 'லட்சுமி பேக்கரி', '9865012347', 'போஸ்டர் வேண்டும் அழகான'],
+  ['వెంకటేశ్వర కిరాణా స్టోర్, మెయిన్ రోడ్, ఒంగోలు, సెల్ 9963012345', 'వెంకటేశ్వర కిరాణా స్టోర్', '9963012345 | మెయిన్ రోడ్ ఒంగోలు', 'సెల్'],
+  ['ನಂದಿ ಮೆಡಿಕಲ್ಸ್, ಹಾಸನ, 9741056789, ಹಸಿರು ಬಣ್ಣದ ಕಾರ್ಡ್ ಬೇಕು', 'ನಂದಿ ಮೆಡಿಕಲ್ಸ್', '9741056789 | ಹಾಸನ', 'ಕಾರ್ಡ್ ಬೇಕು ಬಣ್ಣದ ಹಸಿರು'],
+  ['എന്റെ കടയുടെ പേര് ഫാത്തിമ സ്റ്റോഴ്സ്, ഫോൺ 9745123456, ബാനർ വേണം', 'ഫാത്തിമ സ്റ്റോഴ്സ്', '9745123456', 'ബാനർ വേണം പേര്'],
+  ['شفا میڈیکل اسٹور کا وزیٹنگ کارڈ بنا دیں 9906123456', 'شفا میڈیکل اسٹور', '9906123456', 'کارڈ بنا دیں'],
+  ['Business card. Neha Bhatt, Interior Designer, Studio Aangan. neha@studioaangan.in, 9925012345', 'Studio Aangan', 'neha@studioaangan.in | 9925012345', 'business card'],
+  ['flyer for swimming classes 9004567123 summer batch starts 1 april', '', '9004567123', 'flyer'],
+  ['🎂 Sugar Rush 🎂 eggless cakes, brownies, cookies 📲 9873012456 💳 sugarrush@ibl', 'Sugar Rush', '9873012456 | sugarrush@ibl', ''],
+  ['plz make bill book Hindustan Timber Mart gstin 32AACFH7812M1Z4 ph 0484 2345678 with serial numbers', 'Hindustan Timber Mart', '32AACFH7812M1Z4 | 04842345678', 'plz make serial'],
+  ['sonu dj sound 8126012345 shaadi party booking ke liye ekdum dhamakedar poster', 'Sonu DJ Sound', '8126012345', 'ekdum dhamakedar poster'],
+  ['Firm name: Rao & Rao Advocates\nOffice: 3rd Floor, Unity Building, JC Road, Bengaluru 560002\nPhone: 080 2222 4455\nEmail: office@raoandrao.in', 'Rao & Rao Advocates', '08022224455 | office@raoandrao.in | 3rd Floor Unity Building JC Road Bengaluru 560002', 'firm'],
+  ['i sell sarees online, page is Vastra Vibes, want a cute sticker for parcels, whatsapp 7338012345', 'Vastra Vibes', '7338012345', 'page cute sticker parcels'],
+  ['Create an elegant banner for Lotus Banquet Hall with the number 9300123456 and website lotusbanquet.com in gold', 'Lotus Banquet Hall', '9300123456 | lotusbanquet.com', 'create elegant banner gold'],
+  ['apna bazar supermarket holi sale 10% off 9893012345', 'Apna Bazar Supermarket', '9893012345', ''],
+  ['My son said I should get cards made. I repair watches. Time Care, Ghanta Ghar, Kanpur. 9336012345', 'Time Care', '9336012345 | Ghanta Ghar Kanpur', 'son said cards made'],
+  ['green valley nursery, plants pots manure, 9448901234, use leaves in design', 'Green Valley Nursery', '9448901234', 'use leaves design'],
+  ['Poster for blood donation camp organised by Yuva Shakti Mandal on 12 March at Town Hall, Satara. Contact 9850123456', 'Yuva Shakti Mandal', '9850123456 | Town Hall Satara', 'poster'],
+  ['hume apni coaching ka pamphlet chhapwana hai - Lakshya Classes - NEET JEE - 9414098123 / 9414098124', 'Lakshya Classes', '9414098123 | 9414098124', 'hume pamphlet chhapwana'],
+  ['diary cover, Trident Insurance Brokers, tridentbrokers.com, black with silver letters', 'Trident Insurance Brokers', 'tridentbrokers.com', 'diary cover silver letters'],
+  ['**Quick Fix Plumbers**\n- leak repair\n- tank cleaning\n- 24x7\nCall +91 88004 56789', 'Quick Fix Plumbers', '+918800456789', 'call'],
+]
