@@ -1,12 +1,13 @@
 import { type PushTarget, routes } from '@printmarket/contract'
 import { useQuery } from '@tanstack/react-query'
-import { router } from 'expo-router'
-import { useEffect, useEffectEvent } from 'react'
+import { router, usePathname } from 'expo-router'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { api } from '@/data/api'
 import { useLiveEvents } from '@/data/live'
 import { useMe } from '@/data/use-me'
 import { usePreference } from '@/data/use-preference'
 import { alerts } from '@/platform/alerts'
+import { useChosenSide } from '../navigation/sides'
 import { usePermission } from './use-permission'
 
 function pathTo({ screen, id, as }: PushTarget, onlySells: boolean): string {
@@ -39,7 +40,12 @@ export function usePushes(): void {
   const open = useEffectEvent((target: PushTarget) =>
     router.push(pathTo(target, me.shopId !== null && !me.roles.includes('customer'))),
   )
-  useEffect(() => alerts.onOpened((target) => open(target)), [])
+  // The front door sends a seller on to their own side, which would replace a screen opened before it.
+  const [chosenSide] = useChosenSide()
+  const pathname = usePathname()
+  const [started, setStarted] = useState(false)
+  if (!started && (chosenSide === 'customer' || pathname !== '/')) setStarted(true)
+  useEffect(() => (started ? alerts.onOpened((target) => open(target)) : undefined), [started])
 
   // A phone asks once, when there is first something to wait for: an order just placed, or a reply.
   useLiveEvents((event) => {
