@@ -20,13 +20,13 @@ const ESSENTIAL: unknown[] = [
   routes.getCart,
   routes.listAddresses,
   routes.listCategories,
+  routes.listProducts,
 ]
   .map(({ path }): string => path)
   .concat(DEVICE_KEY)
 
 /** Payments, searches and the support inbox are left out: they mean nothing offline, or are other people's. */
 const KEPT: unknown[] = [
-  routes.listProducts,
   routes.getProduct,
   routes.listCategoryProducts,
   routes.listSellers,

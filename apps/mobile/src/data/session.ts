@@ -80,3 +80,6 @@ export async function forgetSession(): Promise<void> {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)))
   await wipeFiles(prefix)
 }
+
+// Offline, no server can tell this tab that another has signed out.
+sessionStore.onClearedElsewhere(() => void forgetSession())

@@ -5,6 +5,9 @@ const KEY = 'session'
 export const sessionStore = {
   read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
   /** `perTab` matters only in a browser. */
-  write: (session: string, _perTab: boolean): Promise<void> => SecureStore.setItemAsync(KEY, session),
+  write: (session: string, _perTab: boolean): Promise<void> =>
+    SecureStore.setItemAsync(KEY, session),
   clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
+  /** Only a browser can have one session open twice. */
+  onClearedElsewhere(_listener: () => void): void {},
 }

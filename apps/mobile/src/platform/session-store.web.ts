@@ -37,4 +37,9 @@ export const sessionStore: typeof native = {
     if (localStorage.getItem(KEY) === sessionStorage.getItem(KEY)) localStorage.removeItem(KEY)
     sessionStorage.removeItem(KEY)
   },
+  onClearedElsewhere(listener) {
+    addEventListener('storage', ({ key, oldValue, newValue }) => {
+      if (key === KEY && newValue === null && oldValue === sessionStorage.getItem(KEY)) listener()
+    })
+  },
 }

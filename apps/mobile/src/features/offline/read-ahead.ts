@@ -13,5 +13,6 @@ export function ReadAhead({ side }: { side: 'customer' | 'seller' }): null {
   useApi(routes.getSubscription, undefined, buying)
   useApi(routes.listAddresses, undefined, buying)
   useApi(routes.listCategories, undefined, buying)
+  useApi(routes.listProducts, undefined, buying)
   return null
 }
