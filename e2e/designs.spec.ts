@@ -2,13 +2,12 @@ import { readFile } from 'node:fs/promises'
 import { expect, type Page, test } from '@playwright/test'
 import { routes } from '@printmarket/contract'
 import { balanceOf, cardPdf, newCustomer, newSeller, topUp } from '@printmarket/server/testing'
-import { openAs, origin } from './people.ts'
+import { openAs, origin, shown } from './people.ts'
 
 const PROMPT = 'Asha Sweets, 12 MG Road, Pune. Phone 98765 43210'
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 
 async function generate(page: Page, prompt: string) {
   await field(page, 'Describe your design').fill(prompt)

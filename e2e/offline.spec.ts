@@ -11,11 +11,10 @@ import {
 } from '@printmarket/server/testing'
 import { messageBox } from './chatting.ts'
 import { installed, storedOn } from './device.ts'
-import { openAs, origin } from './people.ts'
+import { openAs, origin, shown } from './people.ts'
 
 const button = (page, name) => page.getByRole('button', { name })
 const tab = (page, name) => page.getByRole('tab', { name })
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
 const banner = (page) => page.getByRole('status').filter({ hasText: /^Offline/ })
 
 /** The addresses of the pictures that have really been drawn. */
@@ -53,10 +52,10 @@ test('check 11: with the network off, Orders shows the cached orders under the b
     await page.goto('/')
     await tab(page, 'Orders').click()
     await expect(banner(page)).toBeVisible()
-    await expect(shown(page, order.number)).toBeVisible()
+    await expect(shown(page, order.number).first()).toBeVisible()
     await button(page, 'Cart, 1 item').click()
     await expect(button(page, 'Check out')).toBeDisabled()
-    await expect(shown(page, 'You need to be online for this.')).toBeVisible()
+    await expect(shown(page, 'You need to be online for this.').first()).toBeVisible()
   }
   await page.goto('/checkout')
   await expect(button(page, 'Place order')).toBeDisabled()
@@ -82,16 +81,16 @@ test('weeks later and offline, the catalogue, plan, order and chat open with the
   await page.clock.setSystemTime(Date.now() + 20 * 24 * 3600_000)
 
   await page.goto('/')
-  await expect(shown(page, 'Namaste, Meena')).toBeVisible()
+  await expect(shown(page, 'Namaste, Meena').first()).toBeVisible()
   await expect.poll(() => drawn(page)).toContain('/visiting-card/picture')
   await tab(page, 'Design').click()
-  await expect(shown(page, /8 credits/)).toBeVisible()
+  await expect(shown(page, /8 credits/).first()).toBeVisible()
   await expect(button(page, 'Generate')).toBeDisabled()
   await page.goto(`/orders/${order.id}`)
   await expect.poll(() => drawn(page)).toContain('data:image/webp')
   await expect(button(page, 'Cancel order')).toBeDisabled()
   await page.goto(`/chats/${chat.id}`)
-  await expect(shown(page, 'Matte or gloss?')).toBeVisible()
+  await expect(shown(page, 'Matte or gloss?').first()).toBeVisible()
   await messageBox(page).fill('Matte')
   await messageBox(page).press('Enter')
   await expect(button(page, 'Send')).toBeDisabled()
@@ -141,7 +140,7 @@ test('on a shared phone, nothing of one person is on screen or in storage after 
   await context.setOffline(true)
   await page.goto('/orders')
   await expect(banner(page)).toBeVisible()
-  await expect(shown(page, 'No active orders')).toBeVisible()
+  await expect(shown(page, 'No active orders').first()).toBeVisible()
   expect(await tracesLeft()).toEqual([])
 })
 
@@ -157,18 +156,20 @@ test('signing out offline signs out the other tabs of that browser too', async (
   for (const each of [page, otherTab]) await expect(button(each, 'Sign out')).toBeVisible()
   await context.setOffline(true)
   await button(page, 'Sign out').click()
-  await expect(shown(otherTab, 'Good printing, from a shop near you')).toBeVisible()
+  await expect(shown(otherTab, 'Good printing, from a shop near you').first()).toBeVisible()
   await expect.poll(() => storedOn(otherTab)).not.toMatch(/account:|token/)
 })
 
 test('an answer that takes over 10 seconds offers a retry', async ({ page }) => {
   await page.route('**/api/v1/wallet*', () => {})
   await openAs(page, await newCustomer(origin), '/wallet')
-  await expect(shown(page, 'The server is taking too long')).toBeVisible({ timeout: 30_000 })
+  await expect(shown(page, 'The server is taking too long').first()).toBeVisible({
+    timeout: 30_000,
+  })
   await expect(banner(page)).toBeHidden()
   await page.unroute('**/api/v1/wallet*')
   await button(page, 'Retry').click()
-  await expect(shown(page, '₹0.00')).toBeVisible()
+  await expect(shown(page, '₹0.00').first()).toBeVisible()
 })
 
 test('the web app can be installed, and offers a new version without forcing it', async ({
@@ -182,7 +183,7 @@ test('the web app can be installed, and offers a new version without forcing it'
 
   // To a browser, a worker at another address is a new version, as one with other bytes is.
   await page.evaluate(() => navigator.serviceWorker.register('/sw.js?next').then(() => {}))
-  await expect(shown(page, 'A new version is ready')).toBeVisible()
+  await expect(shown(page, 'A new version is ready').first()).toBeVisible()
   await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()])
   expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain('next')
 })

@@ -9,11 +9,9 @@ import {
   newSeller,
   topUp,
 } from '@printmarket/server/testing'
-import { openAs, origin } from './people.ts'
+import { openAs, origin, shown } from './people.ts'
 
 const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click()
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first()
 
 async function signInAs(page: Page, account: string) {
   await page.goto('/')
@@ -89,7 +87,7 @@ test('a customer orders 500 cards with their own PDF, and in a second tab the se
   expect(await readFile(await (await downloading).path())).toEqual(pdf)
   for (const step of [/Start printing/, /Mark ready/, /Mark shipped/, /Mark delivered/])
     await tap(seller, step)
-  await expect(shown(page, 'Delivered')).toBeVisible()
+  await expect(shown(page, 'Delivered').nth(1)).toBeVisible()
 })
 
 test('a checkout whose reply is lost can be pressed again, and makes one order', async ({

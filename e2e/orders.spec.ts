@@ -16,14 +16,13 @@ import {
   topUp,
   upload,
 } from '@printmarket/server/testing'
-import { openAs, openOnAnotherDevice, origin } from './people.ts'
+import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
 const TIME = /\d{1,2} \w+ \d{4}, \d{1,2}:\d\d\s[ap]m/
 
 const people = () => Promise.all([newCustomer(origin), newSeller(origin)])
 const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true })
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true })
 const cardOf = (page: Page, order: { number: string }) =>
   page.getByRole('button', { name: `${order.number} ·` })
 const step = (page: Page, name: string) =>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Browser, Page } from '@playwright/test'
+import type { Browser, Locator, Page } from '@playwright/test'
 import type { Client } from '@printmarket/server/testing'
 
 /** The API's address. It is the app's too, unless Metro is serving that. */
@@ -29,4 +29,9 @@ export async function openOnAnotherDevice(
   path = '/',
 ): Promise<Page> {
   return openAs(await (await browser.newContext()).newPage(), person, path)
+}
+
+/** Screens left behind stay in the page, hidden, and so does their text. */
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true })
 }

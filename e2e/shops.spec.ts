@@ -10,7 +10,7 @@ import {
   newSeller,
   placeOrder,
 } from '@printmarket/server/testing'
-import { openAs, openOnAnotherDevice, origin } from './people.ts'
+import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
 /** Somewhere that no sample shop and no other test's shop reaches. */
 const emptyPlace = () => ({ lat: randomInt(-4000, -1000) / 100, lng: randomInt(6000, 9000) / 100 })
@@ -19,7 +19,6 @@ const newName = () => `Kaveri Press ${randomUUID().slice(0, 4)}`
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true })
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 
 /** From a seller with no shop to a live one: a 10 km radius, and visiting cards on sale. */
 async function openShop(page: Page, shopName: string, { lat, lng }: Point) {

@@ -54,7 +54,8 @@ async function exportTo(folder: string): Promise<void> {
   const draft = join(exportsFolder, 'draft')
   await run('expo', ['export', '--platform', 'web', '--output-dir', draft], {
     cwd: appFolder,
-    stdio: ['ignore', 2, 2],
+    // Its ordinary output is a list of every file. Its errors still show.
+    stdio: ['ignore', 'ignore', 2],
   })
   await writeServiceWorker(draft)
   await Promise.all(

@@ -12,7 +12,9 @@ export async function locateDevice(): Promise<Point | 'denied' | 'unavailable'> 
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
       new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), TIMEOUT_MS))),
     ]).finally(() => clearTimeout(timer))
-    return position ? { lat: position.coords.latitude, lng: position.coords.longitude } : 'unavailable'
+    return position
+      ? { lat: position.coords.latitude, lng: position.coords.longitude }
+      : 'unavailable'
   } catch {
     return 'unavailable'
   }

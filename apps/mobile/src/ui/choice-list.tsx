@@ -13,7 +13,7 @@ type ToggleProps = Omit<RowProps, 'onPress' | 'role'> & {
   onChange: (checked: boolean) => void
 }
 
-export function RadioRow({ checked, onChange, trailing = null, ...row }: ToggleProps): ReactNode {
+function RadioRow({ checked, onChange, trailing = null, ...row }: ToggleProps): ReactNode {
   const styles = useStyles()
   const mark = <View style={[styles.mark, styles.radio, checked && styles.radioOn]} />
   return (

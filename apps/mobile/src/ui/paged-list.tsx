@@ -7,7 +7,7 @@ import { Column } from './layout'
 import { Awaiting, type Loading, Skeleton } from './states'
 import { space } from './tokens'
 
-export type Paged<Item> = Loading<Item[]> & {
+type Paged<Item> = Loading<Item[]> & {
   hasNextPage: boolean
   isFetchNextPageError: boolean
   fetchNextPage: () => unknown

@@ -20,7 +20,7 @@ export const colourNames = [
 ] as const
 export type ColourName = (typeof colourNames)[number]
 
-export const moods = [
+const moods = [
   'modern',
   'classic',
   'elegant',

@@ -41,13 +41,14 @@ export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactN
             onPress={() => open(tab.path)}
             style={rail ? [styles.railTab, selected && styles.selected] : styles.barTab}
           >
+            {/* First in reading order, so that the tab reads "Chats 1" as its label does. */}
+            <Text size={rail ? 'body' : 'caption'} strong color={color} numberOfLines={1}>
+              {label}
+            </Text>
             <View>
               <Icon icon={tab.icon} size={22} color={color} />
               <Count value={count} />
             </View>
-            <Text size={rail ? 'body' : 'caption'} strong color={color} numberOfLines={1}>
-              {label}
-            </Text>
           </Touch>
         )
       })}
@@ -57,11 +58,19 @@ export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactN
 
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row' },
-  barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  barTab: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   rail: { gap: space.xs },
   railTab: {
     minHeight: MIN_TARGET,
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
