@@ -96,6 +96,8 @@ test('a seller reports a message, and the agent can read the chat that it came f
   await page.getByRole('button', { name: 'Report a message' }).click()
   await page.getByRole('button', { name: 'Report this message' }).click()
   await page.getByLabel('What is wrong?').fill(`Forgery, in chat ${chat.id}`)
+  await page.getByRole('button', { name: 'Close', exact: true }).click()
+  await page.getByRole('button', { name: 'Keep editing' }).click()
   await page.getByRole('button', { name: 'Send report' }).click()
   await expect(page.getByRole('dialog')).toBeHidden()
   await page.goto('/seller/help')

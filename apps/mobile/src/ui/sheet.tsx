@@ -1,9 +1,10 @@
 import XIcon from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardAvoidingView } from '@/platform/keyboard'
+import { Button } from './button'
 import { IconButton } from './icon-button'
 import { Column, Inline } from './layout'
 import { Text } from './text'
@@ -14,17 +15,44 @@ type Props = {
   open: boolean
   title: string
   onClose: () => void
-  /** Stays under the scrolling content. */ bar?: ReactNode
+  /** Something has been typed that closing would lose, so closing asks first. */
+  hasDraft?: boolean
+  /** Stays under the scrolling content. */
+  bar?: ReactNode
   children: ReactNode
 }
 
 /** Rises from the bottom of a phone, and sits in the middle of a wide screen. */
-export function Sheet({ open, title, onClose, bar, children }: Props): ReactNode {
+export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const wide = useIsWide()
   const insets = useSafeAreaInsets()
+  const [asking, setAsking] = useState(false)
   if (!open) return null
+  const close = hasDraft ? () => setAsking(true) : onClose
+  function discard(): void {
+    setAsking(false)
+    onClose()
+  }
+  // Asked in place, because iOS shows one modal at a time.
+  const question = (
+    <>
+      <Text strong role="alert">
+        {t('ui.unsaved.text')}
+      </Text>
+      <Inline>
+        <Button
+          grow
+          kind="secondary"
+          label={t('ui.unsaved.stay')}
+          onPress={() => setAsking(false)}
+        />
+        <Button grow kind="danger" label={t('ui.unsaved.leave')} onPress={discard} />
+      </Inline>
+    </>
+  )
+  const footer = asking ? question : bar
   return (
     <Modal
       transparent
@@ -32,14 +60,14 @@ export function Sheet({ open, title, onClose, bar, children }: Props): ReactNode
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={close}
         />
         <View
           style={[
@@ -52,14 +80,14 @@ export function Sheet({ open, title, onClose, bar, children }: Props): ReactNode
             <Text size="title" heading={2} grow>
               {title}
             </Text>
-            <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
+            <IconButton icon={XIcon} label={t('ui.close')} onPress={close} />
           </Inline>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {bar ? (
+          {footer ? (
             <Column gap="sm" style={styles.bar}>
-              {bar}
+              {footer}
             </Column>
           ) : null}
         </View>

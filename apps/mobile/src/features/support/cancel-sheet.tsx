@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type Order, routes, statusChange } from '@printmarket/contract'
-import { isPrepaid } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,17 +11,13 @@ import { ErrorNotice } from '@/ui/notice'
 import { Sheet } from '@/ui/sheet'
 import { Text } from '@/ui/text'
 import { toast } from '@/ui/toast'
+import { refundKind } from '../orders/standing'
 
 const schema = z.object({ reason: statusChange.shape.reason.unwrap().min(1) })
 
-function moneyOf(order: Order): 'refund' | 'shopRefund' | 'unpaid' {
-  if (isPrepaid(order)) return 'refund'
-  return order.paymentStatus === 'paid' ? 'shopRefund' : 'unpaid'
-}
-
 export function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const { t } = useTranslation()
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { reason: '' },
   })
@@ -39,6 +34,7 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
   return (
     <Sheet
       open
+      hasDraft={formState.isDirty}
       title={t('support.cancel.title', { number: order.number })}
       onClose={onClose}
       bar={
@@ -54,7 +50,7 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
         </>
       }
     >
-      <Text>{t(`support.cancel.${moneyOf(order)}`, { total: order.total })}</Text>
+      <Text>{t(`support.cancel.${refundKind(order)}`, { total: order.total })}</Text>
       <FormField
         control={control}
         name="reason"

@@ -46,6 +46,7 @@ export function CreditSheet({
   return (
     <Sheet
       open
+      hasDraft={form.formState.isDirty}
       title={t('support.credit.title', { name: nameOf(thread, 'opener') })}
       onClose={onClose}
       bar={

@@ -21,7 +21,7 @@ export function ReportSheet({
 }: Reported & { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
   const [clientId] = useState(() => randomUUID())
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportInput),
     defaultValues: { clientId, kind, targetId, reason: '' },
   })
@@ -35,6 +35,7 @@ export function ReportSheet({
   return (
     <Sheet
       open
+      hasDraft={formState.isDirty}
       title={t(`support.report.${kind}`)}
       onClose={onClose}
       bar={

@@ -63,10 +63,10 @@ export const support = {
   cancel: {
     action: 'Cancel order',
     title: 'Cancel order {{number}}?',
-    refund: '{{total, rupees}} goes back to the customer’s wallet. This cannot be undone.',
-    shopRefund:
+    prepaid: '{{total, rupees}} goes back to the customer’s wallet. This cannot be undone.',
+    paidToShop:
       'The shop took {{total, rupees}} itself, and must return it. This cannot be undone.',
-    unpaid: 'Nothing has been paid, so nothing is refunded. This cannot be undone.',
+    nothingPaid: 'Nothing has been paid, so nothing is refunded. This cannot be undone.',
     reason: 'Reason',
     reasonHint: 'The customer and the shop both see this.',
     done: 'Order cancelled',
