@@ -76,7 +76,8 @@ function looseLength(terms: Term[], fragment: Fragment): number {
         term.landmark ??
         term.since ??
         term.chatter ??
-        term.of ??
+        // With a capital, "Ka" is inside a name: "Ghar Ka Swad".
+        (/^\p{Lu}\p{Ll}/u.test(term.text) ? undefined : term.of) ??
         term.place ??
         term.for ??
         (term.key === 'with' || undefined)

@@ -116,3 +116,10 @@ test('contacts survive whatever is typed around them', async () => {
     { seed: 2, numRuns: 200 },
   )
 })
+
+test.each([
+  ['RK Motors two wheeler service 9848022110 Ameerpet Hyderabad', 'RK Motors'],
+  ['I have a small tiffin service called Ghar Ka Swad in Kothrud', 'Ghar Ka Swad'],
+])('capitals show where the name in "%s" ends', (prompt, name) => {
+  expect(readPrompt(prompt).words.business).toBe(name)
+})

@@ -151,6 +151,10 @@ export function businessLength(terms: Term[]): number {
     const next = terms[first + index + 1]
     // After "Tea Stall", another trade word is one of the goods.
     if (index > 0 && terms[first + index - 1]?.shop && !term.and && !isEnding(term)) return false
+    // In "RK Motors two wheeler service" the name ends where its capitals do.
+    const before = terms[first + index - 1]?.text ?? ''
+    if (index > 0 && !term.and && /^\p{Lu}/u.test(before) && /^\p{Ll}/u.test(term.text))
+      return false
     // "Aluminium & Glass Works".
     const last = terms[first + index + 2]
     if (term.and && next && isNameWord(next) && (last?.shop ?? last?.firm)) return true
