@@ -17,6 +17,7 @@ export default defineConfig({
   outputDir: '../test-results/browser',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
