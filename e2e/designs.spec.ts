@@ -102,6 +102,26 @@ test('a prompt becomes a refined, corrected and renamed design in the cart', asy
   await expect(button(page, 'Preview Diwali card')).toBeVisible()
 })
 
+test('a design made from Customise comes back to that form, as it was left', async ({ page }) => {
+  const [customer, seller] = [await newCustomer(origin), await newSeller(origin)]
+  await openAs(page, customer, `/customise/${seller.listing.id}`)
+  await field(page, 'Quantity').fill('750')
+  await field(page, 'Notes for the shop').fill('Round corners')
+  await button(page, 'Design one').click()
+  await generate(page, PROMPT)
+  await button(page, 'Concept 1').click()
+  await button(page, 'Order this').click()
+  await button(page, 'Add to cart').click()
+
+  await expect(page).toHaveURL(/\/cart/)
+  expect((await customer.call(routes.getCart)).groups).toMatchObject([
+    {
+      sellerId: seller.shop.id,
+      items: [{ qty: 750, notes: 'Round corners', artwork: { source: 'ai' } }],
+    },
+  ])
+})
+
 test('an upload is kept in the library until it is deleted', async ({ page }) => {
   async function upload(name: string, buffer: Buffer) {
     const chooser = page.waitForEvent('filechooser')

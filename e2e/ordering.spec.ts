@@ -5,6 +5,8 @@ import {
   addToCart,
   balanceOf,
   cardPdf,
+  checkOut,
+  checkoutOf,
   newCustomer,
   newSeller,
   topUp,
@@ -136,6 +138,30 @@ test('a price raised during checkout is shown, and nothing is charged until it i
   await tap(page, 'Place order')
   await page.waitForURL(/\/orders\/.+/)
   expect((await customer.call(routes.listOrders)).items).toMatchObject([{ total: 140_000 }])
+})
+
+test('an unpaid order of a two-shop checkout shows what the one payment will take', async ({
+  page,
+}) => {
+  const customer = await newCustomer(origin)
+  for (const qty of [100, 250]) await addToCart(customer, await newSeller(origin), qty)
+  const { orders } = await checkOut(customer, await checkoutOf(customer, 'online'))
+  await openAs(page, customer, `/orders/${orders[0].id}`)
+  await expect(shown(page, 'For 2 orders together')).toBeVisible()
+  await expect(shown(page, '₹350.00')).toBeVisible()
+})
+
+test('checkout sends an unavailable item back to the cart, where it is removed', async ({
+  page,
+}) => {
+  const [seller, customer] = [await newSeller(origin), await newCustomer(origin)]
+  await addToCart(customer, seller, 100)
+  await seller.call(routes.updateListing, { id: seller.listing.id, body: { active: false } })
+  await openAs(page, customer, '/checkout')
+  await tap(page, 'Open cart')
+  await expect(page.getByRole('button', { name: 'Check out' })).toBeDisabled()
+  await tap(page, 'Remove Visiting Card')
+  await expect(shown(page, 'Your cart is empty')).toBeVisible()
 })
 
 test.describe('from a place with no shops', () => {

@@ -16,6 +16,7 @@ export function shopReaches(shop: Point & { radiusKm: number }, place: Point): b
 
 /** "3.0 km", and whole kilometres from 100 up. */
 export function formatDistance(metres: number): string {
+  if (metres < 50) return '< 0.1 km'
   return `${(metres / 1000).toFixed(metres < 99_950 ? 1 : 0)} km`
 }
 

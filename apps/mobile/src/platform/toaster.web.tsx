@@ -1,6 +1,9 @@
 import { Toaster as WebToaster } from 'burnt/web'
 import type { ReactNode } from 'react'
 
+/** Above a screen's bottom bar and the tabs under it. */
+const clear = { bottom: 144 }
+
 export function Toaster(): ReactNode {
-  return <WebToaster position="top-center" theme="system" offset={64} mobileOffset={{ top: 64 }} />
+  return <WebToaster position="bottom-center" theme="system" offset={clear} mobileOffset={clear} />
 }

@@ -18,6 +18,7 @@ import { Text } from '@/ui/text'
 import { FieldNote } from '@/ui/text-field'
 import { makeStyles } from '@/ui/theme'
 import { ArtworkThumb } from './artwork-thumb'
+import { useAwaitDesign } from './awaited-design'
 import { describeArtwork } from './describe'
 import { LibrarySheet } from './library-sheet'
 import { suitsSize } from './shape'
@@ -68,6 +69,7 @@ function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'
   const { t } = useTranslation()
   const styles = useStyles()
   const upload = useUpload(onChange)
+  const awaitDesign = useAwaitDesign()
   const products = useApi(routes.listProducts).data?.items
   const [browsing, setBrowsing] = useState(false)
   const suits = ({ productId }: Artwork): boolean =>
@@ -101,7 +103,10 @@ function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'
               small
               icon={PenToolIcon}
               label={t('artworks.field.design')}
-              onPress={() => router.push({ pathname: '/design', params: { categoryId } })}
+              onPress={() => {
+                awaitDesign({ suits, take: onChange })
+                router.push({ pathname: '/design', params: { categoryId } })
+              }}
             />
           </Inline>
         </Column>

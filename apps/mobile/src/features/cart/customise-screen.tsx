@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type ListingDetail, routes } from '@printmarket/contract'
+import { isRefusal, type ListingDetail, routes } from '@printmarket/contract'
 import { formatRupees, limits } from '@printmarket/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -15,7 +15,7 @@ import { goBack } from '@/ui/go-back'
 import { Column, Inline } from '@/ui/layout'
 import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Loaded, Skeleton } from '@/ui/states'
+import { Awaiting, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
 import { ProductPicture } from '../catalogue/product-picture'
@@ -34,7 +34,11 @@ function CustomiseForm({ listing, start }: { listing: ListingDetail; start: Star
   const { control, formState } = form
   const [options, typedQty, notes] = useWatch({ control, name: ['options', 'qty', 'notes'] })
   const price = priceOf(listing, options, typedQty)
-  const leave = useUnsavedGuard(Boolean(formState.dirtyFields.notes))
+  // A choice is a tap to make again. A note or a file is work.
+  const { dirtyFields } = formState
+  const leave = useUnsavedGuard(
+    Boolean(dirtyFields.notes || dirtyFields.artwork || dirtyFields.backArtwork),
+  )
 
   const saving = {
     refreshes: [routes.getCart, routes.getListing],
@@ -140,22 +144,21 @@ export function CustomiseScreen(): ReactNode {
     { enabled: artwork.data?.source === 'ai' },
   )
 
-  if (!listing.data || [cart, artwork, design].some((query) => query.isLoading)) {
+  const offer = isRefusal(listing.error, 'not_found') ? undefined : listing.data
+  if (!offer || [cart, artwork, design].some((query) => query.isLoading)) {
     return (
       <Screen title={t('cart.customise.title')} back="/">
-        <Loaded query={listing}>{() => <Skeleton />}</Loaded>
+        {offer ? <Skeleton /> : <Awaiting query={listing} />}
       </Screen>
     )
   }
   const line = cart.data?.groups.flatMap((group) => group.items).find((item) => item.id === lineId)
   // If the shop changes its choices meanwhile, the form starts again from those that exist.
-  const choices = listing.data.optionGroups.flatMap((group) =>
-    group.choices.map((choice) => choice.id),
-  )
+  const choices = offer.optionGroups.flatMap((group) => group.choices.map((choice) => choice.id))
   return (
     <CustomiseForm
       key={choices.join()}
-      listing={listing.data}
+      listing={offer}
       start={{ line, artwork: artwork.data, size: design.data?.size }}
     />
   )

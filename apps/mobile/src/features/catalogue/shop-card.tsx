@@ -25,7 +25,9 @@ function ShopSummary({ shop }: { shop: Shop }): ReactNode {
   return (
     <Column gap="xs" grow>
       <Inline between align="flex-start">
-        <Text strong>{shop.shopName}</Text>
+        <Text strong grow numberOfLines={2}>
+          {shop.shopName}
+        </Text>
         {distance ? (
           <Text size="label" strong style={styles.whole}>
             {distance}

@@ -11,6 +11,7 @@ import { useConfig } from '@/data/use-me'
 import { usePreference } from '@/data/use-preference'
 import { Button } from '@/ui/button'
 import { Chip } from '@/ui/chip'
+import { goBack } from '@/ui/go-back'
 import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Empty, Loaded } from '@/ui/states'
@@ -37,12 +38,12 @@ function CheckoutForm({
   const { addressId } = useLocation()
   const [, chooseLocation] = useLocationChoice()
   const [usualMethod, setUsualMethod] = usePreference<PaymentMethod>('payment-method')
-  const [methods, setMethods] = useState<Picks['methods']>({})
+  const [methods, setMethods] = usePreference<Picks['methods']>('delivery-methods')
   const [topUp, setTopUp] = useState<number>()
   const plan = planCheckout(
     groups,
     addresses,
-    { addressId, methods, paymentMethod: usualMethod ?? undefined },
+    { addressId, methods: methods ?? {}, paymentMethod: usualMethod ?? undefined },
     config?.onlinePayments ?? true,
   )
 
@@ -138,6 +139,21 @@ function CheckoutForm({
   )
 }
 
+function BackToCart(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('checkout.title')} back="/cart">
+      <Empty
+        icon={ShoppingCartIcon}
+        title={t('checkout.blocked.title')}
+        text={t('cart.removeFirst')}
+      >
+        <Button label={t('checkout.blocked.cart')} onPress={() => goBack('/cart')} />
+      </Empty>
+    </Screen>
+  )
+}
+
 /** Checks out the whole cart, or with `shop` only that shop's part of it. */
 export function CheckoutScreen(): ReactNode {
   const { t } = useTranslation()
@@ -145,6 +161,8 @@ export function CheckoutScreen(): ReactNode {
   const cart = useApi(routes.getCart)
   const addresses = useApi(routes.listAddresses)
   const groups = cart.data?.groups.filter((group) => !shop || group.sellerId === shop) ?? []
+  // The cart is where an unavailable item is explained and removed.
+  if (groups.some((group) => group.items.some((item) => !item.available))) return <BackToCart />
   if (groups.length > 0 && addresses.data)
     return <CheckoutForm groups={groups} addresses={addresses.data.items} />
   return (

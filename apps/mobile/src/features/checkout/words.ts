@@ -24,6 +24,7 @@ export const checkout = {
   needsAddress: 'Add an address first.',
   needsReach: 'Choose an address within range.',
   topUp: 'Top up wallet',
+  blocked: { title: 'An item is no longer available', cart: 'Open cart' },
   gone: {
     title: 'Nothing to check out',
     text: 'These items are no longer in your cart. If you have just placed the order, it is in Orders.',

@@ -1,5 +1,6 @@
-import { routes } from '@printmarket/contract'
+import { type Artwork, routes } from '@printmarket/contract'
 import { router } from 'expo-router'
+import { handBack } from '../artworks/awaited-design'
 
 /** The routes whose answers say what an artwork is called, and whether it is in the library. */
 export const showingArtworks = [
@@ -10,7 +11,8 @@ export const showingArtworks = [
   routes.getCart,
 ]
 
-/** Goes to the shops that print a product, and takes the artwork along to Customise. */
-export function orderArtwork(artworkId: string, productId: string): void {
-  router.push({ pathname: `/products/${productId}`, params: { artworkId } })
+/** Takes the artwork to the Customise that asked for it, or else to the shops that print the product. */
+export function orderArtwork(artwork: Artwork, productId: string): void {
+  if (handBack(artwork)) return
+  router.push({ pathname: `/products/${productId}`, params: { artworkId: artwork.id } })
 }

@@ -14,13 +14,14 @@ import { toast } from '@/ui/toast'
 import { orderArtwork, showingArtworks } from './artwork-routes'
 
 export function ConceptBar({
-  design: { id, productId, inLibrary, needsName },
+  design,
   onAddName,
 }: {
   design: DesignDetail
   onAddName: () => void
 }): ReactNode {
   const { t } = useTranslation()
+  const { id, productId, inLibrary, needsName } = design
   const grow = !useIsWide()
   const save = useAction(routes.saveArtwork, {
     refreshes: showingArtworks,
@@ -43,7 +44,7 @@ export function ConceptBar({
           <Button
             grow={grow}
             label={t('designs.concept.order')}
-            onPress={() => orderArtwork(id, productId)}
+            onPress={() => orderArtwork(design, productId)}
           />
         )}
       </Inline>

@@ -58,7 +58,7 @@ export function LibraryScreen(): ReactNode {
   /** A design knows its product, and an upload has to be asked for one. */
   function order(artwork: Artwork, productId = artwork.productId): void {
     setOpen(productId ? undefined : { as: 'order', artwork })
-    if (productId) orderArtwork(artwork.id, productId)
+    if (productId) orderArtwork(artwork, productId)
   }
 
   return (

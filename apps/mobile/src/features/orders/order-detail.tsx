@@ -32,10 +32,22 @@ import { TrackingRow } from './tracking-row'
 
 function PayBar({ order: { total, expiresAt, payment } }: { order: Order }): ReactNode {
   const { t } = useTranslation()
+  // One payment covers every order of the checkout.
+  const whole = useApi(
+    routes.getPayment,
+    { id: payment?.id ?? '' },
+    { enabled: payment !== null },
+  ).data
+  const count = whole?.checkout?.orderIds.length ?? 1
   return (
     <Inline gap="lg">
       <Column gap="none" grow>
-        <Text size="title">{formatRupees(total)}</Text>
+        <Text size="title">{formatRupees(whole?.amount ?? total)}</Text>
+        {count > 1 && (
+          <Text size="caption" color="muted">
+            {t('orders.payTogether', { count })}
+          </Text>
+        )}
         {expiresAt && <TimeLeft until={expiresAt} to="toPay" />}
       </Column>
       {payment && (

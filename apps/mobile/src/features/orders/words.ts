@@ -165,6 +165,7 @@ export const orders = {
     chat: 'Chat with seller',
     chat_seller: 'Chat with customer',
   },
+  payTogether: 'For {{count}} orders together',
   payNow: 'Pay now',
   cancel: {
     title: 'Cancel order {{number}}?',
