@@ -1,6 +1,6 @@
 export * from './uploads/index.ts'
 export { applyEdits } from './design/apply-edits.ts'
-export { type Design, type DesignProblem, reformat } from './design/design.ts'
+export type { Design, DesignProblem } from './design/design.ts'
 export { proposeDesigns } from './design/propose.ts'
 export type { Picture } from './output/picture.ts'
 export { type Previews, renderPdf, renderPreviews } from './output/render.ts'

@@ -5,11 +5,12 @@ import { colourNames } from '../brief/brief.ts'
 import { luminance } from '../colour/ink.ts'
 import { formatOf } from '../pictures/sample-shops.ts'
 import { applyEdits } from './apply-edits.ts'
-import { reformat } from './design.ts'
 import { layOut } from './lay-out.ts'
 import { proposeDesigns } from './propose.ts'
 import { sampleWords } from './sample-words.ts'
 import { directionIds, fontPairIds } from './taste.ts'
+
+const reformat = (design, to) => ({ ...design, format: to })
 
 const format = (id) => formatOf(standardProducts.find((product) => product.id === id))
 const words = {

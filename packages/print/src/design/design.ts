@@ -33,8 +33,3 @@ export type DesignProblem =
   | { problem: 'unsupported_script'; letters: string }
   | { problem: 'does_not_fit'; longest: keyof Words }
   | { problem: 'bad_picture' }
-
-/** The same words and look on another product or size. */
-export function reformat(design: Design, format: Format): Design {
-  return { ...design, format }
-}
