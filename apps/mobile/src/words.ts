@@ -8,6 +8,8 @@ import { chat } from './features/chat/words'
 import { checkout } from './features/checkout/words'
 import { deletion } from './features/deletion/words'
 import { designs } from './features/designs/words'
+import { documents } from './features/documents/words'
+import { earnings } from './features/earnings/words'
 import { ledger } from './features/ledger/words'
 import { listings } from './features/listings/words'
 import { location } from './features/location/words'
@@ -16,6 +18,9 @@ import { notifications } from './features/notifications/words'
 import { offline } from './features/offline/words'
 import { orders } from './features/orders/words'
 import { payments } from './features/payments/words'
+import { proofs } from './features/proofs/words'
+import { quotes } from './features/quotes/words'
+import { reviews } from './features/reviews/words'
 import { shops } from './features/shops/words'
 import { subscriptions } from './features/subscriptions/words'
 import { support } from './features/support/words'
@@ -30,6 +35,8 @@ const en = {
   checkout,
   deletion,
   designs,
+  documents,
+  earnings,
   ledger,
   listings,
   location,
@@ -38,6 +45,9 @@ const en = {
   offline,
   orders,
   payments,
+  proofs,
+  quotes,
+  reviews,
   shops,
   subscriptions,
   support,

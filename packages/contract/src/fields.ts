@@ -1,6 +1,10 @@
 import {
   type Paise,
+  parseAccountNumber,
   parseCount,
+  parseGstin,
+  parseIfsc,
+  parseUpiId,
   parsePhone,
   parseRupees,
   parseScaled,
@@ -60,7 +64,10 @@ export const lat = z.number().min(-90).max(90)
 export const lng = z.number().min(-180).max(180)
 
 /** Text as a person typed it, read by one of the domain's parsers. */
-function typed<T>(parse: (text: string) => T | null, problem: Problem): z.ZodType<T, string> {
+export function typed<T>(
+  parse: (text: string) => T | null,
+  problem: Problem,
+): z.ZodType<T, string> {
   return z
     .string()
     .trim()
@@ -75,6 +82,10 @@ function typed<T>(parse: (text: string) => T | null, problem: Problem): z.ZodTyp
 }
 
 export const phone = typed(parsePhone, 'phone')
+export const gstin = typed(parseGstin, 'gstin')
+export const upiId = typed(parseUpiId, 'upi_id')
+export const ifsc = typed(parseIfsc, 'ifsc')
+export const accountNumber = typed(parseAccountNumber, 'account_number')
 
 /** For forms, which pipe these into a route's own field: `typedRupees.pipe(topUpAmount)`. */
 export const typedRupees = typed(parseRupees, 'rupees')

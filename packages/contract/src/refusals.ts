@@ -8,9 +8,11 @@ export const refusalStatuses = {
   bad_request: 400,
   signed_out: 401,
   profile_required: 401,
+  account_suspended: 403,
   not_found: 404,
   seller_role_required: 403,
   shop_required: 403,
+  shop_suspended: 403,
   shop_exists: 409,
   too_many_addresses: 409,
   too_many_listings: 409,
@@ -25,10 +27,15 @@ export const refusalStatuses = {
   insufficient_balance: 409,
   online_payment_off: 409,
   top_up_off: 409,
+  payment_too_small: 409,
   idempotency_key_reused: 422,
   not_your_move: 403,
   stale_status: 409,
   payment_due: 409,
+  not_delivered: 409,
+  already_reviewed: 409,
+  no_print_file: 409,
+  too_many_sheets: 422,
   file_too_large: 413,
   file_empty: 422,
   file_wrong_type: 415,
@@ -36,6 +43,8 @@ export const refusalStatuses = {
   file_locked: 422,
   file_damaged: 422,
   file_too_complex: 422,
+  file_too_many_pixels: 422,
+  file_too_many_pages: 422,
   image_wrong_type: 415,
   insufficient_credits: 402,
   unsupported_script: 422,
@@ -52,6 +61,8 @@ export const refusalStatuses = {
   daily_credit_cap: 409,
   earnings_too_low: 409,
   active_orders: 409,
+  too_many_requests: 429,
+  upload_quota: 429,
   try_again: 503,
   server_fault: 500,
 } as const
@@ -79,6 +90,11 @@ type Facts = {
   design_does_not_fit: { field: string }
   daily_credit_cap: { left: Paise }
   earnings_too_low: { chargeable: Paise }
+  payment_too_small: { minimum: Paise }
+  too_many_sheets: { limit: number }
+  file_too_many_pages: { limit: number }
+  file_too_many_pixels: { limitMegapixels: number }
+  upload_quota: { limitMb: number }
   /** `orders` are their numbers, and `list` is those as one phrase. */
   active_orders: { orders: string[]; list: string }
 }

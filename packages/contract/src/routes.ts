@@ -8,12 +8,15 @@ import { configRoutes } from './features/config.ts'
 import { deletionRoutes } from './features/deletion.ts'
 import { demoRoutes } from './features/demo.ts'
 import { designRoutes } from './features/designs.ts'
+import { documentRoutes } from './features/documents.ts'
 import { downloadRoutes } from './features/downloads.ts'
+import { earningRoutes } from './features/earnings.ts'
 import { ledgerRoutes } from './features/ledger.ts'
 import { listingRoutes } from './features/listings.ts'
 import { notificationRoutes } from './features/notifications.ts'
 import { offerRoutes } from './features/offers.ts'
 import { orderRoutes } from './features/orders.ts'
+import { reviewRoutes } from './features/reviews.ts'
 import { settlementRoutes } from './features/settlement.ts'
 import { shopRoutes } from './features/shops.ts'
 import { subscriptionRoutes } from './features/subscriptions.ts'
@@ -31,12 +34,15 @@ export const routes = {
   ...deletionRoutes,
   ...demoRoutes,
   ...designRoutes,
+  ...documentRoutes,
   ...downloadRoutes,
+  ...earningRoutes,
   ...ledgerRoutes,
   ...listingRoutes,
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
+  ...reviewRoutes,
   ...settlementRoutes,
   ...shopRoutes,
   ...subscriptionRoutes,

@@ -1,4 +1,6 @@
 export * from './uploads/index.ts'
+export * from './press/index.ts'
+export * from './documents/index.ts'
 export { applyEdits } from './design/apply-edits.ts'
 export type { Design, DesignProblem } from './design/design.ts'
 export { proposeDesigns } from './design/propose.ts'

@@ -1,13 +1,17 @@
 import type { RefusalCode } from '../refusals.ts'
+import { findings } from './findings.ts'
+import { priceProblems } from './price-problems.ts'
 
 const refusals = {
   invalid_input: 'Please check: {{summary}}',
   bad_request: 'The request could not be read: {{detail}}',
   signed_out: 'Please sign in again.',
   profile_required: 'Finish setting up your account first.',
+  account_suspended: 'This account has been suspended. Please contact the marketplace.',
   not_found: 'We could not find that.',
   seller_role_required: 'Switch to selling before you set up a shop.',
   shop_required: 'Set up your shop first.',
+  shop_suspended: 'This shop has been suspended. Please write to support.',
   shop_exists: 'You already have a shop. Change it in Shop settings.',
   too_many_addresses: 'You can keep {{limit}} addresses. Remove one first.',
   too_many_listings: 'A shop can have {{limit}} listings. Remove one first.',
@@ -24,10 +28,15 @@ const refusals = {
   insufficient_balance: 'Your wallet has insufficient balance: it is {{shortfall, rupees}} short.',
   online_payment_off: 'Online payment is not available here.',
   top_up_off: 'Wallet top-ups are not available here.',
+  payment_too_small: 'Online payment starts at {{minimum, rupees}}. Choose another way to pay.',
   idempotency_key_reused: 'That Idempotency-Key was already used for a different request.',
   not_your_move: 'You cannot make that change to this order.',
   stale_status: 'This order has changed, and that step is no longer possible.',
   payment_due: 'Mark the payment as received before you mark the order delivered.',
+  not_delivered: 'You can rate an order once you have received it.',
+  already_reviewed: 'You have already rated this order.',
+  no_print_file: 'This item has no file to print yet. Send the customer a proof.',
+  too_many_sheets: 'One press file holds up to {{limit, count}} pages. Download it in parts.',
   file_too_large: 'This file is over {{limitMb}} MB. Export it at a smaller size and try again.',
   file_empty: 'This file is empty. Save it again and upload the new copy.',
   file_wrong_type: 'Artwork must be a PDF, PNG or JPG file. Export it as one of those.',
@@ -36,6 +45,10 @@ const refusals = {
   file_damaged: 'This file is damaged or incomplete. Save it again and upload the new copy.',
   file_too_complex:
     'This file is too heavy to open. Flatten it or lower its resolution, then try again.',
+  file_too_many_pixels:
+    'This picture has over {{limitMegapixels}} megapixels. Export it at a lower resolution and try again.',
+  file_too_many_pages:
+    'This PDF has over {{limit, count}} pages. Save only the pages to print, and upload those.',
   image_wrong_type: 'A chat can carry a PNG or JPG picture, and this file is neither.',
   insufficient_credits:
     'You do not have enough credits: this takes {{needed}}, and you have {{creditsLeft}}.',
@@ -59,6 +72,8 @@ const refusals = {
     'The shop has {{chargeable, rupees}} of unpaid earnings on this order to charge.',
   active_orders:
     'Your account cannot be deleted while an order is active or you owe its refund: {{list}}.',
+  too_many_requests: 'That was too many requests at once. Wait a minute, then try again.',
+  upload_quota: 'You can upload {{limitMb, count}} MB in a day. Please try again tomorrow.',
   try_again: 'We could not do that just now. Please try again.',
   server_fault: 'Something went wrong on our side. Please try again.',
 } satisfies Record<RefusalCode, string>
@@ -83,13 +98,16 @@ const problems = {
   amount_at_most: 'Enter at most {{limit, rupees}}.',
   phone: 'Enter a 10-digit phone number, such as 98765 43210.',
   postcode: 'Enter a 6-digit PIN code.',
+  gstin: 'Enter a 15-character GSTIN, such as 29AAGCB7383J1Z4.',
+  upi_id: 'Enter a UPI id, such as name@okbank.',
+  ifsc: 'Enter an 11-character IFSC, such as SBIN0001234.',
+  account_number: 'Enter an account number of 9 to 18 digits.',
+  time_of_day: 'Enter a time, such as 9:30 am.',
+  month: 'Enter a month, such as 2027-01.',
   both_coordinates: 'Give both lat and lng, or neither.',
-  multiplier: 'Enter a multiplier above 0 and up to 10, with at most four decimals.',
-  free_piece: 'With its cheapest choices and discounts, a piece must still cost at least 1 paisa.',
+  ...priceProblems,
+  page_number: 'Choose a page from 1 to {{limit, count}}.',
   unknown_product: 'Choose a product from the catalogue.',
-  options: 'Pick one of this listing’s choices in each group.',
-  min_qty: 'This shop prints at least {{limit, count}}.',
-  line_too_dear: 'One item can cost up to {{limit, rupees}}. Order fewer.',
   back_of_one_side: 'This item is printed on one side, so it takes no artwork for the back.',
   needs_name: 'This design still shows a placeholder. Add your business name to it first.',
   other_product: 'This design is for another kind of product. Open it and make a matching one.',
@@ -139,4 +157,4 @@ const designWords = {
   qr: 'QR code',
 }
 
-export const en = { refusals, problems, pushes, designWords }
+export const en = { refusals, problems, findings, pushes, designWords }

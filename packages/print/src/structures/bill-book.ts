@@ -1,3 +1,4 @@
+import { printAreaOf, SAFE_MM } from '@printmarket/domain'
 import { WHITE } from '../colour/ink.ts'
 import { type Block, column, drawIn, fits, row } from '../layout/block.ts'
 import { frameOf } from '../layout/frame.ts'
@@ -16,10 +17,7 @@ import {
   titleRow,
 } from './bill-forms.ts'
 import { letterhead } from './letterhead.ts'
-import { SAFE_MM, sceneOf, type Structure } from './structure.ts'
-
-/** The staples and the perforation take this much of the left edge. */
-const SPINE_MM = 15
+import { sceneOf, type Structure } from './structure.ts'
 
 /** Draws a form in the area under the letterhead, unless it does not fit. */
 type Form = (pen: Pen, area: Box) => Item[] | undefined
@@ -108,11 +106,12 @@ export const billBook: Structure = {
   omits: ['offer', 'dates'],
   spare: ['goods', 'tagline', 'qr'],
   twoInks: true,
-  build(kit, { productId, size: { widthMm, heightMm } }) {
+  build(kit, format) {
+    const { widthMm, heightMm } = format.size
     const frame = frameOf(widthMm, heightMm, 0, SAFE_MM)
     const margin = Math.max(SAFE_MM + 1, widthMm * 0.05)
-    const page = between(SPINE_MM, margin, widthMm - margin, heightMm - margin)
-    const form = forms.get(productId) ?? cashMemo
+    const page = between(printAreaOf(format).bindingMm, margin, widthMm - margin, heightMm - margin)
+    const form = forms.get(format.productId) ?? cashMemo
     for (const size of descending(Math.max(SMALLEST_MM, 1.6 + widthMm * 0.01), SMALLEST_MM, 0.92)) {
       const head = letterhead(kit, page.w, size)
       if (!head || !fits(head, page)) continue

@@ -1,3 +1,4 @@
+import { BLEED_MM, SAFE_MM } from '@printmarket/domain'
 import { compose } from '../layout/compose.ts'
 import { type Frame, frameOf } from '../layout/frame.ts'
 import { IDENTITY, type Kit } from '../layout/kit.ts'
@@ -14,7 +15,7 @@ import {
   showpiece,
   statement,
 } from './brochure-panels.ts'
-import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { sceneOf, type Structure } from './structure.ts'
 
 /** The panel that rolls inside is this much narrower than the others. */
 const TUCK_MM = 3

@@ -1,9 +1,10 @@
+import { BLEED_MM, SAFE_MM } from '@printmarket/domain'
 import { compose, type Plan } from '../layout/compose.ts'
 import { frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { SMALLEST_MM } from '../layout/paragraph.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
-import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { sceneOf, type Structure } from './structure.ts'
 
 const front: Plan = {
   lead: ['business', 'trade'],

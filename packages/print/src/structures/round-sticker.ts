@@ -1,3 +1,4 @@
+import { BLEED_MM, SAFE_MM } from '@printmarket/domain'
 import { arcText } from '../layout/arc-text.ts'
 import { column, drawIn } from '../layout/block.ts'
 import { contactsBlock } from '../layout/contacts.ts'
@@ -19,7 +20,6 @@ import { wreath } from '../ornament/borders.ts'
 import { around, at, cornersOf, descending, type Disc, inset } from '../scene/geometry.ts'
 import { circle, rect } from '../scene/paths.ts'
 import { fill, type Item, place } from '../scene/scene.ts'
-import { BLEED_MM, SAFE_MM } from './structure.ts'
 
 /** Worth their room even if the name must be small. */
 const ESSENTIAL: Field[] = ['business', 'trade', 'phones']

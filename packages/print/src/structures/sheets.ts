@@ -1,8 +1,9 @@
+import { BLEED_MM, SAFE_MM, printAreaOf } from '@printmarket/domain'
 import { compose, type Plan } from '../layout/compose.ts'
 import { type Frame, frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { quietStage } from '../layout/quiet-stage.ts'
-import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { sceneOf, type Structure } from './structure.ts'
 
 /** Sizes in hundredths of the side of a square of the piece's area, so that they suit any size. */
 type Voice = {
@@ -53,13 +54,11 @@ export const flyer = sheet({ name: 11.5, emblem: 25, text: [2.3, 1.3], phoneScal
 /** Read from a few steps away, so the name and the offer are larger and the phone is louder. */
 export const poster = sheet({ name: 13, emblem: 27, text: [2.45, 1.2], phoneScale: 1.8 })
 
-/** Hems and eyelets take the edge of a banner. */
-const BANNER_SAFE_MM = 50
-
 /** Read from across a street: a huge name, and a phone number that can be dialled from there. */
 export const banner: Structure = {
-  build(kit, { size: { widthMm, heightMm } }) {
-    const safeMm = Math.min(BANNER_SAFE_MM, Math.min(widthMm, heightMm) / 10)
+  build(kit, format) {
+    const { widthMm, heightMm } = format.size
+    const { safeMm } = printAreaOf(format)
     const frame = frameOf(widthMm, heightMm, BLEED_MM, safeMm)
     const plan = planFor(
       frame,

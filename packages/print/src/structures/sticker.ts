@@ -1,9 +1,10 @@
+import { BLEED_MM, SAFE_MM, printAreaOf } from '@printmarket/domain'
 import { compose } from '../layout/compose.ts'
 import { frameOf } from '../layout/frame.ts'
 import { CONTACTS, IDENTITY, PERSON, PITCH } from '../layout/kit.ts'
 import { circle, roundRect } from '../scene/paths.ts'
 import { roundSticker } from './round-sticker.ts'
-import { BLEED_MM, SAFE_MM, sceneOf, type Structure } from './structure.ts'
+import { sceneOf, type Structure } from './structure.ts'
 
 export const sticker: Structure = {
   spare: [
@@ -22,9 +23,10 @@ export const sticker: Structure = {
     'phones',
     'qr',
   ],
-  build(kit, { productId, size: { widthMm, heightMm } }) {
+  build(kit, format) {
+    const { widthMm, heightMm } = format.size
     const frame = frameOf(widthMm, heightMm, BLEED_MM, SAFE_MM)
-    const isRound = productId === 'sticker' && widthMm === heightMm
+    const isRound = printAreaOf(format).round
     const isPayCode = widthMm <= heightMm && kit.qr?.payload.startsWith('upi:')
     const unit = Math.sqrt(widthMm * heightMm) / 100
     const items = isRound

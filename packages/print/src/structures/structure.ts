@@ -19,9 +19,6 @@ export type Structure = {
   build(kit: Kit, format: Format): (Scene | undefined)[]
 }
 
-export const BLEED_MM = 3
-export const SAFE_MM = 4
-
 export function sceneOf({ trim, reach }: Frame, items: Item[] | undefined): Scene | undefined {
   return items && { widthMm: trim.w, heightMm: trim.h, bleedMm: trim.x - reach.x, items }
 }

@@ -4,9 +4,11 @@ import { artworkData } from '../artworks/index.ts'
 import { cartData } from '../cart/index.ts'
 import { chatData } from '../chat/index.ts'
 import { designData } from '../designs/index.ts'
+import { earningData } from '../earnings/index.ts'
 import { ledgerData } from '../ledger/index.ts'
 import { notificationData } from '../notifications/index.ts'
 import { orderData } from '../orders/index.ts'
+import { reviewData } from '../reviews/index.ts'
 import { shopData } from '../shops/index.ts'
 import { subscriptionData } from '../subscriptions/index.ts'
 
@@ -17,6 +19,8 @@ export const holdings: PersonalData[] = [
   cartData,
   chatData,
   designData,
+  earningData,
+  reviewData,
   orderData,
   artworkData,
   shopData,

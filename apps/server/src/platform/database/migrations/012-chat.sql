@@ -66,14 +66,3 @@ create table support_credits (
 );
 create index on support_credits (agent_id, at);
 create index on support_credits (thread_id);
-
-create table audit_log (
-  id int8 primary key generated always as identity,
-  -- Null for the operator, acting by command.
-  actor_id id references users,
-  action text not null,
-  subject_id id not null,
-  at timestamptz not null
-);
-create trigger append_only before update or delete or truncate on audit_log
-  execute function refuse_change();

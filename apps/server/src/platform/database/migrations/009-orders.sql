@@ -14,17 +14,6 @@ create index on cart_items (user_id);
 create index on cart_items (artwork_id);
 create index on cart_items (back_artwork_id);
 
-create table payments (
-  id id primary key,
-  user_id id not null references users,
-  purpose text not null,
-  amount int8 not null check (amount > 0),
-  provider_ref text unique,
-  status text not null,
-  created_at timestamptz not null
-);
-create index on payments (user_id);
-
 -- Only a checkout that is paid online is ever open. It ends completed or abandoned.
 create table checkouts (
   id id primary key,

@@ -1,0 +1,16 @@
+create table shops (
+  id id primary key,
+  user_id id not null unique references users,
+  shop_name text not null,
+  lat float8 not null,
+  lng float8 not null,
+  radius_km int not null,
+  delivery_methods text[] not null,
+  accepts_offline boolean not null,
+  locality text not null default '',
+  city text not null default '',
+  rating float8,
+  rating_count int not null default 0,
+  paused boolean not null default false
+);
+create index on shops using gin ((shop_name || ' ' || locality) gin_trgm_ops);

@@ -1,0 +1,11 @@
+import type { GeneratedAlways } from 'kysely'
+
+export type AuditLogTables = {
+  auditLog: {
+    id: GeneratedAlways<number>
+    actorId: string | null
+    action: 'cancel_order' | 'credit_wallet' | 'close_thread' | 'grant_support' | 'revoke_support'
+    subjectId: string
+    at: Date
+  }
+}

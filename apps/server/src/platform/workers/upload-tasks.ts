@@ -1,0 +1,3 @@
+import { inspectUpload } from '@printmarket/print'
+
+export const uploadTasks = { inspectUpload }

@@ -1,0 +1,3 @@
+import type { AccessTable } from './world.ts'
+
+export const documents: AccessTable = {}

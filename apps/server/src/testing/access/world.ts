@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto'
+import { type RouteName, routes } from '@printmarket/contract'
+import {
+  cardPdf,
+  clientOf,
+  formWith,
+  generate,
+  newCustomer,
+  newSeller,
+  pay,
+  photo,
+  placeOrder,
+  type RawRequest,
+  upload,
+} from '../index.ts'
+import type { startServer } from '../server.ts'
+
+export const pdf = await cardPdf()
+export const png = await photo(20, 20).png().toBuffer()
+
+/** New people and records for each route, so that what one call changes cannot sway another route. */
+export async function newWorld({ origin, newAgent }: Awaited<ReturnType<typeof startServer>>) {
+  const [owner, seller] = [await newCustomer(origin), await newSeller(origin)]
+  const callers = {
+    signedOut: clientOf(origin),
+    otherCustomer: await newCustomer(origin),
+    otherSeller: await newSeller(origin),
+    support: await newAgent(),
+    seller,
+    owner,
+  }
+  const artwork = () => upload(owner, pdf)
+  const order = () => placeOrder(owner, seller, 'offline')
+  const orderedArtwork = async () => {
+    const { id } = await artwork()
+    await pay(owner, (await placeOrder(owner, seller, 'online', 1, { artworkId: id })).paymentId)
+    return { id }
+  }
+  const payment = async () => ({ id: (await placeOrder(owner, seller, 'online')).paymentId })
+  const chat = () =>
+    owner.call(routes.openThread, { body: { type: 'seller', sellerId: seller.shop.id } })
+  const photoMessage = async () => {
+    const { id: imageId } = await owner.call(routes.uploadChatImage, {
+      form: formWith(png, 'a.png'),
+    })
+    return owner.call(routes.sendMessage, {
+      id: (await chat()).id,
+      body: { clientId: randomUUID(), imageId },
+    })
+  }
+  const complaint = () => owner.call(routes.openThread, { body: { type: 'support' } })
+  const concept = async () => (await generate(owner, 'Asha Sweets')).artworks[0]
+  return {
+    concept,
+    callers,
+    owner,
+    seller,
+    order,
+    orderedArtwork,
+    payment,
+    chat,
+    photoMessage,
+    complaint,
+  }
+}
+
+type World = Awaited<ReturnType<typeof newWorld>>
+export const OK = 'ok'
+
+//                  signed out, other customer, other seller, support, the seller, the owner
+export const anybody = [OK, OK, OK, OK, OK, OK]
+export const signedIn = [401, OK, OK, OK, OK, OK]
+export const anyShop = [401, 403, OK, 403, OK, 403]
+export const ownerOnly = [401, 404, 404, 404, 404, OK]
+export const sellerOnly = [401, 404, 404, 404, OK, 404]
+export const bothSides = [401, 404, 404, 404, OK, OK]
+export const agentsOnly = [401, 403, 403, OK, 403, 403]
+export const sellersMove = [401, 404, 404, 404, OK, 403]
+
+/** For each route: what each kind of caller is answered, and how to make a request of the owner's. */
+export type AccessTable = Partial<
+  Record<
+    RouteName,
+    [answers: unknown[], request?: (world: World) => RawRequest | Promise<RawRequest | undefined>]
+  >
+>

@@ -1,0 +1,1 @@
+export const severities = ['note', 'warning', 'serious'] as const

@@ -1,0 +1,1 @@
+export type Imposed = { pdf: Uint8Array }
