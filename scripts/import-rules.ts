@@ -14,9 +14,9 @@ const PACKAGES: Record<string, string[]> = {
 /** The server's features, from the ground up. Each may import only those on a lower floor. */
 const FLOORS = [
   ['accounts', 'catalogue', 'ledger', 'files', 'payments', 'notifications'],
-  ['shops', 'orders', 'artworks', 'subscriptions'],
-  ['cart', 'designs', 'chat', 'reviews'],
-  ['checkout', 'settlement', 'support', 'downloads', 'deletion'],
+  ['shops', 'orders', 'artworks', 'subscriptions', 'quotes'],
+  ['cart', 'designs', 'chat', 'reviews', 'earnings', 'proofs', 'comparison'],
+  ['checkout', 'settlement', 'support', 'downloads', 'deletion', 'documents'],
   ['demo'],
 ]
 
