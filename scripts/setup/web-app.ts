@@ -66,8 +66,9 @@ async function exportTo(folder: string): Promise<void> {
 }
 
 /** Returns the folder of a web export that matches the present sources. */
-export async function ensureWebApp(): Promise<string> {
+export async function ensureWebApp(beforeBuilding?: () => Promise<void>): Promise<string> {
   const folder = join(exportsFolder, fingerprint())
+  if (!existsSync(folder)) await beforeBuilding?.()
   await ensure(
     () => existsSync(folder),
     () => step('Building the web app', () => exportTo(folder)),
