@@ -1,6 +1,6 @@
 import { plainDigits } from '@printmarket/domain'
 import { z } from 'zod'
-import { id, lat, lng, phone, nameText } from '../fields.ts'
+import { gstin, id, lat, lng, phone, nameText } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
@@ -15,10 +15,26 @@ const user = z.object({
   phone: z.string(),
   roles: z.array(role),
   shopId: id.nullable(),
+  /** Printed on the person's receipts. */
+  gstin: z.string().nullable(),
 })
 export type User = z.infer<typeof user>
 
-export const profileInput = z.object({ role: chosenRole, name: nameText(80), phone })
+/** A field that may be left empty. Null or blank text clears it. */
+export function blankOr(field: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(field.nullable())
+}
+
+export const profileInput = z.object({
+  role: chosenRole,
+  name: nameText(80),
+  phone,
+  gstin: blankOr(gstin).optional(),
+})
 
 const postcode = z
   .string()
@@ -69,7 +85,7 @@ export const accountRoutes = {
   updateProfile: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the name or phone, or take on another role',
+    summary: 'Change the name, phone or GSTIN, or take on another role',
     access: 'account',
     body: profileInput.partial(),
     reply: user,

@@ -1,11 +1,12 @@
-import { deliveryMethods, limits } from '@printmarket/domain'
+import { deliveryMethods, limits, sheetNames, weekdays } from '@printmarket/domain'
 import { z } from 'zod'
-import { distinctBy, freeText, id, lat, lng, nameText } from '../fields.ts'
+import { distinctBy, freeText, gstin, id, lat, lng, nameText, phone, upiId } from '../fields.ts'
 import type { Route } from '../route.ts'
+import { blankOr } from './accounts.ts'
 
 export const deliveryMethod = z.enum(deliveryMethods)
 
-export const shopInput = z.object({
+const basics = z.object({
   shopName: nameText(80),
   lat,
   lng,
@@ -19,7 +20,32 @@ export const shopInput = z.object({
   city: freeText(80).optional(),
 })
 
-export const shop = shopInput.required().extend({
+export const MOST_SHIFTS = 14
+
+const timeOfDay = z.iso.time({ precision: -1 }).describe('HH:MM in India')
+
+export const shift = z.object({
+  days: z.array(z.enum(weekdays)).min(1).max(weekdays.length),
+  opens: timeOfDay,
+  closes: timeOfDay,
+})
+
+const details = z.object({
+  address: freeText(200),
+  hours: z.array(shift).max(MOST_SHIFTS),
+  /** The number on the shop's page. The owner's own is never shown there. */
+  shopPhone: blankOr(phone),
+  upiId: blankOr(upiId),
+  gstin: blankOr(gstin),
+  sheetSize: z.enum(sheetNames),
+  /** Anyone may see the shop's page without signing in. */
+  isPublic: z.boolean(),
+})
+
+export const shopInput = basics.extend(details.partial().shape)
+
+/** What every list and listing says of a shop. */
+export const shop = basics.required().extend({
   id,
   /** Null until the shop has been rated. */
   rating: z.number().nullable(),
@@ -29,6 +55,16 @@ export const shop = shopInput.required().extend({
 })
 export type Shop = z.infer<typeof shop>
 
+export const ownShop = shop.extend({
+  ...details.shape,
+  shopPhone: z.string().nullable(),
+  upiId: z.string().nullable(),
+  gstin: z.string().nullable(),
+  /** By the operator. It stays paused until they reinstate it. */
+  suspended: z.boolean(),
+})
+export type OwnShop = z.infer<typeof ownShop>
+
 export const shopRoutes = {
   createShop: {
     method: 'POST',
@@ -36,14 +72,14 @@ export const shopRoutes = {
     summary: 'Open a shop',
     access: 'account',
     body: shopInput,
-    reply: shop,
+    reply: ownShop,
   },
   getOwnShop: {
     method: 'GET',
     path: '/shop',
     summary: 'Read one’s own shop',
     access: 'account',
-    reply: shop,
+    reply: ownShop,
   },
   updateShop: {
     method: 'PATCH',
@@ -51,6 +87,6 @@ export const shopRoutes = {
     summary: 'Change or pause one’s own shop',
     access: 'account',
     body: shopInput.extend({ paused: z.boolean() }).partial(),
-    reply: shop,
+    reply: ownShop,
   },
 } as const satisfies Record<string, Route>

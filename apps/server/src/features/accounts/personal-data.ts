@@ -26,6 +26,10 @@ export const accountData: PersonalData = {
   }),
   async erase(trx, { id }) {
     await trx.deleteFrom('addresses').where('userId', '=', id).execute()
-    await trx.updateTable('users').set({ name: '', phone: '' }).where('id', '=', id).execute()
+    await trx
+      .updateTable('users')
+      .set({ name: '', phone: '', gstin: null })
+      .where('id', '=', id)
+      .execute()
   },
 }

@@ -5,13 +5,14 @@ import type { Caller } from '../../platform/caller.ts'
 import { anyOf, type Db, type Row, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 
-type Profile = { role: Role; name: string; phone: string }
+type Profile = { role: Role; name: string; phone: string; gstin?: string | null }
 
 const callerColumns = [
   'users.id',
   'users.name',
   'users.phone',
   'users.roles',
+  'users.gstin',
   sql<string | null>`(select id from shops where user_id = users.id)`.as('shopId'),
 ] as const
 
@@ -33,13 +34,13 @@ export async function findCaller(db: Db, googleSub: string): Promise<Caller | nu
 export function createProfile(
   ctx: Context,
   googleSub: string,
-  { role, name, phone }: Profile,
+  { role, ...details }: Profile,
 ): Promise<Caller> {
   return ctx.db
     .insertInto('users')
-    .values({ id: newId(), googleSub, name, phone, roles: [role], createdAt: ctx.now() })
+    .values({ id: newId(), googleSub, ...details, roles: [role], createdAt: ctx.now() })
     .onConflict((conflict) =>
-      conflict.column('googleSub').doUpdateSet({ name, phone, roles: rolesWith(role) }),
+      conflict.column('googleSub').doUpdateSet({ ...details, roles: rolesWith(role) }),
     )
     .returning(callerColumns)
     .executeTakeFirstOrThrow()
@@ -48,11 +49,11 @@ export function createProfile(
 export function updateProfile(
   ctx: Context,
   caller: Caller,
-  { role, name, phone }: Partial<Profile>,
+  { role, ...details }: Partial<Profile>,
 ): Promise<Caller> {
   return ctx.db
     .updateTable('users')
-    .set({ name, phone, roles: role ? rolesWith(role) : sql`roles` })
+    .set({ ...details, roles: role ? rolesWith(role) : sql`roles` })
     .where('id', '=', caller.id)
     .returning(callerColumns)
     .executeTakeFirstOrThrow()

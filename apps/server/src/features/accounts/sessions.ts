@@ -22,7 +22,8 @@ async function identifySession(ctx: Context, token: string): Promise<Identity> {
       'expiresAt',
       'users.id',
       'name',
-      'phone',
+      'users.phone',
+      'users.gstin',
       'roles',
       'shops.id as shopId',
     ])
@@ -38,11 +39,11 @@ async function identifySession(ctx: Context, token: string): Promise<Identity> {
       .where('tokenHash', '=', tokenHash)
       .execute()
   }
-  const { googleSub, id, name, phone, roles, shopId } = session
+  const { googleSub, id, name, phone, gstin, roles, shopId } = session
   return {
     googleSub,
     tokenHash,
-    caller: id && name && phone && roles ? { id, name, phone, roles, shopId } : null,
+    caller: id && name && phone && roles ? { id, name, phone, gstin, roles, shopId } : null,
   }
 }
 

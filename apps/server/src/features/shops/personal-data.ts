@@ -9,7 +9,20 @@ export const shopData: PersonalData = {
   async erase(trx, { shopId }) {
     await trx
       .updateTable('shops')
-      .set({ shopName: '', locality: '', city: '', lat: 0, lng: 0, paused: true })
+      .set({
+        shopName: '',
+        locality: '',
+        city: '',
+        lat: 0,
+        lng: 0,
+        address: '',
+        hours: json([]),
+        shopPhone: null,
+        upiId: null,
+        gstin: null,
+        isPublic: false,
+        paused: true,
+      })
       .where('id', '=', shopId)
       .execute()
     await trx.deleteFrom('offers').where('shopId', '=', shopId).execute()

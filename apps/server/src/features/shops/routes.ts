@@ -8,11 +8,11 @@ import { getListing, getSeller, listListings } from './listings/read-listings.ts
 import { listAreas } from './offers/list-areas.ts'
 import { listSellers, searchSellers } from './offers/list-sellers.ts'
 import { withOffers } from './offers/product-offers.ts'
-import { createShop, findShop, updateShop } from './shop.ts'
+import { createShop, findOwnShop, updateShop } from './shop.ts'
 
 export const shopEndpoints = [
   endpoint(routes.createShop, (ctx, { caller, body }) => createShop(ctx, caller, body)),
-  endpoint(routes.getOwnShop, (ctx, { caller }) => findShop(ctx.db, ownShopId(caller))),
+  endpoint(routes.getOwnShop, (ctx, { caller }) => findOwnShop(ctx.db, caller)),
   endpoint(routes.updateShop, (ctx, { caller, body }) => updateShop(ctx, ownShopId(caller), body)),
 
   endpoint(routes.listOwnListings, async ({ db, catalogue }, { caller }) =>

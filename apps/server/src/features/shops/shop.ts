@@ -1,8 +1,8 @@
-import { refusal, type Shop, type shopInput } from '@printmarket/contract'
+import { type OwnShop, refusal, type Shop, type shopInput } from '@printmarket/contract'
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
-import type { Caller } from '../../platform/caller.ts'
-import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
+import { type Caller, ownShopId } from '../../platform/caller.ts'
+import { type Db, inTransaction, json, type Trx } from '../../platform/database/index.ts'
 import { publish } from '../../platform/events.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
@@ -21,6 +21,27 @@ export const shopColumns = [
   'rating',
   'ratingCount',
 ] as const
+
+const ownShopColumns = [
+  ...shopColumns,
+  'paused',
+  'suspended',
+  'address',
+  'hours',
+  'shopPhone',
+  'upiId',
+  'gstin',
+  'sheetSize',
+  'isPublic',
+] as const
+
+export function findOwnShop(db: Db, caller: Caller): Promise<OwnShop> {
+  return db
+    .selectFrom('shops')
+    .select(ownShopColumns)
+    .where('id', '=', ownShopId(caller))
+    .executeTakeFirstOrThrow()
+}
 
 /** A shop goes with its owner's account. */
 export function findShop(db: Db, id: string): Promise<Shop> {
@@ -50,8 +71,8 @@ export function changeShop<Result>(
 export function createShop(
   ctx: Context,
   caller: Caller,
-  input: z.output<typeof shopInput>,
-): Promise<Shop> {
+  { hours = [], ...input }: z.output<typeof shopInput>,
+): Promise<OwnShop> {
   if (!caller.roles.includes('seller')) throw refusal('seller_role_required')
   const id = newId()
   return changeShop(ctx, id, async (trx) => {
@@ -59,20 +80,24 @@ export function createShop(
     await publish(trx, { kind: 'recheck', userId: caller.id })
     return trx
       .insertInto('shops')
-      .values({ id, userId: caller.id, ...input })
+      .values({ id, userId: caller.id, ...input, hours: json(hours) })
       .onConflict((conflict) => conflict.doNothing())
-      .returning([...shopColumns, 'paused'])
+      .returning(ownShopColumns)
       .executeTakeFirstOrThrow(() => refusal('shop_exists'))
   })
 }
 
-export function updateShop(ctx: Context, id: string, change: Partial<Shop>): Promise<Shop> {
+export function updateShop(
+  ctx: Context,
+  id: string,
+  { hours, ...change }: Partial<OwnShop>,
+): Promise<OwnShop> {
   return changeShop(ctx, id, (trx) =>
     trx
       .updateTable('shops')
-      .set({ ...change, id })
+      .set({ ...change, hours: hours && json(hours), id })
       .where('id', '=', id)
-      .returning([...shopColumns, 'paused'])
+      .returning(ownShopColumns)
       .executeTakeFirstOrThrow(),
   )
 }

@@ -4,7 +4,9 @@ create table users (
   google_sub text unique,
   name text not null,
   phone text not null,
+  gstin text,
   roles text[] not null,
+  suspended boolean not null default false,
   created_at timestamptz not null
 );
 

@@ -9,8 +9,18 @@ create table shops (
   accepts_offline boolean not null,
   locality text not null default '',
   city text not null default '',
+  address text not null default '',
+  hours jsonb not null default '[]',
+  shop_phone text,
+  upi_id text,
+  gstin text,
+  sheet_size text not null default '12x18',
+  is_public boolean not null default false,
   rating float8,
   rating_count int not null default 0,
-  paused boolean not null default false
+  paused boolean not null default false,
+  suspended boolean not null default false,
+  -- So whatever refuses a paused shop refuses a suspended one.
+  check (paused or not suspended)
 );
 create index on shops using gin ((shop_name || ' ' || locality) gin_trgm_ops);

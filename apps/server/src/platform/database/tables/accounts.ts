@@ -8,7 +8,9 @@ export type AccountTables = {
     googleSub: string | null
     name: string
     phone: string
+    gstin: string | null
     roles: Role[]
+    suspended: Generated<boolean>
     createdAt: Date
   }
   sessions: { tokenHash: string; googleSub: string; expiresAt: Date }

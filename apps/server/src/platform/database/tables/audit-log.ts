@@ -4,7 +4,16 @@ export type AuditLogTables = {
   auditLog: {
     id: GeneratedAlways<number>
     actorId: string | null
-    action: 'cancel_order' | 'credit_wallet' | 'close_thread' | 'grant_support' | 'revoke_support'
+    action:
+      | 'cancel_order'
+      | 'credit_wallet'
+      | 'close_thread'
+      | 'grant_support'
+      | 'revoke_support'
+      | 'record_payout'
+      | 'settle_owed'
+      | `${'suspend' | 'reinstate'}_${'shop' | 'account'}`
+      | `${'add' | 'archive' | 'restore'}_${'category' | 'product'}`
     subjectId: string
     at: Date
   }

@@ -1,4 +1,4 @@
-import type { DeliveryMethod, Point } from '@printmarket/domain'
+import type { DeliveryMethod, OpeningHours, Point, SheetName } from '@printmarket/domain'
 import type { Generated } from 'kysely'
 
 export type ShopTables = {
@@ -11,8 +11,16 @@ export type ShopTables = {
     acceptsOffline: boolean
     locality: Generated<string>
     city: Generated<string>
+    address: Generated<string>
+    hours: Generated<OpeningHours>
+    shopPhone: string | null
+    upiId: string | null
+    gstin: string | null
+    sheetSize: Generated<SheetName>
+    isPublic: Generated<boolean>
     rating: number | null
     ratingCount: Generated<number>
     paused: Generated<boolean>
+    suspended: Generated<boolean>
   }
 }
