@@ -4,6 +4,7 @@ import { sql } from 'kysely'
 import type { Context } from './context.ts'
 import { endpoints } from './endpoints.ts'
 import { identify } from './features/accounts/index.ts'
+import { loadCatalogue } from './features/catalogue/index.ts'
 import { loadMessage } from './features/chat/index.ts'
 import type { Endpoint } from './platform/http/endpoint.ts'
 import { sendError } from './platform/http/errors.ts'
@@ -11,6 +12,7 @@ import { mount } from './platform/http/mount.ts'
 import { serveOpenApi } from './platform/http/openapi.ts'
 import { setUpParsing } from './platform/http/parsing.ts'
 import { serveWebApp, setSecurityHeaders } from './platform/http/web-app.ts'
+import { keepFresh } from './platform/keep-fresh.ts'
 import { serveRealtime } from './platform/realtime/index.ts'
 
 export type AppOptions = {
@@ -20,12 +22,17 @@ export type AppOptions = {
   webFolder?: string
   /** Another origin whose pages may call the API, such as Metro's. */
   appOrigin?: string
+  /** Where people reach the server. Without it, each request is taken at its word. */
+  publicUrl?: string
 }
 
 export async function buildApp(
   ctx: Context,
-  { extraEndpoints = [], webFolder, appOrigin }: AppOptions = {},
+  { extraEndpoints = [], webFolder, appOrigin, publicUrl }: AppOptions = {},
 ): Promise<FastifyInstance> {
+  keepFresh(ctx, 'catalogue', async () => {
+    ctx.catalogue = await loadCatalogue(ctx.db)
+  })
   const app = Fastify({
     // Requests are not logged: a browsing customer's coordinates are in their addresses.
     logger: {
@@ -48,6 +55,6 @@ export async function buildApp(
     await sql`select 1`.execute(ctx.db)
     return { status: 'ready' }
   })
-  mount(app, ctx, identify, [...endpoints, ...extraEndpoints])
+  mount(app, ctx, identify, [...endpoints, ...extraEndpoints], publicUrl)
   return app
 }

@@ -16,6 +16,8 @@ export type Settings = Pick<Config, 'mode' | 'google' | 'topUps'> & {
   commissionBasisPoints: number
   /** How long a shop has to answer a new order. */
   answerWithinHours: number
+  /** How long after delivery a shop's earnings can be paid out. */
+  payableAfterDays: number
   planPrices: Record<PaidPlan, Paise>
   /** The most that support may credit at once, and that one agent may in 24 hours. */
   creditCaps: { each: Paise; daily: Paise }

@@ -16,10 +16,12 @@ export type Route = {
   body?: z.ZodType
   /** The body is a multipart form with one field, `file`, of at most this many bytes. */
   upload?: number
+  /** The body is handed over unread, with the headers, so that its signature can be checked. */
+  raw?: true
   /** Takes an Idempotency-Key header. */
   idempotent?: true
-  /** `file` is raw bytes. Without a reply, the route answers 204. */
-  reply?: z.ZodType | 'file'
+  /** `file` is raw bytes, and `redirect` sends a browser on. Without a reply, the route answers 204. */
+  reply?: z.ZodType | 'file' | 'redirect'
 }
 
 /** What a client passes to call a route. */

@@ -22,6 +22,7 @@ export type Notice =
   /** A token, or every token of a person, has stopped working or now means something else. */
   | { kind: 'recheck'; tokenHash?: string; userId?: string }
   | { kind: 'wake'; job: string }
+  | { kind: 'catalogue' }
 
 /** Reaches every process when the transaction commits, and none if it rolls back. */
 export async function publish(db: Db, ...notices: Notice[]): Promise<void> {
@@ -30,15 +31,16 @@ export async function publish(db: Db, ...notices: Notice[]): Promise<void> {
   )
 }
 
-/** After `lost`, notices may have been missed, and `listening` is false until they flow again. */
-export type Events = EventEmitter<{ notice: [Notice]; lost: [] }> &
-  AsyncDisposable & { listening: boolean }
+type Signals = { notice: [Notice]; lost: []; regained: [] }
+
+/** From `lost` until `regained`, notices are missed and `listening` is false. */
+export type Events = EventEmitter<Signals> & AsyncDisposable & { listening: boolean }
 
 export async function listenForEvents(database: Database): Promise<Events> {
   let stop: (() => Promise<void>) | undefined
   let retry: NodeJS.Timeout | undefined
   let disposed = false
-  const events: Events = Object.assign(new EventEmitter<{ notice: [Notice]; lost: [] }>(), {
+  const events: Events = Object.assign(new EventEmitter<Signals>(), {
     listening: false,
     async [Symbol.asyncDispose]() {
       disposed = true
@@ -60,8 +62,9 @@ export async function listenForEvents(database: Database): Promise<Events> {
       (payload) => events.emit('notice', JSON.parse(payload)),
       onLost,
     )
-    if (disposed) await stop()
-    else events.listening = true
+    if (disposed) return stop()
+    events.listening = true
+    events.emit('regained')
   }
 
   await listen()

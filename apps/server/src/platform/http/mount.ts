@@ -11,25 +11,26 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Identify, Identity } from '../caller.ts'
-import type { Endpoint, FileReply } from './endpoint.ts'
+import type { BaseInput, Endpoint, FileReply } from './endpoint.ts'
+import { keepBodiesRaw } from './parsing.ts'
 import { readUpload } from './upload.ts'
 
 type Request = FastifyRequest<{ Params: { id?: string }; Headers: { 'idempotency-key'?: string } }>
 
 const idempotencyHeader = z.looseObject({ 'idempotency-key': requiredText(200) })
 
+function successOf({ reply }: Route): Record<number, z.ZodType> {
+  if (reply === 'file') return { 200: z.file() }
+  if (reply === 'redirect') return { 303: z.undefined() }
+  return reply ? { 200: reply } : { 204: z.undefined() }
+}
+
 function schemaOf(route: Route): FastifySchema {
-  const success =
-    route.reply === 'file'
-      ? { 200: z.file() }
-      : route.reply
-        ? { 200: route.reply }
-        : { 204: z.undefined() }
   return {
     summary: route.summary,
     tags: [route.path.split('/')[1] ?? ''],
     security: route.access === 'public' ? [] : [{ bearer: [] }],
-    response: { ...success, '4xx': refusalBody },
+    response: { ...successOf(route), '4xx': refusalBody },
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
     ...(route.idempotent && { headers: idempotencyHeader }),
@@ -50,6 +51,7 @@ export function mount(
   ctx: Context,
   identify: Identify,
   endpoints: Endpoint[],
+  publicUrl?: string,
 ): void {
   app.decorateRequest('identity', null)
 
@@ -65,7 +67,7 @@ export function mount(
     request.setDecorator('identity', identity)
   }
 
-  async function inputOf(route: Route, request: Request): Promise<{ id: string }> {
+  async function inputOf(route: Route, request: Request): Promise<BaseInput> {
     const { params, query, body, headers } = request
     if (params.id !== undefined && !id.safeParse(params.id).success) throw refusal('not_found')
     const identity = request.getDecorator<Identity | null>('identity')
@@ -82,14 +84,16 @@ export function mount(
       query,
       body,
       attempt,
+      raw: route.raw && { body, headers },
       upload: route.upload && (await readUpload(request, route.upload)),
     }
-    return { id: params.id ?? '', ...parts }
+    const origin = publicUrl ?? `${request.protocol}://${request.host}`
+    return { id: params.id ?? '', origin, ...parts }
   }
 
-  for (const target of endpoints) {
+  function serve(scope: FastifyInstance, target: Endpoint): void {
     const { route } = target
-    app.route({
+    scope.route({
       method: route.method,
       url: API_PREFIX + route.path,
       schema: schemaOf(route),
@@ -98,12 +102,19 @@ export function mount(
         await admit(route, request)
       },
       // With no body at all, the refusal still names each missing field.
-      preValidation: async (request) => void (request.body ??= {}),
+      preValidation: async (request) => void (request.body ??= route.raw ? Buffer.alloc(0) : {}),
       handler: async (request: Request, reply) => {
         const output = await target.handle(ctx, await inputOf(route, request))
         if (route.reply === 'file') return sendFile(reply, route, output as FileReply)
+        if (route.reply === 'redirect') return reply.redirect(output as string, 303)
         return reply.code(route.reply ? 200 : 204).send(output)
       },
     })
   }
+
+  for (const target of endpoints) if (!target.route.raw) serve(app, target)
+  void app.register(async (scope) => {
+    keepBodiesRaw(scope)
+    for (const target of endpoints) if (target.route.raw) serve(scope, target)
+  })
 }

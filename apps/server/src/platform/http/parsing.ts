@@ -22,3 +22,9 @@ export async function setUpParsing(app: FastifyInstance): Promise<void> {
   // Replies are checked against the contract by the compiler and in every test, not on each request.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data))
 }
+
+/** For a scope whose routes check a signature over the very bytes that were sent. */
+export function keepBodiesRaw(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers()
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body))
+}
