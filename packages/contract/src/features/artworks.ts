@@ -1,8 +1,17 @@
-import { limits } from '@printmarket/domain'
+import {
+  type Finding,
+  findingCodes,
+  limits,
+  rotations,
+  scalings,
+  severities,
+} from '@printmarket/domain'
 import { z } from 'zod'
 import { id, instant, nameText } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
+import { i18n } from '../words/index.ts'
+import { piece } from './catalogue.ts'
 
 /** What a cart line or an order shows of a file. */
 export const artworkCard = z.object({
@@ -31,6 +40,70 @@ export const artwork = artworkCard.extend({
 export type Artwork = z.input<typeof artwork>
 
 export const artworkTitle = z.object({ title: nameText(80) })
+
+const adjustments = z.object({
+  rotation: z.literal(rotations).describe('Degrees clockwise'),
+  scaling: z.enum(scalings),
+  extendBleed: z.boolean(),
+  pages: z.array(z.int().min(1)).min(1).max(2).describe('The front, then the back'),
+})
+
+const finding = z.object({
+  code: z.enum(findingCodes),
+  severity: z.enum(severities),
+  facts: z.record(z.string(), z.union([z.string(), z.number()])),
+})
+
+/** A finding's heading, or what will happen on paper and what to do. */
+export function sayFinding(
+  { code, facts }: Finding,
+  part: 'title' | 'message' = 'message',
+): string {
+  const key: string = `findings.${code}.${part}`
+  return i18n.t(key, { ns: 'contract', defaultValue: key, context: facts.context, replace: facts })
+}
+
+const { size } = piece.shape
+
+/** How a file will print on one piece. */
+const fileCheck = z.object({
+  /** An artwork of its own, whose pictures and file are of the piece as it will be printed. */
+  id,
+  /** Those asked for, and for the rest what suits the file. */
+  adjustments,
+  /** The gravest first. */
+  findings: z.array(finding),
+  /** The sides that this file prints. */
+  pages: z.int(),
+  size,
+  /** The preview shows this much bleed around the trim. The thumbnail shows none. */
+  previewBleedMm: z.number(),
+})
+export type FileCheck = z.infer<typeof fileCheck>
+
+/** What the customer says of a file when ordering with it. */
+export const fileUse = z.object({
+  adjustments: adjustments.partial().optional(),
+  /** A sample for the shop to recreate: it is neither checked nor printed. */
+  sample: z.boolean().optional(),
+  /** The customer has seen the serious findings and wants it printed anyway. */
+  accepted: z.boolean().optional(),
+})
+export type FileUse = z.infer<typeof fileUse>
+
+/** A file on a cart line, an order item or a proof. The card is of the untouched original. */
+export const attachment = artworkCard.extend({
+  sample: z.boolean(),
+  accepted: z.boolean(),
+  /** Null for a sample, a generated design, and a job with no size. */
+  check: fileCheck.nullable(),
+})
+export type Attachment = z.infer<typeof attachment>
+
+/** The artwork whose file goes to the press. A sample has none. */
+export function printIdOf(file: Attachment): string | null {
+  return file.sample ? null : (file.check?.id ?? file.id)
+}
 
 export const artworkRoutes = {
   uploadArtwork: {

@@ -105,3 +105,7 @@ export function updateArtwork(
     .returning(artworkColumns)
     .executeTakeFirstOrThrow(notFound)
 }
+
+export async function takeOutOfLibrary(db: Db, caller: Caller, id: string): Promise<void> {
+  await updateArtwork(db, caller, id, { inLibrary: false })
+}

@@ -44,7 +44,7 @@ async function laidOutFor(
   caller: Caller,
   original: DesignRow,
   product: Product,
-  { size, sides }: Piece,
+  { size, sides }: Pick<Piece, 'size' | 'sides'>,
 ): Promise<DesignRow> {
   const { design } = original.recipe
   const format = { categoryId: product.categoryId, productId: product.id, size, sides }
@@ -68,7 +68,7 @@ export async function artworkToOrder(
   caller: Caller,
   id: string,
   product: Product,
-  piece: Piece,
+  piece: Pick<Piece, 'size' | 'sides'>,
 ): Promise<string> {
   const { recipe, ...artwork } = await ctx.db
     .selectFrom('artworks')

@@ -3,6 +3,7 @@ export {
   deleteFiles,
   discardFiles,
   eraseFiles,
+  keyOf,
   openFile,
   readFile,
   recordFiles,

@@ -5,7 +5,7 @@ import { newId } from '../../platform/ids.ts'
 
 export type StoredFile = Row<'files'>
 
-function keyOf({ ownerId, id }: Pick<StoredFile, 'id' | 'ownerId'>): string {
+export function keyOf({ ownerId, id }: Pick<StoredFile, 'id' | 'ownerId'>): string {
   return `${ownerId}/${id}`
 }
 
@@ -62,6 +62,6 @@ export function readFile(
 
 /** For an owner whose records no longer name any file. It also takes files that no row ever named. */
 export async function eraseFiles(ctx: Context, ownerId: string): Promise<void> {
-  await ctx.disk.deleteAll(ownerId)
   await ctx.db.deleteFrom('files').where('ownerId', '=', ownerId).execute()
+  await ctx.disk.deleteAll(ownerId)
 }

@@ -1,3 +1,3 @@
-import { inspectUpload } from '@printmarket/print'
+import { inspectUpload, watermark } from '@printmarket/print'
 
-export const uploadTasks = { inspectUpload }
+export const uploadTasks = { inspectUpload, watermark }
