@@ -1,19 +1,51 @@
-import { limits } from '@printmarket/domain'
+import { lengthUnits, limits, priceLimits, sizeInMm } from '@printmarket/domain'
 import { z } from 'zod'
 import { id, paise } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
+import { because } from '../words/index.ts'
 
-const lengthMm = z.number().min(1).max(100_000)
+const lengthMm = z.number().min(1).max(priceLimits.sideMm)
 
-export const piece = z.object({
+const typedLength = z
+  .number()
+  .refine((length) => length > 0 && Math.round(length * 1000) / 1000 === length, {
+    ...because('length'),
+    abort: true,
+  })
+
+/** A size in the unit that a person gave it. */
+export const typedSize = z
+  .object({ width: typedLength, height: typedLength, unit: z.enum(lengthUnits) })
+  .refine((size) => lengthMm.safeParse(sizeInMm(size).widthMm).success, {
+    ...because('length_range'),
+    path: ['width'],
+  })
+  .refine((size) => lengthMm.safeParse(sizeInMm(size).heightMm).success, {
+    ...because('length_range'),
+    path: ['height'],
+  })
+
+const book = z.object({
+  sets: z.int().min(1).max(priceLimits.sets),
+  copies: z.int().min(1).max(priceLimits.copies),
+})
+
+const sheetFacts = z.object({
   size: z.object({ widthMm: lengthMm, heightMm: lengthMm }),
   gsm: z.int().min(1).max(10_000),
   sides: z.literal([1, 2]),
-  sheets: z.int().min(1).max(2000),
 })
 
-export const choiceFacts = piece.partial()
+export const piece = sheetFacts.extend({
+  sheets: z.int().min(1),
+  /** For a bill book, whose sheets are its sets times its copies. */
+  book: z.object({ sets: z.int().min(1), copies: z.int().min(1) }).optional(),
+})
+
+export const choiceFacts = sheetFacts
+  .extend({ sheets: z.int().min(1).max(2000), ...book.shape })
+  .partial()
 export const qty = z.int().min(1).max(limits.qty)
 
 const category = z.object({ id, name: z.string(), icon: z.string(), coverProductId: id })

@@ -64,7 +64,7 @@ export const listingInput = listingFields
   })
 export type ListingInput = z.output<typeof listingInput>
 
-const listing = listingFields.extend({
+export const listing = listingFields.extend({
   id,
   sellerId: id,
   productName: z.string(),

@@ -24,7 +24,7 @@ export const billBooks: Shelf = {
       name: 'Bill Book',
       blurb: 'Numbered bills with your name on top and a copy to keep.',
       keywords: ['cash memo', 'estimate', 'parchi', 'kaccha bill'],
-      piece: { size: A5, gsm: 60, sides: 1, sheets: 100 },
+      piece: { size: A5, gsm: 60, sides: 1, sheets: 100, book: { sets: 50, copies: 2 } },
       starter: {
         basePrice: 11000,
         minQty: 5,
@@ -42,7 +42,7 @@ export const billBooks: Shelf = {
       name: 'GST Invoice Book',
       blurb: 'Full-page invoices with room for HSN codes and tax.',
       keywords: ['tax invoice', 'pakka bill', 'challan'],
-      piece: { size: A4, gsm: 60, sides: 1, sheets: 100 },
+      piece: { size: A4, gsm: 60, sides: 1, sheets: 100, book: { sets: 50, copies: 2 } },
       starter: {
         basePrice: 19000,
         minQty: 5,
@@ -56,7 +56,7 @@ export const billBooks: Shelf = {
       name: 'Receipt Book',
       blurb: 'Pocket-sized receipts for fees, rent and donations.',
       keywords: ['rasid', 'voucher', 'donation', 'रसीद'],
-      piece: { size: A6, gsm: 60, sides: 1, sheets: 100 },
+      piece: { size: A6, gsm: 60, sides: 1, sheets: 100, book: { sets: 50, copies: 2 } },
       starter: {
         basePrice: 8000,
         minQty: 5,

@@ -1,6 +1,5 @@
-import type { Piece } from '../delivery.ts'
 import type { Paise } from '../money.ts'
-import type { ChoiceFacts, QtyTier } from '../price.ts'
+import type { ChoiceFacts, Piece, QtyTier } from '../price.ts'
 
 export type Category = {
   id: string
