@@ -16,7 +16,7 @@ const FLOORS = [
   ['accounts', 'catalogue', 'ledger', 'files', 'payments', 'notifications'],
   ['shops', 'orders', 'artworks', 'subscriptions', 'quotes'],
   ['cart', 'designs', 'chat', 'reviews', 'earnings', 'proofs', 'comparison'],
-  ['checkout', 'settlement', 'support', 'downloads', 'deletion', 'documents'],
+  ['checkout', 'settlement', 'support', 'downloads', 'deletion', 'documents', 'operator'],
   ['demo'],
 ]
 

@@ -5,7 +5,8 @@ import { ERASE_ACCOUNTS, eraseAccounts } from './features/deletion/index.ts'
 import { refundOverdueJobs } from './features/designs/index.ts'
 import { SEND_PUSHES, sendPushes } from './features/notifications/index.ts'
 import { cancelUnansweredOrders } from './features/orders/index.ts'
-import { expireCheckouts } from './features/settlement/index.ts'
+import { CHECK_PAYMENTS } from './features/payments/index.ts'
+import { checkPayments, expireCheckouts } from './features/settlement/index.ts'
 import { renewSubscriptions } from './features/subscriptions/index.ts'
 import { forgetOldKeys } from './platform/idempotency.ts'
 import type { Job } from './platform/jobs.ts'
@@ -16,6 +17,7 @@ const HOURLY = '0 * * * *'
 /** Everything that the server does unasked. */
 export function jobsOf(ctx: Context): Job[] {
   return [
+    { name: CHECK_PAYMENTS, cron: EVERY_MINUTE, run: () => checkPayments(ctx) },
     { name: 'expire-checkouts', cron: EVERY_MINUTE, run: () => expireCheckouts(ctx) },
     {
       name: 'cancel-unanswered-orders',

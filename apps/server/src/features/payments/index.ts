@@ -1,7 +1,17 @@
+export { gatewayOf, pageOf } from './gateway.ts'
+export { recordCapture, recordOutcome } from './outcomes.ts'
 export {
-  askProvider,
   findPayment,
   openPayment,
+  PAY_WITHIN_MS,
+  paymentNamed,
   type PaymentRow,
-  recordOutcome,
+  providerOf,
 } from './payments.ts'
+export {
+  CHECK_PAYMENTS,
+  claimCheck,
+  closePayment,
+  closePaymentsOf,
+  stopCheckingIfOver,
+} from './watch.ts'

@@ -1,14 +1,17 @@
 import { refusal } from '@printmarket/contract'
-import type { PaymentOutcome, PaymentProvider } from '../../adapters/payment-provider.ts'
+import type { PaymentProvider } from '../../adapters/payment-provider.ts'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db, Row, Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
+import { later, MINUTE_MS } from '../../platform/time.ts'
 import { notFound } from '../../platform/validation.ts'
+
+export const PAY_WITHIN_MS = 30 * MINUTE_MS
 
 export type PaymentRow = Row<'payments'>
 
-function providerOf(ctx: Context): PaymentProvider {
+export function providerOf(ctx: Context): PaymentProvider {
   if (!ctx.paymentProvider) throw refusal('online_payment_off')
   return ctx.paymentProvider
 }
@@ -19,11 +22,13 @@ export async function openPayment(
   trx: Trx,
   expected: Pick<PaymentRow, 'userId' | 'purpose' | 'amount'>,
 ): Promise<{ id: string }> {
-  providerOf(ctx)
-  const id = newId()
+  const { minimum } = providerOf(ctx)
+  if (expected.amount < minimum) throw refusal('payment_too_small', { minimum })
+  const [id, createdAt] = [newId(), ctx.now()]
+  const expiresAt = later(createdAt, PAY_WITHIN_MS)
   await trx
     .insertInto('payments')
-    .values({ id, ...expected, status: 'pending', createdAt: ctx.now() })
+    .values({ id, ...expected, status: 'pending', createdAt, expiresAt })
     .execute()
   return { id }
 }
@@ -37,32 +42,7 @@ export function findPayment(db: Db, caller: Caller, id: string): Promise<Payment
     .executeTakeFirstOrThrow(notFound)
 }
 
-export async function askProvider(
-  ctx: Context,
-  payment: PaymentRow,
-  claimed: PaymentOutcome | undefined,
-): Promise<PaymentOutcome> {
-  const provider = providerOf(ctx)
-  const providerRef =
-    payment.providerRef ??
-    (await provider.createPayment(payment.amount, payment.purpose, payment.id))
-  if (!payment.providerRef)
-    await ctx.db.updateTable('payments').set({ providerRef }).where('id', '=', payment.id).execute()
-  return provider.confirm(providerRef, claimed)
-}
-
-/** Says whether this is news. A failure can be followed by a success, never the reverse. */
-export async function recordOutcome(
-  trx: Trx,
-  id: string,
-  status: 'succeeded' | 'failed',
-): Promise<boolean> {
-  const changed = await trx
-    .updateTable('payments')
-    .set({ status })
-    .where('id', '=', id)
-    .where('status', 'not in', ['succeeded', status])
-    .returning('id')
-    .executeTakeFirst()
-  return changed !== undefined
+/** For word from the gateway, which has no caller. The operator's account there may take other money too. */
+export function paymentNamed(db: Db, id: string): Promise<PaymentRow | undefined> {
+  return db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst()
 }

@@ -33,8 +33,9 @@ test.each([
     'No wallet or order is overdrawn',
     `update ledger_entries set amount = amount ± -999999 where account like 'order:%'`,
   ],
+  ['Every capture came into the ledger once', 'update captures set amount = amount ± 1'],
   [
-    'Every payment that succeeded came in once, and no other did',
+    'Every payment that succeeded was captured in full, and no other was',
     'update payments set amount = amount ± 1',
   ],
   [

@@ -20,11 +20,15 @@ const rules: Record<string, RawBuilder<unknown>> = {
     where coalesce(wallets.balance, 0) <> coalesce(ledger.balance, 0)`,
   'No wallet or order is overdrawn': sql`
     select account from ${balances} as ledger where balance < 0 and account ~ '^(wallet|order):'`,
-  'Every payment that succeeded came in once, and no other did': sql`
-    select id from payments left join (
+  'Every capture came into the ledger once': sql`
+    select payment_id from (select payment_id, sum(amount) as captured from captures group by payment_id) as provider
+    full join (
       select payment_id, -sum(amount) as received from ${entries} where account = 'gateway' group by payment_id
-    ) as ledger on payment_id = id
-    where coalesce(received, 0) <> case status when 'succeeded' then amount else 0 end`,
+    ) as ledger using (payment_id)
+    where captured is distinct from received`,
+  'Every payment that succeeded was captured in full, and no other was': sql`
+    select id from payments
+    where (status = 'succeeded') <> exists (select from captures where payment_id = id and captures.amount = payments.amount)`,
   'The total of a prepaid order is held while it is open, and nothing else is': sql`
     select number from orders left join ${balances} as ledger on account = 'order:' || id
     where coalesce(balance, 0) <> case

@@ -18,14 +18,8 @@ async function hasLostAShop(trx: Trx, { id }: CheckoutRow): Promise<boolean> {
   return gone !== undefined
 }
 
-/** Gives a locked checkout if it can still be paid. If its time is up or a shop has left, ends it. */
-export async function stillOpen(
-  ctx: Context,
-  trx: Trx,
-  checkout: CheckoutRow | undefined,
-): Promise<CheckoutRow | undefined> {
-  if (checkout?.status !== 'open') return undefined
-  if (ctx.now() < checkout.expiresAt && !(await hasLostAShop(trx, checkout))) return checkout
+/** Cancels a locked, open checkout, and puts its lines back in the cart. */
+export async function endUnpaid(ctx: Context, trx: Trx, checkout: CheckoutRow): Promise<void> {
   const orders = await abandonCheckout(ctx, trx, checkout.id, lapse, {
     byUserId: null,
     note: 'unpaid',
@@ -35,6 +29,17 @@ export async function stillOpen(
     checkout.customerId,
     orders.flatMap((order) => order.items),
   )
+}
+
+/** Gives a locked checkout if it can still be paid. If its time is up or a shop has left, ends it. */
+export async function stillOpen(
+  ctx: Context,
+  trx: Trx,
+  checkout: CheckoutRow | undefined,
+): Promise<CheckoutRow | undefined> {
+  if (checkout?.status !== 'open') return undefined
+  if (ctx.now() < checkout.expiresAt && !(await hasLostAShop(trx, checkout))) return checkout
+  await endUnpaid(ctx, trx, checkout)
   return undefined
 }
 

@@ -1,12 +1,12 @@
 import { refusal, type routes } from '@printmarket/contract'
-import type { Paise } from '@printmarket/domain'
-import type { PaymentOutcome } from '../../adapters/payment-provider.ts'
+import { type Paise, sum } from '@printmarket/domain'
+import type { Report } from '../../adapters/payment-provider.ts'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { type Attempt, once } from '../../platform/idempotency.ts'
 import { ordersOf } from '../orders/index.ts'
-import { askProvider, findPayment, openPayment } from '../payments/index.ts'
+import { findPayment, openPayment, providerOf } from '../payments/index.ts'
 import { settlePayment } from './settle-payment.ts'
 
 type Payment = Output<typeof routes.getPayment>
@@ -24,34 +24,53 @@ export function topUpWallet(
 }
 
 export async function readPayment(ctx: Context, caller: Caller, id: string): Promise<Payment> {
-  const { purpose, amount, status } = await findPayment(ctx.db, caller, id)
+  const { purpose, amount, status, expiresAt, pageUrl } = await findPayment(ctx.db, caller, id)
   const checkout = await ctx.db
     .selectFrom('checkouts')
     .selectAll()
     .where('paymentId', '=', id)
     .executeTakeFirst()
-  const refunded = await ctx.db
+  const received = await ctx.db
     .selectFrom('ledgerTransfers')
-    .select('id')
+    .innerJoin('ledgerEntries', 'transferId', 'id')
+    .select(['kind', 'amount'])
     .where('paymentId', '=', id)
-    .where('kind', '=', 'refund')
-    .executeTakeFirst()
-  const late = refunded !== undefined
-  if (!checkout) return { id, purpose, amount, status, late, checkout: null }
-  const { expiresAt } = checkout
-  const orderIds = (await ordersOf(ctx.db, checkout.id)).map((order) => order.id)
-  const open = checkout.status === 'open' && ctx.now() < expiresAt
-  return { id, purpose, amount, status, late, checkout: { orderIds, open, expiresAt } }
+    .where('amount', '>', 0)
+    .execute()
+  const returned = received.filter(({ kind }) => kind === 'refund')
+  const open =
+    status !== 'succeeded' && ctx.now() < expiresAt && (!checkout || checkout.status === 'open')
+  return {
+    id,
+    purpose,
+    amount,
+    status,
+    open,
+    expiresAt,
+    simulated: ctx.paymentProvider?.kind === 'simulator',
+    started: pageUrl !== null,
+    late: status === 'succeeded' && returned.length === received.length,
+    returned: sum(returned.map((entry) => entry.amount)),
+    checkout: checkout
+      ? {
+          orderIds: (await ordersOf(ctx.db, checkout.id)).map((order) => order.id),
+          open,
+          expiresAt: checkout.expiresAt,
+        }
+      : null,
+  }
 }
 
 export async function confirmPayment(
   ctx: Context,
   caller: Caller,
   id: string,
-  claimed: PaymentOutcome | undefined,
+  claimed: Report['outcome'] | undefined,
 ): Promise<Payment> {
   const payment = await findPayment(ctx.db, caller, id)
-  const outcome = await askProvider(ctx, payment, claimed)
-  if (outcome !== 'pending') await settlePayment(ctx, payment, outcome)
+  const provider = providerOf(ctx)
+  // A gateway has nothing to add about a payment that is paid, or that nobody has set out to pay.
+  if (provider.kind === 'simulator' || (payment.returnTo && payment.status !== 'succeeded'))
+    await settlePayment(ctx, payment, await provider.confirm(payment, claimed))
   return readPayment(ctx, caller, id)
 }

@@ -1,38 +1,40 @@
 import { say } from '@printmarket/contract'
+import type { Capture, Report } from '../../adapters/payment-provider.ts'
 import type { Context } from '../../context.ts'
 import { inTransaction, type Trx } from '../../platform/database/index.ts'
 import { holdAccounts, lockAccount } from '../accounts/index.ts'
 import { transfer } from '../ledger/index.ts'
 import { notify } from '../notifications/index.ts'
 import { completeCheckout, lockCheckout, markCheckoutUnpaid } from '../orders/index.ts'
-import { type PaymentRow, recordOutcome } from '../payments/index.ts'
+import { closePayment, type PaymentRow, recordCapture, recordOutcome } from '../payments/index.ts'
 import { startPaidPlan } from '../subscriptions/index.ts'
-import { stillOpen } from './expire-checkouts.ts'
+import { endUnpaid, stillOpen } from './expire-checkouts.ts'
 
-/** For a top-up, and for money that came too late for what it was to buy. That revives nothing, and loses nothing. */
+/** For a top-up, and for money that cannot buy what it was sent for. That revives nothing, and loses nothing. */
 async function deposit(
   ctx: Context,
   trx: Trx,
-  { id, userId, purpose, amount }: PaymentRow,
+  { id, userId }: PaymentRow,
+  { ref, amount }: Capture,
+  why: 'topup' | 'late' | 'wrongAmount',
 ): Promise<void> {
-  const late = purpose !== 'topup'
   await transfer(trx, {
-    reference: `deposit:${id}`,
-    kind: late ? 'refund' : 'topup',
+    reference: `deposit:${ref}`,
+    kind: why === 'topup' ? 'topup' : 'refund',
     from: 'gateway',
     to: `wallet:${userId}`,
     amount,
     paymentId: id,
     at: ctx.now(),
   })
-  if (!late) return
+  if (why === 'topup') return
   await notify(
     ctx,
     trx,
     { userId },
     {
       title: say('pushes.wallet'),
-      body: say('pushes.late', { amount }),
+      body: say(`pushes.${why}`, { amount }),
       data: { screen: 'wallet', id, as: 'customer' },
     },
   )
@@ -48,21 +50,39 @@ async function shopsPaidBy(trx: Trx, paymentId: string): Promise<string[]> {
   return orders.map((order) => order.shopId)
 }
 
-/** Acts on a payment's outcome, once, whoever reports it and however often. */
-export function settlePayment(
+async function settle(ctx: Context, trx: Trx, payment: PaymentRow, report: Report): Promise<void> {
+  const { id, userId, purpose } = payment
+  if (purpose === 'plan') await lockAccount(trx, userId)
+  else await holdAccounts(trx, userId, await shopsPaidBy(trx, id))
+  const checkout = await stillOpen(ctx, trx, await lockCheckout(trx, 'paymentId', id))
+
+  if (report.outcome === 'failed') {
+    if ((await recordOutcome(trx, id, report)) && checkout)
+      await markCheckoutUnpaid(trx, checkout.id)
+    return
+  }
+  if (!(await recordCapture(trx, id, report, ctx.now()))) return
+
+  if (report.amount !== payment.amount) {
+    // The page is spent, so the payer starts again rather than waits for a payment that cannot come.
+    if (checkout) await endUnpaid(ctx, trx, checkout)
+    await recordOutcome(trx, id, { outcome: 'failed' })
+    await closePayment(ctx, trx, id)
+    return deposit(ctx, trx, payment, report, 'wrongAmount')
+  }
+
+  const isFirst = await recordOutcome(trx, id, report)
+  if (checkout) return completeCheckout(ctx, trx, checkout.id, id)
+  if (purpose === 'plan' && isFirst && (await startPaidPlan(ctx, trx, payment))) return
+  await deposit(ctx, trx, payment, report, purpose === 'topup' ? 'topup' : 'late')
+}
+
+/** Acts on each attempt at a payment, once, whoever reports it and however often. */
+export async function settlePayment(
   ctx: Context,
   payment: PaymentRow,
-  outcome: 'succeeded' | 'failed',
+  reports: Report[],
 ): Promise<void> {
-  return inTransaction(ctx.db, async (trx) => {
-    if (payment.purpose === 'plan') await lockAccount(trx, payment.userId)
-    else await holdAccounts(trx, payment.userId, await shopsPaidBy(trx, payment.id))
-    const checkout = await stillOpen(ctx, trx, await lockCheckout(trx, 'paymentId', payment.id))
-    if (!(await recordOutcome(trx, payment.id, outcome))) return
-
-    if (outcome === 'failed') return checkout && markCheckoutUnpaid(trx, checkout.id)
-    if (checkout) return completeCheckout(ctx, trx, checkout.id, payment.id)
-    if (payment.purpose === 'plan' && (await startPaidPlan(ctx, trx, payment))) return
-    await deposit(ctx, trx, payment)
-  })
+  for (const report of reports)
+    await inTransaction(ctx.db, (trx) => settle(ctx, trx, payment, report))
 }

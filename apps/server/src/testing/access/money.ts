@@ -1,5 +1,8 @@
 import { type AccessTable, signedIn, ownerOnly } from './world.ts'
 
+/** No token opens these, and the server under test has no gateway. */
+const gatewayOnly = [404, 404, 404, 404, 404, 404]
+
 export const money: AccessTable = {
   getWallet: [signedIn],
   topUpWallet: [signedIn, () => ({ body: { amount: 100 }, idempotencyKey: 'key' })],
@@ -8,4 +11,7 @@ export const money: AccessTable = {
     ownerOnly,
     async (world) => ({ ...(await world.payment()), body: { outcome: 'succeeded' } }),
   ],
+  openPaymentPage: [ownerOnly, (world) => world.payment()],
+  returnFromPayment: [gatewayOnly, (world) => world.payment()],
+  receivePaymentWebhook: [gatewayOnly, () => ({ body: {} })],
 }
