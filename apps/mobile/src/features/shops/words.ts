@@ -16,6 +16,8 @@ export const shops = {
     courierDetail: 'The customer pays a fee by weight with the order.',
     transport: 'Transport',
     transportDetail: 'By tempo, bus or your own rider. You agree the cost in chat.',
+    collect: 'Collect from the shop',
+    collectDetail: 'Free. The customer picks it up at your counter.',
     noMethod: 'Tick at least one way to deliver.',
     noPlace: 'Set where your shop is.',
     offline: 'Accept offline payment',

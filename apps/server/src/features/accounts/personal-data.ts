@@ -19,6 +19,11 @@ export async function closeAccount(trx: Trx, { id, googleSub }: Row<'users'>): P
   await publish(trx, { kind: 'recheck', userId: id })
 }
 
+/** A deleted account's phone number is kept only until its money has been repaid. */
+export async function forgetKeptPhone(trx: Trx, userId: string): Promise<void> {
+  await trx.updateTable('deletions').set({ phone: null }).where('userId', '=', userId).execute()
+}
+
 export const accountData: PersonalData = {
   export: async (db, { id }) => ({
     profile: await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
