@@ -6,6 +6,7 @@ import { cart } from './features/cart/words'
 import { catalogue } from './features/catalogue/words'
 import { chat } from './features/chat/words'
 import { checkout } from './features/checkout/words'
+import { comparison } from './features/comparison/words'
 import { deletion } from './features/deletion/words'
 import { designs } from './features/designs/words'
 import { documents } from './features/documents/words'
@@ -33,6 +34,7 @@ const en = {
   catalogue,
   chat,
   checkout,
+  comparison,
   deletion,
   designs,
   documents,

@@ -5,6 +5,7 @@ import { cartEndpoints } from './features/cart/index.ts'
 import { catalogueEndpoints } from './features/catalogue/index.ts'
 import { chatEndpoints } from './features/chat/index.ts'
 import { checkoutEndpoints } from './features/checkout/index.ts'
+import { comparisonEndpoints } from './features/comparison/index.ts'
 import { deletionEndpoints } from './features/deletion/index.ts'
 import { designEndpoints } from './features/designs/index.ts'
 import { documentEndpoints } from './features/documents/index.ts'
@@ -13,6 +14,7 @@ import { earningEndpoints } from './features/earnings/index.ts'
 import { ledgerEndpoints } from './features/ledger/index.ts'
 import { notificationEndpoints } from './features/notifications/index.ts'
 import { orderEndpoints } from './features/orders/index.ts'
+import { proofEndpoints } from './features/proofs/index.ts'
 import { reviewEndpoints } from './features/reviews/index.ts'
 import { settlementEndpoints } from './features/settlement/index.ts'
 import { shopEndpoints } from './features/shops/index.ts'
@@ -32,9 +34,11 @@ export const endpoints: Endpoint[] = [
   ...artworkEndpoints,
   ...designEndpoints,
   ...downloadEndpoints,
+  ...comparisonEndpoints,
   ...cartEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
+  ...proofEndpoints,
   ...settlementEndpoints,
   ...ledgerEndpoints,
   ...deletionEndpoints,

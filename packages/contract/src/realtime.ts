@@ -18,8 +18,9 @@ export type LiveEvent =
   | { type: 'thread_closed'; threadId: string }
   /** Also sent when an order first becomes visible. `sellerId` is its shop. */
   | { type: 'order_status'; orderId: string; status: OrderStatus; sellerId: string }
-  /** Its payment or tracking reference changed, and its status did not. */
+  /** Its payment, proofs or tracking reference changed, and its status did not. */
   | { type: 'order_updated'; orderId: string }
+  | { type: 'quote_withdrawn'; quoteId: string }
   | { type: 'wallet' }
 
 export type ServerFrame =

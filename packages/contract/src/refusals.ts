@@ -32,6 +32,12 @@ export const refusalStatuses = {
   not_your_move: 403,
   stale_status: 409,
   payment_due: 409,
+  proof_open: 409,
+  proof_too_late: 409,
+  proof_outdated: 409,
+  too_many_proofs: 409,
+  quote_closed: 409,
+  not_your_quote: 403,
   not_delivered: 409,
   already_reviewed: 409,
   no_print_file: 409,
@@ -76,6 +82,7 @@ type Facts = {
   too_many_addresses: { limit: number }
   too_many_listings: { limit: number }
   cart_full: { limit: number }
+  too_many_proofs: { limit: number }
   delivery_not_offered: { shopName: string }
   offline_not_accepted: { shopName: string }
   out_of_range: { sellerId: string; shopName: string; radiusKm: number; distanceM: number }

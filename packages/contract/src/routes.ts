@@ -4,6 +4,7 @@ import { cartRoutes } from './features/cart.ts'
 import { catalogueRoutes } from './features/catalogue.ts'
 import { chatRoutes } from './features/chat.ts'
 import { checkoutRoutes } from './features/checkout.ts'
+import { comparisonRoutes } from './features/comparison.ts'
 import { configRoutes } from './features/config.ts'
 import { deletionRoutes } from './features/deletion.ts'
 import { demoRoutes } from './features/demo.ts'
@@ -16,6 +17,8 @@ import { listingRoutes } from './features/listings.ts'
 import { notificationRoutes } from './features/notifications.ts'
 import { offerRoutes } from './features/offers.ts'
 import { orderRoutes } from './features/orders.ts'
+import { proofRoutes } from './features/proofs.ts'
+import { quoteRoutes } from './features/quotes.ts'
 import { reviewRoutes } from './features/reviews.ts'
 import { settlementRoutes } from './features/settlement.ts'
 import { shopRoutes } from './features/shops.ts'
@@ -30,6 +33,7 @@ export const routes = {
   ...catalogueRoutes,
   ...chatRoutes,
   ...checkoutRoutes,
+  ...comparisonRoutes,
   ...configRoutes,
   ...deletionRoutes,
   ...demoRoutes,
@@ -42,6 +46,8 @@ export const routes = {
   ...notificationRoutes,
   ...offerRoutes,
   ...orderRoutes,
+  ...proofRoutes,
+  ...quoteRoutes,
   ...reviewRoutes,
   ...settlementRoutes,
   ...shopRoutes,

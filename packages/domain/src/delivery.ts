@@ -1,7 +1,7 @@
 import { type Paise, sum } from './money.ts'
 import type { Piece } from './price.ts'
 
-export const deliveryMethods = ['courier', 'transport'] as const
+export const deliveryMethods = ['courier', 'transport', 'collect'] as const
 export type DeliveryMethod = (typeof deliveryMethods)[number]
 
 export type CourierRates = { base: Paise; perStartedKg: Paise }

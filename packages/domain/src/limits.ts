@@ -23,6 +23,9 @@ export const limits = {
   listingsPerShop: 200,
   cartLines: 100,
   addresses: 50,
+  firstSerial: 99_999_999,
+  proofsPerItem: 20,
+  quoteDays: 30,
 } as const
 
 export const distanceFiltersKm = [5, 10, 25, 50] as const

@@ -1,11 +1,6 @@
-export const orderSteps = [
-  'placed',
-  'accepted',
-  'printing',
-  'ready',
-  'shipped',
-  'delivered',
-] as const
+import type { DeliveryMethod } from './delivery.ts'
+
+const orderSteps = ['placed', 'accepted', 'printing', 'ready', 'shipped', 'delivered'] as const
 export const orderStatuses = [...orderSteps, 'rejected', 'cancelled'] as const
 export type OrderStatus = (typeof orderStatuses)[number]
 
@@ -36,7 +31,9 @@ export type Transition = {
   by: Actor
   from: readonly OrderStatus[]
   to: OrderStatus
-  needs?: 'reason' | 'payment'
+  /** For orders that the customer collects, or for all the others. Without it, for every order. */
+  only?: 'collected' | 'sent'
+  needs?: 'reason' | 'payment' | 'no open proof'
   /** What becomes of money that the marketplace holds for the order. */
   money?: 'refund' | 'earn'
 }
@@ -49,20 +46,27 @@ export const lapse: Transition = {
   money: 'refund',
 }
 
+/** The operator has suspended the customer or the shop. */
+export const suspension: Transition = { ...lapse, from: activeStatuses }
+
+const handOver = { needs: 'payment', money: 'earn' } as const
+
 /** Everything that can happen to an order. It drives the server and the app's buttons. */
 export const transitions: readonly Transition[] = [
   // The shop takes the job forward, one step at a time, and earns once it has arrived.
   { by: 'seller', from: ['placed'], to: 'accepted' },
-  { by: 'seller', from: ['accepted'], to: 'printing' },
+  { by: 'seller', from: ['accepted'], to: 'printing', needs: 'no open proof' },
   { by: 'seller', from: ['printing'], to: 'ready' },
-  { by: 'seller', from: ['ready'], to: 'shipped' },
-  { by: 'seller', from: ['shipped'], to: 'delivered', needs: 'payment', money: 'earn' },
+  { by: 'seller', from: ['ready'], to: 'shipped', only: 'sent' },
+  { by: 'seller', from: ['shipped'], to: 'delivered', only: 'sent', ...handOver },
+  { by: 'seller', from: ['ready'], to: 'delivered', only: 'collected', ...handOver },
   // Either side may back out until the press runs.
   { by: 'seller', from: ['placed', 'accepted'], to: 'rejected', needs: 'reason', money: 'refund' },
   { by: 'customer', from: ['placed', 'accepted'], to: 'cancelled', money: 'refund' },
   // Support may stop anything that has not been delivered.
   { by: 'support', from: activeStatuses, to: 'cancelled', needs: 'reason', money: 'refund' },
   lapse,
+  suspension,
 ]
 
 export type OrderState = {
@@ -71,22 +75,52 @@ export type OrderState = {
   paymentStatus: PaymentStatus
 }
 
-export type MoveRefusal = 'not_your_move' | 'stale_status' | 'reason_required' | 'payment_due'
+/** All that decides where an order may go next. */
+export type MovableOrder = OrderState & {
+  deliveryMethod: DeliveryMethod
+  /** Who must act on a proof before the order may be printed. */
+  proofWaitsOn: 'customer' | 'seller' | null
+}
 
-export function movesFor(actor: Actor, status: OrderStatus): Transition[] {
-  return transitions.filter((move) => move.by === actor && move.from.includes(status))
+export type MoveRefusal =
+  | 'not_your_move'
+  | 'stale_status'
+  | 'reason_required'
+  | 'payment_due'
+  | 'proof_open'
+
+function transitionsFor(method: DeliveryMethod): Transition[] {
+  const way = method === 'collect' ? 'collected' : 'sent'
+  return transitions.filter(({ only = way }) => only === way)
+}
+
+/** The statuses that an order goes through if nobody stops it. */
+export function stepsFor(method: DeliveryMethod): OrderStatus[] {
+  const forward = transitionsFor(method).filter((move) => move.money !== 'refund')
+  return ['placed', ...forward.map((move) => move.to)]
+}
+
+export function movesFor(
+  actor: Actor,
+  order: Pick<MovableOrder, 'status' | 'deliveryMethod'>,
+): Transition[] {
+  return transitionsFor(order.deliveryMethod).filter(
+    (move) => move.by === actor && move.from.includes(order.status),
+  )
 }
 
 /** The transition that takes an order to a status, or why this actor cannot. */
 export function decideMove(
-  order: OrderState,
+  order: MovableOrder,
   request: { by: Actor; to: OrderStatus; reason?: string | undefined },
 ): Transition | MoveRefusal {
-  const move = transitions.find(({ by, to }) => by === request.by && to === request.to)
-  if (!move) return 'not_your_move'
-  if (!move.from.includes(order.status)) return 'stale_status'
+  if (!transitions.some(({ by, to }) => by === request.by && to === request.to))
+    return 'not_your_move'
+  const move = movesFor(request.by, order).find(({ to }) => to === request.to)
+  if (!move) return 'stale_status'
   if (move.needs === 'reason' && !request.reason) return 'reason_required'
   if (move.needs === 'payment' && order.paymentStatus !== 'paid') return 'payment_due'
+  if (move.needs === 'no open proof' && order.proofWaitsOn) return 'proof_open'
   return move
 }
 

@@ -37,3 +37,12 @@ export function printAreaOf({
     round: productId === 'sticker' && size.widthMm === size.heightMm,
   }
 }
+
+type Shape = Pick<PrintFormat, 'size' | 'sides'>
+
+/** Whether a file made for one piece will do for another. */
+export function printsAlike(a: Shape, b: Shape): boolean {
+  return (
+    a.sides === b.sides && a.size.widthMm === b.size.widthMm && a.size.heightMm === b.size.heightMm
+  )
+}

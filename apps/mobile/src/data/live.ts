@@ -14,8 +14,9 @@ const changedBy: Record<LiveEvent['type'], readonly Route[]> = {
   message: [...threads, routes.getCase],
   read: threads,
   thread_closed: [...threads, routes.getCase],
-  order_status: [...orders, routes.listThreads, routes.getThread],
+  order_status: [...orders, routes.listThreads, routes.getThread, routes.getQuote],
   order_updated: orders,
+  quote_withdrawn: [routes.getQuote, routes.getCart],
   wallet: [routes.getWallet, routes.getPayment],
 }
 const everything = [...Object.values(changedBy).flat(), routes.listMessages]

@@ -37,6 +37,7 @@ const KEPT: unknown[] = [
   routes.listThreads,
   routes.getThread,
   routes.listMessages,
+  routes.getQuote,
   routes.countUnread,
   routes.listArtworks,
   routes.getArtwork,

@@ -5,6 +5,7 @@ import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
 import { orderSummary } from './orders.ts'
+import { quoteInput } from './quotes.ts'
 
 /** The `opener` is the customer of a seller thread, or whoever asked for support. */
 const side = z.enum(['opener', 'responder'])
@@ -18,11 +19,12 @@ export const message = z.object({
   clientId: z.string(),
   senderId: id,
   side,
-  /** Empty, with no image, once its sender's account has been erased. */
+  /** Empty, with no image or quote, once its sender's account has been erased. */
   text: z.string(),
   /** From the server's root. Needs the bearer header. */
   imageUrl: z.string().nullable(),
   imageAspect: z.number().nullable(),
+  quoteId: id.nullable(),
   at: instant,
 })
 export type Message = z.input<typeof message>
@@ -42,6 +44,7 @@ export const thread = z.object({
       status: true,
       paymentMethod: true,
       paymentStatus: true,
+      deliveryMethod: true,
       items: true,
       total: true,
     })
@@ -58,8 +61,10 @@ export const messageInput = z
     clientId: z.uuid(),
     text: freeText(limits.messageLength).default(''),
     imageId: id.optional(),
+    /** From a shop to its customer. */
+    quote: quoteInput.optional(),
   })
-  .refine(({ text, imageId }) => text !== '' || imageId !== undefined, {
+  .refine(({ text, imageId, quote }) => Boolean(text || imageId || quote), {
     ...because('required'),
     path: ['text'],
   })

@@ -6,7 +6,8 @@ import { orderSummary, paymentMethod } from './orders.ts'
 import { deliveryMethod } from './shops.ts'
 
 export const checkoutInput = z.object({
-  addressId: id,
+  /** Not needed when every order is collected. */
+  addressId: id.optional(),
   paymentMethod,
   /** One for each shop to check out. Other shops' lines stay in the cart. */
   deliveries: z

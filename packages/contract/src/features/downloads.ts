@@ -1,14 +1,13 @@
 import { z } from 'zod'
 import type { Route } from '../route.ts'
 
-/** Only a design has pictures of its back. */
 const sideQuery = z.object({ side: z.enum(['front', 'back']).default('front') })
 
 export const downloadRoutes = {
   getArtworkFile: {
     method: 'GET',
     path: '/artworks/:id/file',
-    summary: 'The file to print, byte for byte',
+    summary: 'An upload byte for byte, or a design’s PDF',
     access: 'account',
     reply: 'file',
   },
@@ -24,6 +23,14 @@ export const downloadRoutes = {
     method: 'GET',
     path: '/artworks/:id/preview',
     summary: 'The first page, up to 1,600 px',
+    query: sideQuery,
+    access: 'account',
+    reply: 'file',
+  },
+  getProofPreview: {
+    method: 'GET',
+    path: '/proofs/:id/preview',
+    summary: 'A side of a proof, under a watermark',
     query: sideQuery,
     access: 'account',
     reply: 'file',

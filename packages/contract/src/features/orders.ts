@@ -4,15 +4,22 @@ import { freeText, id, instant, paise } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { address } from './accounts.ts'
+import type { Attachment } from './artworks.ts'
 import { line } from './cart.ts'
-import { piece } from './catalogue.ts'
-import { deliveryMethod } from './shops.ts'
+import { proof } from './proofs.ts'
+import { deliveryMethod, ownShop } from './shops.ts'
 
 const orderStatus = z.enum(orderStatuses)
 export const paymentMethod = z.enum(paymentMethods)
 
-const orderItem = line.extend({ piece, turnaroundDays: z.int() })
-export type OrderItem = z.infer<typeof orderItem>
+export type OrderItem = z.infer<typeof line>
+
+/** What goes to press: the approved proof, or else the customer's front and back. A sample never does. */
+export function printFilesOf(item: OrderItem): Attachment[] {
+  if (item.proof) return [item.proof.file]
+  const sent = [item.artwork, item.backArtwork].filter((file) => file !== null)
+  return item.artwork && !sent.some((file) => file.sample) ? sent : []
+}
 
 export const orderSummary = z.object({
   id,
@@ -20,16 +27,20 @@ export const orderSummary = z.object({
   sellerId: id,
   shopName: z.string(),
   customerName: z.string(),
+  customerPhone: z.string(),
   status: orderStatus,
   paymentMethod,
   paymentStatus: z.enum(paymentStatuses),
   deliveryMethod,
-  items: z.array(orderItem),
+  items: z.array(line),
   subtotal: paise,
   deliveryFee: paise,
   total: paise,
   /** While the order is placed: when it lapses, for want of payment or of the shop's answer. */
   expiresAt: instant.nullable(),
+  /** The end of the day by which the shop is to have it ready. */
+  dueAt: instant,
+  proofWaitsOn: z.enum(['customer', 'seller']).nullable(),
   createdAt: instant,
 })
 export type OrderSummary = z.input<typeof orderSummary>
@@ -37,7 +48,7 @@ export type OrderSummary = z.input<typeof orderSummary>
 const orderEvent = z.object({
   status: orderStatus,
   by: z.enum(actors),
-  /** The reason given. Where `by` is `system`, it is `unpaid` or `unanswered`. */
+  /** The reason given. Where `by` is `system`, it is `unpaid`, `unanswered` or `suspended`. */
   note: z.string(),
   at: instant,
 })
@@ -45,15 +56,22 @@ const orderEvent = z.object({
 export const order = orderSummary.extend({
   /** What the caller is to this order. */
   viewer: z.enum(['customer', 'seller', 'support']),
-  customerPhone: z.string(),
   /** The shop's number, once it has the order. */
   shopPhone: z.string().nullable(),
-  address: address.omit({ id: true }),
+  /** Where to pay the shop, while an offline payment is due. */
+  shopUpiId: z.string().nullable(),
+  /** An order has the customer's address or, if it is collected, the shop's. */
+  address: address.omit({ id: true }).nullable(),
+  collectFrom: ownShop
+    .pick({ address: true, locality: true, city: true, lat: true, lng: true, hours: true })
+    .nullable(),
   trackingRef: z.string().nullable(),
   rejectReason: z.string().nullable(),
   /** Not for the shop: the online payment of the order's checkout. `late` money went to the wallet. */
   payment: z.object({ id, late: z.boolean() }).nullable(),
   events: z.array(orderEvent),
+  /** Each item's, oldest first. */
+  proofs: z.array(proof),
 })
 export type Order = z.input<typeof order>
 
@@ -66,6 +84,8 @@ export const statusChange = z.object({
 const orderQuery = pageQuery.extend({
   as: z.enum(['customer', 'seller']).default('customer'),
   stage: z.enum(['active', 'past', 'new', 'inProgress', 'ready', 'shipped']).optional(),
+  /** `due` is a shop's queue: its active orders, the soonest due first. */
+  sort: z.enum(['newest', 'due']).default('newest'),
   /** Part of an order's number, or of its customer's name or phone, or of a product's name. */
   q: freeText(100).optional(),
 })
@@ -86,6 +106,15 @@ export const orderRoutes = {
     summary: 'Read an order with its timeline',
     access: 'account',
     reply: order,
+  },
+  getRepeat: {
+    method: 'GET',
+    path: '/orders/:id/repeat',
+    summary:
+      'Customer: read an item to order again, with the number that its bill books carry on from',
+    access: 'account',
+    query: z.object({ itemId: id }),
+    reply: z.object({ sellerId: id, item: line, firstSerial: z.int().nullable() }),
   },
   changeOrderStatus: {
     method: 'PATCH',
@@ -127,6 +156,7 @@ export const orderRoutes = {
       inProgress: z.int(),
       ready: z.int(),
       shipped: z.int(),
+      overdue: z.int(),
       refundsDue: z.array(orderSummary),
     }),
   },

@@ -35,6 +35,12 @@ const refusals = {
   payment_due: 'Mark the payment as received before you mark the order delivered.',
   not_delivered: 'You can rate an order once you have received it.',
   already_reviewed: 'You have already rated this order.',
+  proof_open: 'A proof is still open. Printing can start once the customer has approved it.',
+  proof_too_late: 'Proofs are for an order that has been accepted and is not yet printing.',
+  proof_outdated: 'This proof has already been answered, replaced or withdrawn.',
+  too_many_proofs: 'An item can have {{limit}} proofs. Please write to support.',
+  quote_closed: 'This quote has already been ordered, has expired or has been withdrawn.',
+  not_your_quote: 'A shop sends and withdraws a quote, and its customer orders it.',
   no_print_file: 'This item has no file to print yet. Send the customer a proof.',
   too_many_sheets: 'One press file holds up to {{limit, count}} pages. Download it in parts.',
   file_too_large: 'This file is over {{limitMb}} MB. Export it at a smaller size and try again.',
@@ -116,6 +122,11 @@ const problems = {
   thread_subject: 'Name the order or the shop that this chat is about.',
   frame: 'Send JSON frames of type auth or ping, with auth first.',
   reason: 'Give a reason.',
+  changes: 'Say what should change.',
+  proof_does_not_suit:
+    'The approved design can be used again only at the same shop, size and sides.',
+  fixed_by_quote: 'The quote fixes this. Ask the shop for a new one.',
+  expires_after_ready: 'A quote must expire by its ready date.',
   cursor: 'Use the nextCursor of an earlier page of this list.',
 }
 
@@ -131,6 +142,17 @@ const pushes = {
     rejected: '{{shopName}} could not take your order.',
     cancelled: 'This order has been cancelled.',
   },
+  collect: {
+    ready: 'Your order is ready to collect from {{shopName}}.',
+    delivered: 'You have collected your order.',
+  },
+  proof: {
+    sent: '{{shopName}} has sent a proof. Printing waits for your approval.',
+    approved: '{{customerName}} has approved the proof.',
+    changes_requested: '{{customerName}} has asked for changes to the proof.',
+    withdrawn: '{{shopName}} has withdrawn its proof.',
+  },
+  quote: 'Sent a quote for {{total, rupees}}',
   wallet: 'Money in your wallet',
   refund: '{{amount, rupees}} has been refunded to your wallet.',
   late: 'Your payment of {{amount, rupees}} came too late, so it is in your wallet.',

@@ -1,7 +1,8 @@
 import { type CartItem, routes } from '@printmarket/contract'
-import { formatCount, limits } from '@printmarket/domain'
+import { formatCount } from '@printmarket/domain'
 import { router } from 'expo-router'
 import MinusIcon from 'lucide-react-native/icons/minus'
+import PaperclipIcon from 'lucide-react-native/icons/paperclip'
 import PencilIcon from 'lucide-react-native/icons/pencil'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import TrashIcon from 'lucide-react-native/icons/trash'
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useAction } from '@/data/use-action'
+import { pickDocument } from '@/platform/pick-file'
 import { useConfirm } from '@/ui/confirm'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
@@ -16,14 +18,14 @@ import { ErrorNotice, Notice } from '@/ui/notice'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius } from '@/ui/tokens'
+import { UploadStatus, useUpload } from '../artworks/upload'
 import { LineSummary } from '../orders/line-summary'
 import { LargerForLess } from './larger-for-less'
 
 const refreshes = [routes.getCart]
 
-/** Moves in lots of the shop's minimum, since nobody wants 501 cards. Edit takes any number. */
 function Stepper({
-  item: { qty, minQty },
+  item: { qty, fewer, more },
   busy,
   onChange,
 }: {
@@ -38,8 +40,8 @@ function Stepper({
       <IconButton
         icon={MinusIcon}
         label={t('cart.fewer')}
-        disabled={busy || qty <= minQty}
-        onPress={() => onChange(Math.max(minQty, qty - minQty))}
+        disabled={busy || !fewer}
+        onPress={() => fewer && onChange(fewer)}
       />
       <Text strong center style={styles.qty}>
         {formatCount(qty)}
@@ -47,8 +49,8 @@ function Stepper({
       <IconButton
         icon={PlusIcon}
         label={t('cart.more')}
-        disabled={busy || qty >= limits.qty}
-        onPress={() => onChange(Math.min(limits.qty, qty + minQty))}
+        disabled={busy || !more}
+        onPress={() => more && onChange(more)}
       />
     </Inline>
   )
@@ -61,6 +63,8 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
   const remove = useAction(routes.removeCartItem, { refreshes })
   const { id, listingId, productName: name } = item
   const setQty = (qty: number): void => update.mutate({ id, body: { qty } })
+
+  const upload = useUpload((artwork) => update.mutate({ id, body: { artworkId: artwork.id } }))
 
   async function askToRemove(): Promise<void> {
     const question = {
@@ -75,24 +79,38 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
   return (
     <Column>
       <LineSummary line={item} />
-      {!item.available && <Notice tone="red" text={t('cart.unavailable')} />}
+      {!item.available && (
+        <Notice tone="red" text={t(listingId ? 'cart.unavailable' : 'cart.quoteClosed')} />
+      )}
       <LargerForLess quote={item.largerForLess} onTake={setQty} />
+      <UploadStatus upload={upload} />
       <ErrorNotice error={update.error ?? remove.error} />
       <Inline between>
-        {item.available ? (
+        {item.available && listingId ? (
           <Stepper item={item} busy={update.isPending} onChange={setQty} />
         ) : (
           <View />
         )}
         <Inline gap="none">
-          <IconButton
-            icon={PencilIcon}
-            color="muted"
-            label={t('cart.editItem', { name })}
-            onPress={() =>
-              router.push({ pathname: '/customise/[id]', params: { id: listingId, lineId: id } })
-            }
-          />
+          {listingId ? (
+            <IconButton
+              icon={PencilIcon}
+              color="muted"
+              label={t('cart.editItem', { name })}
+              onPress={() =>
+                router.push({ pathname: '/customise/[id]', params: { id: listingId, lineId: id } })
+              }
+            />
+          ) : (
+            item.available && (
+              <IconButton
+                icon={PaperclipIcon}
+                color="muted"
+                label={t('cart.attach')}
+                onPress={() => upload.start(pickDocument)}
+              />
+            )
+          )}
           <IconButton
             icon={TrashIcon}
             color="muted"

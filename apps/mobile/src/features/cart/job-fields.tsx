@@ -1,118 +1,186 @@
 import type { ListingDetail } from '@printmarket/contract'
 import {
+  type Choice,
   formatCount,
   formatRupees,
+  hasRateCard,
   largerForLess,
-  lineTotal,
-  notableQuantities,
+  lengthUnits,
+  nearestOffered,
+  offeredChoices,
+  offeredQuantities,
   type OptionGroup,
-  type Paise,
+  serialsOf,
 } from '@printmarket/domain'
 import type { ReactNode } from 'react'
-import { type Control, useController } from 'react-hook-form'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Section } from '@/ui/card'
 import { ChoiceChips } from '@/ui/chip'
 import { FormField } from '@/ui/form-field'
-import { Column } from '@/ui/layout'
+import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
-import { ArtworkField } from '../artworks/artwork-field'
-import { type Job, type JobValues, type LivePrice, takesBackFile } from './job-form'
+import { type Job, jobFields, type JobValues, type LivePrice } from './job-form'
 import { LargerForLess } from './larger-for-less'
 
-type Props = { listing: ListingDetail; price: LivePrice; control: Control<JobValues, unknown, Job> }
+export type FieldProps = {
+  listing: ListingDetail
+  price: LivePrice
+  form: UseFormReturn<JobValues, unknown, Job>
+}
 
-export function OptionField({
-  group,
-  control,
-}: {
-  group: OptionGroup
-  control: Props['control']
-}): ReactNode {
-  const { t } = useTranslation()
-  const { field } = useController({ control, name: 'options' })
-  const signed = (delta: Paise): string | undefined =>
-    delta === 0
-      ? undefined
-      : t(delta > 0 ? 'cart.customise.plus' : 'cart.customise.minus', { amount: Math.abs(delta) })
+function Heading({ children }: { children: string }): ReactNode {
   return (
-    <Column gap="sm">
-      <Text size="label" strong aria-hidden>
-        {group.name}
-      </Text>
-      <ChoiceChips
-        label={group.name}
-        choices={group.choices.map(({ id, label, priceDelta }) => ({
-          value: id,
-          label,
-          detail: signed(priceDelta),
-        }))}
-        value={field.value[group.id]}
-        onChange={(choiceId) => field.onChange({ ...field.value, [group.id]: choiceId })}
-      />
+    <Text size="label" strong aria-hidden>
+      {children}
+    </Text>
+  )
+}
+
+export function OptionFields({ listing, price: { job }, form }: FieldProps): ReactNode {
+  const { t } = useTranslation()
+  const groups = listing.optionGroups.map((group) => ({
+    ...group,
+    choices: offeredChoices(listing, group),
+  }))
+
+  function choose(group: OptionGroup, choiceId: string): void {
+    const tapped = { ...job, options: { ...job.options, [group.id]: choiceId } }
+    if (!hasRateCard(listing)) return form.setValue('options', tapped.options)
+    const offered = nearestOffered(listing, listing.product.piece, tapped, group.id)
+    form.setValue('options', offered.options)
+    form.setValue('qty', String(offered.qty))
+  }
+  function priceChange({ priceDelta, perJob }: Choice): string | undefined {
+    if (priceDelta === 0) return undefined
+    const change = t(priceDelta > 0 ? 'cart.customise.plus' : 'cart.customise.minus', {
+      amount: Math.abs(priceDelta),
+    })
+    return perJob ? t('cart.customise.once', { change }) : change
+  }
+  if (groups.length === 0) return null
+  return (
+    <Column gap="lg">
+      {groups.map((group) => (
+        <Column key={group.id} gap="sm">
+          <Heading>{group.name}</Heading>
+          <ChoiceChips
+            label={group.name}
+            choices={group.choices.map((choice) => ({
+              value: choice.id,
+              label: choice.label,
+              detail: priceChange(choice),
+            }))}
+            value={job.options[group.id]}
+            onChange={(choiceId) => choose(group, choiceId)}
+          />
+        </Column>
+      ))}
+      {groups.some(({ choices }) =>
+        choices.some((choice) => choice.priceDelta !== 0 && !choice.perJob),
+      ) && (
+        <Text size="caption" color="muted">
+          {t(`cart.customise.changesPer.${listing.pricedBy ?? 'piece'}`)}
+        </Text>
+      )}
     </Column>
   )
 }
 
-export function QuantityField({ listing, price: { choices, quote }, control }: Props): ReactNode {
+export function QuantityField({ listing, price: { job, total }, form }: FieldProps): ReactNode {
   const { t } = useTranslation()
-  const { field } = useController({ control, name: 'qty' })
-  const set = (qty: number): void => field.onChange(String(qty))
-  const usual = notableQuantities(listing).map((qty) => ({
-    value: qty,
-    label: formatCount(qty),
-    detail: formatRupees(lineTotal(listing, choices, qty), { short: true }),
+  const usual = listing.product.piece
+  const set = (qty: number): void => form.setValue('qty', String(qty), { shouldValidate: true })
+  const offered = offeredQuantities(listing, usual, job).map((quote) => ({
+    value: quote.qty,
+    label: formatCount(quote.qty),
+    detail: formatRupees(quote.total, { short: true }),
   }))
+  const label = t('cart.customise.quantity')
+  const fixed = hasRateCard(listing)
   return (
     <Column gap="sm">
-      <FormField
-        control={control}
-        name="qty"
-        label={t('cart.customise.quantity')}
-        inputMode="numeric"
-        selectTextOnFocus
-        after={
-          listing.minQty > 1 ? t('cart.customise.minimum', { qty: listing.minQty }) : undefined
-        }
-      />
-      {usual.length > 1 && (
+      {fixed ? (
+        <Heading>{label}</Heading>
+      ) : (
+        <FormField
+          control={form.control}
+          name="qty"
+          label={label}
+          inputMode="numeric"
+          selectTextOnFocus
+          after={
+            listing.minQty > 1 ? t('cart.customise.minimum', { qty: listing.minQty }) : undefined
+          }
+        />
+      )}
+      {(fixed || offered.length > 1) && (
         <ChoiceChips
-          label={t('cart.customise.usualQuantities')}
-          choices={usual}
-          value={quote?.qty}
+          label={fixed ? label : t('cart.customise.usualQuantities')}
+          choices={offered}
+          value={total === null ? undefined : job.qty}
           onChange={set}
         />
       )}
-      <LargerForLess quote={quote && largerForLess(listing, choices, quote.qty)} onTake={set} />
+      <LargerForLess
+        quote={total === null ? null : largerForLess(listing, usual, job)}
+        onTake={set}
+      />
     </Column>
   )
 }
 
-export function ArtworkFields({ listing, price: { piece }, control }: Props): ReactNode {
+export function SizeFields({ listing: { basePrice, minCharge }, form }: FieldProps): ReactNode {
   const { t } = useTranslation()
-  const { field: front } = useController({ control, name: 'artwork' })
-  const { field: back } = useController({ control, name: 'backArtwork' })
-  const hasBack = takesBackFile(piece, front.value)
-  const target = { categoryId: listing.product.categoryId, size: piece.size }
+  const size = useWatch({ control: form.control, name: 'size' })
+  if (!size) return null
+  const rate = t(minCharge ? 'cart.size.rateAndMinimum' : 'cart.size.rate', {
+    basePrice,
+    minCharge,
+  })
   return (
-    <Section
-      title={t('cart.customise.artwork')}
-      hint={t(piece.sides === 2 ? 'cart.customise.twoSidedHint' : 'cart.customise.artworkHint')}
-    >
-      <ArtworkField
-        {...target}
-        label={t(hasBack ? 'cart.customise.front' : 'cart.customise.file')}
-        value={front.value}
-        onChange={front.onChange}
+    <Column gap="sm">
+      <Inline align="flex-start" gap="md">
+        {(['width', 'height'] as const).map((side) => (
+          <FormField
+            grow
+            key={side}
+            control={form.control}
+            name={`size.${side}`}
+            label={t(`cart.size.${side}`)}
+            after={t(`cart.size.units.${size.unit}`)}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        ))}
+      </Inline>
+      <ChoiceChips
+        label={t('cart.size.unit')}
+        choices={lengthUnits.map((value) => ({ value, label: t(`cart.size.units.${value}`) }))}
+        value={size.unit}
+        onChange={(unit) => form.setValue('size', { ...size, unit }, { shouldValidate: true })}
       />
-      {hasBack && (
-        <ArtworkField
-          {...target}
-          label={t('cart.customise.back')}
-          value={back.value}
-          onChange={back.onChange}
-        />
-      )}
-    </Section>
+      <Text size="caption" color="muted">
+        {rate}
+      </Text>
+    </Column>
+  )
+}
+
+export function SerialField({ price: { job, piece }, form: { control } }: FieldProps): ReactNode {
+  const { t } = useTranslation()
+  const first = jobFields.shape.firstSerial.safeParse(
+    useWatch({ control, name: 'firstSerial' }),
+  ).data
+  if (!piece.book) return null
+  const serials = serialsOf(piece, job.qty, first ?? null)
+  return (
+    <FormField
+      control={control}
+      name="firstSerial"
+      label={t('cart.serials.first')}
+      inputMode="numeric"
+      selectTextOnFocus
+      hint={serials ? t('cart.serials.last', serials) : t('cart.serials.none')}
+    />
   )
 }

@@ -1,101 +1,118 @@
 import {
-  type ArtworkCard,
-  because,
-  type CartItem,
   cartItemInput,
+  firstSerial,
   type ListingDetail,
   qty,
+  sayProblem,
   typedCount,
+  typedLength,
+  typedSize,
 } from '@printmarket/contract'
 import {
-  type Choice,
-  lineTotal,
-  type OptionGroup,
+  type JobChoice,
+  type LengthUnit,
+  lengthUnits,
   type Options,
   type Paise,
   type Piece,
-  pieceWith,
-  resolveOptions,
-  type SizeMm,
+  priceJob,
+  type WantedJob,
 } from '@printmarket/domain'
 import { z } from 'zod'
+import type { ChosenArtwork } from '../artworks/chosen-artwork'
 
-export type JobValues = {
-  options: Options
-  qty: string
-  artwork: ArtworkCard | null
-  backArtwork: ArtworkCard | null
+/** What the customer has added to a job, which goes with it to any shop. */
+export type Extras = {
+  artwork: ChosenArtwork | null
+  backArtwork: ChosenArtwork | null
+  /** Empty for books with no numbers. */
+  firstSerial: string
+  keepProof: boolean
   notes: string
 }
-export type Job = Omit<JobValues, 'qty'> & { qty: number }
 
-/** What the customer has come with: a cart line to edit, or an artwork and the size that it was designed at. */
-export type Start = { line?: CartItem; artwork?: ArtworkCard; size?: SizeMm }
-
-function quantityOf({ minQty }: ListingDetail): z.ZodType<number, string> {
-  return typedCount.pipe(
-    qty.refine((count) => count >= minQty, because('min_qty', { limit: minQty })),
-  )
+export type JobValues = Extras & {
+  options: Options
+  qty: string
+  size: { width: string; height: string; unit: LengthUnit } | null
 }
 
+export type Job = Omit<Extras, 'firstSerial'> & Required<JobChoice> & { firstSerial: number | null }
+
+const artwork = z.custom<ChosenArtwork | null>()
+
+export const jobFields = z.object({
+  options: cartItemInput.shape.options,
+  qty: typedCount.pipe(qty),
+  size: z
+    .object({ width: typedLength, height: typedLength, unit: z.enum(lengthUnits) })
+    .pipe(typedSize)
+    .nullable(),
+  firstSerial: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(typedCount.pipe(firstSerial).nullable()),
+  artwork,
+  backArtwork: artwork,
+  keepProof: z.boolean(),
+  notes: cartItemInput.shape.notes.unwrap(),
+})
+
 export function jobSchema(listing: ListingDetail): z.ZodType<Job, JobValues> {
-  const artwork = z.custom<ArtworkCard | null>()
-  return z.object({
-    options: cartItemInput.shape.options,
-    qty: quantityOf(listing),
-    artwork,
-    backArtwork: artwork,
-    notes: cartItemInput.shape.notes.unwrap(),
+  return jobFields.superRefine((job, context) => {
+    const priced = priceJob(listing, listing.product.piece, job)
+    if (!('problem' in priced)) return
+    const { field, name, facts } = priced.problem
+    context.addIssue({
+      code: 'custom',
+      path: field === 'size' ? ['size', 'width'] : [field],
+      message: sayProblem(name, facts),
+    })
   })
 }
 
-/** The line's own choice, or else the one that suits the artwork, or else the shop's first. */
-function startingChoice(
-  { id, choices }: OptionGroup,
-  { line, artwork, size }: Start,
-): Choice | undefined {
-  return (
-    choices.find((choice) => choice.id === line?.options[id]) ??
-    choices.find(
-      (choice) =>
-        size && choice.size?.widthMm === size.widthMm && choice.size.heightMm === size.heightMm,
-    ) ??
-    choices.find((choice) => artwork?.pages === 2 && choice.sides === 2) ??
-    choices[0]
-  )
+export type LivePrice = {
+  job: Required<JobChoice>
+  piece: Piece
+  /** Null while the job cannot be ordered. */
+  total: Paise | null
+  /** The job in terms that any shop's list can answer. Null while a number cannot be read. */
+  wanted: WantedJob | null
 }
 
-export function startingValues(listing: ListingDetail, start: Start): JobValues {
-  const { line, artwork = line?.artwork ?? null } = start
+export function describeJob(listing: ListingDetail, job: JobChoice): WantedJob {
+  const { chosen, piece, size } = priceJob(listing, listing.product.piece, job)
   return {
-    options: Object.fromEntries(
-      listing.optionGroups.map((group) => [group.id, startingChoice(group, start)?.id ?? '']),
-    ),
-    qty: String(line?.qty ?? listing.minQty),
-    artwork,
-    backArtwork: line?.backArtwork ?? null,
-    notes: line?.notes ?? '',
+    choices: chosen.map(({ group, choice }) => ({ group: group.name, label: choice.label })),
+    piece,
+    size,
+    qty: job.qty,
   }
 }
 
-export type LivePrice = {
-  choices: Choice[]
-  piece: Piece
-  quote: { qty: number; total: Paise; each: Paise } | null
-}
-
-/** What the form describes as it stands. There is no quote while its quantity cannot be ordered. */
-export function priceOf(listing: ListingDetail, options: Options, typedQty: string): LivePrice {
-  const chosen = resolveOptions(listing.optionGroups, options)
-  const choices = (chosen ?? []).map(({ choice }) => choice)
-  const piece = pieceWith(listing.product.piece, choices)
-  const count = quantityOf(listing).safeParse(typedQty).data
-  if (!chosen || count === undefined) return { choices, piece, quote: null }
-  const total = lineTotal(listing, choices, count)
-  return { choices, piece, quote: { qty: count, total, each: Math.round(total / count) } }
+/** What the form describes as it stands. */
+export function priceOf(
+  listing: ListingDetail,
+  values: Pick<JobValues, 'options' | 'qty' | 'size'>,
+): LivePrice {
+  const count = jobFields.shape.qty.safeParse(values.qty)
+  const size = jobFields.shape.size.safeParse(values.size)
+  const job = {
+    options: values.options,
+    qty: count.data ?? listing.minQty,
+    size: size.data ?? null,
+  }
+  const priced = priceJob(listing, listing.product.piece, job)
+  const isRead = count.success && size.success
+  return {
+    job,
+    piece: priced.piece,
+    total: isRead && 'total' in priced ? priced.total : null,
+    wanted: isRead ? describeJob(listing, job) : null,
+  }
 }
 
 /** A back of its own is asked for only on a two-sided piece whose front file doesn't hold both. */
-export function takesBackFile(piece: Piece, front: ArtworkCard | null): boolean {
-  return piece.sides === 2 && front !== null && front.pages === 1 && front.source === 'upload'
+export function takesBackFile(piece: Piece, front: ChosenArtwork | null): boolean {
+  return piece.sides === 2 && front?.artwork.pages === 1 && front.artwork.source === 'upload'
 }

@@ -12,6 +12,8 @@ export const cart = {
   checkOut: 'Check out',
   checkOutShop: 'Check out this shop only',
   unavailable: 'This is no longer available as you chose it.',
+  quoteClosed: 'This quote is no longer open. Ask the shop for a new one.',
+  attach: 'Attach artwork',
   removeFirst: 'Remove or change the unavailable items first.',
   editItem: 'Edit {{name}}',
   removeItem: 'Remove {{name}}',
@@ -27,7 +29,7 @@ export const cart = {
     usualQuantities: 'Usual quantities',
     minimum: 'At least {{qty, count}}',
     artwork: 'Artwork',
-    artworkHint: 'Optional. Without it, agree the design with the shop in chat.',
+    artworkHint: 'Optional. Without it, the shop can design for you and send a proof.',
     twoSidedHint: 'Send one PDF with both sides, or a file for each.',
     front: 'Front',
     back: 'Back',
@@ -42,6 +44,34 @@ export const cart = {
     update: 'Update cart',
     plus: '+{{amount, shortRupees}}',
     minus: '−{{amount, shortRupees}}',
-    perPiece: 'Price changes are for each piece.',
+    once: '{{change}} once',
+    changesPer: {
+      piece: 'Price changes are for each piece.',
+      sqft: 'Price changes are for each square foot.',
+    },
+    noPriceBySize: 'Check the size and quantity',
+    holdUp: {
+      checking: 'Checking your file…',
+      needs_tick: 'Fix your file’s problem, or tick to print it anyway.',
+    },
+  },
+  size: {
+    width: 'Width',
+    height: 'Height',
+    unit: 'Unit',
+    units: { ft: 'feet', in: 'inches', mm: 'mm' },
+    rate: '{{basePrice, shortRupees}} a square foot.',
+    rateAndMinimum:
+      '{{basePrice, shortRupees}} a square foot, and at least {{minCharge, shortRupees}}.',
+  },
+  serials: {
+    first: 'First bill number',
+    last: 'The last will be {{last}}.',
+    none: 'With this empty, the bills have no numbers.',
+  },
+  again: {
+    keepProof: 'Print the design that you approved last time',
+    differs: 'This shop does not offer the same job. Please check: {{names}}.',
+    gone: 'That shop does not offer this now. These do, and your choices and artwork come along.',
   },
 }

@@ -1,4 +1,4 @@
-import type { Message } from '@printmarket/contract'
+import type { Message, Side } from '@printmarket/contract'
 import CheckIcon from 'lucide-react-native/icons/check'
 import CheckCheckIcon from 'lucide-react-native/icons/check-check'
 import FlagIcon from 'lucide-react-native/icons/flag'
@@ -12,11 +12,14 @@ import { Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
+import { QuoteCard } from '../quotes/quote-card'
 import { ChatPhoto } from './chat-photo'
 import { dayOf } from './naming'
 
 type Props = {
   message: Message
+  /** The side of whoever is reading. */
+  reader: Side | null
   sender: string
   showSender: boolean
   atEnd: boolean
@@ -29,6 +32,7 @@ type Props = {
 
 export function Bubble({
   message,
+  reader,
   sender,
   showSender,
   atEnd,
@@ -39,7 +43,7 @@ export function Bubble({
 }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { id, text, imageUrl, at } = message
+  const { id, text, imageUrl, quoteId, at } = message
   return (
     <View>
       {startsDay && (
@@ -54,7 +58,7 @@ export function Bubble({
           style={[
             styles.bubble,
             atEnd ? styles.own : styles.other,
-            imageUrl !== null && styles.withPhoto,
+            Boolean(imageUrl || quoteId) && styles.wide,
           ]}
         >
           {showSender && startsTurn && (
@@ -63,8 +67,9 @@ export function Bubble({
             </Text>
           )}
           {imageUrl ? <ChatPhoto message={message} /> : null}
+          {quoteId ? <QuoteCard id={quoteId} side={reader} /> : null}
           {text ? <Text selectable>{text}</Text> : null}
-          {!text && !imageUrl && <Text color="muted">{t('chat.messages.erased')}</Text>}
+          {!text && !imageUrl && !quoteId && <Text color="muted">{t('chat.messages.erased')}</Text>}
           <Inline gap="xs" style={styles.atEnd}>
             <Text size="caption" color="muted">
               {formatTime(at)}
@@ -106,7 +111,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  withPhoto: { width: 260 },
+  wide: { width: 260 },
   own: {
     borderBottomRightRadius: space.xs,
     borderColor: colors.accentWash,

@@ -1,16 +1,19 @@
 import { routes, type Thread } from '@printmarket/contract'
 import FlagIcon from 'lucide-react-native/icons/flag'
+import ReceiptIndianRupeeIcon from 'lucide-react-native/icons/receipt-indian-rupee'
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useApi } from '@/data/queries'
+import { Chip } from '@/ui/chip'
 import { IconButton } from '@/ui/icon-button'
-import { Column } from '@/ui/layout'
+import { Column, Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Awaiting } from '@/ui/states'
 import { space } from '@/ui/tokens'
+import { QuoteSheet } from '../quotes/quote-sheet'
 import { ReportSheet } from '../support/report-sheet'
 import { Composer } from './composer'
 import { MessageList } from './message-list'
@@ -29,6 +32,7 @@ export function Conversation({ id, side }: { id: string; side: ChatSide }): Reac
   const query = useApi(routes.getThread, { id })
   const [picking, setPicking] = useState(false)
   const [reportedId, setReportedId] = useState<string>()
+  const [quoting, setQuoting] = useState(false)
   const thread = query.data
   const back = chatsPaths[side]
   if (!thread)
@@ -63,6 +67,15 @@ export function Conversation({ id, side }: { id: string; side: ChatSide }): Reac
         thread.side && (
           <>
             {thread.status === 'closed' && <Notice text={t('chat.closed')} />}
+            {thread.shop && thread.side === 'responder' && (
+              <Inline>
+                <Chip
+                  icon={ReceiptIndianRupeeIcon}
+                  label={t('quotes.form.title')}
+                  onPress={() => setQuoting(true)}
+                />
+              </Inline>
+            )}
             <Composer threadId={id} />
           </>
         )
@@ -73,6 +86,7 @@ export function Conversation({ id, side }: { id: string; side: ChatSide }): Reac
         {picking && <Notice icon={FlagIcon} text={t('chat.messages.pickHint')} />}
       </Column>
       <MessageList thread={thread} onReport={picking ? report : undefined} />
+      {quoting && <QuoteSheet threadId={id} onClose={() => setQuoting(false)} />}
       {reportedId && (
         <ReportSheet
           kind="message"

@@ -60,6 +60,7 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
     const mark = item.seq <= thread.readByOtherSeq ? 'read' : 'sent'
     return (
       <Bubble
+        reader={thread.side}
         message={item}
         sender={own ? t('chat.messages.you') : nameOf(thread, item.side)}
         showSender={!thread.side}

@@ -14,7 +14,8 @@ export function titleOf(thread: Thread): string {
   return thread.side === 'opener' ? shop : customer
 }
 
-export function gistOf({ text, imageUrl }: Message): string {
+export function gistOf({ text, imageUrl, quoteId }: Message): string {
+  if (quoteId) return i18n.t('quotes.title')
   return text || i18n.t(imageUrl ? 'chat.messages.photo' : 'chat.messages.erased')
 }
 

@@ -8,8 +8,7 @@ import { Column } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { MIN_TARGET, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
-import { ArtworkThumb } from '../artworks/artwork-thumb'
-import { ProductPicture } from '../catalogue/product-picture'
+import { ItemPicture } from '../orders/item-picture'
 import { ordersPaths } from '../orders/standing'
 import { StatusBadge } from '../orders/status-badge'
 import type { ChatSide } from './use-open-thread'
@@ -20,13 +19,10 @@ export function OrderLink({ order, side }: Props): ReactNode {
   const { t } = useTranslation()
   const { id, number, items, total } = order
   const [first] = items
-  const artwork = items.find((item) => item.artwork)?.artwork
   return (
     <Card style={styles.card}>
-      {artwork ? (
-        <ArtworkThumb artwork={artwork} size={MIN_TARGET} />
-      ) : (
-        first && <ProductPicture productId={first.productId} width={56} />
+      {first && (
+        <ItemPicture item={items.find((item) => item.artwork) ?? first} size={MIN_TARGET} />
       )}
       <Touch
         role="link"

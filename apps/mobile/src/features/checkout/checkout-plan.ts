@@ -18,6 +18,8 @@ export type Shipment = { group: CartGroup; method: DeliveryMethod; fee: Paise }
 export type Plan = {
   address?: Address
   shipments: Shipment[]
+  /** The groups that are not collected, and so need the address. */
+  sent: CartGroup[]
   paymentMethod: PaymentMethod
   total: Paise
 }
@@ -39,18 +41,28 @@ export function planCheckout(
   picks: Picks,
   onlinePayments: boolean,
 ): Plan {
-  const reachable = addresses.filter((address) => !shopOutOfReach(groups, address))
   const shipments = groups.flatMap((group) => {
+    // Somebody who has never given an address is most likely standing at the counter.
+    const usual = addresses.length > 0 ? 'courier' : 'collect'
+    const offered = (
+      wanted: DeliveryMethod | undefined,
+    ): CartGroup['deliveries'][number] | undefined =>
+      group.deliveries.find(({ method }) => method === wanted)
     const delivery =
-      group.deliveries.find(
-        ({ method }) => method === (picks.methods[group.sellerId] ?? 'courier'),
-      ) ?? group.deliveries[0]
+      offered(picks.methods[group.sellerId]) ??
+      offered(usual) ??
+      offered('courier') ??
+      group.deliveries[0]
     return delivery ? { group, ...delivery } : []
   })
+  const sent = shipments.filter(({ method }) => method !== 'collect').map(({ group }) => group)
+  const reachable =
+    sent.length > 0 ? addresses.filter((address) => !shopOutOfReach(sent, address)) : []
   const allowed = { online: onlinePayments, offline: !shopWithoutOffline(groups), wallet: true }
   return {
     address: reachable.find(({ id }) => id === picks.addressId) ?? reachable[0],
     shipments,
+    sent,
     paymentMethod:
       ([picks.paymentMethod, 'online', 'offline'] as const).find(
         (method) => method && allowed[method],

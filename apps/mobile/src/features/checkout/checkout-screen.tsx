@@ -63,7 +63,7 @@ function CheckoutForm({
     }))
     place.mutate({
       body: {
-        addressId: plan.address?.id ?? '',
+        addressId: plan.address?.id,
         paymentMethod: plan.paymentMethod,
         deliveries,
         expectedTotal: plan.total,
@@ -99,6 +99,7 @@ function CheckoutForm({
           label={t('checkout.place')}
           busy={place.isPending}
           disabledBecause={
+            plan.sent.length > 0 &&
             !plan.address &&
             t(addresses.length > 0 ? 'checkout.needsReach' : 'checkout.needsAddress')
           }
@@ -109,12 +110,6 @@ function CheckoutForm({
   )
   return (
     <Screen title={t('checkout.title')} back="/cart" bar={bar}>
-      <AddressSection
-        groups={groups}
-        addresses={addresses}
-        value={plan.address?.id}
-        onChange={(id) => chooseLocation({ addressId: id })}
-      />
       {plan.shipments.map((shipment) => (
         <DeliverySection
           key={shipment.group.sellerId}
@@ -123,6 +118,14 @@ function CheckoutForm({
           onChange={(method) => setMethods({ ...methods, [shipment.group.sellerId]: method })}
         />
       ))}
+      {plan.sent.length > 0 && (
+        <AddressSection
+          groups={plan.sent}
+          addresses={addresses}
+          value={plan.address?.id}
+          onChange={(id) => chooseLocation({ addressId: id })}
+        />
+      )}
       <PaymentSection
         groups={groups}
         value={plan.paymentMethod}

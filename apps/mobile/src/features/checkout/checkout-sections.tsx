@@ -13,6 +13,7 @@ import { Column } from '@/ui/layout'
 import { Fact } from '@/ui/row'
 import { Text } from '@/ui/text'
 import { type Plan, type Shipment, shopOutOfReach, shopWithoutOffline } from './checkout-plan'
+import { sayFee } from './delivery-fee'
 
 type Chosen<Value> = { value: Value | undefined; onChange: (value: Value) => void }
 
@@ -67,8 +68,7 @@ export function DeliverySection({
     value: delivery.method,
     title: t(`checkout.${delivery.method}`),
     detail: t(`checkout.${delivery.method}Detail`, { kg: Math.ceil(group.weightG / 100) / 10 }),
-    trailing:
-      delivery.method === 'courier' ? <Text strong>{formatRupees(delivery.fee)}</Text> : null,
+    trailing: delivery.method === 'transport' ? null : <Text strong>{sayFee(t, delivery)}</Text>,
   }))
   return (
     <Section title={title}>
@@ -130,10 +130,7 @@ export function SummarySection({ plan: { shipments, total } }: { plan: Plan }): 
                 value={formatRupees(itemTotal)}
               />
             ))}
-            <Fact
-              name={t(`checkout.${method}`)}
-              value={method === 'courier' ? formatRupees(fee) : t('checkout.agreedInChat')}
-            />
+            <Fact name={t(`checkout.${method}`)} value={sayFee(t, { method, fee })} />
           </Column>
         ))}
         <Divider />

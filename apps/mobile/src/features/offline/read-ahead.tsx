@@ -33,7 +33,10 @@ function CategoryAhead({ id }: { id: string }): null {
 export function ReadAhead({ side }: { side: 'customer' | 'seller' }): ReactNode {
   const buying = { enabled: side === 'customer' }
   useConfig()
-  const active = usePagedApi(routes.listOrders, { query: { as: side, stage: 'active' } }).data ?? []
+  const active =
+    usePagedApi(routes.listOrders, {
+      query: { as: side, stage: 'active', sort: side === 'seller' ? 'due' : undefined },
+    }).data ?? []
   usePagedApi(routes.listOrders, { query: { as: side, stage: 'past' } })
   const threads = usePagedApi(routes.listThreads, { query: { as: side } }).data ?? []
   useApi(routes.getCart, undefined, buying)

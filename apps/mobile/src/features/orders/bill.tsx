@@ -12,10 +12,11 @@ import { PaymentBadge } from './status-badge'
 export function Bill({ order, children }: { order: Order; children?: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const voice = voiceFor(order.viewer)
-  const fee =
-    order.deliveryMethod === 'transport'
-      ? t('orders.delivery.agreed', voice)
-      : formatRupees(order.deliveryFee)
+  const fees = {
+    courier: formatRupees(order.deliveryFee),
+    transport: t('orders.delivery.agreed', voice),
+    collect: t('orders.delivery.free'),
+  }
   return (
     <Section
       title={t('orders.bill.title')}
@@ -23,7 +24,10 @@ export function Bill({ order, children }: { order: Order; children?: ReactNode }
     >
       <Card>
         <Fact name={t('orders.bill.items')} value={formatRupees(order.subtotal)} />
-        <Fact name={t(`orders.delivery.${order.deliveryMethod}`)} value={fee} />
+        <Fact
+          name={t(`orders.delivery.${order.deliveryMethod}`)}
+          value={fees[order.deliveryMethod]}
+        />
         <Divider />
         <Fact strong name={t('orders.bill.total')} value={formatRupees(order.total)} />
         {awaitsOfflinePayment(order) && (

@@ -14,12 +14,12 @@ import { useOrderAction } from './use-order-action'
 export function CancelButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation()
   const confirm = useConfirm()
-  const { id, number, total, status } = order
+  const { id, number, total } = order
   const cancel = useOrderAction(routes.changeOrderStatus, () => toast.done(t('orders.cancel.done')))
-  const move = moveOut('customer', status)
+  const move = moveOut('customer', order)
   if (!move)
     return (
-      moveOut('support', status) && (
+      moveOut('support', order) && (
         <Text size="label" color="muted" center>
           {t('orders.cancel.tooLate')}
         </Text>

@@ -1,19 +1,58 @@
 import type { Order } from '@printmarket/contract'
-import { formatPhone } from '@printmarket/domain'
+import { directionsLink, formatPhone } from '@printmarket/domain'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
+import NavigationIcon from 'lucide-react-native/icons/navigation'
+import StoreIcon from 'lucide-react-native/icons/store'
 import TruckIcon from 'lucide-react-native/icons/truck'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
 import { Rows, Section } from '@/ui/card'
 import { Row } from '@/ui/row'
 import { Text } from '@/ui/text'
+
+function Collection({
+  shopName,
+  place,
+}: {
+  shopName: string
+  place: NonNullable<Order['collectFrom']>
+}): ReactNode {
+  const { t } = useTranslation()
+  if (!shopName) return null
+  return (
+    <Section title={t('orders.delivery.by.collect')}>
+      <Rows>
+        <Row
+          icon={StoreIcon}
+          title={shopName}
+          detail={[place.address, place.locality, place.city].filter(Boolean).join(', ')}
+        />
+        <Row
+          icon={NavigationIcon}
+          role="link"
+          title={t('orders.delivery.directions')}
+          onPress={() => Linking.openURL(directionsLink(place))}
+        />
+      </Rows>
+    </Section>
+  )
+}
 
 /** Where the order goes and how. `tracking` replaces the row that only shows the reference. */
 export function Delivery({ order, tracking }: { order: Order; tracking?: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const { address, customerName, customerPhone, trackingRef } = order
+  if (order.collectFrom)
+    return (
+      order.viewer !== 'seller' && (
+        <Collection shopName={order.shopName} place={order.collectFrom} />
+      )
+    )
   const lines = [
-    address.line ? t('orders.delivery.address', { replace: address }) : t('orders.delivery.erased'),
+    address?.line
+      ? t('orders.delivery.address', { replace: address })
+      : t('orders.delivery.erased'),
     formatPhone(customerPhone),
   ]
   return (

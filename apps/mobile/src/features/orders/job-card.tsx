@@ -1,4 +1,4 @@
-import type { ArtworkCard, OrderItem } from '@printmarket/contract'
+import type { Attachment, Order, OrderItem } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +9,10 @@ import { Fact } from '@/ui/row'
 import { Text } from '@/ui/text'
 import { ArtworkThumb } from '../artworks/artwork-thumb'
 import { DownloadButton } from '../artworks/download-button'
+import { SendProofButton } from '../proofs/send-proof'
+import { factsOf } from './item-facts'
 
-function PrintFile({ artwork, side }: { artwork: ArtworkCard; side: string }): ReactNode {
+function JobFile({ artwork, side }: { artwork: Attachment; side: string }): ReactNode {
   const { t } = useTranslation()
   const format = artwork.format.toUpperCase()
   return (
@@ -31,16 +33,30 @@ function PrintFile({ artwork, side }: { artwork: ArtworkCard; side: string }): R
   )
 }
 
+function frontRole({
+  proof,
+  artwork,
+  backArtwork,
+}: OrderItem): 'sample' | 'replaced' | 'front' | 'file' {
+  if (artwork?.sample) return 'sample'
+  if (proof) return 'replaced'
+  return backArtwork ? 'front' : 'file'
+}
+
 /** One item as the press needs it: how many, of what, on what, from which files. */
-export function JobCard({ item }: { item: OrderItem }): ReactNode {
+export function JobCard({ order, item }: { order: Order; item: OrderItem }): ReactNode {
   const { t } = useTranslation()
-  const { artwork, backArtwork, piece, qty, productName } = item
-  const unsaid = [
-    t('orders.job.sizeMm', piece.size),
-    t('orders.job.gsm', { gsm: piece.gsm }),
-    t('orders.job.sides', { count: piece.sides }),
-    ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
-  ].filter((fact) => !item.choices.some((choice) => choice.label.includes(fact)))
+  const { artwork, backArtwork, proof, piece, qty, productName } = item
+  const unsaid = (
+    piece
+      ? [
+          t('orders.job.sizeMm', piece.size),
+          t('orders.job.gsm', { gsm: piece.gsm }),
+          t('orders.job.sides', { count: piece.sides }),
+          ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
+        ]
+      : []
+  ).filter((fact) => !item.choices.some((choice) => choice.label.includes(fact)))
   return (
     <Card>
       <Column gap="none">
@@ -53,28 +69,26 @@ export function JobCard({ item }: { item: OrderItem }): ReactNode {
         {unsaid.length > 0 && <Text size="label">{unsaid.join(' · ')}</Text>}
       </Column>
       <Column gap="sm">
-        {item.choices.map(({ group, label }) => (
+        {factsOf(t, item).map(({ group, label }) => (
           <Fact key={group} name={group} value={label} />
         ))}
-        <Fact
-          name={t('orders.job.turnaround')}
-          value={t('orders.job.days', { count: item.turnaroundDays })}
-        />
       </Column>
       {item.notes ? <Notice title={t('orders.job.notes')} text={item.notes} /> : null}
       <Divider />
-      {artwork && (
-        <PrintFile
-          artwork={artwork}
-          side={t(backArtwork ? 'orders.job.front' : 'orders.job.file')}
+      {proof && <JobFile artwork={proof.file} side={t('orders.job.approvedProof')} />}
+      {artwork && <JobFile artwork={artwork} side={t(`orders.job.${frontRole(item)}`)} />}
+      {backArtwork && (
+        <JobFile
+          artwork={backArtwork}
+          side={t(proof ? 'orders.job.replaced' : 'orders.job.back')}
         />
       )}
-      {backArtwork && <PrintFile artwork={backArtwork} side={t('orders.job.back')} />}
-      {!artwork && !backArtwork && (
+      {!proof && !artwork && !backArtwork && (
         <Text size="label" color="muted">
           {t('orders.job.noFile')}
         </Text>
       )}
+      <SendProofButton order={order} item={item} />
     </Card>
   )
 }

@@ -1,4 +1,4 @@
-import type { CartItem, OrderItem } from '@printmarket/contract'
+import type { OrderItem } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,32 +7,29 @@ import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
 import { ArtworkThumb } from '../artworks/artwork-thumb'
-import { ProductPicture } from '../catalogue/product-picture'
+import { factsOf } from './item-facts'
+import { ItemPicture } from './item-picture'
 
 const PICTURE = 72
 
-type Props = { line: CartItem | OrderItem; trailing?: ReactNode }
+type Props = { line: OrderItem; trailing?: ReactNode }
 
 /** One job, the same in the cart and in the order. An unavailable line has no total to show. */
 export function LineSummary({ line, trailing }: Props): ReactNode {
   const { t } = useTranslation()
-  const { artwork, backArtwork, choices, notes, qty, total } = line
+  const { artwork, backArtwork, proof, notes, qty, total } = line
   return (
     <Inline align="flex-start" gap="md">
       <Column gap="xs">
-        {artwork ? (
-          <ArtworkThumb artwork={artwork} size={PICTURE} />
-        ) : (
-          <ProductPicture productId={line.productId} width={PICTURE} />
-        )}
-        {backArtwork && <ArtworkThumb artwork={backArtwork} size={PICTURE} />}
+        <ItemPicture item={line} size={PICTURE} />
+        {!proof && backArtwork && <ArtworkThumb artwork={backArtwork} size={PICTURE} />}
       </Column>
       <Column gap="xs" grow>
         <Inline align="flex-start">
           <Column gap="none" grow>
             <Text strong>{line.productName}</Text>
             <Inline wrap gap="none">
-              {choices.map(({ group, label }) => (
+              {factsOf(t, line).map(({ group, label }) => (
                 <Text key={group} size="label" color="muted" style={styles.choice}>
                   {t('orders.line.choice', { group, label })}
                 </Text>
@@ -41,6 +38,9 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
           </Column>
           {trailing}
         </Inline>
+        {(proof || artwork?.sample) && (
+          <Text size="label">{t(proof ? 'orders.line.fromProof' : 'orders.line.sample')}</Text>
+        )}
         {notes ? <Text size="label">{t('orders.line.notes', { notes })}</Text> : null}
         <Inline between wrap>
           <Text size="label" color="muted">

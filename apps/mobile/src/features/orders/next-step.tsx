@@ -8,7 +8,7 @@ import { Column } from '@/ui/layout'
 import { ErrorNotice } from '@/ui/notice'
 import { useSettled } from '@/ui/search-field'
 import { toast } from '@/ui/toast'
-import { nextStepOf } from './standing'
+import { nextStepOf, stepName } from './standing'
 import { useOrderAction } from './use-order-action'
 
 /** No step can be undone, so the second half of a double tap must not land on the step after. */
@@ -67,9 +67,11 @@ function AdvanceButton({ order, small, to }: Props & { to: OrderStatus }): React
   const { id, number } = order
   const justMoved = useSettled(to, DOUBLE_TAP_MS) !== to
   const advance = useOrderAction(routes.changeOrderStatus, ({ status }) =>
-    toast.done(t('orders.step.done', { number, status: t(`orders.status.${status}`) })),
+    toast.done(
+      t('orders.step.done', { number, status: t(`orders.status.${stepName(status, order)}`) }),
+    ),
   )
-  const step = t(`orders.step.to.${to}`)
+  const step = t(`orders.step.to.${stepName(to, order)}`)
   return (
     <Column gap="sm">
       <ErrorNotice error={advance.error} />

@@ -1,33 +1,26 @@
-import type { OrderItem, OrderSummary } from '@printmarket/contract'
-import { awaitsOnlinePayment, formatRupees } from '@printmarket/domain'
+import type { OrderSummary } from '@printmarket/contract'
+import { awaitsOnlinePayment, formatRupees, isActive } from '@printmarket/domain'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { Badge } from '@/ui/badge'
+import { CallButton } from '@/ui/call-button'
 import { Card } from '@/ui/card'
 import { formatMoment } from '@/ui/dates'
 import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
-import { ArtworkPicture } from '../artworks/artwork-picture'
-import { ProductPicture } from '../catalogue/product-picture'
+import { DueDate } from './due-date'
+import { ItemPicture } from './item-picture'
 import { NextStep } from './next-step'
-import { nextStepOf, ordersPaths, paymentStateOf, type Side } from './standing'
+import { nextStepOf, ordersPaths, paymentStateOf, type Side, voiceFor } from './standing'
 import { PaymentBadge, StatusBadge } from './status-badge'
 import { TimeLeft } from './time-left'
 import { useOtherParty } from './use-other-party'
 
 const PICTURE = 64
-
-function Picture({ item: { artwork, productId } }: { item: OrderItem }): ReactNode {
-  if (!artwork) return <ProductPicture productId={productId} width={PICTURE} />
-  return (
-    <View style={styles.artwork}>
-      <ArtworkPicture artwork={artwork} box={{ width: PICTURE, height: PICTURE }} />
-    </View>
-  )
-}
 
 type Props = {
   order: OrderSummary
@@ -52,7 +45,7 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
         style={styles.summary}
       >
         <Inline align="flex-start" gap="md">
-          {first && <Picture item={first} />}
+          {first && <ItemPicture inert item={first} size={PICTURE} />}
           <Column gap="none" grow>
             <Text strong numberOfLines={2}>
               {otherParty}
@@ -63,11 +56,15 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
             <Text size="caption" color="muted">
               {t('orders.placed', { number: order.number, at: formatMoment(order.createdAt) })}
             </Text>
+            <DueDate order={order} as={as} />
           </Column>
         </Inline>
         <Inline align="flex-start">
           <Inline wrap grow>
             <StatusBadge order={order} as={as} />
+            {order.proofWaitsOn && (
+              <Badge tone="amber" label={t(`proofs.waitsOn.${order.proofWaitsOn}`, voiceFor(as))} />
+            )}
             {tellsOfMoney && <PaymentBadge order={order} as={as} />}
             {order.expiresAt && (unpaid || as === 'seller') && (
               <TimeLeft until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
@@ -76,11 +73,16 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
           <Text strong>{formatRupees(order.total)}</Text>
         </Inline>
       </Touch>
-      {as === 'seller' && nextStepOf(order) && (
-        <View style={styles.step}>
-          {/* A list reuses its cards, and one order's request must not show on another. */}
-          <NextStep key={order.id} order={order} small />
-        </View>
+      {as === 'seller' && (isActive(order.status) || nextStepOf(order)) && (
+        <Inline align="flex-end" style={styles.step}>
+          <Column grow>
+            {/* A list reuses its cards, and one order's request must not show on another. */}
+            <NextStep key={order.id} order={order} small />
+          </Column>
+          {order.customerPhone ? (
+            <CallButton name={otherParty} phone={order.customerPhone} />
+          ) : null}
+        </Inline>
       )}
     </Card>
   )
@@ -88,6 +90,5 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { padding: space.lg, gap: space.md },
-  artwork: { width: PICTURE, alignItems: 'center', paddingTop: space.xs },
   step: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 })

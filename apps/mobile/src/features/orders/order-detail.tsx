@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen'
 import { Loaded, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useIsWide } from '@/ui/theme'
+import { OpenProofs } from '../proofs/open-proofs'
 import { HelpButton } from '../support/help-button'
 import { Bill } from './bill'
 import { CancelButton } from './cancel-button'
@@ -63,13 +64,20 @@ function PayBar({ order: { total, expiresAt, payment } }: { order: Order }): Rea
 }
 
 function StepBar({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation()
   return (
     <>
       {order.expiresAt && <TimeLeft until={order.expiresAt} to="toAnswer" />}
       <Inline align="flex-start">
         <RejectButton order={order} />
         <Column grow>
-          <NextStep order={order} />
+          {order.proofWaitsOn ? (
+            <Text size="label" color="muted">
+              {t('proofs.holdsPrinting')}
+            </Text>
+          ) : (
+            <NextStep order={order} />
+          )}
         </Column>
       </Inline>
     </>
@@ -77,7 +85,8 @@ function StepBar({ order }: { order: Order }): ReactNode {
 }
 
 function barOf(order: Order): ReactNode {
-  if (order.viewer === 'seller') return nextStepOf(order) && <StepBar order={order} />
+  if (order.viewer === 'seller')
+    return (nextStepOf(order) || order.proofWaitsOn) && <StepBar order={order} />
   return order.viewer === 'customer' && awaitsOnlinePayment(order) && <PayBar order={order} />
 }
 
@@ -85,6 +94,7 @@ function ForCustomer({ order }: { order: Order }): ReactNode {
   return (
     <>
       <OrderHead order={order} />
+      <OpenProofs order={order} />
       <OrderFacts order={order} />
       <Column gap="sm">
         <CancelButton order={order} />
@@ -99,9 +109,10 @@ function ForSeller({ order }: { order: Order }): ReactNode {
   return (
     <>
       <OrderHead order={order} />
+      <OpenProofs order={order} />
       <Section title={t(isActive(order.status) ? 'orders.job.title' : 'orders.items')}>
         {order.items.map((item) => (
-          <JobCard key={item.id} item={item} />
+          <JobCard key={item.id} order={order} item={item} />
         ))}
       </Section>
       <Delivery order={order} tracking={isActive(order.status) && <TrackingRow order={order} />} />

@@ -6,7 +6,9 @@ import { Column } from '@/ui/layout'
 import { Bill } from './bill'
 import { Delivery } from './delivery'
 import { LineSummary } from './line-summary'
+import { OrderAgainButton } from './order-again-button'
 import { Timeline } from './timeline'
+import { UpiPayment } from './upi-payment'
 
 /** Everything about an order, with nothing that changes it. */
 export function OrderFacts({ order }: { order: Order }): ReactNode {
@@ -20,11 +22,12 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
             <Fragment key={item.id}>
               {place > 0 && <Divider />}
               <LineSummary line={item} />
+              <OrderAgainButton order={order} item={item} />
             </Fragment>
           ))}
         </Card>
       </Section>
-      <Bill order={order} />
+      <Bill order={order}>{order.viewer === 'customer' && <UpiPayment order={order} />}</Bill>
       <Delivery order={order} />
     </Column>
   )

@@ -1,18 +1,17 @@
 import type { Order } from '@printmarket/contract'
 import { formatPhone } from '@printmarket/domain'
 import { router } from 'expo-router'
-import PhoneIcon from 'lucide-react-native/icons/phone'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { Button } from '@/ui/button'
+import { CallButton } from '@/ui/call-button'
 import { Card } from '@/ui/card'
 import { formatMoment } from '@/ui/dates'
 import { Column, Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Text } from '@/ui/text'
-import { toast } from '@/ui/toast'
 import { ChatButton } from '../chat/chat-button'
+import { DueDate } from './due-date'
 import { type News, newsOf } from './news'
 import { voiceFor } from './standing'
 import { StatusBadge } from './status-badge'
@@ -41,22 +40,6 @@ function NewsNotice({ order, news }: { order: Order; news: News }): ReactNode {
   )
 }
 
-function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
-  const { t } = useTranslation()
-  const sayNumber = (): void =>
-    toast.error(t('orders.contact.cannotCall', { phone: formatPhone(phone) }))
-  return (
-    <Button
-      kind="secondary"
-      small
-      icon={PhoneIcon}
-      label={t('orders.contact.call')}
-      spokenLabel={t('orders.contact.callWho', { name })}
-      onPress={() => Linking.openURL(`tel:${phone}`).catch(sayNumber)}
-    />
-  )
-}
-
 /** The top of an order's screen: who is on the other side, how to reach them, and any news. */
 export function OrderHead({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation()
@@ -77,6 +60,7 @@ export function OrderHead({ order }: { order: Order }): ReactNode {
           </Column>
           <StatusBadge order={order} as={order.viewer} />
         </Inline>
+        <DueDate order={order} as={order.viewer} />
         {phone ? (
           <Inline align="flex-start">
             <ChatButton

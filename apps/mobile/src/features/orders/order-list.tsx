@@ -58,7 +58,12 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
   const [typed, setTyped] = useState('')
   const sought = useSettled(typed.trim())
   const orders = usePagedApi(routes.listOrders, {
-    query: { as: side, stage: stage === 'all' ? undefined : stage, q: sought || undefined },
+    query: {
+      as: side,
+      stage: stage === 'all' ? undefined : stage,
+      sort: side === 'seller' && stage !== 'past' && stage !== 'all' ? 'due' : undefined,
+      q: sought || undefined,
+    },
   })
   function search(text: string): void {
     // Whoever is on the phone about an order does not know what stage it has reached.

@@ -29,7 +29,7 @@ export function RejectButton({ order }: { order: Order }): ReactNode {
     setOpen(false)
     toast.done(t('orders.reject.done'))
   })
-  const move = moveOut('seller', order.status)
+  const move = moveOut('seller', order)
   if (!move) return null
   const submit = form.handleSubmit(({ reason }) =>
     reject.run({ id, body: { status: move.to, reason } }),

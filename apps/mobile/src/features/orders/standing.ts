@@ -6,6 +6,7 @@ import {
   decideMove,
   isPrepaid,
   isRefundDueFromShop,
+  type MovableOrder,
   movesFor,
   type OrderState,
   type OrderStatus,
@@ -23,16 +24,28 @@ export function voiceFor(viewer: Viewer): { context: 'seller' | undefined } {
   return { context: viewer === 'seller' ? 'seller' : undefined }
 }
 
-/** The one thing that the shop does next: move the order on, or vouch for offline money. */
-export function nextStepOf(order: OrderState): OrderStatus | 'received' | 'returned' | undefined {
+/** The one thing that the shop does next: move the order on, or vouch for offline money. An open proof holds it. */
+export function nextStepOf(order: MovableOrder): OrderStatus | 'received' | 'returned' | undefined {
   if (isRefundDueFromShop(order)) return 'returned'
-  const move = movesFor('seller', order.status).find(({ money }) => money !== 'refund')
-  return move && decideMove(order, move) === 'payment_due' ? 'received' : move?.to
+  const move = movesFor('seller', order).find(({ money }) => money !== 'refund')
+  const decision = move && decideMove(order, move)
+  if (decision === 'payment_due') return 'received'
+  return typeof decision === 'object' ? decision.to : undefined
+}
+
+/** An order that is collected has its own names for its last two steps. */
+export function stepName<Status extends OrderStatus>(
+  status: Status,
+  { deliveryMethod }: Pick<MovableOrder, 'deliveryMethod'>,
+): Status | 'readyToCollect' | 'collected' {
+  if (deliveryMethod !== 'collect') return status
+  if (status === 'ready') return 'readyToCollect'
+  return status === 'delivered' ? 'collected' : status
 }
 
 /** The move by which this side backs out, while it still can. */
-export function moveOut(actor: Actor, status: OrderStatus): Transition | undefined {
-  return movesFor(actor, status).find((move) => move.money === 'refund')
+export function moveOut(actor: Actor, order: MovableOrder): Transition | undefined {
+  return movesFor(actor, order).find((move) => move.money === 'refund')
 }
 
 /** Who has the money, which decides what backing out does with it. */

@@ -1,9 +1,9 @@
-import { awaitsOnlinePayment, type OrderState, type OrderStatus } from '@printmarket/domain'
+import { awaitsOnlinePayment, type MovableOrder, type OrderStatus } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/ui/badge'
 import type { Tone } from '@/ui/tokens'
-import { type PaymentState, paymentStateOf, type Viewer, voiceFor } from './standing'
+import { type PaymentState, paymentStateOf, stepName, type Viewer, voiceFor } from './standing'
 
 const statusTones: Record<OrderStatus, Tone> = {
   placed: 'amber',
@@ -30,12 +30,12 @@ const paymentTones: Record<PaymentState, Tone> = {
   late: 'neutral',
 }
 
-type Props = { order: OrderState; as?: Viewer }
+type Props = { order: Omit<MovableOrder, 'proofWaitsOn'>; as?: Viewer }
 
 export function StatusBadge({ order, as = 'customer' }: Props): ReactNode {
   const { t } = useTranslation()
   const isNew = as === 'seller' && order.status === 'placed'
-  const name = awaitsOnlinePayment(order) ? 'unpaid' : isNew ? 'new' : order.status
+  const name = awaitsOnlinePayment(order) ? 'unpaid' : isNew ? 'new' : stepName(order.status, order)
   return <Badge tone={statusTones[order.status]} label={t(`orders.status.${name}`)} />
 }
 

@@ -1,9 +1,10 @@
 import ClockIcon from 'lucide-react-native/icons/clock'
-import { type ReactNode, useEffect, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Icon } from '@/ui/icon'
 import { Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
+import { useNow } from '@/ui/use-now'
 
 const MINUTE_MS = 60_000
 const TICK_MS = 5000
@@ -18,12 +19,7 @@ function spanOf(ms: number): { days: number; hours: number; minutes: number } {
 /** Counts down by the device's clock. It disables nothing, since only the server's clock decides. */
 export function TimeLeft({ until, to }: { until: string; to: 'toPay' | 'toAnswer' }): ReactNode {
   const { t } = useTranslation()
-  const [now, setNow] = useState(Date.now)
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS)
-    return () => clearInterval(timer)
-  }, [])
-  const leftMs = Date.parse(until) - now
+  const leftMs = Date.parse(until) - useNow(TICK_MS).getTime()
   const span = spanOf(leftMs)
   const unit = span.days ? 'days' : span.hours ? 'hours' : 'minutes'
   const time = t(`orders.timeLeft.${unit}`, span)

@@ -1,1 +1,56 @@
-export const proofs = {}
+export const proofs = {
+  title: 'Proof {{version}}',
+  quoted: '“{{words}}”',
+  holdsPrinting: 'Printing can start once the customer approves the proof.',
+  waitsOn: {
+    customer: 'Proof to approve',
+    customer_seller: 'Proof sent',
+    seller: 'New proof coming',
+    seller_seller: 'Changes asked for',
+  },
+  state: {
+    sent: 'Check every name and number. The shop prints exactly this, without the watermark.',
+    sent_seller: 'Waiting for the customer to approve it.',
+    changes: 'You asked for changes. The shop will send a new proof.',
+    changes_seller: 'The customer asked for changes. Send a new proof.',
+  },
+  timeline: {
+    sent: 'Proof {{version}} sent',
+    approved: 'Proof {{version}} approved',
+    changes_requested: 'Changes asked for',
+    replaced: 'Proof {{version}} replaced',
+    withdrawn: 'Proof {{version}} withdrawn',
+  },
+  enlarge: 'Enlarge proof {{version}}',
+  approve: {
+    button: 'Approve',
+    title: 'Approve proof {{version}}?',
+    text: 'The shop will print exactly this, and may start at once.',
+    confirm: 'Approve and print',
+    done: 'Proof approved',
+  },
+  changes: {
+    button: 'Ask for changes',
+    label: 'What should change?',
+    example: 'The phone number should end in 210',
+    send: 'Send to the shop',
+    done: 'Sent to the shop',
+  },
+  withdraw: {
+    button: 'Withdraw proof',
+    title: 'Withdraw proof {{version}}?',
+    text: 'The item will print as it stood before this proof, and the customer is told.',
+    done: 'Proof withdrawn',
+  },
+  send: {
+    first: 'Send a proof',
+    again: 'Send a new proof',
+    afterAccepting: 'Accept the order, then send your design as a proof.',
+    hint: 'The customer sees it under a watermark. Once approved, it is the file to print.',
+    file: 'Proof file',
+    note: 'Note for the customer',
+    chooseFile: 'Choose a file first.',
+    confirm: 'Send proof',
+    done: 'Proof sent',
+  },
+}

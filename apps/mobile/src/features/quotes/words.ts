@@ -1,1 +1,25 @@
-export const quotes = {}
+export const quotes = {
+  title: 'Quote',
+  quantity: 'Quantity',
+  total: 'Total',
+  readyBy: 'Ready by',
+  validUntil: 'Valid until',
+  status: { open: 'Open', ordered: 'Ordered', expired: 'Expired', withdrawn: 'Withdrawn' },
+  add: 'Add to cart',
+  seeOrder: 'See the order',
+  withdraw: {
+    button: 'Withdraw',
+    title: 'Withdraw this quote?',
+    text: 'The customer will no longer be able to order it.',
+  },
+  form: {
+    title: 'Send a quote',
+    description: 'What you will print',
+    example: 'Wedding cards, gold foil, with envelopes',
+    totalHint: 'With tax, and without delivery.',
+    readyIn: 'Ready in',
+    validFor: 'Valid for',
+    days: 'days',
+    send: 'Send quote',
+  },
+}

@@ -29,7 +29,7 @@ export function CaseActions({ supportCase }: { supportCase: SupportCase }): Reac
   return (
     <>
       <Inline wrap gap="none" align="flex-start" style={styles.actions}>
-        {order && movesFor('support', order.status).length > 0 && (
+        {order && movesFor('support', order).length > 0 && (
           <Button {...each} label={t('support.cancel.action')} onPress={() => setSheet('cancel')} />
         )}
         <Button {...each} label={t('support.credit.action')} onPress={() => setSheet('credit')} />

@@ -1,77 +1,96 @@
-import { type CartItemInput, type OrderItem, refusal } from '@printmarket/contract'
+import {
+  type Attachment,
+  type CartItemInput,
+  type FileUse,
+  invalidField,
+  type OrderItem,
+  printIdOf,
+  refusal,
+} from '@printmarket/contract'
 import { limits, type Paise } from '@printmarket/domain'
+import type { InsertObject } from 'kysely'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
-import { inTransaction, json, type Trx } from '../../platform/database/index.ts'
+import { inTransaction, json, type Tables, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { lockAccount } from '../accounts/index.ts'
-import { artworkToOrder } from '../artworks/index.ts'
-import { findProduct } from '../catalogue/index.ts'
-import { type Line, offerColumns, priceLine } from './price-line.ts'
+import { findQuote } from '../quotes/index.ts'
+import { fittedPiece, type Prepared, prepareLine, type Request } from './prepare-line.ts'
+import { type Line, loadTerms } from './price-line.ts'
 
 type Saved = { id: string; total: Paise }
 
-/**
- * The line as it will be stored, with its total, provided that the caller may order it. A design may
- * need laying out for the size chosen, so this runs before any lock is taken. Checkout judges it again.
- */
-async function prepareLine(
-  ctx: Context,
-  caller: Caller,
-  given: Omit<Line, 'productId'> & Partial<Line>,
-): Promise<{ line: Line; total: Paise }> {
-  const offer = await ctx.db
-    .selectFrom('listings')
-    .innerJoin('shops', 'shops.id', 'shopId')
-    .select(offerColumns)
-    .where('listings.id', '=', given.listingId)
-    .executeTakeFirstOrThrow(notFound)
-  if (offer.shopId === caller.shopId) throw refusal('own_shop')
-  const line = { productId: offer.offeredId, ...given }
-  const { item, problem } = priceLine(ctx.catalogue, line, offer, new Map())
-  if (problem) throw problem
+const FIXED_BY_QUOTE = ['listingId', 'options', 'qty', 'size', 'firstSerial', 'repeatOf'] as const
 
-  const product = findProduct(ctx.catalogue, line.productId)
-  // With a file of its own for the back, each of the two is one side.
-  const piece = line.backArtworkId ? { ...item.piece, sides: 1 as const } : item.piece
-  const artworkId =
-    line.artworkId && (await artworkToOrder(ctx, caller, line.artworkId, product, piece))
-  const backArtworkId =
-    line.backArtworkId && (await artworkToOrder(ctx, caller, line.backArtworkId, product, piece))
-  return { line: { ...line, artworkId, backArtworkId }, total: item.total }
+function toRow(
+  userId: string,
+  { id, shopId, listingId, quoteId, job }: Omit<Prepared, 'total'>,
+): InsertObject<Tables, 'cartItems'> {
+  const keptId = (file: Attachment | null): string | null => file && (printIdOf(file) ?? file.id)
+  return {
+    id,
+    userId,
+    shopId,
+    listingId,
+    quoteId,
+    job: json(job),
+    artworkId: keptId(job.artwork),
+    backArtworkId: keptId(job.backArtwork),
+  }
 }
 
-async function insertLines(trx: Trx, userId: string, lines: Line[]): Promise<void> {
-  await trx
-    .insertInto('cartItems')
-    .values(lines.map((line) => ({ ...line, userId, options: json(line.options) })))
-    .execute()
-}
-
-export async function addCartItem(
-  ctx: Context,
-  caller: Caller,
-  input: CartItemInput,
-): Promise<Saved> {
-  const { line, total } = await prepareLine(ctx, caller, {
-    id: newId(),
-    artworkId: null,
-    backArtworkId: null,
-    notes: '',
-    ...input,
-  })
-  await inTransaction(ctx.db, async (trx) => {
+async function addLine(ctx: Context, caller: Caller, request: Request): Promise<Saved> {
+  const line = await prepareLine(ctx, caller, request)
+  return inTransaction(ctx.db, async (trx) => {
     await lockAccount(trx, caller.id)
     const inCart = await trx
       .selectFrom('cartItems')
-      .select('id')
+      .select(['id', 'quoteId'])
       .where('userId', '=', caller.id)
       .execute()
+    const already = inCart.find(({ quoteId }) => quoteId !== null && quoteId === line.quoteId)
+    if (already) return { id: already.id, total: line.total }
     if (inCart.length >= limits.cartLines) throw refusal('cart_full', { limit: limits.cartLines })
-    await insertLines(trx, caller.id, [line])
+    await trx.insertInto('cartItems').values(toRow(caller.id, line)).execute()
+    return { id: line.id, total: line.total }
   })
-  return { id: line.id, total }
+}
+
+export function addCartItem(ctx: Context, caller: Caller, input: CartItemInput): Promise<Saved> {
+  return addLine(ctx, caller, { id: newId(), quoteId: null, ...input })
+}
+
+export async function addQuoteToCart(
+  ctx: Context,
+  caller: Caller,
+  quoteId: string,
+): Promise<Saved> {
+  const { qty, customerId } = await findQuote(ctx.db, caller, quoteId)
+  if (customerId !== caller.id) throw refusal('not_your_quote')
+  return addLine(ctx, caller, { id: newId(), listingId: null, quoteId, options: {}, qty })
+}
+
+/** What was said of a file goes with that file, and never passes to one put in its place. */
+function keptUse(file: Attachment | null, nextId: string | null | undefined): FileUse | undefined {
+  if (!file || (nextId !== undefined && nextId !== file.id)) return undefined
+  return { sample: file.sample, accepted: file.accepted, adjustments: file.check?.adjustments }
+}
+
+function changed({ id, listingId, quoteId, job }: Line, change: Partial<CartItemInput>): Request {
+  const { artwork, backArtwork, repeatOf } = job
+  return {
+    ...job,
+    id,
+    listingId,
+    quoteId,
+    artworkId: artwork?.id,
+    artworkUse: keptUse(artwork, change.artworkId),
+    backArtworkId: backArtwork?.id,
+    backArtworkUse: keptUse(backArtwork, change.backArtworkId),
+    repeatOf: repeatOf && { ...repeatOf, keepProof: job.proof !== null },
+    ...change,
+  }
 }
 
 export async function updateCartItem(
@@ -86,14 +105,16 @@ export async function updateCartItem(
     .where('id', '=', id)
     .where('userId', '=', caller.id)
     .executeTakeFirstOrThrow(notFound)
-  const { line, total } = await prepareLine(ctx, caller, { ...before, ...change })
+  const fixed = before.quoteId && FIXED_BY_QUOTE.find((field) => field in change)
+  if (fixed) throw invalidField(fixed, 'fixed_by_quote')
+  const line = await prepareLine(ctx, caller, changed(before, change))
   await ctx.db
     .updateTable('cartItems')
-    .set({ ...line, options: json(line.options) })
+    .set(toRow(caller.id, line))
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(notFound)
-  return { id, total }
+  return { id, total: line.total }
 }
 
 export async function removeCartItem(ctx: Context, caller: Caller, id: string): Promise<void> {
@@ -106,18 +127,17 @@ export async function removeCartItem(ctx: Context, caller: Caller, id: string): 
 }
 
 /** Puts back the lines of orders that were never paid, even into a full cart. */
-export function returnToCart(trx: Trx, userId: string, items: OrderItem[]): Promise<void> {
-  const lines = items.map(
-    ({ id, listingId, productId, options, qty, notes, artwork, backArtwork }) => ({
-      id,
-      listingId,
-      productId,
-      options,
-      qty,
-      notes,
-      artworkId: artwork?.id ?? null,
-      backArtworkId: backArtwork?.id ?? null,
-    }),
-  )
-  return insertLines(trx, userId, lines)
+export async function returnToCart(trx: Trx, userId: string, items: OrderItem[]): Promise<void> {
+  const termsOf = await loadTerms(trx, items)
+  const rows = items.map((item) => {
+    const { productId, options, qty, size, artwork, backArtwork, proof, repeatOf, notes } = item
+    const chosen = { productId, options, qty, size, artwork, backArtwork, proof, repeatOf, notes }
+    const job = { ...chosen, firstSerial: item.serials?.first ?? null, fittedTo: fittedPiece(item) }
+    return toRow(userId, { ...item, shopId: termsOf(item).shopId, job })
+  })
+  await trx
+    .insertInto('cartItems')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
 }

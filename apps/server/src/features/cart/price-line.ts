@@ -1,95 +1,138 @@
 import {
-  type ArtworkCard,
+  type CartItem,
   invalidField,
   type OrderItem,
   type Refusal,
   refusal,
 } from '@printmarket/contract'
 import {
-  limits,
-  lineTotal,
-  pieceWith,
-  type Quote,
+  daysUntil,
+  hasRateCard,
   largerForLess,
-  resolveOptions,
+  limits,
+  offeredQuantities,
+  priceJob,
+  printsAlike,
+  serialsOf,
 } from '@printmarket/domain'
-import type { Row } from '../../platform/database/index.ts'
-import { type Catalogue, findProduct } from '../catalogue/index.ts'
+import type { Context } from '../../context.ts'
+import { anyOf, type Db, type Row } from '../../platform/database/index.ts'
+import { notFound } from '../../platform/validation.ts'
+import { findProduct } from '../catalogue/index.ts'
+import { type QuoteRow, readQuotes, statusOf } from '../quotes/index.ts'
 
-export type Line = Omit<Row<'cartItems'>, 'userId'>
-export type Offer = Omit<Row<'listings'>, 'id' | 'productId' | 'deleted'> & {
-  offeredId: string
-  paused: boolean
-}
+export type Job = Row<'cartItems'>['job']
+export type Line = Pick<Row<'cartItems'>, 'id' | 'listingId' | 'quoteId' | 'job'>
+
+type Source = Pick<Line, 'listingId' | 'quoteId'>
+
+/** What a line is priced by. */
+export type Terms = Row<'listings'> | QuoteRow
 
 export type PricedLine = {
   item: OrderItem
-  minQty: number
-  largerForLess: Quote | null
   /** Why the line cannot be ordered as it stands, if it cannot. */
   problem: Refusal | null
 }
 
-export const offerColumns = [
-  'shopId',
-  'listings.productId as offeredId',
-  'basePrice',
-  'minQty',
-  'turnaroundDays',
-  'optionGroups',
-  'qtyTiers',
-  'active',
-  'paused',
-] as const
+/** Loads what these lines are priced by, and gives the function that finds each one's. */
+export async function loadTerms(db: Db, lines: Source[]): Promise<(line: Source) => Terms> {
+  const listingIds = lines.flatMap((line) => line.listingId ?? [])
+  const all = [
+    ...(listingIds.length > 0
+      ? await db.selectFrom('listings').selectAll().where('id', '=', anyOf(listingIds)).execute()
+      : []),
+    ...(await readQuotes(
+      db,
+      lines.flatMap((line) => line.quoteId ?? []),
+    )),
+  ]
+  return ({ listingId, quoteId }) => {
+    const terms = all.find(({ id }) => id === (listingId ?? quoteId))
+    if (!terms) throw notFound()
+    return terms
+  }
+}
 
-/** Prices a line at its listing's present terms. Adding, showing and checking out all judge it here. */
-export function priceLine(
-  catalogue: Catalogue,
-  line: Line,
-  offer: Offer,
-  artworks: Map<string, ArtworkCard>,
-): PricedLine {
-  const product = findProduct(catalogue, line.productId)
-  const chosen = resolveOptions(offer.optionGroups, line.options)
-  const choices = (chosen ?? []).map(({ choice }) => choice)
-  const piece = pieceWith(product.piece, choices)
-  const total = lineTotal(offer, choices, line.qty)
+type Priced = Pick<
+  OrderItem,
+  'productName' | 'choices' | 'size' | 'piece' | 'serials' | 'turnaroundDays' | 'total'
+> &
+  Pick<PricedLine, 'problem'>
+
+function byListing(ctx: Context, job: Job, listing: Row<'listings'>): Priced {
+  const product = findProduct(ctx.catalogue, job.productId ?? listing.productId)
+  const priced = priceJob(listing, product.piece, job)
+  const { chosen, piece, size } = priced
 
   function findProblem(): Refusal | null {
-    if (!offer.active || offer.paused || offer.offeredId !== line.productId)
-      return refusal('unavailable')
-    if (!chosen) return invalidField('options', 'options')
-    if (line.qty < offer.minQty) return invalidField('qty', 'min_qty', { limit: offer.minQty })
-    if (total > limits.lineTotal)
-      return invalidField('qty', 'line_too_dear', { limit: limits.lineTotal })
-    if (line.backArtworkId && piece.sides === 1)
+    if (!listing.active || listing.productId !== product.id) return refusal('unavailable')
+    if ('problem' in priced)
+      return invalidField(priced.problem.field, priced.problem.name, priced.problem.facts)
+    if (job.backArtwork && piece.sides === 1)
       return invalidField('backArtworkId', 'back_of_one_side')
-    return null
-  }
-
-  const problem = findProblem()
-  const item = {
-    id: line.id,
-    listingId: line.listingId,
-    productId: product.id,
-    productName: product.name,
-    options: line.options,
-    choices: (chosen ?? []).map(({ group, choice }) => ({
-      group: group.name,
-      label: choice.label,
-    })),
-    qty: line.qty,
-    artwork: artworks.get(line.artworkId ?? '') ?? null,
-    backArtwork: artworks.get(line.backArtworkId ?? '') ?? null,
-    notes: line.notes,
-    total: problem ? 0 : total,
-    piece,
-    turnaroundDays: offer.turnaroundDays,
+    // The shop has since changed what a choice means, and the files were fitted to what it meant.
+    return job.fittedTo && !printsAlike(job.fittedTo, piece) ? refusal('unavailable') : null
   }
   return {
-    item,
+    productName: product.name,
+    choices: chosen.map(({ group, choice }) => ({ group: group.name, label: choice.label })),
+    size,
+    piece,
+    serials: serialsOf(piece, job.qty, job.firstSerial),
+    turnaroundDays: listing.turnaroundDays,
+    total: 'total' in priced ? priced.total : 0,
+    problem: findProblem(),
+  }
+}
+
+function byQuote(ctx: Context, quote: QuoteRow): Priced {
+  return {
+    productName: quote.description,
+    choices: [],
+    size: null,
+    piece: null,
+    serials: null,
+    turnaroundDays: daysUntil(quote.readyBy, ctx.now()),
+    total: quote.total,
+    problem: statusOf(quote, ctx.now()) === 'open' ? null : refusal('quote_closed'),
+  }
+}
+
+/** Prices a line at its present terms. Adding, showing and checking out all judge it here. */
+export function priceLine(
+  ctx: Context,
+  { id, listingId, quoteId, job }: Line,
+  terms: Terms,
+  shop: { paused: boolean },
+): PricedLine {
+  const { firstSerial: _first, fittedTo: _piece, ...chosen } = job
+  const { problem: found, ...priced } =
+    'productId' in terms ? byListing(ctx, job, terms) : byQuote(ctx, terms)
+  const problem = shop.paused ? refusal('unavailable') : found
+  return {
+    item: { id, listingId, quoteId, ...chosen, ...priced, total: problem ? 0 : priced.total },
     problem,
-    minQty: offer.minQty,
-    largerForLess: problem ? null : largerForLess(offer, choices, line.qty),
+  }
+}
+
+/** Other quantities of a line. Off a rate card it moves in lots of the shop's minimum, since nobody wants 501 cards. */
+export function otherQuantities(
+  ctx: Context,
+  { job }: Line,
+  terms: Terms,
+): Pick<CartItem, 'minQty' | 'fewer' | 'more' | 'largerForLess'> {
+  if (!('productId' in terms))
+    return { minQty: job.qty, fewer: null, more: null, largerForLess: null }
+  const { piece } = findProduct(ctx.catalogue, terms.productId)
+  const { minQty } = terms
+  const offered = hasRateCard(terms)
+    ? offeredQuantities(terms, piece, job).map(({ qty }) => qty)
+    : [Math.max(minQty, job.qty - minQty), Math.min(limits.qty, job.qty + minQty)]
+  return {
+    minQty,
+    fewer: offered.findLast((qty) => qty < job.qty) ?? null,
+    more: offered.find((qty) => qty > job.qty) ?? null,
+    largerForLess: largerForLess(terms, piece, job),
   }
 }

@@ -2,54 +2,48 @@ import type { CartGroup } from '@printmarket/contract'
 import { deliveryFee, sum, weightG } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
-import { anyOf, type Db, type Trx } from '../../platform/database/index.ts'
-import { artworkCards } from '../artworks/index.ts'
-import { offerColumns, type PricedLine, priceLine } from './price-line.ts'
+import { anyOf, type Row, type Trx } from '../../platform/database/index.ts'
+import { lockQuotes } from '../quotes/index.ts'
+import {
+  type Line,
+  loadTerms,
+  otherQuantities,
+  type PricedLine,
+  priceLine,
+  type Terms,
+} from './price-line.ts'
 
 /** One shop's part of a cart, at today's prices. */
-export type PricedGroup = Omit<CartGroup, 'items'> & { lines: PricedLine[] }
+export type PricedGroup = Omit<CartGroup, 'items'> & { lines: (PricedLine & { line: Line })[] }
 
-/** Given shops, loads only their lines and locks them. */
-async function loadGroups(
+const shopColumns = [
+  'shopName',
+  'lat',
+  'lng',
+  'radiusKm',
+  'acceptsOffline',
+  'deliveryMethods',
+  'paused',
+] as const
+const columns = ['cartItems.id', 'shopId', 'listingId', 'quoteId', 'job', ...shopColumns] as const
+
+type LineAtShop = Line & { shopId: string } & Pick<Row<'shops'>, (typeof shopColumns)[number]>
+
+function groupByShop(
   ctx: Context,
-  db: Db,
-  caller: Caller,
-  shopIds?: string[],
-): Promise<PricedGroup[]> {
-  const all = db
-    .selectFrom('cartItems')
-    .innerJoin('listings', 'listings.id', 'listingId')
-    .innerJoin('shops', 'shops.id', 'shopId')
-    .selectAll('cartItems')
-    .select([
-      ...offerColumns,
-      'shopName',
-      'lat',
-      'lng',
-      'radiusKm',
-      'acceptsOffline',
-      'deliveryMethods',
-    ])
-    .where('cartItems.userId', '=', caller.id)
-    .orderBy('cartItems.id')
-  const rows = await (
-    shopIds ? all.where('shopId', '=', anyOf(shopIds)).forUpdate('cartItems') : all
-  ).execute()
-  const artworks = await artworkCards(
-    db,
-    caller.id,
-    rows.flatMap((row) => [row.artworkId, row.backArtworkId]).filter((id) => id !== null),
-  )
-
+  rows: LineAtShop[],
+  termsOf: (line: Line) => Terms,
+): PricedGroup[] {
   const shops = new Map(rows.map((row) => [row.shopId, row])).values()
   return Array.from(
     shops,
     ({ shopId, shopName, lat, lng, radiusKm, acceptsOffline, deliveryMethods }) => {
       const lines = rows
         .filter((row) => row.shopId === shopId)
-        .map((row) => priceLine(ctx.catalogue, row, row, artworks))
+        .map((line) => ({ line, ...priceLine(ctx, line, termsOf(line), line) }))
       const items = lines.filter((line) => !line.problem).map((line) => line.item)
-      const grams = weightG(items)
+      // Nothing says what a quoted item weighs.
+      const grams = weightG(items.flatMap(({ piece, qty }) => (piece ? { piece, qty } : [])))
       return {
         sellerId: shopId,
         shop: { shopName, lat, lng, radiusKm, acceptsOffline },
@@ -66,15 +60,21 @@ async function loadGroups(
 }
 
 export async function readCart(ctx: Context, caller: Caller): Promise<CartGroup[]> {
-  return (await loadGroups(ctx, ctx.db, caller)).map(({ lines, ...group }) => ({
+  const rows = await ctx.db
+    .selectFrom('cartItems')
+    .innerJoin('shops', 'shops.id', 'shopId')
+    .select(columns)
+    .where('cartItems.userId', '=', caller.id)
+    .orderBy('cartItems.id')
+    .execute()
+  const termsOf = await loadTerms(ctx.db, rows)
+  return groupByShop(ctx, rows, termsOf).map(({ lines, ...group }) => ({
     ...group,
-    items: lines.map(
-      ({ item: { piece: _piece, turnaroundDays: _days, ...item }, problem, ...advice }) => ({
-        ...item,
-        ...advice,
-        available: !problem,
-      }),
-    ),
+    items: lines.map(({ line, item, problem }) => ({
+      ...item,
+      ...otherQuantities(ctx, line, termsOf(line)),
+      available: !problem,
+    })),
   }))
 }
 
@@ -85,8 +85,23 @@ export async function takeFromCart(
   caller: Caller,
   shopIds: string[],
 ): Promise<PricedGroup[]> {
-  const groups = await loadGroups(ctx, trx, caller, shopIds)
-  const ids = groups.flatMap(({ lines }) => lines.map((line) => line.item.id))
-  await trx.deleteFrom('cartItems').where('id', '=', anyOf(ids)).execute()
-  return groups
+  const own = trx
+    .selectFrom('cartItems')
+    .select('id')
+    .where('userId', '=', caller.id)
+    .where('shopId', '=', anyOf(shopIds))
+    .orderBy('id')
+    .forUpdate()
+  const rows = await trx
+    .with('taken', (db) => db.deleteFrom('cartItems').where('id', 'in', own).returningAll())
+    .selectFrom('taken as cartItems')
+    .innerJoin('shops', 'shops.id', 'shopId')
+    .select(columns)
+    .orderBy('cartItems.id')
+    .execute()
+  await lockQuotes(
+    trx,
+    rows.flatMap((row) => row.quoteId ?? []),
+  )
+  return groupByShop(ctx, rows, await loadTerms(trx, rows))
 }

@@ -1,9 +1,11 @@
 import { routes } from '@printmarket/contract'
 import { endpoint } from '../../platform/http/endpoint.ts'
+import { withdrawQuote } from '../quotes/index.ts'
 import { findThread } from './access.ts'
 import { countUnread, listThreads } from './list-threads.ts'
 import { openThread } from './open-thread.ts'
 import { listMessages } from './read-messages.ts'
+import { readQuote } from './read-quote.ts'
 import { report } from './report.ts'
 import { sendMessage } from './send-message.ts'
 import { markRead } from './thread-state.ts'
@@ -29,5 +31,7 @@ export const chatEndpoints = [
   endpoint(routes.uploadChatImage, (ctx, { caller, upload }) =>
     uploadChatImage(ctx, caller, upload),
   ),
+  endpoint(routes.getQuote, (ctx, { caller, id }) => readQuote(ctx, caller, id)),
+  endpoint(routes.withdrawQuote, (ctx, { caller, id }) => withdrawQuote(ctx, caller, id)),
   endpoint(routes.report, (ctx, { caller, body }) => report(ctx, caller, body)),
 ]

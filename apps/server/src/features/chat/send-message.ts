@@ -2,10 +2,11 @@ import { type messageInput, refusal, say, type Side } from '@printmarket/contrac
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
-import { type Db, inTransaction, type Row, type Trx } from '../../platform/database/index.ts'
+import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { notify } from '../notifications/index.ts'
+import { createQuote } from '../quotes/index.ts'
 import { announce, lockThread, sideOf, type ThreadRow } from './access.ts'
 import { type Message, selectMessages, toMessage } from './read-messages.ts'
 
@@ -45,9 +46,9 @@ async function pushToOtherSide(
   trx: Trx,
   sender: Caller,
   { id, shopId, openerId }: ThreadRow,
-  { side, text }: Row<'messages'>,
+  side: Side,
+  body: string,
 ): Promise<void> {
-  const body = text.slice(0, PUSHED_LENGTH).toWellFormed() || say('pushes.photo')
   if (side === 'opener') {
     // Agents work from the inbox, and get no pushes.
     if (shopId)
@@ -79,7 +80,7 @@ export function sendMessage(
   db: Db,
   caller: Caller,
   threadId: string,
-  { clientId, text, imageId }: z.output<typeof messageInput>,
+  { clientId, text, imageId, quote }: z.output<typeof messageInput>,
 ): Promise<Message> {
   return inTransaction(db, async (trx) => {
     const thread = await lockThread(trx, caller, threadId)
@@ -93,6 +94,10 @@ export function sendMessage(
     if (await otherSideHasLeft(trx, thread, side)) throw refusal('account_gone')
 
     const imageAspect = imageId ? await aspectOf(trx, caller, imageId) : null
+    const { shopId, openerId: customerId } = thread
+    if (quote && (!shopId || shopId !== caller.shopId)) throw refusal('not_your_quote')
+    const quoteId =
+      quote && shopId ? await createQuote(ctx, trx, { shopId, customerId }, quote) : null
     const [seq, at] = [thread.lastSeq + 1, ctx.now()]
     const message = {
       id: newId(),
@@ -103,6 +108,7 @@ export function sendMessage(
       clientId,
       text,
       imageId: imageId ?? null,
+      quoteId,
       at,
     }
     await trx.insertInto('messages').values(message).execute()
@@ -116,7 +122,10 @@ export function sendMessage(
       .execute()
 
     await announce(trx, thread, { type: 'message', id: message.id })
-    await pushToOtherSide(ctx, trx, caller, thread, message)
+    const news = quote
+      ? say('pushes.quote', quote)
+      : text.slice(0, PUSHED_LENGTH).toWellFormed() || say('pushes.photo')
+    await pushToOtherSide(ctx, trx, caller, thread, side, news)
     return toMessage({ ...message, imageAspect })
   })
 }

@@ -24,7 +24,16 @@ export async function describeThreads(
     .execute()
   const orders = await db
     .selectFrom('orders')
-    .select(['id', 'number', 'status', 'paymentMethod', 'paymentStatus', 'items', 'total'])
+    .select([
+      'id',
+      'number',
+      'status',
+      'paymentMethod',
+      'paymentStatus',
+      'deliveryMethod',
+      'items',
+      'total',
+    ])
     .where('id', '=', anyOf(threads.flatMap((thread) => thread.orderId ?? [])))
     .execute()
   const lastMessages = await selectMessages(db)

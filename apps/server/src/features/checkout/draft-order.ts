@@ -1,15 +1,18 @@
-import { refusal } from '@printmarket/contract'
+import { invalidField, refusal } from '@printmarket/contract'
 import {
   type DeliveryMethod,
   distanceM,
   type PaymentMethod,
-  type Point,
   shopReaches,
 } from '@printmarket/domain'
 import type { PricedGroup } from '../cart/index.ts'
 import type { OrderDraft } from '../orders/index.ts'
 
-type Terms = { deliveryMethod: DeliveryMethod; paymentMethod: PaymentMethod; address: Point }
+type Terms = {
+  deliveryMethod: DeliveryMethod
+  paymentMethod: PaymentMethod
+  address: OrderDraft['address']
+}
 
 /** Turns one shop's lines into an order, or says why that shop cannot take it on these terms. */
 export function draftOrder(
@@ -22,7 +25,9 @@ export function draftOrder(
   if (!delivery) throw refusal('delivery_not_offered', { shopName })
   if (paymentMethod === 'offline' && !shop.acceptsOffline)
     throw refusal('offline_not_accepted', { shopName })
-  if (!shopReaches(shop, address))
+  const isSent = deliveryMethod !== 'collect'
+  if (isSent && !address) throw invalidField('addressId', 'required')
+  if (isSent && address && !shopReaches(shop, address))
     throw refusal('out_of_range', {
       sellerId,
       shopName,
@@ -33,6 +38,7 @@ export function draftOrder(
     shopId: sellerId,
     shopName,
     deliveryMethod,
+    address: isSent ? address : null,
     items: lines.map((line) => line.item),
     subtotal,
     deliveryFee: delivery.fee,

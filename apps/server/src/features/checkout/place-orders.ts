@@ -9,6 +9,7 @@ import { takeFromCart } from '../cart/index.ts'
 import { lockWallet } from '../ledger/index.ts'
 import { recordCheckout, summaryOf } from '../orders/index.ts'
 import { openPayment } from '../payments/index.ts'
+import { markQuotesOrdered } from '../quotes/index.ts'
 import { draftOrder } from './draft-order.ts'
 
 /** Makes one order for each shop named, all or none, with one payment. */
@@ -21,7 +22,9 @@ export function placeOrders(
   return once(ctx, attempt, async (trx) => {
     const shopIds = deliveries.map((delivery) => delivery.sellerId)
     if (!(await holdAccounts(trx, caller.id, shopIds))) throw refusal('signed_out')
-    const { id: _, ...address } = await findAddress(trx, caller, addressId)
+    const address = addressId
+      ? await findAddress(trx, caller, addressId).then(({ id: _, ...rest }) => rest)
+      : null
     const groups = await takeFromCart(ctx, trx, caller, shopIds)
     const drafts = deliveries.map(({ sellerId, method }) => {
       const group = groups.find((candidate) => candidate.sellerId === sellerId)
@@ -42,10 +45,10 @@ export function placeOrders(
         : null
     const orders = await recordCheckout(ctx, trx, caller, {
       drafts,
-      address,
       paymentMethod,
       paymentId: payment?.id ?? null,
     })
+    await markQuotesOrdered(trx, orders)
     return { orders: orders.map(summaryOf), payment }
   })
 }

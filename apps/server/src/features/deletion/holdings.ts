@@ -8,6 +8,8 @@ import { earningData } from '../earnings/index.ts'
 import { ledgerData } from '../ledger/index.ts'
 import { notificationData } from '../notifications/index.ts'
 import { orderData } from '../orders/index.ts'
+import { proofData } from '../proofs/index.ts'
+import { quoteData } from '../quotes/index.ts'
 import { reviewData } from '../reviews/index.ts'
 import { shopData } from '../shops/index.ts'
 import { subscriptionData } from '../subscriptions/index.ts'
@@ -21,6 +23,8 @@ export const holdings: PersonalData[] = [
   designData,
   earningData,
   reviewData,
+  proofData,
+  quoteData,
   orderData,
   artworkData,
   shopData,

@@ -17,7 +17,11 @@ function findReadable(db: Db, caller: Caller, id: string): Promise<Row<'artworks
     .where(
       'orders.id',
       'in',
-      db.selectFrom('orderArtworks').select('orderId').where('artworkId', '=', id),
+      db
+        .selectFrom('orderArtworks')
+        .select('orderId')
+        .where('artworkId', '=', id)
+        .where('isProof', '=', false),
     )
   const reports = db
     .selectFrom('reports')

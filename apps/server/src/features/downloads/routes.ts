@@ -2,8 +2,12 @@ import { routes } from '@printmarket/contract'
 import { endpoint } from '../../platform/http/endpoint.ts'
 import { downloadArtwork, pictureOfArtwork } from './download-artwork.ts'
 import { downloadChatImage } from './download-chat-image.ts'
+import { pictureOfProof } from './download-proof.ts'
 
 export const downloadEndpoints = [
+  endpoint(routes.getProofPreview, (ctx, { caller, id, query }) =>
+    pictureOfProof(ctx, caller, id, query.side),
+  ),
   endpoint(routes.getMessageImage, (ctx, { caller, id }) =>
     downloadChatImage(ctx, caller, id, 'id'),
   ),

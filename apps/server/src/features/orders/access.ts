@@ -12,6 +12,9 @@ export function ofShop(shopId: string | null): Condition {
   return (eb) => eb.and([eb('orders.shopId', '=', shopId ?? ''), eb.ref('orders.shopSees')])
 }
 
+/** The domain's `isActive`, spelled as the index of shops' queues has it. */
+export const isUnfinished = sql<SqlBool>`status not in ('delivered', 'rejected', 'cancelled')`
+
 /** The domain's `isRefundDueFromShop`, for a query. */
 export const refundDueFromShop = sql<SqlBool>`(status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid')`
 

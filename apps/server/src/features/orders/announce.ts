@@ -10,7 +10,7 @@ function audienceOf(order: OrderRow): Audience {
   return order.shopSees ? [order.customerId, `shop:${order.shopId}`] : [order.customerId]
 }
 
-function push(
+export function pushAbout(
   ctx: Context,
   trx: Trx,
   order: OrderRow,
@@ -38,17 +38,19 @@ export async function announceStatus(
     to: audienceOf(order),
     event: { type: 'order_status', orderId, status, sellerId },
   })
-  const news = (): string => say(`pushes.status.${status}`, order)
-  if (by !== 'seller' && order.shopSees) await push(ctx, trx, order, 'seller', news())
+  const isHandedOver =
+    order.deliveryMethod === 'collect' && (status === 'ready' || status === 'delivered')
+  const news = (): string => say(`pushes.${isHandedOver ? 'collect' : 'status'}.${status}`, order)
+  if (by !== 'seller' && order.shopSees) await pushAbout(ctx, trx, order, 'seller', news())
   if (order.paymentStatus === 'refunded')
-    await push(
+    await pushAbout(
       ctx,
       trx,
       order,
       'customer',
       `${news()} ${say('pushes.refund', { amount: order.total })}`,
     )
-  else if (by !== 'customer') await push(ctx, trx, order, 'customer', news())
+  else if (by !== 'customer') await pushAbout(ctx, trx, order, 'customer', news())
 }
 
 export function announceUpdate(trx: Trx, order: OrderRow): Promise<void> {

@@ -12,7 +12,10 @@ export function updateOrder(
   trx: Trx,
   id: string,
   change: Partial<
-    Pick<OrderRow, 'status' | 'paymentStatus' | 'shopSees' | 'expiresAt' | 'trackingRef'>
+    Pick<
+      OrderRow,
+      'status' | 'paymentStatus' | 'shopSees' | 'expiresAt' | 'trackingRef' | 'proofWaitsOn'
+    >
   >,
 ): Promise<OrderRow> {
   return trx
@@ -36,6 +39,7 @@ export async function applyMove(
     status: move.to,
     paymentStatus: money === 'refund' ? 'refunded' : order.paymentStatus,
     expiresAt: null,
+    proofWaitsOn: null,
     trackingRef,
   })
   await trx

@@ -1,5 +1,4 @@
-import type { Address } from '@printmarket/contract'
-import type { PaymentMethod, Transition } from '@printmarket/domain'
+import { endOfDayAfter, type PaymentMethod, type Transition } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { json, type Trx } from '../../platform/database/index.ts'
@@ -8,6 +7,7 @@ import { HOUR_MS, later, MINUTE_MS } from '../../platform/time.ts'
 import { type OrderRow, ordersOf } from './access.ts'
 import { announceStatus } from './announce.ts'
 import { applyMove, type MoveDetails, updateOrder } from './apply-move.ts'
+import { linkFiles } from './order-files.ts'
 import { holdPayment } from './order-money.ts'
 
 const PAY_WITHIN_MS = 30 * MINUTE_MS
@@ -15,12 +15,18 @@ const PAY_WITHIN_MS = 30 * MINUTE_MS
 /** One shop's part of a checkout, priced and checked. */
 export type OrderDraft = Pick<
   OrderRow,
-  'shopId' | 'shopName' | 'deliveryMethod' | 'items' | 'subtotal' | 'deliveryFee' | 'total'
+  | 'shopId'
+  | 'shopName'
+  | 'deliveryMethod'
+  | 'address'
+  | 'items'
+  | 'subtotal'
+  | 'deliveryFee'
+  | 'total'
 >
 
 type Checkout = {
   drafts: OrderDraft[]
-  address: Omit<Address, 'id'>
   paymentMethod: PaymentMethod
   paymentId: string | null
 }
@@ -29,26 +35,12 @@ function answerBy(ctx: Context): Date {
   return later(ctx.now(), ctx.settings.answerWithinHours * HOUR_MS)
 }
 
-async function linkArtworks(trx: Trx, orders: OrderRow[]): Promise<void> {
-  const links = orders.flatMap(({ id, items }) =>
-    items
-      .flatMap((item) => [item.artwork, item.backArtwork])
-      .flatMap((artwork) => (artwork ? { orderId: id, artworkId: artwork.id } : [])),
-  )
-  if (links.length > 0)
-    await trx
-      .insertInto('orderArtworks')
-      .values(links)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-}
-
 /** Places a checkout's orders. Those paid online stay hidden from their shops while it is open. */
 export async function recordCheckout(
   ctx: Context,
   trx: Trx,
   customer: Caller,
-  { drafts, address, paymentMethod, paymentId }: Checkout,
+  { drafts, paymentMethod, paymentId }: Checkout,
 ): Promise<OrderRow[]> {
   const now = ctx.now()
   const open = paymentMethod === 'online'
@@ -68,7 +60,6 @@ export async function recordCheckout(
     customerId: customer.id,
     customerName: customer.name,
     customerPhone: customer.phone,
-    address: json(address),
     status: 'placed',
     paymentMethod,
     paymentStatus: paymentMethod === 'wallet' ? 'paid' : 'pending',
@@ -78,7 +69,15 @@ export async function recordCheckout(
   } as const
   const orders = await trx
     .insertInto('orders')
-    .values(drafts.map((draft) => ({ id: newId(), ...shared, ...draft, items: json(draft.items) })))
+    .values(
+      drafts.map((draft) => ({
+        id: newId(),
+        ...shared,
+        ...draft,
+        items: json(draft.items),
+        dueAt: endOfDayAfter(now, Math.max(...draft.items.map((item) => item.turnaroundDays))),
+      })),
+    )
     .returningAll()
     .execute()
   const placed = {
@@ -92,7 +91,14 @@ export async function recordCheckout(
     .insertInto('orderEvents')
     .values(orders.map(({ id }) => ({ orderId: id, ...placed })))
     .execute()
-  await linkArtworks(trx, orders)
+  await linkFiles(
+    trx,
+    orders.flatMap(({ id, items }) =>
+      items
+        .flatMap((item) => [item.artwork, item.backArtwork])
+        .flatMap((file) => (file ? { orderId: id, file, isProof: false } : [])),
+    ),
+  )
   for (const order of orders) {
     if (paymentMethod === 'wallet') await holdPayment(ctx, trx, order)
     await announceStatus(ctx, trx, order, 'customer')

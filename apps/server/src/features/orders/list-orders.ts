@@ -1,6 +1,6 @@
 import type { OrderQuery, Page, routes } from '@printmarket/contract'
 import {
-  activeStatuses,
+  isStillDue,
   type OrderStage,
   orderStages,
   parsePhone,
@@ -8,11 +8,18 @@ import {
   sum,
 } from '@printmarket/domain'
 import { type RawBuilder, sql, type SqlBool } from 'kysely'
+import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { anyOf, containing, type Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { serialBefore, toPage } from '../../platform/paging.ts'
-import { ofShop, refundDueFromShop } from './access.ts'
+import {
+  momentCursor,
+  readMoment,
+  readSerial,
+  serialBefore,
+  toPage,
+} from '../../platform/paging.ts'
+import { isUnfinished, ofShop, refundDueFromShop } from './access.ts'
 import { type OrderSummary, summaryOf } from './views.ts'
 
 const MOST_REFUNDS_SHOWN = 50
@@ -29,28 +36,42 @@ function matching(text: string): RawBuilder<SqlBool> {
 export async function listOrders(
   db: Db,
   caller: Caller,
-  { as, stage, q, cursor, limit }: OrderQuery,
+  { as, stage, sort, q, cursor, limit }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
-  let query = db.selectFrom('orders').selectAll().where('serial', '<', serialBefore(cursor))
+  let query = db
+    .selectFrom('orders')
+    .selectAll()
+    .limit(limit + 1)
   query =
     as === 'seller' ? query.where(ofShop(caller.shopId)) : query.where('customerId', '=', caller.id)
   if (stage) query = query.where('status', '=', anyOf(orderStages[stage]))
   if (q) query = query.where(matching(q))
-  const rows = await query
-    .orderBy('serial', 'desc')
-    .limit(limit + 1)
-    .execute()
-  return toPage(rows, limit, (row) => row.serial, summaryOf)
+  if (sort === 'newest') {
+    const rows = await query
+      .where('serial', '<', serialBefore(cursor))
+      .orderBy('serial', 'desc')
+      .execute()
+    return toPage(rows, limit, (row) => row.serial, summaryOf)
+  }
+  const after = readMoment(cursor)
+  if (after)
+    query = query.where(sql<SqlBool>`(due_at, serial) > (${after[0]}, ${readSerial(after[1])})`)
+  const rows = await query.where(isUnfinished).orderBy('dueAt').orderBy('serial').execute()
+  return toPage(rows, limit, (row) => momentCursor(row.dueAt, String(row.serial)), summaryOf)
 }
 
 export async function readDashboard(
-  db: Db,
+  { db, now }: Context,
   shopId: string,
 ): Promise<Output<typeof routes.getDashboard>> {
   const orders = db.selectFrom('orders').where(ofShop(shopId))
   const counts = await orders
-    .select(['status', sql<number>`count(*)`.as('count')])
-    .where('status', '=', anyOf(activeStatuses))
+    .select([
+      'status',
+      sql<number>`count(*)`.as('count'),
+      sql<number>`count(*) filter (where due_at < ${now()})`.as('late'),
+    ])
+    .where(isUnfinished)
     .groupBy('status')
     .execute()
   const refundsDue = await orders
@@ -66,6 +87,7 @@ export async function readDashboard(
     inProgress: inStage('inProgress'),
     ready: inStage('ready'),
     shipped: inStage('shipped'),
+    overdue: sum(counts.filter((row) => isStillDue(row.status)).map((row) => row.late)),
     refundsDue: refundsDue.map(summaryOf),
   }
 }

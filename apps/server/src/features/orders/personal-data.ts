@@ -15,9 +15,12 @@ function ofEitherSide({
   return (eb) => eb.or([eb('customerId', '=', id), ofShop(shopId)(eb)])
 }
 
+/** A quoted item is named in the shop's own words, which may be about either side. */
+const quoteBlanks = sql`case when item ->> 'quoteId' is null then '{}' else '{"productName": ""}' end::jsonb`
+
 function itemsWith(blanks: Partial<OrderItem>): RawBuilder<OrderItem[]> {
   return sql`(
-    select jsonb_agg(item || ${json(blanks)}::jsonb order by place)
+    select jsonb_agg(item || ${json(blanks)}::jsonb || ${quoteBlanks} order by place)
     from jsonb_array_elements(items) with ordinality as line (item, place)
   )`
 }
@@ -67,18 +70,22 @@ export const orderData: PersonalData = {
       .set({
         customerName: '',
         customerPhone: '',
-        address: json(NO_ADDRESS),
+        address: sql`address || ${json(NO_ADDRESS)}::jsonb`,
         trackingRef: null,
-        items: itemsWith({ notes: '', artwork: null, backArtwork: null }),
+        items: itemsWith({ notes: '', artwork: null, backArtwork: null, proof: null }),
       })
       .where('customerId', '=', id)
       .execute()
     await trx
       .updateTable('orders')
-      .set({ shopName: '', items: itemsWith({ choices: [] }) })
+      .set({ shopName: '', items: itemsWith({ choices: [], proof: null }) })
       .where('shopId', '=', shopId)
       .execute()
     await trx.deleteFrom('orderArtworks').where('orderId', 'in', placed).execute()
+    await trx
+      .deleteFrom('orderArtworks')
+      .where('artworkId', 'in', trx.selectFrom('artworks').select('id').where('userId', '=', id))
+      .execute()
     await trx
       .updateTable('orderEvents')
       .set({ note: '' })

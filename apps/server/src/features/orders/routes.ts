@@ -4,6 +4,7 @@ import { endpoint } from '../../platform/http/endpoint.ts'
 import { findOrder } from './access.ts'
 import { changeStatus } from './change-status.ts'
 import { listOrders, readDashboard } from './list-orders.ts'
+import { readRepeat } from './repeat.ts'
 import { markOfflinePaid, markOfflineRefunded, setTrackingRef } from './seller-records.ts'
 import { detailOf } from './views.ts'
 
@@ -11,6 +12,9 @@ export const orderEndpoints = [
   endpoint(routes.listOrders, (ctx, { caller, query }) => listOrders(ctx.db, caller, query)),
   endpoint(routes.getOrder, async ({ db }, { caller, id }) =>
     detailOf(db, caller, await findOrder(db, caller, id)),
+  ),
+  endpoint(routes.getRepeat, ({ db }, { caller, id, query }) =>
+    readRepeat(db, caller, { orderId: id, ...query }),
   ),
   endpoint(routes.changeOrderStatus, (ctx, { caller, id, body }) =>
     changeStatus(ctx, caller, id, body),
@@ -22,5 +26,5 @@ export const orderEndpoints = [
   endpoint(routes.markOfflineRefunded, (ctx, { caller, id }) =>
     markOfflineRefunded(ctx, caller, id),
   ),
-  endpoint(routes.getDashboard, (ctx, { caller }) => readDashboard(ctx.db, ownShopId(caller))),
+  endpoint(routes.getDashboard, (ctx, { caller }) => readDashboard(ctx, ownShopId(caller))),
 ]

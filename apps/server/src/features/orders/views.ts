@@ -1,4 +1,6 @@
 import type { routes } from '@printmarket/contract'
+import { awaitsOfflinePayment } from '@printmarket/domain'
+import { sql } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
@@ -14,6 +16,7 @@ export function summaryOf(order: OrderRow): OrderSummary {
     sellerId: order.shopId,
     shopName: order.shopName,
     customerName: order.customerName,
+    customerPhone: order.customerPhone,
     status: order.status,
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
@@ -23,6 +26,8 @@ export function summaryOf(order: OrderRow): OrderSummary {
     deliveryFee: order.deliveryFee,
     total: order.total,
     expiresAt: order.expiresAt,
+    dueAt: order.dueAt,
+    proofWaitsOn: order.proofWaitsOn,
     createdAt: order.createdAt,
   }
 }
@@ -42,6 +47,27 @@ function paymentOf(db: Db, order: OrderRow): Promise<OrderDetail['payment']> {
     .executeTakeFirstOrThrow()
 }
 
+export function proofsOf(db: Db, orderId: string): Promise<OrderDetail['proofs']> {
+  return db
+    .selectFrom('proofs')
+    .select([
+      'id',
+      'itemId',
+      'version',
+      'status',
+      'file',
+      'note',
+      'changes',
+      'sentAt',
+      'answeredAt',
+    ])
+    .select(sql<number>`cardinality(preview_ids)`.as('sides'))
+    .where('orderId', '=', orderId)
+    .orderBy('version')
+    .orderBy('id')
+    .execute()
+}
+
 export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise<OrderDetail> {
   const viewer = actorOf(caller, order)
   const events = await db
@@ -50,22 +76,24 @@ export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise
     .where('orderId', '=', order.id)
     .orderBy('id')
     .execute()
-  const seller = await db
+  const { phone, upiId, ...place } = await db
     .selectFrom('shops')
     .innerJoin('users', 'users.id', 'userId')
-    .select('phone')
+    .select(['phone', 'upiId', 'address', 'locality', 'city', 'lat', 'lng', 'hours'])
     .where('shops.id', '=', order.shopId)
     .executeTakeFirstOrThrow()
   return {
     ...summaryOf(order),
     viewer,
-    customerPhone: order.customerPhone,
-    shopPhone: (order.shopSees && seller.phone) || null,
+    shopPhone: (order.shopSees && phone) || null,
+    shopUpiId: (awaitsOfflinePayment(order) && upiId) || null,
     address: order.address,
+    collectFrom: order.deliveryMethod === 'collect' ? place : null,
     trackingRef: order.trackingRef,
     rejectReason: events.find((event) => event.status === 'rejected')?.note ?? null,
     payment:
       viewer !== 'seller' && order.paymentMethod === 'online' ? await paymentOf(db, order) : null,
     events,
+    proofs: await proofsOf(db, order.id),
   }
 }

@@ -1,19 +1,3 @@
-create table cart_items (
-  id id primary key,
-  user_id id not null references users,
-  listing_id id not null references listings,
-  -- What the listing was for when the line was added.
-  product_id id not null references products,
-  options jsonb not null,
-  qty int not null,
-  artwork_id id references artworks,
-  back_artwork_id id references artworks,
-  notes text not null
-);
-create index on cart_items (user_id);
-create index on cart_items (artwork_id);
-create index on cart_items (back_artwork_id);
-
 -- Only a checkout that is paid online is ever open. It ends completed or abandoned.
 create table checkouts (
   id id primary key,
@@ -38,22 +22,28 @@ create table orders (
   payment_status text not null,
   expires_at timestamptz,
   tracking_ref text,
-  -- From here on, frozen at checkout.
+  proof_waits_on text,
+  -- From here on, frozen at checkout, except that an item gains the proof that is approved for it.
   shop_name text not null,
   customer_name text not null,
   customer_phone text not null,
-  address jsonb not null,
+  address jsonb check ((address is null) = (delivery_method = 'collect')),
   delivery_method text not null,
   items jsonb not null,
   subtotal int8 not null check (subtotal > 0),
   delivery_fee int8 not null check (delivery_fee >= 0),
   total int8 not null check (total = subtotal + delivery_fee),
+  due_at timestamptz not null,
   created_at timestamptz not null
 );
 create index on orders (checkout_id);
 create index on orders (customer_id, serial);
 create index on orders (shop_id, serial) where shop_sees;
 create index on orders (shop_id, status, serial) where shop_sees;
+create index on orders (shop_id, due_at, serial)
+  where shop_sees and status not in ('delivered', 'rejected', 'cancelled');
+create index on orders (shop_id, serial)
+  where status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid';
 create index on orders (expires_at) where expires_at is not null;
 
 create table order_events (
@@ -71,5 +61,58 @@ create index on order_events (by_user_id) where note <> '';
 create table order_artworks (
   artwork_id id not null references artworks,
   order_id id not null references orders,
+  -- A proof's file is its shop's. The order keeps it from being swept away, but opens it to nobody.
+  is_proof boolean not null default false,
   primary key (artwork_id, order_id)
 );
+create index on order_artworks (order_id);
+
+create table proofs (
+  id id primary key,
+  order_id id not null references orders,
+  item_id id not null,
+  version int not null,
+  status text not null,
+  file jsonb not null,
+  -- The watermarked picture of each side. These are the customer's.
+  preview_ids text[] not null,
+  note text not null,
+  changes text not null default '',
+  sent_at timestamptz not null,
+  answered_at timestamptz,
+  unique (order_id, item_id, version)
+);
+
+create table quotes (
+  id id primary key,
+  shop_id id not null references shops,
+  customer_id id not null references users,
+  description text not null,
+  qty int not null,
+  total int8 not null check (total > 0),
+  ready_by timestamptz not null,
+  expires_at timestamptz not null,
+  withdrawn boolean not null default false,
+  -- The last order that was placed for it.
+  order_id id references orders
+);
+create index on quotes (shop_id);
+create index on quotes (customer_id);
+
+create table cart_items (
+  id id primary key,
+  user_id id not null references users,
+  shop_id id not null references shops,
+  listing_id id references listings,
+  quote_id id references quotes,
+  -- All that the customer chose. Its price is never stored.
+  job jsonb not null,
+  -- The files that the job prints from, which must stay for as long as it does.
+  artwork_id id references artworks,
+  back_artwork_id id references artworks,
+  check ((listing_id is null) <> (quote_id is null))
+);
+create index on cart_items (user_id);
+create unique index on cart_items (quote_id) where quote_id is not null;
+create index on cart_items (artwork_id) where artwork_id is not null;
+create index on cart_items (back_artwork_id) where back_artwork_id is not null;

@@ -37,11 +37,13 @@ create table messages (
   client_id text not null,
   text text not null,
   image_id id references chat_images on delete set null,
+  quote_id id references quotes on delete set null,
   at timestamptz not null,
   unique (thread_id, seq),
   unique (sender_id, thread_id, client_id)
 );
 create index on messages (image_id) where image_id is not null;
+create index on messages (quote_id) where quote_id is not null;
 
 create table reports (
   thread_id id not null references threads,

@@ -1,26 +1,8 @@
-import type { Address, OrderItem } from '@printmarket/contract'
-import type {
-  Actor,
-  DeliveryMethod,
-  Options,
-  OrderState,
-  OrderStatus,
-  Paise,
-} from '@printmarket/domain'
-import type { GeneratedAlways } from 'kysely'
+import type { Address, OrderItem, Proof } from '@printmarket/contract'
+import type { Actor, MovableOrder, OrderStatus, Paise } from '@printmarket/domain'
+import type { Generated, GeneratedAlways } from 'kysely'
 
 export type OrderTables = {
-  cartItems: {
-    id: string
-    userId: string
-    listingId: string
-    productId: string
-    options: Options
-    qty: number
-    artworkId: string | null
-    backArtworkId: string | null
-    notes: string
-  }
   checkouts: {
     id: string
     customerId: string
@@ -28,7 +10,7 @@ export type OrderTables = {
     status: 'open' | 'completed' | 'abandoned'
     expiresAt: Date
   }
-  orders: OrderState & {
+  orders: MovableOrder & {
     id: string
     serial: GeneratedAlways<number>
     number: GeneratedAlways<string>
@@ -41,12 +23,12 @@ export type OrderTables = {
     shopName: string
     customerName: string
     customerPhone: string
-    address: Omit<Address, 'id'>
-    deliveryMethod: DeliveryMethod
+    address: Omit<Address, 'id'> | null
     items: OrderItem[]
     subtotal: Paise
     deliveryFee: Paise
     total: Paise
+    dueAt: Date
     createdAt: Date
   }
   orderEvents: {
@@ -58,5 +40,49 @@ export type OrderTables = {
     note: string
     at: Date
   }
-  orderArtworks: { artworkId: string; orderId: string }
+  orderArtworks: { artworkId: string; orderId: string; isProof: Generated<boolean> }
+  proofs: Omit<Proof, 'sides' | 'changes' | 'sentAt' | 'answeredAt'> & {
+    orderId: string
+    previewIds: string[]
+    changes: Generated<string>
+    sentAt: Date
+    answeredAt: Date | null
+  }
+  quotes: {
+    id: string
+    shopId: string
+    customerId: string
+    description: string
+    qty: number
+    total: Paise
+    readyBy: Date
+    expiresAt: Date
+    withdrawn: Generated<boolean>
+    orderId: string | null
+  }
+  cartItems: {
+    id: string
+    userId: string
+    shopId: string
+    listingId: string | null
+    quoteId: string | null
+    job: Pick<
+      OrderItem,
+      | 'productId'
+      | 'options'
+      | 'qty'
+      | 'size'
+      | 'artwork'
+      | 'backArtwork'
+      | 'proof'
+      | 'repeatOf'
+      | 'notes'
+    > & {
+      firstSerial: number | null
+      /** The piece that its files were checked against, if it has any. */
+      fittedTo: OrderItem['piece']
+    }
+    artworkId: string | null
+    backArtworkId: string | null
+  }
 }

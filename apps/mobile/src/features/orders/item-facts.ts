@@ -1,0 +1,15 @@
+import type { OrderItem } from '@printmarket/contract'
+import type { TFunction } from 'i18next'
+
+/** What was chosen or typed for an item, as names and values. */
+export function factsOf(t: TFunction, { choices, size, serials }: OrderItem): OrderItem['choices'] {
+  return [
+    ...(size
+      ? [{ group: t('orders.line.size'), label: t(`orders.line.sizeIn.${size.unit}`, size) }]
+      : []),
+    ...choices,
+    ...(serials
+      ? [{ group: t('orders.line.numbers'), label: t('orders.line.serials', serials) }]
+      : []),
+  ]
+}

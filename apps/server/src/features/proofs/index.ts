@@ -1,0 +1,3 @@
+export { findProof } from './answer-proof.ts'
+export { proofData } from './personal-data.ts'
+export { proofEndpoints } from './routes.ts'
