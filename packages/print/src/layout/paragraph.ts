@@ -10,7 +10,15 @@ import { type Block, figure, LEAN } from './block.ts'
 
 export const SMALLEST_MM = 7.01 * MM_PER_PT
 
-export type Style = { voice: Voice; size: number; ink: Ink; align: Align; shadow?: Ink }
+export type Style = {
+  voice: Voice
+  size: number
+  ink: Ink
+  align: Align
+  shadow?: Ink
+  /** Whether it is text, rather than outlines, in a PDF. */
+  live?: boolean
+}
 
 /** Lines already broken, set so that the marks above and below Indian letters never touch. */
 export function setLines(source: string, lines: string[], style: Style): Block {
@@ -39,6 +47,7 @@ export function setLines(source: string, lines: string[], style: Style): Block {
         sizePt: size / MM_PER_PT,
         ink,
         items: [...shade, ...outlines(line, x, y, size, ink)],
+        ...(style.live && { live: line }),
       }
     }),
   )

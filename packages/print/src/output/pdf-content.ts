@@ -1,12 +1,11 @@
 import svgpath from 'svgpath'
 import type { Ink } from '../colour/ink.ts'
-import { rounded } from '../scene/paths.ts'
+import { numbers, rounded } from '../scene/paths.ts'
 import type { Item, Path } from '../scene/scene.ts'
+import type { Typecase } from './pdf-text.ts'
 
-export const PICTURE_NAME = 'Picture'
-
-export function numbers(values: readonly number[]): string {
-  return values.map(rounded).join(' ')
+export function pictureName(index = 0): string {
+  return `Picture${index}`
 }
 
 function plates(ink: Ink): string {
@@ -37,11 +36,11 @@ export function pathOperators(path: Path): string {
 }
 
 /** Scene items as a page's drawing operators, in the scene's own units. */
-export function contentOf(items: Item[]): string {
-  return items.map(operatorsOf).join('\n')
+export function contentOf(items: Item[], typecase: Typecase): string {
+  return items.map((item) => operatorsOf(item, typecase)).join('\n')
 }
 
-function operatorsOf(item: Item): string {
+function operatorsOf(item: Item, typecase: Typecase): string {
   switch (item.kind) {
     case 'fill':
       return item.path && `${plates(item.ink)} k ${pathOperators(item.path)} f`
@@ -51,13 +50,16 @@ function operatorsOf(item: Item): string {
       )
     case 'picture': {
       const { x, y, w, h } = item.box
-      return `q ${numbers([w, 0, 0, -h, x, y + h])} cm /${PICTURE_NAME} Do Q`
+      return `q ${numbers([w, 0, 0, -h, x, y + h])} cm /${pictureName(item.index)} Do Q`
     }
     case 'text':
+      return item.live
+        ? `${plates(item.ink)} k ${typecase.set(item.live, item)}`
+        : contentOf(item.items, typecase)
     case 'qr':
-      return contentOf(item.items)
+      return contentOf(item.items, typecase)
     case 'group': {
-      const body = `${item.clip ? `${pathOperators(item.clip)} W n ` : ''}${contentOf(item.items)}`
+      const body = `${item.clip ? `${pathOperators(item.clip)} W n ` : ''}${contentOf(item.items, typecase)}`
       return item.at.map((matrix) => `q ${numbers(matrix)} cm ${body} Q`).join('\n')
     }
   }

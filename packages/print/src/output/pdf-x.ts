@@ -1,8 +1,8 @@
 import { deflateSync } from 'node:zlib'
 import { type PDFDocument, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib'
 import { pressProfile } from '../colour/press.ts'
+import { PRODUCER } from './pdf-writer.ts'
 
-const PRODUCER = 'Printing Marketplace'
 const packedProfile = deflateSync(pressProfile)
 
 /** `id` is 32 hex digits that stand for the file's content. */

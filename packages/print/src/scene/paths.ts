@@ -6,10 +6,14 @@ export function rounded(value: number): number {
   return Math.round(value * 1e6) / 1e6
 }
 
+export function numbers(values: readonly number[]): string {
+  return values.map(rounded).join(' ')
+}
+
 /** Writes path data from numbers and points. */
 export function d(parts: TemplateStringsArray, ...values: (number | Point)[]): Path {
   const written = values.map((value) =>
-    typeof value === 'number' ? rounded(value) : value.map(rounded).join(' '),
+    typeof value === 'number' ? rounded(value) : numbers(value),
   )
   return String.raw({ raw: parts }, ...written)
 }

@@ -1,4 +1,5 @@
 import type { Ink } from '../colour/ink.ts'
+import type { ShapedLine } from '../type/shape-line.ts'
 import type { Box, Matrix } from './geometry.ts'
 
 /** SVG path data. */
@@ -8,11 +9,11 @@ type Fill = { kind: 'fill'; path: Path; ink: Ink }
 type Stroke = { kind: 'stroke'; path: Path; ink: Ink; width: number }
 /** Its items are clipped, then drawn once for each matrix. */
 type Group = { kind: 'group'; items: Item[]; at: Matrix[]; clip?: Path }
-/** The customer's logo or photo, stretched to the box. */
-type PictureItem = { kind: 'picture'; box: Box }
+/** A picture stretched to the box. A design has one, the customer's logo or photo. */
+type PictureItem = { kind: 'picture'; box: Box; index?: number }
 
 /** One line of a string, as outlines. It is never inside a group, so `box` is where it prints. */
-type TextItem = {
+export type TextItem = {
   kind: 'text'
   /** The whole string that this line belongs to. */
   source: string
@@ -20,6 +21,8 @@ type TextItem = {
   sizePt: number
   ink: Ink
   items: Item[]
+  /** Given, a PDF sets this in its fonts instead of the outlines, so that it can be searched. */
+  live?: ShapedLine
 }
 type QrItem = { kind: 'qr'; payload: string; box: Box; items: Item[] }
 

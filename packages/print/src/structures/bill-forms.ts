@@ -10,7 +10,7 @@ import { d, rect, roundRect, rule } from '../scene/paths.ts'
 import { fill, type Item, place, stroke } from '../scene/scene.ts'
 
 /** What every part of a form is drawn with. `size` is that of its labels. */
-export type Pen = { kit: Kit; width: number; size: number }
+export type Pen = { kit: Kit; width: number; size: number; live?: boolean }
 
 /** A table's columns, each with its share of the width, and the lines of its totals. */
 export type Table = { columns: [label: string, share: number][]; totals: string[] }
@@ -19,10 +19,10 @@ export type Table = { columns: [label: string, share: number][]; totals: string[
 const WRITING_MM = 6.5
 const HAIRLINE_MM = 0.15
 
-function label({ kit, size, width }: Pen, text: string, strong = false): Block {
+function label({ kit, size, width, live }: Pen, text: string, strong = false): Block {
   const { base } = kit.tones
   const [voice, ink] = strong ? [kit.fonts.strong, base.heading] : [kit.fonts.text, base.text]
-  return paragraph(text, { voice, size, ink, align: 'right' }, width)
+  return paragraph(text, { voice, size, ink, align: 'right', live }, width)
 }
 
 /** A label, and a line to write on that takes up the rest of `width`. */
@@ -37,13 +37,13 @@ export function blank(pen: Pen, text: string, width = pen.width): Block {
   return row([words, line], gap, 1)
 }
 
-/** The number, what the form is, and the date. The press numbers each set in the first blank. */
+/** The number, what the form is, and the date. "No." is text, by which the press finds its blank. */
 export function titleRow(pen: Pen, title: string): Block {
   const { kit, width, size } = pen
   const plate = plated(kit, title, { width, tone: kit.tones.base, align: 'centre', size })
   const side = Math.min(width * 0.3, (width - plate.w) / 2 - size)
   return row(
-    [blank(pen, 'No.', side), plate, blank(pen, 'Date', side)],
+    [blank({ ...pen, live: true }, 'No.', side), plate, blank(pen, 'Date', side)],
     (width - plate.w) / 2 - side,
   )
 }

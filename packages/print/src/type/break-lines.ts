@@ -51,3 +51,16 @@ export function breakToWidth(text: string, voice: Voice, widthEm: number): strin
   const readsBetter = byPhrase.length <= lines.length && widestEm(byPhrase, voice) <= widthEm
   return readsBetter ? byPhrase : evenOut(words, voice, lines.length, lines)
 }
+
+const graphemes = new Intl.Segmenter()
+
+/** Running text, with each line filled in turn. A word too long for a line breaks between its letters. */
+export function breakRunningText(text: string, voice: Voice, widthEm: number): string[] {
+  if (shapeLine(text, voice).width <= widthEm) return [text]
+  const words = wordsOf(text).flatMap((word) =>
+    shapeLine(word.trim(), voice).width > widthEm
+      ? Array.from(graphemes.segment(word), ({ segment }) => segment)
+      : [word],
+  )
+  return fillLines(words, voice, widthEm)
+}

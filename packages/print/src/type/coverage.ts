@@ -69,3 +69,10 @@ export function isUrdu(text: string): boolean {
 export function opticalScale(text: string): number {
   return isUrdu(text) || /\p{sc=Devanagari}/u.test(text) ? 1.14 : 1
 }
+
+/** Any text as a line that can be set. A stretch of letters that we have no font for reads "[?]". */
+export function settable(text: string): string {
+  const line = printable(text)
+  const unsupported = unsupportedIn(line).join('')
+  return unsupported ? line.replace(new RegExp(`[${unsupported}]+`, 'gu'), '[?]') : line
+}

@@ -7,10 +7,19 @@ const weights = { 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold', 8
 /** A Google Fonts family and one of its weights. */
 export type FaceName = readonly [family: string, weight: keyof typeof weights]
 
-/** An outline in font units with y upward, and its ink's extent in ems. */
-export type Glyph = { path: string; left: number; right: number; top: number; bottom: number }
+/** An outline in font units with y upward, and its advance and its ink's extent in ems. */
+export type Glyph = {
+  id: number
+  path: string
+  advance: number
+  left: number
+  right: number
+  top: number
+  bottom: number
+}
 
 export type Face = {
+  name: FaceName
   font: hb.Font
   unitsPerEm: number
   has(character: string): boolean
@@ -22,22 +31,26 @@ const { resolve } = createRequire(import.meta.url)
 /** These packages predate the folder for each weight. */
 const FLAT_PACKAGES = ['Berkshire Swash', 'Rozha One', 'Yatra One']
 
-function fileOf([family, weight]: FaceName): string {
+export function fontFileOf([family, weight]: FaceName): Buffer {
   const style = `${weight}${weights[weight]}`
   const folder = FLAT_PACKAGES.includes(family) ? '' : `${style}/`
   const name = family.toLowerCase().replaceAll(' ', '-')
-  return resolve(`@expo-google-fonts/${name}/${folder}${family.replaceAll(' ', '')}_${style}.ttf`)
+  return readFileSync(
+    resolve(`@expo-google-fonts/${name}/${folder}${family.replaceAll(' ', '')}_${style}.ttf`),
+  )
 }
 
 function load(name: FaceName): Face {
-  const face = new hb.Face(new hb.Blob(new Uint8Array(readFileSync(fileOf(name))).buffer))
+  const face = new hb.Face(new hb.Blob(new Uint8Array(fontFileOf(name)).buffer))
   const font = new hb.Font(face)
   const covered = new Set(face.collectUnicodes())
   const glyphs = new Map<number, Glyph>()
   const draw = (id: number): Glyph => {
     const { xBearing = 0, yBearing = 0, width = 0, height = 0 } = font.glyphExtents(id) ?? {}
     const glyph = {
+      id,
       path: font.glyphToPath(id),
+      advance: font.glyphHAdvance(id) / face.upem,
       left: xBearing / face.upem,
       right: (xBearing + width) / face.upem,
       top: yBearing / face.upem,
@@ -47,6 +60,7 @@ function load(name: FaceName): Face {
     return glyph
   }
   return {
+    name,
     font,
     unitsPerEm: face.upem,
     has: (character) => covered.has(character.codePointAt(0) ?? 0),

@@ -7,10 +7,19 @@ import type { Face, Glyph } from './faces.ts'
 import type { Voice } from './font-pairs.ts'
 import { remembered } from './remembered.ts'
 
-type PlacedGlyph = { glyph: Glyph; x: number; y: number; unitsPerEm: number }
+/** `letters` are those that the glyph stands for, alone or with its neighbours. */
+export type PlacedGlyph = { glyph: Glyph; face: Face; letters: string; x: number; y: number }
 
 /** A line measured in ems by its ink, which starts at x = 0. */
-export type ShapedLine = { glyphs: PlacedGlyph[]; width: number; ascent: number; descent: number }
+export type ShapedLine = {
+  text: string
+  glyphs: PlacedGlyph[]
+  /** The glyphs again, with those that print nothing. */
+  withSpaces: PlacedGlyph[]
+  width: number
+  ascent: number
+  descent: number
+}
 
 type Run = { face: Face; level: number; text: string }
 
@@ -56,7 +65,7 @@ function shape(source: string, voice: Voice): ShapedLine {
   const text =
     latin && voice.capitals ? source.replace(/[a-zà-öø-þ]/g, (c) => c.toUpperCase()) : source
   const tracking = latin ? (voice.trackingEm ?? 0) : 0
-  const glyphs: PlacedGlyph[] = []
+  const withSpaces: PlacedGlyph[] = []
   let pen = 0
   for (const { face, level, text: runText } of leftToRight(runsOf(text, voice))) {
     buffer.reset()
@@ -66,19 +75,26 @@ function shape(source: string, voice: Voice): ShapedLine {
     hb.shape(face.font, buffer, tracking ? NO_LIGATURES : [])
     const { unitsPerEm } = face
     const positions = buffer.getGlyphPositions()
-    for (const [index, { codepoint: id }] of buffer.getGlyphInfos().entries()) {
+    const infos = buffer.getGlyphInfos()
+    const starts = infos.map(({ cluster }) => cluster).toSorted((a, b) => a - b)
+    const ends = new Map(starts.map((start, index) => [start, starts[index + 1]]))
+    for (const [index, { codepoint: id, cluster }] of infos.entries()) {
       if (id === 0) throw new Error(`A glyph is missing from "${runText}"`)
       const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {}
       const glyph = face.glyph(id)
       const [x, y] = [pen + xOffset / unitsPerEm, yOffset / unitsPerEm]
-      if (glyph.path) glyphs.push({ glyph, x, y, unitsPerEm })
+      withSpaces.push({ glyph, face, letters: runText.slice(cluster, ends.get(cluster)), x, y })
       pen += xAdvance / unitsPerEm + tracking
     }
   }
+  const glyphs = withSpaces.filter(({ glyph }) => glyph.path)
   const left = Math.min(pen, ...glyphs.map(({ glyph, x }) => x + glyph.left))
+  for (const placed of withSpaces) placed.x -= left
   return {
-    glyphs: glyphs.map((placed) => ({ ...placed, x: placed.x - left })),
-    width: Math.max(left, ...glyphs.map(({ glyph, x }) => x + glyph.right)) - left,
+    text,
+    glyphs,
+    withSpaces,
+    width: Math.max(0, ...glyphs.map(({ glyph, x }) => x + glyph.right)),
     ascent: Math.max(0, ...glyphs.map(({ glyph, y }) => y + glyph.top)),
     descent: Math.max(0, ...glyphs.map(({ glyph, y }) => -y - glyph.bottom)),
   }
@@ -94,7 +110,7 @@ export function outlines(
   ink: Ink,
 ): Item[] {
   return line.glyphs.map((placed) => {
-    const scale = size / placed.unitsPerEm
+    const scale = size / placed.face.unitsPerEm
     const origin = [x + placed.x * size, baseline - placed.y * size] as const
     return place([scale, 0, 0, -scale, ...origin], fill(placed.glyph.path, ink))
   })
