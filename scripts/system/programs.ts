@@ -13,6 +13,8 @@ const sources = {
   },
   initdb: postgresql,
   pg_ctl: postgresql,
+  pg_dump: postgresql,
+  psql: postgresql,
   qpdf: { debian: 'qpdf' },
   pdfinfo: { debian: 'poppler-utils' },
   pdftoppm: { debian: 'poppler-utils' },

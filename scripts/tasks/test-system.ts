@@ -6,7 +6,7 @@ import { chooseSteps, reportFile, runSteps, vitestArgs } from './steps.ts'
 
 const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
   postgres: {
-    needs: ['initdb', 'pg_ctl', 'qpdf', 'pdfinfo', 'pdftoppm', 'gs', 'zbarimg'],
+    needs: ['initdb', 'pg_ctl', 'pg_dump', 'psql', 'qpdf', 'pdfinfo', 'pdftoppm', 'gs', 'zbarimg'],
     async work() {
       using postgres = await startPostgres()
       await run('vitest', [...vitestArgs('postgres'), 'apps/server/', '.system.test.'], {

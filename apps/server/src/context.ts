@@ -21,6 +21,9 @@ export type Settings = Pick<Config, 'mode' | 'google' | 'topUps'> & {
   planPrices: Record<PaidPlan, Paise>
   /** The most that support may credit at once, and that one agent may in 24 hours. */
   creditCaps: { each: Paise; daily: Paise }
+  /** In each process. A request counts against its address only if it has no valid token. */
+  requestsPerMinute: { perAccount: number; perAddress: number }
+  uploadMbPerDay: number
 }
 
 /** Everything outside a use case that it may touch. Commands and tests choose the parts. */

@@ -25,7 +25,9 @@ export function google(
           error instanceof errors.JWKSNoMatchingKey ||
           error instanceof errors.JWKSMultipleMatchingKeys
         // Google being out of reach says nothing about the person, and must not sign them out.
-        throw refusal(badToken ? 'signed_out' : 'try_again')
+        throw badToken
+          ? refusal('signed_out')
+          : Object.assign(refusal('try_again'), { cause: error })
       }),
   }
 }

@@ -15,12 +15,15 @@ async function executeSql(
   const client = await pool.connect()
   try {
     const results: QueryResult[] = [await client.query(text, values)].flat()
+    client.release()
     return { rows: results.flatMap((result) => result.rows) }
   } catch (error) {
-    await client.query('rollback')
+    // A connection that cannot even roll back is closed, so that no request is given it.
+    await client.query('rollback').then(
+      () => client.release(),
+      () => client.release(true),
+    )
     throw error
-  } finally {
-    client.release()
   }
 }
 

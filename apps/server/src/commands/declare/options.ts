@@ -1,4 +1,6 @@
-import { type Command, InvalidArgumentError } from 'commander'
+import { type Command, InvalidArgumentError, Option } from 'commander'
+
+export const DEFAULT_DATA = '.data'
 
 export function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > 65_535)
@@ -6,9 +8,19 @@ export function parsePort(text: string): number {
   return Number(text)
 }
 
+/** A command that opens a store. With the environment of `serve`, it opens the same one. */
 export function storeCommand(program: Command, name: string): Command {
-  return program
-    .command(name)
-    .option('--data <dir>', 'folder for files and the embedded database', '.data')
-    .option('--database-url <url>', 'use this PostgreSQL instead of the embedded database')
+  const data = new Option('--data <dir>', 'folder for files and the embedded database')
+  const url = new Option(
+    '--database-url <url>',
+    'use this PostgreSQL instead of the embedded database',
+  )
+  // Otherwise a demo, tried in an operator's shell, would stamp their new database as its own.
+  if (name !== 'demo') {
+    data.env('DATA_DIR')
+    url.env('DATABASE_URL')
+  }
+  data.default(DEFAULT_DATA).argParser((folder) => folder.trim() || DEFAULT_DATA)
+  url.argParser((text) => text.trim())
+  return program.command(name).addOption(data).addOption(url)
 }

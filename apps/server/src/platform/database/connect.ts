@@ -7,6 +7,7 @@ import {
 } from 'kysely'
 import pg from 'pg'
 import type { Job } from '../jobs.ts'
+import { Outage } from '../outage.ts'
 import type { Db } from './sql.ts'
 
 export type Database = AsyncDisposable & {
@@ -31,19 +32,41 @@ pg.types.setTypeParser(pg.types.builtins.INT8, (text) => {
   return Number(text)
 })
 
+/** A lost connection, a deadlock, a lack of space, a timeout, a shutdown, or a standby not yet promoted. */
+const PASSING_STATES = /^(08|40|53|57|58|25006|25P03|55P03)/
+
+function unavailable(cause: unknown): never {
+  throw new Outage('The database is out of reach, too slow or full.', { cause })
+}
+
+/** Tells a statement that is wrong from a database that cannot run it just now. */
+function explain(client: pg.PoolClient, error: Error): never {
+  const answered = error instanceof pg.DatabaseError
+  // The driver reports a dead or silent connection as a plain Error.
+  if (answered ? error.severity === 'FATAL' : error.name === 'Error') {
+    // Ended, it leaves the pool, and its transaction is rolled back. Kept, it would stall the next request.
+    void client.end()
+    unavailable(error)
+  }
+  if (answered && PASSING_STATES.test(error.code ?? '')) unavailable(error)
+  throw error
+}
+
 /** Names each statement that takes parameters, so that a connection parses and plans it once. */
 function preparing(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>()
   function query(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (values.length > 0 && names.size < MAX_PREPARED && !names.has(text))
       names.set(text, `s${names.size}`)
-    return client.query({ name: names.get(text), text, values })
+    return client
+      .query({ name: names.get(text), text, values })
+      .catch((error: Error) => explain(client, error))
   }
   return {
     options: pool.options,
     end: () => pool.end(),
     async connect() {
-      const client = await pool.connect()
+      const client = await pool.connect().catch(unavailable)
       // Kysely's type also has an overload for cursors, which nothing here opens.
       return {
         query: query.bind(null, client) as unknown as PostgresPoolClient['query'],
@@ -60,7 +83,10 @@ export function connect(
 ): Database {
   // With one connection, using the outer handle inside a transaction fails on this timeout instead of hanging.
   const pool = new pg.Pool(
-    Object.assign(config, { idleTimeoutMillis: 0, connectionTimeoutMillis: 10_000 }),
+    Object.assign(config, {
+      idleTimeoutMillis: 0,
+      connectionTimeoutMillis: config.connectionTimeoutMillis ?? 10_000,
+    }),
   )
   // A dropped connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {})
@@ -72,24 +98,40 @@ export function connect(
   return { db, pool, engine, upkeep: [], listen, [Symbol.asyncDispose]: () => pool.end() }
 }
 
-export function connectPostgres(url: string): Database {
-  return connect(
-    'postgres',
-    { connectionString: url, max: 10 },
-    async (channel, onPayload, onLost) => {
-      // An idle connection that dies in silence is noticed only through keep-alives.
-      const client = new pg.Client({
-        connectionString: url,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: 10_000,
-        connectionTimeoutMillis: 10_000,
-      })
-      client.on('error', () => {})
-      client.on('notification', ({ payload = '' }) => onPayload(payload))
-      await client.connect()
-      client.on('end', onLost)
-      await client.query(`listen ${channel}`)
-      return () => client.end()
-    },
-  )
+function timeLimits(timeoutMs: number): pg.ClientConfig {
+  return {
+    connectionTimeoutMillis: timeoutMs,
+    statement_timeout: timeoutMs,
+    // For a database too frozen to enforce the limit above.
+    query_timeout: timeoutMs + 1000,
+    // Frees the locks of a process that froze or was cut off.
+    idle_in_transaction_session_timeout: timeoutMs + 30_000,
+  }
+}
+
+/** Without `timeoutMs`, a statement may take as long as it needs. */
+export function connectPostgres(
+  url: string,
+  { size = 10, timeoutMs }: { size?: number; timeoutMs?: number } = {},
+): Database {
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    // An idle connection that dies in silence is noticed only through keep-alives.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 10_000,
+    ...(timeoutMs && timeLimits(timeoutMs)),
+  }
+  return connect('postgres', { ...config, max: size }, async (channel, onPayload, onLost) => {
+    const client = new pg.Client(config)
+    client.on('error', () => {})
+    client.on('notification', ({ payload = '' }) => onPayload(payload))
+    await client.connect()
+    await client.query(`listen ${channel}`).catch(async (error: unknown) => {
+      await client.end()
+      throw error
+    })
+    client.on('end', onLost)
+    return () => client.end()
+  })
 }

@@ -1,5 +1,5 @@
 export { connectPostgres, type Database } from './connect.ts'
-export { readOrCreateMeta, stampMode } from './meta.ts'
+export { readMode, readOrCreateMeta, refuseOtherMode, stampMode } from './meta.ts'
 export { migrate } from './migrate.ts'
 export { anyOf, containing, type Db, inTransaction, json, type Trx } from './sql.ts'
 export type { Row, Tables } from './tables/index.ts'

@@ -1,42 +1,23 @@
-import {
-  API_PREFIX,
-  id,
-  refusal,
-  refusalBody,
-  requiredText,
-  type Route,
-} from '@printmarket/contract'
+import { API_PREFIX, id, refusal, type Route } from '@printmarket/contract'
 import { create as contentDisposition } from 'content-disposition'
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
-import { z } from 'zod'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import type { Context } from '../../context.ts'
-import type { Identify, Identity } from '../caller.ts'
-import type { BaseInput, Endpoint, FileReply } from './endpoint.ts'
+import type { Identify } from '../caller.ts'
+import { withinUploadQuota } from '../upload-quota.ts'
+import type { Capacity } from './capacity.ts'
+import type { BaseInput, Endpoint, FileReply, Upload } from './endpoint.ts'
 import { keepBodiesRaw } from './parsing.ts'
+import type { CountRequest } from './rate-limit.ts'
+import { schemaOf } from './schema.ts'
 import { readUpload } from './upload.ts'
 
 type Request = FastifyRequest<{ Params: { id?: string }; Headers: { 'idempotency-key'?: string } }>
 
-const idempotencyHeader = z.looseObject({ 'idempotency-key': requiredText(200) })
+/** What stands between the network and a use case, for requests and sockets alike. */
+export type Gate = { identify: Identify; countRequest: CountRequest; capacity: Capacity }
 
-function successOf({ reply }: Route): Record<number, z.ZodType> {
-  if (reply === 'file') return { 200: z.file() }
-  if (reply === 'redirect') return { 303: z.undefined() }
-  return reply ? { 200: reply } : { 204: z.undefined() }
-}
-
-function schemaOf(route: Route): FastifySchema {
-  return {
-    summary: route.summary,
-    tags: [route.path.split('/')[1] ?? ''],
-    security: route.access === 'public' ? [] : [{ bearer: [] }],
-    response: { ...successOf(route), '4xx': refusalBody },
-    ...(route.query && { querystring: route.query }),
-    ...(route.body && { body: route.body }),
-    ...(route.idempotent && { headers: idempotencyHeader }),
-    ...(route.upload !== undefined && { consumes: ['multipart/form-data'] }),
-  }
-}
+/** A body of this size takes no more memory than its connection does. */
+const SMALL_BODY_BYTES = 64 * 1024
 
 function sendFile(reply: FastifyReply, route: Route, file: FileReply): FastifyReply {
   if (file.downloadAs) void reply.header('content-disposition', contentDisposition(file.downloadAs))
@@ -45,32 +26,50 @@ function sendFile(reply: FastifyReply, route: Route, file: FileReply): FastifyRe
   return reply.type(file.mediaType).header('content-length', file.bytes).send(file.content)
 }
 
+function makeRoomForBody(
+  capacity: Capacity,
+  route: Route,
+  request: Request,
+  reply: FastifyReply,
+): void {
+  const { headers, identity } = request
+  const declared = headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0)
+  if (declared <= SMALL_BODY_BYTES || reply.raw.closed) return
+  const bytes = Math.min(declared, route.upload ?? request.routeOptions.bodyLimit)
+  reply.raw.once('close', capacity.reserve(identity?.googleSub ?? 'strangers', bytes))
+}
+
 /** Serves endpoints with the checks that their routes declare, so that no handler can forget one. */
 export function mount(
   app: FastifyInstance,
   ctx: Context,
-  identify: Identify,
+  { identify, countRequest, capacity }: Gate,
   endpoints: Endpoint[],
   publicUrl?: string,
 ): void {
-  app.decorateRequest('identity', null)
-
-  // Runs before the body is read, so a stranger cannot make the server take in an upload.
-  async function admit(route: Route, request: Request): Promise<void> {
-    if (route.access === 'public') return
+  async function signIn(request: Request): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
     if (!token) throw refusal('signed_out')
-    const identity = await identify(ctx, token)
-    if (route.access !== 'identity' && !identity.caller) throw refusal('profile_required')
-    if (route.access === 'support' && !identity.caller?.roles.includes('support'))
-      throw refusal('support_role_required')
-    request.setDecorator('identity', identity)
+    request.identity = await capacity.work(() => identify(ctx, token))
   }
 
-  async function inputOf(route: Route, request: Request): Promise<BaseInput> {
-    const { params, query, body, headers } = request
+  // Runs before the body is read, so a stranger cannot make the server take in an upload.
+  async function admit(route: Route, request: Request, reply: FastifyReply): Promise<void> {
+    try {
+      if (route.access !== 'public') await signIn(request)
+    } finally {
+      await countRequest(request, reply)
+    }
+    if (route.access === 'public' || route.access === 'identity') return
+    const caller = request.identity?.caller
+    if (!caller) throw refusal('profile_required')
+    if (route.access === 'support' && !caller.roles.includes('support'))
+      throw refusal('support_role_required')
+  }
+
+  async function inputOf(route: Route, request: Request): Promise<BaseInput & { upload?: Upload }> {
+    const { params, query, body, headers, identity } = request
     if (params.id !== undefined && !id.safeParse(params.id).success) throw refusal('not_found')
-    const identity = request.getDecorator<Identity | null>('identity')
     const caller = identity?.caller
     const attempt = route.idempotent && {
       userId: caller?.id,
@@ -85,10 +84,18 @@ export function mount(
       body,
       attempt,
       raw: route.raw && { body, headers },
-      upload: route.upload && (await readUpload(request, route.upload)),
+      upload: route.upload ? await readUpload(request, route.upload) : undefined,
     }
     const origin = publicUrl ?? `${request.protocol}://${request.host}`
     return { id: params.id ?? '', origin, ...parts }
+  }
+
+  async function answer(target: Endpoint, request: Request): Promise<unknown> {
+    const input = await inputOf(target.route, request)
+    const handle = (): Promise<unknown> => capacity.work(() => target.handle(ctx, input))
+    const userId = request.identity?.caller?.id
+    if (!input.upload || !userId) return handle()
+    return withinUploadQuota(ctx, { userId, bytes: input.upload.bytes.length }, handle)
   }
 
   function serve(scope: FastifyInstance, target: Endpoint): void {
@@ -99,12 +106,13 @@ export function mount(
       schema: schemaOf(route),
       onRequest: async (request: Request, reply) => {
         void reply.header('cache-control', 'no-store')
-        await admit(route, request)
+        await admit(route, request, reply)
+        makeRoomForBody(capacity, route, request, reply)
       },
       // With no body at all, the refusal still names each missing field.
       preValidation: async (request) => void (request.body ??= route.raw ? Buffer.alloc(0) : {}),
       handler: async (request: Request, reply) => {
-        const output = await target.handle(ctx, await inputOf(route, request))
+        const output = await answer(target, request)
         if (route.reply === 'file') return sendFile(reply, route, output as FileReply)
         if (route.reply === 'redirect') return reply.redirect(output as string, 303)
         return reply.code(route.reply ? 200 : 204).send(output)

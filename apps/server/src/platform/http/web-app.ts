@@ -8,17 +8,21 @@ import { sendRefusal } from './errors.ts'
 const GOOGLE = 'https://accounts.google.com'
 
 /** The page runs only our scripts and Google's sign-in, whose pop-up must be able to answer it. */
-export async function setSecurityHeaders(app: FastifyInstance): Promise<void> {
+export async function setSecurityHeaders(app: FastifyInstance, overTls: boolean): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", GOOGLE],
         connectSrc: ["'self'", 'blob:', 'data:', GOOGLE],
+        // React Native for the web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'", GOOGLE],
+        fontSrc: ["'self'", 'data:'],
         frameSrc: [GOOGLE],
         imgSrc: ["'self'", 'blob:', 'data:'],
         upgradeInsecureRequests: null,
       },
     },
+    strictTransportSecurity: overTls,
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },

@@ -6,6 +6,8 @@ import { send } from './hub.ts'
 
 const AUTH_WITHIN_MS = 10_000
 const HEARTBEAT_MS = 30_000
+/** Between two heartbeats. The app sends one ping. */
+const MAX_FRAMES = 100
 /** Revocation is announced at once. This catches what nobody announces: a token running out. */
 const RECHECK_MS = 10 * MINUTE_MS
 
@@ -30,6 +32,7 @@ export function turnAway(socket: WebSocket, error: unknown): void {
 export function converse(socket: WebSocket, admit: (token: string) => Promise<void>): void {
   let token: string | undefined
   let answered = true
+  let frames = 0
   const check = (given: string): Promise<void> =>
     admit(given).catch((error: unknown) => turnAway(socket, error))
 
@@ -39,6 +42,7 @@ export function converse(socket: WebSocket, admit: (token: string) => Promise<vo
     setInterval(() => {
       if (!answered) return socket.terminate()
       answered = false
+      frames = 0
       socket.ping()
     }, HEARTBEAT_MS),
   ]
@@ -46,6 +50,7 @@ export function converse(socket: WebSocket, admit: (token: string) => Promise<vo
   socket.on('pong', () => (answered = true))
 
   socket.on('message', (data) => {
+    if (++frames > MAX_FRAMES) return socket.terminate()
     const frame = readFrame(data)
     if (frame?.type === 'ping' && token) return send(socket, { type: 'pong' })
     if (frame?.type === 'auth' && !token) {

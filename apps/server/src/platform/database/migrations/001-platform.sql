@@ -19,3 +19,11 @@ create table idempotency_keys (
   primary key (user_id, route, key)
 );
 create index on idempotency_keys (created_at);
+
+-- What each person has uploaded today. `day` counts from 1970, in UTC.
+create table upload_usage (
+  day integer not null,
+  user_id id not null,
+  bytes bigint not null,
+  primary key (day, user_id)
+);

@@ -1,5 +1,6 @@
 export type PlatformTables = {
   meta: { key: string; value: string }
+  uploadUsage: { day: number; userId: string; bytes: number }
   idempotencyKeys: {
     userId: string
     route: string
