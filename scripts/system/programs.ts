@@ -1,7 +1,13 @@
 import { existsSync, globSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 
-type Source = { debian: string; setting?: string; otherNames?: string[]; otherFolders?: string[] }
+type Source = {
+  debian?: string
+  conda?: string
+  setting?: string
+  otherNames?: string[]
+  otherFolders?: string[]
+}
 
 const postgresql = { debian: 'postgresql', otherFolders: ['/usr/lib/postgresql/*/bin'] }
 
@@ -20,6 +26,7 @@ const sources = {
   pdftoppm: { debian: 'poppler-utils' },
   gs: { debian: 'ghostscript' },
   zbarimg: { debian: 'zbar-tools' },
+  weed: { conda: 'seaweedfs', setting: 'WEED_PATH' },
 } satisfies Record<string, Source>
 
 export type Program = keyof typeof sources
@@ -38,14 +45,17 @@ function find(program: Program): string | undefined {
 }
 
 function missingError(programs: Program[]): Error {
-  const missing: Source[] = programs.map((program) => sources[program])
-  const packages = new Set(missing.map(({ debian }) => debian))
+  const missing = programs.map((name): Source & { name: string } => ({ name, ...sources[name] }))
+  const packages = [...new Set(missing.flatMap(({ debian }) => debian ?? []))].join(' ')
   return new Error(
     [
       `These programs are missing: ${programs.join(', ')}.`,
-      `On Debian or Ubuntu: sudo apt-get install ${[...packages].join(' ')}`,
-      ...missing.flatMap(({ debian, setting }) =>
-        setting ? `For a ${debian} that is not on PATH, set ${setting} to its full path.` : [],
+      ...(packages ? [`On Debian or Ubuntu: sudo apt-get install ${packages}`] : []),
+      ...missing.flatMap(({ conda }) =>
+        conda ? `From conda-forge: micromamba create -p DIR -c conda-forge ${conda}` : [],
+      ),
+      ...missing.flatMap(({ name, setting }) =>
+        setting ? `For a ${name} that is not on PATH, set ${setting} to its full path.` : [],
       ),
     ].join('\n'),
   )

@@ -1,16 +1,32 @@
 import { run } from '../run.ts'
 import { ensureWebApp } from '../setup/web-app.ts'
 import { startPostgres } from '../system/postgres.ts'
-import { type Program, requirePrograms } from '../system/programs.ts'
+import { pathOf, type Program, requirePrograms } from '../system/programs.ts'
 import { chooseSteps, reportFile, runSteps, vitestArgs } from './steps.ts'
 
 const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
   postgres: {
-    needs: ['initdb', 'pg_ctl', 'pg_dump', 'psql', 'qpdf', 'pdfinfo', 'pdftoppm', 'gs', 'zbarimg'],
+    needs: [
+      'initdb',
+      'pg_ctl',
+      'pg_dump',
+      'psql',
+      'weed',
+      'qpdf',
+      'pdfinfo',
+      'pdftoppm',
+      'gs',
+      'zbarimg',
+    ],
     async work() {
       using postgres = await startPostgres()
       await run('vitest', [...vitestArgs('postgres'), 'apps/server/', '.system.test.'], {
-        env: { SYSTEM: '1', TEST_DATABASE_URL: postgres.url },
+        env: {
+          SYSTEM: '1',
+          TEST_DATABASE_URL: postgres.url,
+          WEED_PATH: pathOf('weed'),
+          AWS_EC2_METADATA_DISABLED: 'true',
+        },
       })
     },
   },

@@ -12,7 +12,7 @@ type Parts = Pick<Context, 'db' | 'events' | 'disk' | 'workers'>
 /** The server as the public meets it: only Google signs people in, and only the gateway brings money. */
 export async function buildProductionApp(
   parts: Parts,
-  { server, shared, tls }: ServeSettings,
+  { server, shared, tls, paymentGateway }: ServeSettings,
   webFolder: string | undefined,
 ): Promise<{ app: FastifyInstance; ctx: Context }> {
   const now = (): Date => new Date()
@@ -26,7 +26,7 @@ export async function buildProductionApp(
       [google(shared.googleClientIds, shared.googleKeysUrl)],
       now,
     ),
-    paymentProvider: null,
+    paymentProvider: paymentGateway,
     imageGenerator: localGenerator(parts.workers),
     push: expoPush(shared.expoPush),
   }

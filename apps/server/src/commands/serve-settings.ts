@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { paymentGateway } from '../adapters/gateways.ts'
 import { logLevels } from '../platform/log.ts'
 import { countBetween, readEnvironment, wrongSetting } from './environment.ts'
 import { s3Environment } from './s3-settings.ts'
@@ -48,6 +49,7 @@ const groups = {
   dataFolder,
   s3: s3Environment,
   tls: tlsEnvironment,
+  paymentGateway,
   shared: sharedEnvironment(REQUESTS_PER_MINUTE),
 }
 

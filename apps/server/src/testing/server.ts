@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { mkdtempDisposable } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -17,6 +16,9 @@ import { later } from '../platform/time.ts'
 import { createWorkers } from '../platform/workers/pool.ts'
 import { type FakeExpo, startFakeExpo } from './fake-expo.ts'
 import { type Customer, newCustomer } from './people.ts'
+import { newPostgresUrl } from './postgres.ts'
+
+export { newPostgresUrl }
 
 export type TestServer = {
   origin: string
@@ -29,16 +31,6 @@ export type TestServer = {
   newAgent: () => Promise<Customer>
   /** The rules of money and orders that do not hold. */
   brokenRules: () => Promise<string[]>
-}
-
-/** A new database on the PostgreSQL that `npm run test:system` starts. */
-export async function newPostgresUrl(): Promise<string> {
-  const url = new URL(process.env.TEST_DATABASE_URL ?? 'missing:TEST_DATABASE_URL')
-  await using admin = connectPostgres(url.href)
-  const name = `test_${randomUUID().replaceAll('-', '')}`
-  await admin.pool.query(`create database ${name}`)
-  url.pathname = name
-  return url.href
 }
 
 async function newDatabase(): Promise<Database> {

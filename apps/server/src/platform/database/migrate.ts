@@ -5,10 +5,14 @@ import type { Db } from './sql.ts'
 
 const folder = new URL('migrations/', import.meta.url)
 
+export function readMigration(file: string): Promise<string> {
+  return readFile(new URL(file, folder), 'utf8')
+}
+
 function migration(file: string): Migration {
   return {
     async up(db) {
-      await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db)
+      await sql.raw(await readMigration(file)).execute(db)
     },
   }
 }

@@ -55,6 +55,8 @@ export function mount(
 
   // Runs before the body is read, so a stranger cannot make the server take in an upload.
   async function admit(route: Route, request: Request, reply: FastifyReply): Promise<void> {
+    // A gateway calls from a few addresses, and disables a webhook that keeps refusing.
+    if (route.raw && route.access === 'public') return
     try {
       if (route.access !== 'public') await signIn(request)
     } finally {
