@@ -2,10 +2,16 @@ import type { ExpoConfig } from 'expo/config'
 
 const {
   APP_ID = 'com.printmarket.app',
+  EAS_BUILD_PROFILE = 'development',
   EAS_PROJECT_ID,
+  EXPO_PUBLIC_API_URL = '',
   GOOGLE_IOS_CLIENT_ID,
   GOOGLE_SERVICES_FILE,
 } = process.env
+
+// Such a release would refuse to start, and it is better to hear that before it is built.
+if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_API_URL.trim().startsWith('https://'))
+  throw new Error("A release build needs EXPO_PUBLIC_API_URL set to your server's https address.")
 
 const MAGENTA = '#C2006B'
 
@@ -33,6 +39,7 @@ const googleOnIos: NonNullable<ExpoConfig['plugins']> = GOOGLE_IOS_CLIENT_ID
 export default {
   name: 'Printmarket',
   slug: 'printmarket',
+  // A payment returns to the app by this scheme: see `paymentScreenUrl` in the contract.
   scheme: 'printmarket',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
@@ -59,6 +66,9 @@ export default {
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   plugins: [
     'expo-router',
+    // None of the app's languages runs from right to left, so a phone set to Urdu must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    'expo-web-browser',
     [
       'expo-splash-screen',
       {
