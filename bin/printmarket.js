@@ -1,4 +1,9 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs'
 import { runOnFitNode } from './fit-node.js'
 
-await runOnFitNode(new URL('../scripts/printmarket.ts', import.meta.url))
+// A checkout runs its sources. The installed package has none, since Node strips no types under node_modules.
+const sources = new URL('../scripts/printmarket.ts', import.meta.url)
+const bundle = new URL('../dist/printmarket.js', import.meta.url)
+
+await runOnFitNode(existsSync(sources) ? sources : bundle)

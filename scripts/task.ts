@@ -1,4 +1,5 @@
 import { reportFailure } from './run.ts'
+import { build } from './tasks/build.ts'
 import { countTests } from './tasks/count-tests.ts'
 import { dev } from './tasks/dev.ts'
 import { exportNative } from './tasks/export-native.ts'
@@ -12,6 +13,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   start,
   dev,
   format,
+  build,
   test,
   'test:system': testSystem,
   'export:native': exportNative,

@@ -36,6 +36,10 @@ const CI_FLAGS = [
   '--no-audit',
   '--no-fund',
   '--loglevel=error',
+  // The npm that packs or installs us hands its own options down, through the environment.
+  '--global=false',
+  '--dry-run=false',
+  '--install-links=false',
 ]
 
 export function ensurePackages(): Promise<void> {

@@ -1,0 +1,27 @@
+import type { KnipConfig } from 'knip'
+import manifest from './package.json' with { type: 'json' }
+
+export default {
+  workspaces: {
+    '.': {
+      entry: ['scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts'],
+      vitest: { config: ['vitest.config.ts', 'scripts/vitest.config.ts'] },
+      playwright: { config: ['e2e/playwright.config.ts'] },
+      // The scripts start oxfmt by name. The rest are the server's, listed again for the installed package.
+      ignoreDependencies: [
+        'oxfmt',
+        new RegExp(`^(${Object.keys(manifest.dependencies).join('|')})$`),
+      ],
+    },
+    'packages/print': {
+      entry: ['scripts/*.ts'],
+      // Fonts are resolved by name at run time, and PDFium's types refer to Emscripten's.
+      ignoreDependencies: ['^@expo-google-fonts/', '@types/emscripten'],
+    },
+    'apps/mobile': {
+      entry: ['jest/*.js'],
+      // burnt's web toasts and Expo's React Compiler setting load these.
+      ignoreDependencies: ['sonner', 'babel-plugin-react-compiler'],
+    },
+  },
+} satisfies KnipConfig
