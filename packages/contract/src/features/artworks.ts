@@ -137,6 +137,21 @@ export const artworkRoutes = {
     body: artworkTitle,
     reply: artwork,
   },
+  checkArtwork: {
+    method: 'POST',
+    path: '/artworks/:id/check',
+    summary: 'Lay an artwork on a piece, and learn how it will print',
+    access: 'account',
+    body: z.object({
+      productId: id,
+      /** These two are the product's usual ones unless given. */
+      ...piece.pick({ size: true, sides: true }).partial().shape,
+      /** For a file that holds only the back of the piece. */
+      side: z.literal('back').optional(),
+      adjustments: fileUse.shape.adjustments,
+    }),
+    reply: fileCheck,
+  },
   saveArtwork: {
     method: 'POST',
     path: '/artworks/:id/save',

@@ -33,6 +33,8 @@ export const findings = {
     title: 'Font not included',
     message:
       'The file does not include {{fonts}}, so that text may print in another typeface. Export the PDF again with its fonts embedded.',
+    message_elsewhere:
+      'The file does not include {{fonts}}, but only pages that will not be printed use it. Embed its fonts before you choose those pages.',
   },
   small_text: {
     title: 'Very small text',
@@ -42,7 +44,7 @@ export const findings = {
   thin_line: {
     title: 'Very thin lines',
     message:
-      'A line will print {{pt}} pt thick, so it may break up or vanish. Make it {{neededPt}} pt or thicker.',
+      'Some lines will print thinner than {{neededPt}} pt, so they may break up or vanish. Make them thicker.',
   },
   page_count: {
     title_fewer: 'Nothing for the back',
@@ -62,6 +64,6 @@ export const findings = {
   rgb_colour: {
     title: 'Screen colours',
     message:
-      'The file uses screen (RGB) colours, and the brightest will print duller. The preview shows by how much. For exact colours, export in CMYK.',
+      'The file uses screen (RGB) colours, and bright ones print duller. The preview shows by how much. For exact colours, export in CMYK.',
   },
 } satisfies Record<FindingCode, object>

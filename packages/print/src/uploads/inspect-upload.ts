@@ -1,40 +1,19 @@
-import { fileTypeFromBuffer } from 'file-type'
-import { openImage } from './open-image.ts'
-import { openPdf } from './open-pdf.ts'
-import { THUMBNAIL_PX, type UploadFormat, type UploadProblem } from './upload.ts'
+import { type Pictures, picturesOf } from './pictures.ts'
+import { readUpload } from './read-upload.ts'
+import { PREVIEW_PX, type UploadFormat, type UploadProblem } from './upload.ts'
 
-/** Both pictures are upright WebP, with none of the original's metadata. */
-export type Inspected = {
-  format: UploadFormat
-  pages: number
-  aspect: number
-  thumbnail: Uint8Array
-  preview: Uint8Array
-}
+export type Inspected = Pictures & { format: UploadFormat; pages: number; aspect: number }
 
-const formats: Record<string, UploadFormat> = { pdf: 'pdf', png: 'png', apng: 'png', jpg: 'jpeg' }
-
-/** Opens a customer's file, going by its bytes alone, and pictures its first page. */
-export async function inspectUpload(bytes: Uint8Array): Promise<Inspected | UploadProblem> {
-  if (bytes.length === 0) return 'empty'
-  const extension = (await fileTypeFromBuffer(bytes))?.ext ?? ''
-  // Readers accept a PDF whose header comes anywhere in its first kilobyte, and some writers rely on that.
-  const format =
-    !extension && Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-')
-      ? 'pdf'
-      : formats[extension]
-  if (!format) return extension === 'heic' ? 'heic' : 'wrong_type'
-
-  const opened = format === 'pdf' ? await openPdf(bytes) : await openImage(bytes)
-  if (typeof opened === 'string') return opened
-  const { pages, aspect, firstPage } = opened
-  const [thumbnail, preview] = await Promise.all([
-    firstPage
-      .clone()
-      .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside', withoutEnlargement: true })
-      .webp()
-      .toBuffer(),
-    firstPage.clone().webp({ quality: 85, effort: 1 }).toBuffer(),
-  ])
-  return { format, pages, aspect, thumbnail, preview }
+/** Opens a customer's file, and pictures its first page. */
+export function inspectUpload(bytes: Uint8Array): Promise<Inspected | UploadProblem> {
+  return readUpload(bytes, async (upload) => {
+    const first = upload.page(1)
+    const pictures = await picturesOf(await first.draw(PREVIEW_PX))
+    return {
+      format: upload.format,
+      pages: upload.pages,
+      aspect: first.whole.w / first.whole.h,
+      ...pictures,
+    }
+  })
 }

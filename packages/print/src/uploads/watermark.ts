@@ -1,4 +1,5 @@
 import sharp from 'sharp'
+import { type BleedShare, withoutBleed } from './pictures.ts'
 
 /** The word PROOF as strokes in a box of 124 × 28, so that it needs no font. */
 const PROOF =
@@ -15,20 +16,12 @@ function overlay(width: number, height: number): Buffer {
 </pattern><rect width="100%" height="100%" fill="url(#tile)" opacity="0.2"/></svg>`)
 }
 
-/** A preview under a tiled PROOF. `bleed` is the share of each side to cut off both its ends. */
-export async function watermark(
-  preview: Uint8Array,
-  bleed: { across: number; down: number },
-): Promise<Uint8Array> {
-  const whole = await sharp(preview).metadata()
-  const [left, top] = [
-    Math.floor(whole.width * bleed.across),
-    Math.floor(whole.height * bleed.down),
-  ]
-  const [width, height] = [whole.width - 2 * left, whole.height - 2 * top]
+/** A preview as trimmed, under a tiled PROOF. */
+export async function watermark(preview: Uint8Array, bleed: BleedShare): Promise<Uint8Array> {
+  const trim = withoutBleed(await sharp(preview).metadata(), bleed)
   return sharp(preview)
-    .extract({ left, top, width, height })
-    .composite([{ input: overlay(width, height), blend: 'atop' }])
+    .extract(trim)
+    .composite([{ input: overlay(trim.width, trim.height), blend: 'atop' }])
     .webp({ quality: 85, effort: 1 })
     .toBuffer()
 }

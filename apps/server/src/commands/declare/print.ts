@@ -9,4 +9,14 @@ export function declarePrintCommands(program: Command): void {
     .requiredOption('--out <dir>', 'folder for the PDF, PNG and JSON of each concept')
     .option('--refine <text>', 'a change to make to concept 1')
     .action(async (options) => (await import('../design.ts')).design(options))
+
+  program
+    .command('preflight')
+    .description('check how a PDF, PNG or JPG will print')
+    .argument('<file>')
+    .requiredOption('--product <id>', 'such as visiting-card, flyer or banner')
+    .option('--size <size>', 'such as 90x53, A4 or 8x4ft (default: the product’s usual size)')
+    .option('--sides <count>', '1 or 2 (default: the product’s usual)')
+    .option('--json', 'print the result, or the refusal, as JSON')
+    .action(async (file, options) => (await import('../preflight.ts')).preflight(file, options))
 }

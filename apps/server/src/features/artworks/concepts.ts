@@ -7,8 +7,9 @@ import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import type { Concept } from '../../platform/workers/design-tasks.ts'
 import { findProduct } from '../catalogue/index.ts'
-import { readFile, recordFiles, type StoredFile, writeFile } from '../files/index.ts'
+import { readFile, recordFiles, type StoredFile } from '../files/index.ts'
 import { type Artwork, artworkColumns } from './library.ts'
+import { writeSidePictures } from './side-pictures.ts'
 import { titleFrom } from './title.ts'
 
 export type DesignRow = Row<'artworks'> & { recipe: NonNullable<Row<'artworks'>['recipe']> }
@@ -57,14 +58,7 @@ export async function stageConcept(
   { design, sides, aspect, needsName, leftOut }: Concept,
 ): Promise<{ files: StoredFile[]; record: (trx: Trx) => Promise<Artwork> }> {
   const id = newId()
-  const files = await Promise.all(
-    sides
-      .flatMap(({ thumbnail, preview }) => [thumbnail, preview])
-      .map((bytes) => writeFile(ctx, origin.userId, 'image/webp', bytes)),
-  )
-  const [thumbnailId = '', previewId = '', backThumbnailId, backPreviewId] = files.map(
-    (file) => file.id,
-  )
+  const { files, columns } = await writeSidePictures(ctx, origin.userId, sides)
   const { productId } = design.format
   const title = titleFrom(
     `${design.words.business ?? design.words.person ?? ''} ${findProduct(ctx.catalogue, productId).name}`,
@@ -76,10 +70,7 @@ export async function stageConcept(
     aspect,
     productId,
     needsName,
-    thumbnailId,
-    previewId,
-    backThumbnailId,
-    backPreviewId,
+    ...columns,
   }
   async function record(trx: Trx): Promise<Artwork> {
     await recordFiles(trx, files)

@@ -1,10 +1,4 @@
-import {
-  type ArtworkCard,
-  id as anId,
-  type Page,
-  type PageQuery,
-  type routes,
-} from '@printmarket/contract'
+import { id as anId, type Page, type PageQuery, type routes } from '@printmarket/contract'
 import type { Caller } from '../../platform/caller.ts'
 import { anyOf, type Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
@@ -13,7 +7,7 @@ import { notFound } from '../../platform/validation.ts'
 
 export type Artwork = Output<typeof routes.getArtwork>
 
-const cardColumns = [
+export const artworkColumns = [
   'id',
   'title',
   'fileName',
@@ -22,9 +16,6 @@ const cardColumns = [
   'bytes',
   'pages',
   'aspect',
-] as const
-export const artworkColumns = [
-  ...cardColumns,
   'inLibrary',
   'productId',
   'needsName',
@@ -74,22 +65,6 @@ export function findArtworks(db: Db, caller: Caller, ids: string[]): Promise<Art
     .execute()
 }
 
-/** Those of these ids that are the person's own, in the library or not. */
-export async function artworkCards(
-  db: Db,
-  userId: string,
-  ids: string[],
-): Promise<Map<string, ArtworkCard>> {
-  if (ids.length === 0) return new Map()
-  const cards = await db
-    .selectFrom('artworks')
-    .select(cardColumns)
-    .where('id', '=', anyOf(ids))
-    .where('userId', '=', userId)
-    .execute()
-  return new Map(cards.map((card) => [card.id, card]))
-}
-
 /** Leaving the library is all that deletion does: the file stays for the carts and orders that use it. */
 export function updateArtwork(
   db: Db,
@@ -102,10 +77,11 @@ export function updateArtwork(
     .set(change)
     .where('id', '=', id)
     .where('userId', '=', caller.id)
+    .where('fitting', 'is', null)
     .returning(artworkColumns)
     .executeTakeFirstOrThrow(notFound)
 }
 
-export async function takeOutOfLibrary(db: Db, caller: Caller, id: string): Promise<void> {
-  await updateArtwork(db, caller, id, { inLibrary: false })
+export async function takeOutOfLibrary(db: Db, ids: string[]): Promise<void> {
+  await db.updateTable('artworks').set({ inLibrary: false }).where('id', '=', anyOf(ids)).execute()
 }

@@ -1,26 +1,32 @@
-import { isDeepStrictEqual } from 'node:util'
-import { invalidField } from '@printmarket/contract'
-import type { Piece, Product } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Context } from '../../context.ts'
-import type { Caller } from '../../platform/caller.ts'
-import { inTransaction, json, type Row } from '../../platform/database/index.ts'
+import { inTransaction, type Row } from '../../platform/database/index.ts'
 import { notFound } from '../../platform/validation.ts'
-import { deleteFiles, recordFiles, writeFile } from '../files/index.ts'
-import { commissionOf, type DesignRow, findDesign, redraw } from './concepts.ts'
-import { updateArtwork } from './library.ts'
+import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
+import { deleteFiles, readFile, readInWorker, recordFiles, writeFile } from '../files/index.ts'
+import { commissionOf } from './concepts.ts'
 
-/** An artwork's file to print. A design's is made on first use, and is the same file ever after. */
-export async function printFileOf(
+async function makePdf(
   ctx: Context,
-  { id, userId, fileId, recipe, createdAt }: Row<'artworks'>,
-): Promise<string> {
-  if (fileId || !recipe) return fileId ?? ''
-  const pdf = await ctx.imageGenerator.print(
-    recipe.design,
-    createdAt,
-    await commissionOf(ctx, { userId, picture: recipe.picture }),
+  { id, userId, parentId, recipe, fitting, createdAt }: Row<'artworks'>,
+): Promise<Uint8Array> {
+  if (recipe) {
+    const commission = await commissionOf(ctx, { userId, picture: recipe.picture })
+    return ctx.imageGenerator.print(recipe.design, createdAt, commission)
+  }
+  if (!fitting || !parentId)
+    throw new Error(`Artwork ${id} has no file, and nothing to make one from.`)
+  const original = await printBytesOf(ctx, parentId)
+  return orRefuseFile(
+    await readInWorker(ctx, userId, 'printFile', [original, fitting.target, fitting.adjustments]),
   )
+}
+
+/** An artwork's file. That of a design or a check is made on first use, and is the same file ever after. */
+export async function printFileOf(ctx: Context, artwork: Row<'artworks'>): Promise<string> {
+  const { id, userId, fileId } = artwork
+  if (fileId) return fileId
+  const pdf = await makePdf(ctx, artwork)
   const file = await writeFile(ctx, userId, 'application/pdf', pdf)
   const kept = await inTransaction(ctx.db, async (trx) => {
     await recordFiles(trx, [file])
@@ -39,48 +45,12 @@ export async function printFileOf(
   return kept.fileId ?? file.id
 }
 
-async function laidOutFor(
-  ctx: Context,
-  caller: Caller,
-  original: DesignRow,
-  product: Product,
-  { size, sides }: Pick<Piece, 'size' | 'sides'>,
-): Promise<DesignRow> {
-  const { design } = original.recipe
-  const format = { categoryId: product.categoryId, productId: product.id, size, sides }
-  if (isDeepStrictEqual({ ...design.format, sides: original.pages }, format)) return original
-  const recipe = { ...original.recipe, design: { ...design, format } }
-  const madeBefore = await ctx.db
-    .selectFrom('artworks')
-    .select('id')
-    .where('parentId', '=', original.id)
-    .where(sql`recipe - 'leftOut'`, '=', sql`${json(recipe)}::jsonb - 'leftOut'`)
-    .executeTakeFirst()
-  if (madeBefore) return findDesign(ctx.db, caller, madeBefore.id)
-  const { id } = await redraw(ctx, original, recipe)
-  await updateArtwork(ctx.db, caller, id, { title: original.title })
-  return findDesign(ctx.db, caller, id)
-}
-
-/** The artwork to order for a piece: an upload as it is, or a design laid out for that piece with its PDF made. */
-export async function artworkToOrder(
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  product: Product,
-  piece: Pick<Piece, 'size' | 'sides'>,
-): Promise<string> {
-  const { recipe, ...artwork } = await ctx.db
+/** The same file's bytes, for an artwork that the caller has already been allowed to read. */
+export async function printBytesOf(ctx: Context, id: string): Promise<Uint8Array> {
+  const artwork = await ctx.db
     .selectFrom('artworks')
     .selectAll()
     .where('id', '=', id)
-    .where('userId', '=', caller.id)
     .executeTakeFirstOrThrow(notFound)
-  if (!recipe) return id
-  if (artwork.needsName) throw invalidField('artworkId', 'needs_name')
-  if (recipe.design.format.categoryId !== product.categoryId)
-    throw invalidField('artworkId', 'other_product')
-  const fitted = await laidOutFor(ctx, caller, { ...artwork, recipe }, product, piece)
-  await printFileOf(ctx, fitted)
-  return fitted.id
+  return readFile(ctx, { id: await printFileOf(ctx, artwork), ownerId: artwork.userId })
 }

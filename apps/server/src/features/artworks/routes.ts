@@ -1,5 +1,6 @@
 import { routes } from '@printmarket/contract'
 import { endpoint } from '../../platform/http/endpoint.ts'
+import { checkArtwork } from './attach.ts'
 import { findArtwork, listArtworks, updateArtwork } from './library.ts'
 import { uploadArtwork } from './upload-artwork.ts'
 
@@ -10,6 +11,7 @@ export const artworkEndpoints = [
   endpoint(routes.renameArtwork, (ctx, { caller, id, body }) =>
     updateArtwork(ctx.db, caller, id, body),
   ),
+  endpoint(routes.checkArtwork, (ctx, { caller, id, body }) => checkArtwork(ctx, caller, id, body)),
   endpoint(routes.saveArtwork, (ctx, { caller, id }) =>
     updateArtwork(ctx.db, caller, id, { inLibrary: true }),
   ),

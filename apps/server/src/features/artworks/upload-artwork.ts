@@ -1,10 +1,10 @@
-import { refusal } from '@printmarket/contract'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { inTransaction } from '../../platform/database/index.ts'
 import type { Upload } from '../../platform/http/endpoint.ts'
 import { newId } from '../../platform/ids.ts'
-import { inspect, recordFiles, writeFile } from '../files/index.ts'
+import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
+import { readInWorker, recordFiles, writeFile } from '../files/index.ts'
 import { type Artwork, artworkColumns } from './library.ts'
 import { titleFrom } from './title.ts'
 
@@ -19,9 +19,8 @@ export async function uploadArtwork(
   caller: Caller,
   upload: Upload,
 ): Promise<Artwork> {
-  const inspected = await inspect(ctx, upload.bytes)
-  if (typeof inspected === 'string') throw refusal(`file_${inspected}`)
-  const { thumbnail, preview, ...facts } = inspected
+  const inspected = await readInWorker(ctx, caller.id, 'inspectUpload', [upload.bytes])
+  const { thumbnail, preview, ...facts } = orRefuseFile(inspected)
   const { mediaType, extension } = formats[facts.format]
   const files = await Promise.all([
     writeFile(ctx, caller.id, mediaType, upload.bytes),

@@ -1,4 +1,4 @@
-export { inspect } from './inspect.ts'
+export { inspect, readInWorker } from './read-in-worker.ts'
 export {
   deleteFiles,
   discardFiles,

@@ -9,23 +9,47 @@ const MAX_WAITING = 64
 const MEMORY_CAPS = ['--max-old-space-size=512', '--wasm-max-mem-pages=8192']
 
 export type Workers = AsyncDisposable & {
-  /** Rejects if the task throws, runs out of time or kills its process. Others are unharmed. */
+  /**
+   * Rejects if the task throws, runs out of time or kills its process. Others are unharmed.
+   * The tasks of one `ownerId` never take every process, however slow that person's files are.
+   */
   run<Name extends keyof Tasks>(
     name: Name,
     args: Parameters<Tasks[Name]>,
     timeoutMs: number,
+    ownerId?: string,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>
+}
+
+/** Gives a function that waits until fewer than `most` of an owner's turns are undisposed. */
+function turnsOf(most: number): (ownerId: string) => Promise<Disposable> {
+  const owners = new Map<string, { turns: number; waiting: (() => void)[] }>()
+  return async (ownerId) => {
+    const owner = owners.get(ownerId) ?? { turns: 0, waiting: [] }
+    if (owner.turns >= MAX_WAITING) throw refusal('try_again')
+    owners.set(ownerId, owner)
+    if (++owner.turns > most) await new Promise<void>((resolve) => owner.waiting.push(resolve))
+    return {
+      [Symbol.dispose]() {
+        owner.waiting.shift()?.()
+        if (--owner.turns === 0) owners.delete(ownerId)
+      },
+    }
+  }
 }
 
 /** A pool of child processes, each started when it is first needed. */
 export function createWorkers(): Workers {
+  const maxWorkers = Math.min(4, Math.max(2, availableParallelism() - 1))
+  const takeTurn = turnsOf(maxWorkers - 1)
   const pool = workerpool.pool(fileURLToPath(new URL('worker.ts', import.meta.url)), {
     workerType: 'process',
-    maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+    maxWorkers,
     forkOpts: { execArgv: MEMORY_CAPS, serialization: 'advanced' },
   })
   return {
-    async run(name, args, timeoutMs) {
+    async run(name, args, timeoutMs, ownerId) {
+      using _turn = ownerId ? await takeTurn(ownerId) : null
       if (pool.stats().pendingTasks >= MAX_WAITING) throw refusal('try_again')
       return await pool.exec(name, args).timeout(timeoutMs)
     },

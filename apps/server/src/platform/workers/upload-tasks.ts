@@ -1,3 +1,4 @@
-import { inspectUpload, watermark } from '@printmarket/print'
+import { checkFile, printFile } from '@printmarket/print/preflight'
+import { inspectUpload, watermark } from '@printmarket/print/uploads'
 
-export const uploadTasks = { inspectUpload, watermark }
+export const uploadTasks = { inspectUpload, checkFile, printFile, watermark }

@@ -9,6 +9,10 @@ export const artworks: AccessTable = {
     ownerOnly,
     async (world) => ({ ...(await world.orderedArtwork()), body: { title: 'Mine' } }),
   ],
+  checkArtwork: [
+    ownerOnly,
+    async (world) => ({ ...(await world.orderedArtwork()), body: { productId: 'visiting-card' } }),
+  ],
   deleteArtwork: [ownerOnly, (world) => world.orderedArtwork()],
   getArtworkFile: [bothSides, (world) => world.orderedArtwork()],
   getArtworkThumbnail: [bothSides, (world) => world.orderedArtwork()],

@@ -16,14 +16,16 @@ create table artworks (
   bytes int,
   pages int not null,
   aspect float8 not null,
-  -- A design's PDF is made when it is first downloaded or put in a cart.
+  -- The PDF of a design or a check is made when it is first downloaded or put in a cart.
   file_id id references files,
   thumbnail_id id not null references files,
   preview_id id not null references files,
   in_library boolean not null,
-  -- From here to created_at, for designs only.
   back_thumbnail_id id references files,
   back_preview_id id references files,
+  -- Set on a check: the upload in parent_id, as laid on one piece.
+  fitting jsonb,
+  -- From here to prompt, for designs only.
   recipe jsonb,
   product_id id references products,
   needs_name boolean not null default false,
@@ -34,4 +36,5 @@ create table artworks (
 create index on artworks (user_id, id);
 
 create index on artworks (parent_id);
-create index on artworks (created_at) where source = 'ai' and not in_library;
+create index on artworks (created_at) where not in_library;
+create index on artworks ((recipe #>> '{picture,artworkId}'));

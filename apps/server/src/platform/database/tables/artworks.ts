@@ -1,5 +1,7 @@
 import type { ArtworkCard, DesignPicture } from '@printmarket/contract'
+import type { Adjustments, Finding } from '@printmarket/domain'
 import type { Design } from '@printmarket/print'
+import type { Target } from '@printmarket/print/preflight'
 import type { Generated } from 'kysely'
 
 export type ArtworkTables = {
@@ -12,6 +14,12 @@ export type ArtworkTables = {
     inLibrary: boolean
     backThumbnailId: string | null
     backPreviewId: string | null
+    fitting: {
+      target: Target
+      asked: Partial<Adjustments>
+      adjustments: Adjustments
+      findings: Finding[]
+    } | null
     /** All that a design is drawn from. */
     recipe: { design: Design; picture: DesignPicture | null; leftOut: string[] } | null
     productId: string | null

@@ -1,0 +1,70 @@
+import type { Attachment } from '@printmarket/contract'
+import type { Context } from '../../context.ts'
+import { readFile, type StoredFile, writeFile } from '../files/index.ts'
+
+const TIMEOUT_MS = 10_000
+
+type PictureColumns = {
+  thumbnailId: string
+  previewId: string
+  backThumbnailId?: string
+  backPreviewId?: string
+}
+
+/** Writes, without recording, the pictures of a front and any back. */
+export async function writeSidePictures(
+  ctx: Context,
+  ownerId: string,
+  sides: { thumbnail: Uint8Array; preview: Uint8Array }[],
+): Promise<{ files: StoredFile[]; columns: PictureColumns }> {
+  const files = await Promise.all(
+    sides
+      .flatMap(({ thumbnail, preview }) => [thumbnail, preview])
+      .map((bytes) => writeFile(ctx, ownerId, 'image/webp', bytes)),
+  )
+  const [thumbnailId = '', previewId = '', backThumbnailId, backPreviewId] = files.map(
+    (file) => file.id,
+  )
+  return { files, columns: { thumbnailId, previewId, backThumbnailId, backPreviewId } }
+}
+
+const kinds = {
+  thumbnail: ['thumbnailId', 'backThumbnailId'],
+  preview: ['previewId', 'backPreviewId'],
+} as const
+
+async function picturesOf(
+  ctx: Context,
+  { id, check }: Attachment,
+  kind: keyof typeof kinds,
+): Promise<Uint8Array[]> {
+  const row = await ctx.db
+    .selectFrom('artworks')
+    .select(['userId', ...kinds[kind]])
+    .where('id', '=', check?.id ?? id)
+    .executeTakeFirstOrThrow()
+  const fileIds = kinds[kind].flatMap((column) => row[column] ?? [])
+  return Promise.all(fileIds.map((fileId) => readFile(ctx, { id: fileId, ownerId: row.userId })))
+}
+
+/** A small WebP of each side as it will be printed and trimmed. */
+export function thumbnailsOf(ctx: Context, attachment: Attachment): Promise<Uint8Array[]> {
+  return picturesOf(ctx, attachment, 'thumbnail')
+}
+
+/** Writes, without recording, a picture of each side as trimmed under a PROOF watermark. */
+export async function watermarkedPreviews(
+  ctx: Context,
+  attachment: Attachment,
+  ownerId: string,
+): Promise<StoredFile[]> {
+  const { check } = attachment
+  const shareOf = (side: 'widthMm' | 'heightMm'): number =>
+    check ? check.previewBleedMm / (check.size[side] + 2 * check.previewBleedMm) : 0
+  const bleed = { across: shareOf('widthMm'), down: shareOf('heightMm') }
+  const previews = await picturesOf(ctx, attachment, 'preview')
+  const marked = await Promise.all(
+    previews.map((preview) => ctx.workers.run('watermark', [preview, bleed], TIMEOUT_MS)),
+  )
+  return Promise.all(marked.map((picture) => writeFile(ctx, ownerId, 'image/webp', picture)))
+}
