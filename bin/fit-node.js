@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs'
+import module from 'node:module'
 import { constants, homedir } from 'node:os'
 import { delimiter, dirname, join, resolve } from 'node:path'
 
@@ -69,7 +70,11 @@ export async function runOnFitNode(script) {
   const node = fit ? process.execPath : cachedNode
   // npm and the tools that it installs start with `#!/usr/bin/env node`.
   process.env.PATH = [dirname(node), process.env.PATH].join(delimiter)
-  if (fit) return import(script.href)
+  if (fit) {
+    // Later starts then skip stripping types and compiling.
+    module.enableCompileCache(resolve(cacheHome, 'printmarket', 'compiled'))
+    return import(script.href)
+  }
   // The child runs this same entry point, so that it too stops when its parent vanishes.
   process.exitCode = await supervise(node, process.argv.slice(1), [0, 1, 2, 'ipc'])
 }
