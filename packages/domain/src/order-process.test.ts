@@ -5,6 +5,7 @@ import {
   isActive,
   movesFor,
   orderStatuses,
+  stepsFor,
   transitions,
 } from './order-process.ts'
 
@@ -13,7 +14,7 @@ test('a seller goes one step at a time, and a customer can only cancel before th
     Object.fromEntries(
       orderStatuses.map((status) => [
         status,
-        movesFor(actor, status)
+        movesFor(actor, { status, deliveryMethod: 'courier' })
           .map((move) => move.to)
           .join(),
       ]),
@@ -48,4 +49,9 @@ test('an order that has ended stays ended, and every ending settles its money', 
     }
   }
   for (const move of transitions) expect(move.money !== undefined).toBe(!isActive(move.to))
+})
+
+test('an order that is collected is never shipped', () => {
+  expect(stepsFor('courier').join()).toBe('placed,accepted,printing,ready,shipped,delivered')
+  expect(stepsFor('collect').join()).toBe('placed,accepted,printing,ready,delivered')
 })

@@ -37,6 +37,7 @@ export const line = z.object({
   listingId: id.nullable(),
   quoteId: id.nullable(),
   productId: id.nullable(),
+  categoryId: id.nullable(),
   /** Or the quote's description. */
   productName: z.string(),
   options: z.record(id, id),

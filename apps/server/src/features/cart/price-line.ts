@@ -56,7 +56,14 @@ export async function loadTerms(db: Db, lines: Source[]): Promise<(line: Source)
 
 type Priced = Pick<
   OrderItem,
-  'productName' | 'choices' | 'size' | 'piece' | 'serials' | 'turnaroundDays' | 'total'
+  | 'categoryId'
+  | 'productName'
+  | 'choices'
+  | 'size'
+  | 'piece'
+  | 'serials'
+  | 'turnaroundDays'
+  | 'total'
 > &
   Pick<PricedLine, 'problem'>
 
@@ -75,6 +82,7 @@ function byListing(ctx: Context, job: Job, listing: Row<'listings'>): Priced {
     return job.fittedTo && !printsAlike(job.fittedTo, piece) ? refusal('unavailable') : null
   }
   return {
+    categoryId: product.categoryId,
     productName: product.name,
     choices: chosen.map(({ group, choice }) => ({ group: group.name, label: choice.label })),
     size,
@@ -88,6 +96,7 @@ function byListing(ctx: Context, job: Job, listing: Row<'listings'>): Priced {
 
 function byQuote(ctx: Context, quote: QuoteRow): Priced {
   return {
+    categoryId: null,
     productName: quote.description,
     choices: [],
     size: null,

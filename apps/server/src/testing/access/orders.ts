@@ -1,5 +1,5 @@
 import { routes } from '@printmarket/contract'
-import { addToCart, checkoutOf, move } from '../index.ts'
+import { addToCart, checkoutOf, move, NAGPUR, sendProof, sendQuote, upload } from '../index.ts'
 import {
   type AccessTable,
   signedIn,
@@ -8,9 +8,51 @@ import {
   bothSides,
   sellersMove,
   OK,
+  pdf,
+  type World,
 } from './world.ts'
 
+const customersMove = [401, 404, 404, 404, 403, OK]
+const accepted = async ({ seller, order }: World) => move(seller, await order(), 'accepted')
+const proof = async (world: World) => sendProof(world.seller, await accepted(world))
+const quote = ({ seller, owner }: World) => sendQuote(seller, owner)
+const piece = { size: { widthMm: 89, heightMm: 51 }, gsm: 300, sides: 1, sheets: 1 }
+
 export const orders: AccessTable = {
+  compareShops: [
+    signedIn,
+    () => ({
+      body: { productId: 'visiting-card', job: { choices: [], piece, qty: 1 }, ...NAGPUR },
+    }),
+  ],
+  sendProof: [
+    sellersMove,
+    async (world) => {
+      const { id, items } = await accepted(world)
+      return {
+        id,
+        body: { itemId: items[0]?.id, artworkId: (await upload(world.seller, pdf)).id },
+        idempotencyKey: 'key',
+      }
+    },
+  ],
+  getProofPreview: [bothSides, proof],
+  approveProof: [customersMove, proof],
+  requestProofChanges: [
+    customersMove,
+    async (world) => ({ ...(await proof(world)), body: { changes: 'Bluer' } }),
+  ],
+  withdrawProof: [sellersMove, proof],
+  getQuote: [bothSides, quote],
+  addQuoteToCart: [customersMove, quote],
+  withdrawQuote: [sellersMove, quote],
+  getRepeat: [
+    ownerOnly,
+    async (world) => {
+      const { id, items } = await world.order()
+      return { id, query: { itemId: items[0]?.id } }
+    },
+  ],
   getDashboard: [anyShop],
   getCart: [signedIn],
   addCartItem: [
