@@ -20,6 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['./jest/hermes.js', './jest/native-modules.js', './jest/network.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    '^d3-dsv$': path.join(path.dirname(require.resolve('d3-dsv')), 'd3-dsv.min.js'),
     '^lucide-react-native/(.*)$': path.join(lucide, '$1.js'),
   },
   transformIgnorePatterns: [

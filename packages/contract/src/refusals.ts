@@ -14,6 +14,7 @@ export const refusalStatuses = {
   shop_required: 403,
   shop_suspended: 403,
   shop_exists: 409,
+  shop_not_public: 409,
   too_many_addresses: 409,
   too_many_listings: 409,
   cart_full: 409,

@@ -13,6 +13,8 @@ const refusals = {
   shop_required: 'Set up your shop first.',
   shop_suspended: 'This shop has been suspended. Please write to support.',
   shop_exists: 'You already have a shop. Change it in Shop settings.',
+  shop_not_public:
+    'Make your shop’s page public first, so that anyone who scans the poster can open it.',
   too_many_addresses: 'You can keep {{limit}} addresses. Remove one first.',
   too_many_listings: 'A shop can have {{limit}} listings. Remove one first.',
   cart_full: 'A cart holds {{limit}} items. Order or remove some first.',

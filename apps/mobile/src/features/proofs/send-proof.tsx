@@ -3,7 +3,6 @@ import { limits, openProofOf } from '@printmarket/domain'
 import StampIcon from 'lucide-react-native/icons/stamp'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { ErrorNotice } from '@/ui/notice'
 import { Sheet } from '@/ui/sheet'
@@ -21,19 +20,10 @@ export function SendProof({ order, item }: Props): ReactNode {
   const [open, setOpen] = useState(false)
   const [file, setFile] = useState<ChosenArtwork | null>(null)
   const [note, setNote] = useState('')
-  const product = useApi(
-    routes.getProduct,
-    { id: item.productId ?? '' },
-    { enabled: item.productId !== null },
-  ).data
+  const { productId, categoryId, piece } = item
   const format =
-    product && item.piece
-      ? {
-          productId: product.id,
-          categoryId: product.categoryId,
-          size: item.piece.size,
-          sides: item.piece.sides,
-        }
+    productId && categoryId && piece
+      ? { productId, categoryId, size: piece.size, sides: piece.sides }
       : null
   const send = useOrderAction(routes.sendProof, () => {
     setOpen(false)

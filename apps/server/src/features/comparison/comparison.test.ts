@@ -59,12 +59,10 @@ test('every shop in range is priced, nearest first, and only the same job can be
 
 const paise = (min, max) => fc.integer({ min, max })
 const group = (name, labels, perJob) =>
-  fc
-    .tuple(...labels.map(() => paise(0, 5000)))
-    .map((deltas) => ({
-      name,
-      choices: labels.map((label, at) => ({ label, priceDelta: deltas[at], perJob })),
-    }))
+  fc.tuple(...labels.map(() => paise(0, 5000))).map((deltas) => ({
+    name,
+    choices: labels.map((label, at) => ({ label, priceDelta: deltas[at], perJob })),
+  }))
 const optionGroups = fc.tuple(
   group('Sides', ['One side', 'Both sides']),
   group('Finish', ['Gloss', 'Matte']),

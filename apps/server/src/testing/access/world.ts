@@ -64,7 +64,7 @@ export async function newWorld({ origin, newAgent }: Awaited<ReturnType<typeof s
   }
 }
 
-type World = Awaited<ReturnType<typeof newWorld>>
+export type World = Awaited<ReturnType<typeof newWorld>>
 export const OK = 'ok'
 
 //                  signed out, other customer, other seller, support, the seller, the owner
