@@ -1,4 +1,4 @@
-import { lengthUnits, limits, priceLimits, sizeInMm } from '@printmarket/domain'
+import { lengthUnits, limits, priceLimits, pricingUnits, sizeInMm } from '@printmarket/domain'
 import { z } from 'zod'
 import { id, paise } from '../fields.ts'
 import { pageOf } from '../paging.ts'
@@ -61,16 +61,27 @@ export const productCard = z.object({
 })
 export type ProductCard = z.infer<typeof productCard>
 
-const starterChoice = choiceFacts.extend({ label: z.string(), priceDelta: paise })
+const starterChoice = choiceFacts.extend({
+  label: z.string(),
+  priceDelta: paise,
+  perJob: z.boolean().optional(),
+})
 
 const product = productCard.extend({
   /** The standard choices at a usual price, ready to post as a listing. */
   starter: z.object({
+    pricedBy: z.enum(pricingUnits).optional(),
     basePrice: paise,
     minQty: qty,
+    minCharge: paise.optional(),
+    minSize: typedSize.nullish(),
+    maxSize: typedSize.nullish(),
     turnaroundDays: z.int(),
     optionGroups: z.array(z.object({ name: z.string(), choices: z.array(starterChoice) })),
     qtyTiers: z.array(z.object({ qty, multiplier: z.number() })),
+    rateCard: z
+      .array(z.object({ choices: z.record(z.string(), z.string()), qty, total: paise }))
+      .optional(),
   }),
 })
 export type ProductDetail = z.infer<typeof product>

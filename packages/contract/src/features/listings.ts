@@ -1,15 +1,17 @@
 import {
   BASIS_POINTS,
-  chargesForEveryPiece,
   limits,
   multiplierBasisPoints,
+  priceLimits,
+  pricingUnits,
 } from '@printmarket/domain'
 import { z } from 'zod'
 import { amountBetween, distinctBy, id, paise, nameText } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
-import { choiceFacts, productCard, qty } from './catalogue.ts'
+import { choiceFacts, productCard, qty, typedSize } from './catalogue.ts'
+import { checkPriceList } from './listing-rules.ts'
 import { shop } from './shops.ts'
 
 /** A choice or group keeps its id through an edit if it is sent back, or if its name is unchanged. */
@@ -17,6 +19,8 @@ export const choiceInput = choiceFacts.extend({
   id: id.optional(),
   label: nameText(60),
   priceDelta: amountBetween(-limits.piecePrice, limits.piecePrice),
+  /** The delta is charged once, after the multiplier. */
+  perJob: z.boolean().optional(),
 })
 
 export const optionGroupInput = z.object({
@@ -39,10 +43,21 @@ export const qtyTier = z.object({
   multiplier: z.number().refine(isMultiplier, because('multiplier')),
 })
 
+export const rate = z.object({
+  /** Label by group name. */
+  choices: z.record(optionGroupInput.shape.name, choiceInput.shape.label),
+  qty,
+  total: amountBetween(1, limits.lineTotal),
+})
+
 const listingFields = z.object({
   productId: id,
+  pricedBy: z.enum(pricingUnits),
   basePrice: amountBetween(0, limits.piecePrice),
   minQty: qty,
+  minCharge: amountBetween(0, limits.piecePrice),
+  minSize: typedSize.nullable(),
+  maxSize: typedSize.nullable(),
   turnaroundDays: z.int().min(0).max(limits.turnaroundDays),
   optionGroups: z
     .array(optionGroupInput)
@@ -52,16 +67,24 @@ const listingFields = z.object({
     .array(qtyTier)
     .max(limits.qtyTiers)
     .superRefine(distinctBy((tier) => tier.qty, 'qty')),
+  rateCard: z.array(rate).max(priceLimits.rates),
   active: z.boolean(),
 })
 
+const { pricedBy, basePrice, minCharge, minSize, maxSize, rateCard } = listingFields.shape
+
 export const listingInput = listingFields
-  .extend({ minQty: qty.default(1), active: z.boolean().default(true) })
-  .refine(chargesForEveryPiece, {
-    ...because('free_piece'),
-    path: ['basePrice'],
-    when: ({ issues }) => issues.length === 0,
+  .extend({
+    pricedBy: pricedBy.default('piece'),
+    basePrice: basePrice.default(0),
+    minQty: qty.default(1),
+    minCharge: minCharge.default(0),
+    minSize: minSize.default(null),
+    maxSize: maxSize.default(null),
+    rateCard: rateCard.default([]),
+    active: z.boolean().default(true),
   })
+  .superRefine(checkPriceList, { when: ({ issues }) => issues.length === 0 })
 export type ListingInput = z.output<typeof listingInput>
 
 export const listing = listingFields.extend({

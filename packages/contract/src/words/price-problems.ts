@@ -2,6 +2,17 @@
 export const priceProblems = {
   multiplier: 'Enter a multiplier above 0 and up to 10, with at most four decimals.',
   free_piece: 'With its cheapest choices and discounts, a piece must still cost at least 1 paisa.',
+  free_area:
+    'With its cheapest choices and discounts, a square foot and the smallest job must each still cost at least 1 paisa.',
+  size_limits: 'The largest size must be at least as wide and as long as the smallest.',
+  rate_card_by_area: 'A listing has a rate card or is priced per square foot, but not both.',
+  rate_quantities: 'A rate card can have up to {{limit}} quantities.',
+  rate_unknown_choice: 'This listing has no choice “{{label}}” in an option named “{{group}}”.',
+  rate_other_groups: 'Every rate must name the same options as the first.',
+  rate_group_removed:
+    'The rate card’s totals depend on “{{group}}”. To remove that option, send a new rate card too.',
+  rates_removed:
+    'This would remove every rate. Send each renamed choice with its id, or send a new rate card too.',
   options: 'Pick one of this listing’s choices in each group.',
   combination_not_offered: 'This shop does not offer these choices together.',
   qty_not_offered: 'This shop prints these quantities: {{quantities}}.',

@@ -1,8 +1,28 @@
+import type { TypedSize } from '../price.ts'
 import type { Shelf } from './product.ts'
-import { feet, group, materials, sizes, tiers } from './standard-choices.ts'
+import { design, feet, group, materials, sizes, tiers } from './standard-choices.ts'
 
 const bannerTiers = tiers([5, 0.92], [10, 0.85], [25, 0.78])
-const edges = group('Edges', ['Plain', 0], ['Eyelets', 3000])
+const edges = group('Edges', ['Plain', 0], ['Eyelets', 100])
+
+const inFeet = (width: number, height: number): TypedSize => ({ width, height, unit: 'ft' })
+
+/** Banners are cut to any size. These are the ones most asked for. */
+export const usualBannerSizes = [
+  inFeet(6, 3),
+  inFeet(3, 2),
+  inFeet(4, 3),
+  inFeet(8, 4),
+  inFeet(10, 4),
+]
+
+/** The widest roll is 10 ft. */
+const bySquareFoot = {
+  pricedBy: 'sqft',
+  minQty: 1,
+  minSize: inFeet(2, 1),
+  maxSize: inFeet(50, 10),
+} as const
 
 export const banners: Shelf = {
   category: {
@@ -19,20 +39,11 @@ export const banners: Shelf = {
       keywords: ['outdoor', 'star flex', 'shop board'],
       piece: { size: feet(6, 3), gsm: 280, sides: 1, sheets: 1 },
       starter: {
-        basePrice: 27000,
-        minQty: 1,
+        ...bySquareFoot,
+        basePrice: 1200,
+        minCharge: 10_000,
         turnaroundDays: 1,
-        optionGroups: [
-          sizes(
-            ['6 × 3 ft', feet(6, 3), 0],
-            ['3 × 2 ft', feet(3, 2), -15_000],
-            ['4 × 3 ft', feet(4, 3), -9000],
-            ['8 × 4 ft', feet(8, 4), 21_000],
-            ['10 × 4 ft', feet(10, 4), 33_000],
-          ),
-          materials(['Flex', 280, 0], ['Star flex', 340, 14_000]),
-          edges,
-        ],
+        optionGroups: [materials(['Flex', 280, 0], ['Star flex', 340, 800]), edges, design(30_000)],
         qtyTiers: bannerTiers,
       },
     },
@@ -43,10 +54,11 @@ export const banners: Shelf = {
       keywords: ['fabric', 'kapda', 'backdrop'],
       piece: { size: feet(6, 3), gsm: 130, sides: 1, sheets: 1 },
       starter: {
-        basePrice: 72000,
-        minQty: 1,
+        ...bySquareFoot,
+        basePrice: 4000,
+        minCharge: 30_000,
         turnaroundDays: 3,
-        optionGroups: [sizes(['6 × 3 ft', feet(6, 3), 0], ['8 × 4 ft', feet(8, 4), 56_000]), edges],
+        optionGroups: [edges, design(30_000)],
         qtyTiers: bannerTiers,
       },
     },
@@ -63,6 +75,7 @@ export const banners: Shelf = {
         optionGroups: [
           sizes(['3 × 6 ft', feet(3, 6), 0], ['2.5 × 6 ft', feet(2.5, 6), 0]),
           group('Stand', ['Regular', 0], ['Heavy', 45_000]),
+          design(40_000),
         ],
         qtyTiers: bannerTiers,
       },

@@ -1,15 +1,10 @@
 import type { Shelf } from './product.ts'
-import { A4, A5, A6, group, sheets, sizes, tiers } from './standard-choices.ts'
+import { A4, A5, A6, design, group, rateCard, sizes, tiers } from './standard-choices.ts'
 
 const bookTiers = tiers([10, 0.9], [20, 0.82], [50, 0.75])
 const copyPaper = group('Paper', ['Plain, with carbon', 0], ['Carbonless', 4000])
-const copies = sheets(
-  'Copies',
-  ['50 sets, duplicate', 100, 0],
-  ['50 sets, triplicate', 150, 3500],
-  ['100 sets, duplicate', 200, 6000],
-  ['100 sets, triplicate', 300, 11_000],
-)
+const copies = group('Copies', ['Duplicate', 0], ['Triplicate', 3500])
+const sets = group('Sets', ['50 sets', 0], ['100 sets', 7000])
 
 export const billBooks: Shelf = {
   category: {
@@ -32,9 +27,41 @@ export const billBooks: Shelf = {
         optionGroups: [
           sizes(['A5', A5, 0], ['A6', A6, -3000], ['A4', A4, 8000]),
           copies,
+          sets,
           copyPaper,
+          design(20_000),
         ],
         qtyTiers: bookTiers,
+        rateCard: rateCard(
+          [
+            ['Size', 'Copies'],
+            [5, 10, 20, 50],
+          ],
+          [
+            ['A5', 'Duplicate'],
+            [550, 1000, 1800, 4100],
+          ],
+          [
+            ['A5', 'Triplicate'],
+            [720, 1300, 2400, 5400],
+          ],
+          [
+            ['A6', 'Duplicate'],
+            [400, 720, 1300, 3000],
+          ],
+          [
+            ['A6', 'Triplicate'],
+            [520, 950, 1750, 4000],
+          ],
+          [
+            ['A4', 'Duplicate'],
+            [950, 1700, 3100, 7100],
+          ],
+          [
+            ['A4', 'Triplicate'],
+            [1250, 2250, 4100, 9400],
+          ],
+        ),
       },
     },
     {
@@ -47,8 +74,13 @@ export const billBooks: Shelf = {
         basePrice: 19000,
         minQty: 5,
         turnaroundDays: 4,
-        optionGroups: [copies, copyPaper],
+        optionGroups: [copies, sets, copyPaper, design(20_000)],
         qtyTiers: bookTiers,
+        rateCard: rateCard(
+          [['Copies'], [5, 10, 20, 50]],
+          [['Duplicate'], [950, 1700, 3100, 7100]],
+          [['Triplicate'], [1250, 2250, 4100, 9400]],
+        ),
       },
     },
     {
@@ -61,8 +93,36 @@ export const billBooks: Shelf = {
         basePrice: 8000,
         minQty: 5,
         turnaroundDays: 3,
-        optionGroups: [sizes(['A6', A6, 0], ['A5', A5, 3000]), copies, copyPaper],
+        optionGroups: [
+          sizes(['A6', A6, 0], ['A5', A5, 3000]),
+          copies,
+          sets,
+          copyPaper,
+          design(20_000),
+        ],
         qtyTiers: bookTiers,
+        rateCard: rateCard(
+          [
+            ['Size', 'Copies'],
+            [5, 10, 20, 50],
+          ],
+          [
+            ['A6', 'Duplicate'],
+            [400, 720, 1300, 3000],
+          ],
+          [
+            ['A6', 'Triplicate'],
+            [520, 950, 1750, 4000],
+          ],
+          [
+            ['A5', 'Duplicate'],
+            [550, 1000, 1800, 4100],
+          ],
+          [
+            ['A5', 'Triplicate'],
+            [720, 1300, 2400, 5400],
+          ],
+        ),
       },
     },
   ],

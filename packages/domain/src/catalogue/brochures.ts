@@ -1,5 +1,5 @@
 import type { Shelf } from './product.ts'
-import { group, mm, papers, tiers } from './standard-choices.ts'
+import { design, group, mm, papers, tiers } from './standard-choices.ts'
 
 const brochureTiers = tiers([100, 0.8], [500, 0.45], [1000, 0.35])
 const brochureChoices = [
@@ -25,7 +25,7 @@ export const brochures: Shelf = {
         basePrice: 2000,
         minQty: 50,
         turnaroundDays: 3,
-        optionGroups: [...brochureChoices],
+        optionGroups: [...brochureChoices, design(80_000)],
         qtyTiers: brochureTiers,
       },
     },
@@ -39,7 +39,7 @@ export const brochures: Shelf = {
         basePrice: 1900,
         minQty: 50,
         turnaroundDays: 3,
-        optionGroups: [...brochureChoices],
+        optionGroups: [...brochureChoices, design(80_000)],
         qtyTiers: brochureTiers,
       },
     },
@@ -53,7 +53,7 @@ export const brochures: Shelf = {
         basePrice: 1800,
         minQty: 50,
         turnaroundDays: 3,
-        optionGroups: [...brochureChoices],
+        optionGroups: [...brochureChoices, design(80_000)],
         qtyTiers: brochureTiers,
       },
     },

@@ -8,6 +8,7 @@ import type { Category, Product } from './product.ts'
 import { stickers } from './stickers.ts'
 import { visitingCards } from './visiting-cards.ts'
 
+export { usualBannerSizes } from './banners.ts'
 export type * from './product.ts'
 
 const shelves = [visitingCards, billBooks, flyers, banners, posters, stickers, brochures, diaries]

@@ -1,5 +1,5 @@
 import type { Shelf } from './product.ts'
-import { A1, A2, A3, A4, group, mm, papers, sizes, tiers } from './standard-choices.ts'
+import { A1, A2, A3, A4, design, group, mm, papers, sizes, tiers } from './standard-choices.ts'
 
 const posterTiers = tiers([25, 0.85], [100, 0.65], [500, 0.5])
 const lamination = group('Lamination', ['None', 0], ['Gloss', 1000], ['Matte', 1200])
@@ -26,6 +26,7 @@ export const posters: Shelf = {
           sizes(['A3', A3, 0], ['12 × 18 in', mm(304.8, 457.2), 300]),
           papers([170, 0], [130, 0], [300, 1200]),
           lamination,
+          design(40_000),
         ],
         qtyTiers: posterTiers,
       },
@@ -40,7 +41,11 @@ export const posters: Shelf = {
         basePrice: 16000,
         minQty: 1,
         turnaroundDays: 2,
-        optionGroups: [sizes(['A2', A2, 0], ['A1', A1, 14_000]), papers([170, 0], [220, 4000])],
+        optionGroups: [
+          sizes(['A2', A2, 0], ['A1', A1, 14_000]),
+          papers([170, 0], [220, 4000]),
+          design(40_000),
+        ],
         qtyTiers: tiers([5, 0.9], [25, 0.75], [100, 0.6]),
       },
     },
@@ -54,7 +59,7 @@ export const posters: Shelf = {
         basePrice: 2500,
         minQty: 2,
         turnaroundDays: 1,
-        optionGroups: [papers([300, 0], [350, 500]), lamination],
+        optionGroups: [papers([300, 0], [350, 500]), lamination, design(20_000)],
         qtyTiers: posterTiers,
       },
     },

@@ -1,5 +1,4 @@
-import type { Paise } from '../money.ts'
-import type { ChoiceFacts, Piece, QtyTier } from '../price.ts'
+import type { DraftChoice, DraftGroup, DraftPriceList, Piece } from '../price.ts'
 
 export type Category = {
   id: string
@@ -10,17 +9,14 @@ export type Category = {
   keywords: string[]
 }
 
-export type StandardChoice = ChoiceFacts & { label: string; priceDelta: Paise }
-export type StandardGroup = { name: string; choices: StandardChoice[] }
+export type StandardChoice = DraftChoice
+export type StandardGroup = DraftGroup
 
-/** The standard choices at a usual price: what a shop adjusts instead of typing from nothing. */
-export type StarterListing = {
-  basePrice: Paise
-  minQty: number
-  turnaroundDays: number
-  optionGroups: StandardGroup[]
-  qtyTiers: QtyTier[]
-}
+/**
+ * The standard choices at a usual price: what a shop adjusts instead of typing from nothing. One
+ * with a rate card has a base price and tiers too, for a shop that would rather price by the piece.
+ */
+export type StarterListing = DraftPriceList & { turnaroundDays: number }
 
 export type Product = {
   id: string

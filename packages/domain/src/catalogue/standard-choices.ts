@@ -1,5 +1,5 @@
 import type { Paise } from '../money.ts'
-import type { QtyTier, SizeMm } from '../price.ts'
+import type { QtyTier, Rate, SizeMm } from '../price.ts'
 import type { StandardChoice, StandardGroup } from './product.ts'
 
 export function mm(widthMm: number, heightMm: number): SizeMm {
@@ -63,4 +63,23 @@ export function group(name: string, ...rows: [label: string, delta: Paise][]): S
 
 export function tiers(...rows: [qty: number, multiplier: number][]): QtyTier[] {
   return rows.map(([qty, multiplier]) => ({ qty, multiplier }))
+}
+
+export function design(charge: Paise): StandardGroup {
+  const choices = [
+    { label: 'My own design', priceDelta: 0, perJob: true },
+    { label: 'Design it for me', priceDelta: charge, perJob: true },
+  ]
+  return { name: 'Design', choices }
+}
+
+/** As a shop writes one: each row has a label for each group, then a total in rupees for each quantity. */
+export function rateCard(
+  [groupNames, quantities]: [string[], number[]],
+  ...rows: [labels: string[], rupees: number[]][]
+): Rate[] {
+  return rows.flatMap(([labels, rupees]) => {
+    const choices = Object.fromEntries(groupNames.map((name, at) => [name, labels[at] ?? '']))
+    return quantities.map((qty, at) => ({ choices, qty, total: (rupees[at] ?? 0) * 100 }))
+  })
 }

@@ -1,5 +1,5 @@
 import type { Shelf } from './product.ts'
-import { materials, mm, sizes, tiers } from './standard-choices.ts'
+import { design, materials, mm, sizes, tiers } from './standard-choices.ts'
 
 const stickerTiers = tiers([250, 0.8], [500, 0.65], [1000, 0.5])
 const stock = materials(['Paper', 180, 0], ['Vinyl', 240, 100], ['Clear', 220, 150])
@@ -30,6 +30,7 @@ export const stickers: Shelf = {
             ['75 mm round', mm(75, 75), 200],
           ),
           stock,
+          design(20_000),
         ],
         qtyTiers: stickerTiers,
       },
@@ -47,6 +48,7 @@ export const stickers: Shelf = {
         optionGroups: [
           sizes(['75 × 50 mm', mm(75, 50), 0], ['100 × 75 mm', mm(100, 75), 240]),
           stock,
+          design(30_000),
         ],
         qtyTiers: stickerTiers,
       },
@@ -68,6 +70,7 @@ export const stickers: Shelf = {
             ['100 × 100 mm', mm(100, 100), 280],
           ),
           stock,
+          design(20_000),
         ],
         qtyTiers: stickerTiers,
       },

@@ -1,5 +1,15 @@
 import type { Shelf } from './product.ts'
-import { group, materials, mm, papers, sides, sizes, tiers } from './standard-choices.ts'
+import {
+  design,
+  group,
+  materials,
+  mm,
+  papers,
+  rateCard,
+  sides,
+  sizes,
+  tiers,
+} from './standard-choices.ts'
 
 const cardSizes = sizes(
   ['89 × 51 mm', mm(89, 51), 0],
@@ -31,8 +41,14 @@ export const visitingCards: Shelf = {
           papers([300, 0], [250, 0], [350, 25]),
           sides(60),
           group('Finish', ['Gloss', 0], ['Matte', 20], ['Velvet', 90]),
+          design(20_000),
         ],
         qtyTiers: cardTiers,
+        rateCard: rateCard(
+          [['Sides'], [100, 200, 500, 1000]],
+          [['One side'], [180, 260, 500, 900]],
+          [['Both sides'], [240, 380, 800, 1500]],
+        ),
       },
     },
     {
@@ -50,8 +66,14 @@ export const visitingCards: Shelf = {
           papers([400, 0], [450, 60]),
           group('Finish', ['Velvet', 0], ['Velvet with spot UV', 180]),
           group('Corners', ['Square', 0], ['Round', 30]),
+          design(30_000),
         ],
         qtyTiers: cardTiers,
+        rateCard: rateCard(
+          [['Finish'], [100, 200, 500, 1000]],
+          [['Velvet'], [450, 680, 1250, 2250]],
+          [['Velvet with spot UV'], [650, 950, 1750, 3150]],
+        ),
       },
     },
     {
@@ -68,8 +90,14 @@ export const visitingCards: Shelf = {
           cardSizes,
           materials(['Linen', 280, 0], ['Ivory', 300, 20], ['Kraft', 300, 20]),
           sides(90),
+          design(20_000),
         ],
         qtyTiers: cardTiers,
+        rateCard: rateCard(
+          [['Sides'], [100, 200, 500, 1000]],
+          [['One side'], [320, 480, 900, 1600]],
+          [['Both sides'], [410, 620, 1150, 2050]],
+        ),
       },
     },
   ],

@@ -19,7 +19,7 @@ export const typedDelta = z
   .pipe(typedRupees)
   .pipe(choiceInput.shape.priceDelta)
 
-export const typedBasePrice = typedRupees.pipe(listingInput.shape.basePrice)
+export const typedBasePrice = typedRupees.pipe(listingInput.shape.basePrice.unwrap())
 export const typedQty = typedCount.pipe(qtyTier.shape.qty)
 export const typedTier = z.object({
   qty: typedQty,

@@ -1,9 +1,9 @@
-import type { ListingInput, ProductDetail } from '@printmarket/contract'
+import { type ListingInput, listingInput, type ProductDetail } from '@printmarket/contract'
 import type { StandardChoice, StandardGroup } from '@printmarket/domain'
 import type { TypedGroup } from './listing-form'
 
 export function starterListing({ id, starter }: ProductDetail): ListingInput {
-  return { ...starter, productId: id, active: true }
+  return listingInput.parse({ ...starter, productId: id })
 }
 
 function sameName(a: string, b: string): boolean {

@@ -5,7 +5,7 @@ import {
   listingInput,
   refusal,
 } from '@printmarket/contract'
-import { limits, type OptionGroup } from '@printmarket/domain'
+import { limits, notableQuantities, type OptionGroup } from '@printmarket/domain'
 import type { InsertObject } from 'kysely'
 import type { Context } from '../../../context.ts'
 import { type Caller, ownShopId } from '../../../platform/caller.ts'
@@ -13,6 +13,7 @@ import { json, type Row, type Tables, type Trx } from '../../../platform/databas
 import { newId } from '../../../platform/ids.ts'
 import { notFound, parseOrRefuse } from '../../../platform/validation.ts'
 import { changeShop } from '../shop.ts'
+import { carryRateCard } from './carry-rate-card.ts'
 import { toListing } from './read-listings.ts'
 import { withStableIds } from './stable-ids.ts'
 
@@ -23,10 +24,15 @@ function toColumns(
 ): Omit<InsertObject<Tables, 'listings'>, 'id' | 'shopId' | 'deleted'> {
   if (!ctx.catalogue.products.has(input.productId))
     throw invalidField('productId', 'unknown_product')
+  const [minQty = input.minQty] = notableQuantities(input)
   return {
     ...input,
+    minQty,
+    minSize: input.minSize && json(input.minSize),
+    maxSize: input.maxSize && json(input.maxSize),
     optionGroups: json(withStableIds(input.optionGroups, groupsBefore)),
     qtyTiers: json(input.qtyTiers.toSorted((a, b) => a.qty - b.qty)),
+    rateCard: json(input.rateCard),
   }
 }
 
@@ -74,8 +80,9 @@ export function updateListing(
   change: Partial<ListingInput>,
 ): Promise<Listing> {
   return changeOwnListing(ctx, caller, id, async (trx, listing) => {
+    const rateCard = carryRateCard(listing, change)
     // A new base price and the old deltas must still make a sound list together.
-    const input = parseOrRefuse(listingInput, { ...listing, ...change })
+    const input = parseOrRefuse(listingInput, { ...listing, ...change, rateCard })
     const row = await trx
       .updateTable('listings')
       .set(toColumns(ctx, input, listing.optionGroups))

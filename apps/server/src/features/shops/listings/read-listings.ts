@@ -9,21 +9,27 @@ import { findShop } from '../shop.ts'
 
 /** What a query selects of a listing in order to price a job on it. */
 export const priceListColumns = [
+  'listings.pricedBy',
   'listings.basePrice',
   'listings.minQty',
+  'listings.minCharge',
+  'listings.minSize',
+  'listings.maxSize',
   'listings.optionGroups',
   'listings.qtyTiers',
+  'listings.rateCard',
 ] as const
 
 export function toListing(
   catalogue: Catalogue,
   { shopId, deleted: _deleted, ...row }: Row<'listings'>,
 ): Listing {
-  const least = fromPrice(row)
+  const product = findProduct(catalogue, row.productId)
+  const least = fromPrice(row, product.piece)
   return {
     ...row,
     sellerId: shopId,
-    productName: findProduct(catalogue, row.productId).name,
+    productName: product.name,
     fromPrice: least.total,
     fromQty: least.qty,
   }

@@ -24,7 +24,10 @@ export async function refreshOffers(trx: Trx, catalogue: Catalogue, shopId: stri
     .orderBy('id')
     .execute()
   const cheapestFirst = listings
-    .map((listing) => ({ listing, least: fromPrice(listing) }))
+    .map((listing) => ({
+      listing,
+      least: fromPrice(listing, findProduct(catalogue, listing.productId).piece),
+    }))
     .sort((a, b) => a.least.total - b.least.total)
   const byScope = new Map<Scope, Cheapest>([
     ['all', { listingId: null, fromPrice: null, fromQty: null, turnaroundDays: null }],

@@ -2,7 +2,7 @@ import type { PriceList } from '@printmarket/domain'
 import type { Generated } from 'kysely'
 
 export type ListingTables = {
-  listings: Pick<PriceList, 'basePrice' | 'minQty' | 'optionGroups' | 'qtyTiers'> & {
+  listings: Required<PriceList> & {
     id: string
     shopId: string
     productId: string
