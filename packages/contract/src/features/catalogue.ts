@@ -1,22 +1,35 @@
-import { lengthUnits, limits, priceLimits, pricingUnits, sizeInMm } from '@printmarket/domain'
+import {
+  lengthUnits,
+  limits,
+  parseScaled,
+  priceLimits,
+  pricingUnits,
+  sizeInMm,
+} from '@printmarket/domain'
 import { z } from 'zod'
-import { id, paise } from '../fields.ts'
+import { id, paise, typed } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
 
 const lengthMm = z.number().min(1).max(priceLimits.sideMm)
 
-const typedLength = z
+const side = z
   .number()
   .refine((length) => length > 0 && Math.round(length * 1000) / 1000 === length, {
     ...because('length'),
     abort: true,
   })
 
+/** For forms: one side of a size, as people type it. */
+export const typedLength = typed((text) => {
+  const thousandths = parseScaled(text, 3)
+  return thousandths ? thousandths / 1000 : null
+}, 'length')
+
 /** A size in the unit that a person gave it. */
 export const typedSize = z
-  .object({ width: typedLength, height: typedLength, unit: z.enum(lengthUnits) })
+  .object({ width: side, height: side, unit: z.enum(lengthUnits) })
   .refine((size) => lengthMm.safeParse(sizeInMm(size).widthMm).success, {
     ...because('length_range'),
     path: ['width'],

@@ -17,7 +17,7 @@ import { shop } from './shops.ts'
 /** A choice or group keeps its id through an edit if it is sent back, or if its name is unchanged. */
 export const choiceInput = choiceFacts.extend({
   id: id.optional(),
-  label: nameText(60),
+  label: nameText(priceLimits.labelLength),
   priceDelta: amountBetween(-limits.piecePrice, limits.piecePrice),
   /** The delta is charged once, after the multiplier. */
   perJob: z.boolean().optional(),

@@ -25,4 +25,25 @@ export const priceProblems = {
   size_costs_nothing: 'This is too small to print. Check the size and its unit.',
   min_qty: 'This shop prints at least {{limit, count}}.',
   line_too_dear: 'One item can cost up to {{limit, rupees}}. Order fewer.',
+  grid_no_prices:
+    'We found no prices. Copy the cells of your table, with its quantities, and paste them here.',
+  grid_too_large: 'A rate card holds up to 1,000 prices and 12 options. Copy one product’s table.',
+  grid_no_quantities:
+    'The row of cell {{name}} has no quantities above it. Copy the table with its top row.',
+  grid_either_way:
+    'There are numbers both across and down from cell {{name}}, so either could be the quantities. Add a word to the choices, as in “300 gsm”.',
+  grid_quantity:
+    'Cell {{name}} should be a quantity from 1 to 1,00,000, such as 500, but it has “{{text}}”.',
+  grid_total:
+    'Cell {{name}} should be a total in rupees, such as 1,500 or 180.50, but it has “{{text}}”. Leave it empty if you do not offer it.',
+  grid_free:
+    'Cell {{name}} has “{{text}}”, which would give the job away. Leave it empty if you do not offer it.',
+  grid_split_number:
+    '“{{text}}” at cell {{name}} could be one number or two. Remove its comma, or put it in double quotes.',
+  grid_per_piece:
+    'Cell {{name}} says “{{text}}”, but a rate card takes the total for each quantity. Copy only the totals.',
+  grid_label: 'Cell {{name}} should name the choice that its prices are for, in up to 60 letters.',
+  grid_repeated: 'Cell {{name}} is a second price for the same choices and quantity. Keep one.',
+  grid_too_many:
+    'A rate card has up to 30 quantities, and 30 choices of an option. Cell {{name}} is one too many.',
 }

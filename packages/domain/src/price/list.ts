@@ -2,7 +2,13 @@ import { BASIS_POINTS, type Paise } from '../money.ts'
 import type { ChoiceFacts } from './piece.ts'
 import type { SizeLimits, TypedSize } from './size.ts'
 
-export const priceLimits = { rates: 1000, sideMm: 100_000, sets: 1000, copies: 6 } as const
+export const priceLimits = {
+  rates: 1000,
+  labelLength: 60,
+  sideMm: 100_000,
+  sets: 1000,
+  copies: 6,
+} as const
 
 export const pricingUnits = ['piece', 'sqft'] as const
 export type PricingUnit = (typeof pricingUnits)[number]

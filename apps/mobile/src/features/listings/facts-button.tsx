@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import type { ChoiceFacts } from '@printmarket/domain'
+import { type ChoiceFacts, formatSize, sizeAsTyped } from '@printmarket/domain'
 import RulerIcon from 'lucide-react-native/icons/ruler'
 import { type ReactNode, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
@@ -10,7 +10,8 @@ import { FormField } from '@/ui/form-field'
 import { Inline } from '@/ui/layout'
 import { Sheet } from '@/ui/sheet'
 import { Text } from '@/ui/text'
-import { type FactKind, factsAsTyped, factsForm, lengthUnits } from './choice-facts'
+import { countedFacts, type FactKind, factsAsTyped, factsForm } from './choice-facts'
+import { SizeFields } from './size-fields'
 
 type Props = {
   name: string
@@ -31,20 +32,11 @@ function FactsSheet({
     resolver: zodResolver(factsForm),
     defaultValues: factsAsTyped(facts),
   })
-  const [unit, sides] = useWatch({ control, name: ['unit', 'sides'] })
+  const sides = useWatch({ control, name: 'sides' })
   const done = handleSubmit((read) => {
     onClose()
     onChange(read)
   })
-  const field = (which: 'width' | 'height' | 'gsm' | 'sheets'): ReactNode => (
-    <FormField
-      grow
-      control={control}
-      name={which}
-      label={t(`listings.facts.fields.${which}`)}
-      inputMode="decimal"
-    />
-  )
   return (
     <Sheet
       open
@@ -54,24 +46,19 @@ function FactsSheet({
     >
       <Text color="muted">{t('listings.facts.why')}</Text>
       {kinds.includes('size') && (
-        <>
-          <Inline align="flex-start" gap="md">
-            {field('width')}
-            {field('height')}
-          </Inline>
-          <ChoiceChips
-            label={t('listings.facts.fields.unit')}
-            choices={lengthUnits.map((value) => ({
-              value,
-              label: t(`listings.facts.units.${value}`),
-            }))}
-            value={unit}
-            onChange={(value) => setValue('unit', value)}
-          />
-        </>
+        <SizeFields control={control} name="size" label={t('listings.facts.fields.size')} />
       )}
-      {kinds.includes('gsm') && <Inline>{field('gsm')}</Inline>}
-      {kinds.includes('sheets') && <Inline>{field('sheets')}</Inline>}
+      {countedFacts
+        .filter((fact) => kinds.includes(fact))
+        .map((fact) => (
+          <FormField
+            key={fact}
+            control={control}
+            name={fact}
+            label={t(`listings.facts.fields.${fact}`)}
+            inputMode="numeric"
+          />
+        ))}
       {kinds.includes('sides') && (
         <ChoiceChips
           label={t('listings.facts.fields.sides')}
@@ -87,15 +74,17 @@ function FactsSheet({
   )
 }
 
-/** Shows and changes what a shop's own choice says about the piece: its size, weight or sides. */
+/** Shows and changes what a shop's own choice says about the piece: its size, weight, sides or copies. */
 export function FactsButton(props: Props): ReactNode {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
-  const { size, gsm, sheets, sides } = props.facts
+  const { size, gsm, sheets, sets, copies, sides } = props.facts
   const facts = [
-    size && t('listings.facts.size', size),
+    size && formatSize(sizeAsTyped(size)),
     gsm && t('listings.facts.gsm', { gsm }),
     sheets && t('listings.facts.sheets', { count: sheets }),
+    sets && t('listings.facts.sets', { count: sets }),
+    copies && t('listings.facts.copies', { count: copies }),
     sides && t('listings.facts.sides', { count: sides }),
   ].filter(Boolean)
   const [kind = 'size'] = props.kinds

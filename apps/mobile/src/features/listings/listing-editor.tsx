@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type Listing, type ProductDetail, routes } from '@printmarket/contract'
 import TrashIcon from 'lucide-react-native/icons/trash'
-import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { type ReactNode, useState } from 'react'
+import { useForm, useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useAction } from '@/data/use-action'
@@ -17,13 +17,15 @@ import { toast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
 import { useFollowSaved } from '@/ui/use-follow-saved'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
-import { BasicFields } from './basic-fields'
-import { listingAsTyped, listingForm } from './listing-form'
+import { BasicFields, TurnaroundField } from './basic-fields'
+import { listingForm } from './listing-form'
 import { OptionFields } from './option-fields'
 import { FromPriceBar, PriceTable } from './price-table'
+import { RateCardFields } from './rate-card-fields'
 import { showingListings as refreshes } from './showing-listings'
 import { starterListing } from './standard-choices'
 import { TierFields } from './tier-fields'
+import { listingAsTyped } from './typed-listing'
 
 export const LISTINGS = '/seller/listings'
 
@@ -39,15 +41,11 @@ export function ListingEditor({
   const wide = useIsWide()
   const confirm = useConfirm()
   const { name } = product
-  const {
-    control,
-    reset,
-    handleSubmit,
-    formState: { isDirty, errors },
-  } = useForm({
-    resolver: zodResolver(listingForm),
-    defaultValues: listingAsTyped(listing ?? starterListing(product)),
-  })
+  const [defaultValues] = useState(() => listingAsTyped(listing ?? starterListing(product)))
+  const form = useForm({ resolver: zodResolver(listingForm), defaultValues })
+  const { control, reset, handleSubmit } = form
+  const { isDirty, errors } = useFormState({ control })
+  const kind = useWatch({ control, name: 'kind' })
   useFollowSaved(listing, isDirty, (newer) => newer && reset(listingAsTyped(newer)))
   const leave = useUnsavedGuard(isDirty)
   const leaveSaying = (word: string) => (): void => {
@@ -85,9 +83,11 @@ export function ListingEditor({
   const fields = (
     <>
       <BasicFields control={control} productId={product.id} isNew={!listing} />
-      <OptionFields control={control} standard={product.starter.optionGroups} />
-      <TierFields control={control} />
-      {!wide && <PriceTable control={control} />}
+      {kind === 'card' && <RateCardFields form={form} />}
+      <OptionFields form={form} standard={product.starter.optionGroups} />
+      {kind !== 'card' && <TierFields control={control} />}
+      {!wide && <PriceTable control={control} usual={product.piece} />}
+      <TurnaroundField control={control} />
       {listing && (
         <Button
           kind="danger"
@@ -110,7 +110,7 @@ export function ListingEditor({
       bar={
         <>
           <ErrorNotice error={mistakes ?? create.error ?? update.error ?? remove.error} />
-          <FromPriceBar control={control}>
+          <FromPriceBar control={control} usual={product.piece}>
             <Column style={wide ? styles.wideAction : styles.action}>
               <Button
                 label={t(listing ? 'ui.save' : 'listings.editor.add')}
@@ -129,7 +129,7 @@ export function ListingEditor({
             {fields}
           </ScrollView>
           <ScrollView tabIndex={0} style={styles.aside} contentContainerStyle={styles.pane}>
-            <PriceTable control={control} />
+            <PriceTable control={control} usual={product.piece} />
           </ScrollView>
         </Inline>
       ) : (

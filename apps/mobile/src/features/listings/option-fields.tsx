@@ -6,22 +6,33 @@ import { useTranslation } from 'react-i18next'
 import { Section } from '@/ui/card'
 import { Chip } from '@/ui/chip'
 import { Inline } from '@/ui/layout'
-import { groupAsTyped, type ListingControl } from './listing-form'
 import { OptionGroupCard } from './option-group-card'
+import { totalsAfterMoving } from './rate-rows'
 import { missingGroups } from './standard-choices'
+import { groupAsTyped, type ListingForm } from './typed-listing'
 
-type Props = { control: ListingControl; standard: StandardGroup[] }
+type Props = { form: ListingForm; standard: StandardGroup[] }
 
-export function OptionFields({ control, standard }: Props): ReactNode {
+export function OptionFields({ form, standard }: Props): ReactNode {
+  const { control, getValues, setValue } = form
   const { t } = useTranslation()
   const { fields, append, remove } = useFieldArray({ control, name: 'optionGroups' })
   const groups = useWatch({ control, name: 'optionGroups' })
+  const kind = useWatch({ control, name: 'kind' })
+
+  function removeGroup(index: number): void {
+    const group = getValues(`optionGroups.${index}`)
+    if (group.onCard) setValue('totals', totalsAfterMoving(getValues(), group))
+    remove(index)
+  }
+
   return (
-    <Section title={t('listings.options.title')} hint={t('listings.options.hint')}>
+    <Section title={t('listings.options.title')} hint={t(`listings.options.hint.${kind}`)}>
       {fields.map((field, index) => (
         <OptionGroupCard
           key={field.id}
-          control={control}
+          form={form}
+          kind={kind}
           index={index}
           group={groups[index] ?? field}
           standard={standard}
@@ -41,7 +52,9 @@ export function OptionFields({ control, standard }: Props): ReactNode {
           <Chip
             icon={PlusIcon}
             label={t('listings.options.newGroup')}
-            onPress={() => append({ name: '', choices: [{ label: '', priceDelta: '' }] })}
+            onPress={() =>
+              append(groupAsTyped({ name: '', choices: [{ label: '', priceDelta: 0 }] }))
+            }
           />
         </Inline>
       )}

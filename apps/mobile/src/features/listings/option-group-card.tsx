@@ -1,46 +1,59 @@
-import { limits, type StandardGroup } from '@printmarket/domain'
+import { factsOf, limits, type StandardChoice, type StandardGroup } from '@printmarket/domain'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import TrashIcon from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { useFieldArray, useFormState } from 'react-hook-form'
+import { useFieldArray } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
 import { Card } from '@/ui/card'
 import { Chip } from '@/ui/chip'
+import { Toggle } from '@/ui/choice-list'
 import { FormField } from '@/ui/form-field'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
+import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
 import { factKindsOf } from './choice-facts'
-import { FactsButton } from './facts-button'
-import { choiceAsTyped, type ListingControl, type TypedGroup } from './listing-form'
-import { PriceHeadings, PriceRow } from './price-rows'
+import { ChoiceRow } from './choice-row'
+import { PriceHeadings } from './price-rows'
 import { isAmong, standardChoicesOf } from './standard-choices'
-
-/** The plain decimal keypads have no minus sign. */
-const signedKeypad = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'numeric',
-} as const)
+import { choiceAsTyped, type ListingForm, type PriceKind, type TypedGroup } from './typed-listing'
 
 type Props = {
-  control: ListingControl
+  form: ListingForm
+  kind: PriceKind
   index: number
   group: TypedGroup
   standard: StandardGroup[]
   onRemove: () => void
 }
 
-export function OptionGroupCard({ control, index, group, standard, onRemove }: Props): ReactNode {
+export function OptionGroupCard({
+  form,
+  kind,
+  index,
+  group,
+  standard,
+  onRemove,
+}: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { control, setValue } = form
   const path = `optionGroups.${index}` as const
-  const { fields, append, remove, update } = useFieldArray({ control, name: `${path}.choices` })
-  const { errors } = useFormState({ control, name: path })
+  const { fields, append, remove } = useFieldArray({ control, name: `${path}.choices` })
   const groupName = group.name.trim() || t('listings.options.unnamed', { number: index + 1 })
   const usual = standardChoicesOf(standard, group)
-  const factKinds = factKindsOf([...usual, ...group.choices])
+  const factKinds = factKindsOf([...usual, ...group.choices].map((one) => factsOf(groupName, one)))
+  const hasExtras = kind !== 'card' || !group.onCard
+  const perJob = group.choices.every((choice) => choice.perJob)
+
+  function setPerJob(checked: boolean): void {
+    for (const at of group.choices.keys())
+      setValue(`${path}.choices.${at}.perJob`, checked, { shouldDirty: true })
+  }
+  function add(choice: StandardChoice): void {
+    append(choiceAsTyped({ ...choice, perJob }), { shouldFocus: !choice.label })
+  }
 
   return (
     <Card>
@@ -62,53 +75,33 @@ export function OptionGroupCard({ control, index, group, standard, onRemove }: P
         />
       </Inline>
       <Column gap="sm">
-        <PriceHeadings
-          names={[t('listings.options.choiceColumn'), t('listings.options.extraColumn')]}
-        />
+        {hasExtras ? (
+          <PriceHeadings
+            names={[
+              t('listings.options.choiceColumn'),
+              t(`listings.options.extraColumn.${perJob ? 'job' : kind}`),
+            ]}
+          />
+        ) : (
+          <Text size="caption" color="muted" strong>
+            {t('listings.options.onCard')}
+          </Text>
+        )}
         {fields.map((field, at) => {
           const choice = group.choices[at] ?? field
-          const place = t('listings.options.choiceOf', { number: at + 1, group: groupName })
-          const name = choice.label.trim() || place
           return (
-            <Column key={field.id} gap="none">
-              <PriceRow
-                error={errors.optionGroups?.[index]?.choices?.[at]?.priceDelta?.message}
-                cells={[
-                  <FormField
-                    key="label"
-                    hideLabel
-                    control={control}
-                    name={`${path}.choices.${at}.label`}
-                    label={place}
-                  />,
-                  <FormField
-                    key="extra"
-                    hideError
-                    hideLabel
-                    control={control}
-                    name={`${path}.choices.${at}.priceDelta`}
-                    label={t('listings.options.extraFor', { name })}
-                    before="₹"
-                    placeholder="0"
-                    keyboardType={signedKeypad}
-                    selectTextOnFocus
-                  />,
-                ]}
-                remove={
-                  fields.length > 1
-                    ? { label: t('listings.options.remove', { name }), onPress: () => remove(at) }
-                    : undefined
-                }
-              />
-              {factKinds.length > 0 && !isAmong(usual, choice) && (
-                <FactsButton
-                  name={name}
-                  kinds={factKinds}
-                  facts={choice}
-                  onChange={(facts) => update(at, { ...choice, ...facts })}
-                />
-              )}
-            </Column>
+            <ChoiceRow
+              key={field.id}
+              form={form}
+              path={`${path}.choices.${at}`}
+              choice={choice}
+              groupName={groupName}
+              place={t('listings.options.choiceOf', { number: at + 1, group: groupName })}
+              hasExtra={hasExtras}
+              extraHint={choice.perJob && !perJob ? t('listings.options.once') : undefined}
+              factKinds={isAmong(usual, choice) ? [] : factKinds}
+              onRemove={fields.length > 1 ? () => remove(at) : undefined}
+            />
           )
         })}
       </Column>
@@ -121,13 +114,25 @@ export function OptionGroupCard({ control, index, group, standard, onRemove }: P
                 key={choice.label}
                 icon={PlusIcon}
                 label={choice.label}
-                onPress={() => append(choiceAsTyped(choice), { shouldFocus: false })}
+                onPress={() => add(choice)}
               />
             ))}
           <Chip
             icon={PlusIcon}
             label={t('listings.options.newChoice')}
-            onPress={() => append({ label: '', priceDelta: '' })}
+            onPress={() => add({ label: '', priceDelta: 0 })}
+          />
+        </Inline>
+      )}
+      {hasExtras && (
+        <Inline between style={styles.foot}>
+          <Text size="label" color="muted" aria-hidden>
+            {t('listings.options.perJob')}
+          </Text>
+          <Toggle
+            label={t('listings.options.perJobOf', { name: groupName })}
+            checked={perJob}
+            onChange={setPerJob}
           />
         </Inline>
       )}
@@ -146,5 +151,14 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
     backgroundColor: colors.sunken,
+  },
+  foot: {
+    margin: -space.lg,
+    marginTop: space.xs,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
   },
 }))

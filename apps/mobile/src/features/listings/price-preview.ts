@@ -1,60 +1,28 @@
-import {
-  BASIS_POINTS,
-  chargesForEveryPiece,
-  type DraftPriceList,
-  lineTotal,
-  multiplierBasisPoints,
-  notableQuantities,
-  type Paise,
-  type Quote,
-} from '@printmarket/domain'
-import { typedBasePrice, typedDelta, type TypedListing, typedQty, typedTier } from './listing-form'
+import { BASIS_POINTS, freeRun, multiplierBasisPoints, type PriceList } from '@printmarket/domain'
+import { readListing, typedTier } from './listing-form'
+import type { TypedListing } from './typed-listing'
 
-type PreviewChoice = { label: string; priceDelta: Paise }
-export type PreviewList = Omit<DraftPriceList, 'optionGroups'> & {
-  optionGroups: { name: string; choices: PreviewChoice[] }[]
+function firstOfEachName<Item>(items: Item[], nameOf: (item: Item) => string): Item[] {
+  const names = items.map((item) => nameOf(item).trim())
+  return items.filter((_, at) => names[at] && names.indexOf(names[at]) === at)
 }
 
 /**
- * The price list as far as it has been typed. Unfinished rows are left out, so that the table
- * stays up while one is being added. Null when there is no price to show.
+ * The price list as far as it has been typed, with names for ids. Unfinished rows are left out, so
+ * that the table stays up while one is being added. Null when there is no price to show.
  */
-export function readPriceList(typed: TypedListing): PreviewList | null {
-  const basePrice = typedBasePrice.safeParse(typed.basePrice).data
-  const minQty = typedQty.safeParse(typed.minQty).data
-  if (basePrice === undefined || minQty === undefined) return null
-
-  const optionGroups = typed.optionGroups
-    .map(({ name, choices }) => ({
-      name,
-      choices: choices.flatMap(({ label, priceDelta: text }) => {
-        const priceDelta = typedDelta.safeParse(text).data
-        return priceDelta === undefined || !label.trim() ? [] : [{ label, priceDelta }]
-      }),
-    }))
+export function readPriceList(typed: TypedListing): PriceList | null {
+  const named = firstOfEachName(typed.optionGroups, (group) => group.name)
+    .map((group) => ({ ...group, choices: firstOfEachName(group.choices, (one) => one.label) }))
     .filter((group) => group.choices.length > 0)
-  const qtyTiers = typed.qtyTiers.flatMap((tier) => typedTier.safeParse(tier).data ?? [])
-  const list = { basePrice, minQty, optionGroups, qtyTiers }
-  return chargesForEveryPiece(list) ? list : null
-}
-
-/** Choice label by group name. A group that is not named stands at its first choice. */
-export type Picks = Record<string, string>
-
-export function pickedIn(
-  group: PreviewList['optionGroups'][number],
-  picks: Picks,
-): PreviewChoice | undefined {
-  return group.choices.find(({ label }) => label === picks[group.name]) ?? group.choices[0]
-}
-
-/** `each` is rounded for show. Only the total is charged. */
-export function priceRows(list: PreviewList, picks: Picks): (Quote & { each: Paise })[] {
-  const choices = list.optionGroups.flatMap((group) => pickedIn(group, picks) ?? [])
-  return [...new Set(notableQuantities(list))].map((qty) => {
-    const total = lineTotal(list, choices, qty)
-    return { qty, total, each: Math.round(total / qty) }
-  })
+  const { listing } = readListing({ ...typed, optionGroups: named })
+  if ((typed.kind === 'card' && listing.rateCard.length === 0) || freeRun(listing)) return null
+  const optionGroups = listing.optionGroups.map(({ name, choices }) => ({
+    id: name,
+    name,
+    choices: choices.map((choice) => ({ ...choice, id: choice.label })),
+  }))
+  return { ...listing, optionGroups }
 }
 
 /** A multiplier as a shop says it: 0.8 is 20 off, and 1.1 is 10 more. Null where it changes nothing. */

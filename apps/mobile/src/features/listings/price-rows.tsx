@@ -9,7 +9,7 @@ import { useIsWide } from '@/ui/theme'
 import { MIN_TARGET, space } from '@/ui/tokens'
 
 type Props = {
-  /** What is priced, and its price. */
+  /** What is priced, and its price unless that is on the rate card. */
   cells: [ReactNode, ReactNode]
   /** The price's. It runs under the whole line, since its own field is narrow. */
   error?: string
@@ -24,7 +24,7 @@ export function PriceRow({ cells: [subject, price], error, remove }: Props): Rea
       <Inline align="flex-start" gap="none" style={styles.row}>
         <Inline grow align="flex-start">
           <Column grow>{subject}</Column>
-          <View style={wide ? styles.widePrice : styles.price}>{price}</View>
+          {price ? <View style={wide ? styles.widePrice : styles.price}>{price}</View> : null}
         </Inline>
         <View style={styles.end}>
           {remove && <IconButton icon={XIcon} color="muted" {...remove} />}

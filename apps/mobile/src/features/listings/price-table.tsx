@@ -1,6 +1,20 @@
-import { formatCount, formatRupees, fromPrice } from '@printmarket/domain'
+import { sayProblem } from '@printmarket/contract'
+import {
+  firstJob,
+  formatCount,
+  formatRupees,
+  fromPrice,
+  nearestOffered,
+  offeredChoices,
+  offeredQuantities,
+  type Options,
+  type Piece,
+  priceJob,
+  type PriceList,
+  sizeAsTyped,
+} from '@printmarket/domain'
 import { type ReactNode, useState } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card, Section } from '@/ui/card'
@@ -11,12 +25,14 @@ import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { space } from '@/ui/tokens'
 import { PriceBar } from '../cart/price-bar'
-import type { ListingControl } from './listing-form'
-import { pickedIn, type Picks, type PreviewList, priceRows, readPriceList } from './price-preview'
+import { readPriceList } from './price-preview'
+import { SizeFields } from './size-fields'
+import { sizeOrBlank } from './size-text'
+import { type ListingControl, sizeText } from './typed-listing'
 
-type Props = { control: ListingControl }
+type Props = { control: ListingControl; usual: Piece }
 
-function usePriceList(control: ListingControl): PreviewList | null {
+function usePriceList(control: ListingControl): PriceList | null {
   return useWatch({ control, compute: readPriceList })
 }
 
@@ -42,10 +58,12 @@ function TableRow({ cells, head }: { cells: string[]; head?: boolean }): ReactNo
 }
 
 /** What customers will pay, kept up to date as the list is typed. */
-export function PriceTable({ control }: Props): ReactNode {
+export function PriceTable({ control, usual }: Props): ReactNode {
   const { t } = useTranslation()
   const list = usePriceList(control)
-  const [picks, setPicks] = useState<Picks>({})
+  const [picks, setPicks] = useState<Options>({})
+  const trial = useForm({ defaultValues: { size: sizeText(sizeAsTyped(usual.size)) } })
+  const tried = sizeOrBlank.safeParse(useWatch({ control: trial.control, name: 'size' })).data
   const title = t('listings.preview.title')
   if (!list)
     return (
@@ -53,35 +71,58 @@ export function PriceTable({ control }: Props): ReactNode {
         <Notice text={t('listings.preview.none')} />
       </Section>
     )
+
+  const byArea = list.pricedBy === 'sqft'
+  const first = firstJob(list, usual)
+  const picked = nearestOffered(list, usual, { ...first, options: { ...first.options, ...picks } })
+  const job = { ...picked, size: byArea ? tried : null }
+  const priced = priceJob(list, usual, job)
+  const refused = 'problem' in priced && sayProblem(priced.problem.name, priced.problem.facts)
+  const problem = byArea && !tried ? sayProblem('size_missing') : refused
+  const pick = (groupId: string, choiceId: string): void => {
+    const options = { ...job.options, [groupId]: choiceId }
+    setPicks(nearestOffered(list, usual, { ...job, options }, groupId).options)
+  }
+
   return (
     <Section title={title} hint={t('listings.preview.hint')}>
-      <Card flush>
-        <View role="table" aria-label={title}>
-          <TableRow
-            head
-            cells={(['qty', 'each', 'total'] as const).map((name) => t(`listings.preview.${name}`))}
-          />
-          {priceRows(list, picks).map(({ qty, each, total }) => (
+      {byArea && (
+        <SizeFields control={trial.control} name="size" label={t('listings.preview.size')} />
+      )}
+      {problem ? (
+        <Notice text={problem} />
+      ) : (
+        <Card flush>
+          <View role="table" aria-label={title}>
             <TableRow
-              key={qty}
-              cells={[formatCount(qty), formatRupees(each), formatRupees(total)]}
+              head
+              cells={(['qty', 'each', 'total'] as const).map((name) =>
+                t(`listings.preview.${name}`),
+              )}
             />
-          ))}
-        </View>
-      </Card>
-      {list.optionGroups.map((group, index) => (
-        <Column key={index} gap="xs">
+            {offeredQuantities(list, usual, job).map(({ qty, total }) => (
+              <TableRow
+                key={qty}
+                cells={[
+                  formatCount(qty),
+                  formatRupees(Math.round(total / qty)),
+                  formatRupees(total),
+                ]}
+              />
+            ))}
+          </View>
+        </Card>
+      )}
+      {list.optionGroups.map((group) => (
+        <Column key={group.id} gap="xs">
           <Text size="caption" color="muted" strong aria-hidden>
             {group.name}
           </Text>
           <ChoiceChips
             label={group.name}
-            choices={[...new Set(group.choices.map(({ label }) => label))].map((label) => ({
-              value: label,
-              label,
-            }))}
-            value={pickedIn(group, picks)?.label}
-            onChange={(label) => setPicks({ ...picks, [group.name]: label })}
+            choices={offeredChoices(list, group).map(({ id, label }) => ({ value: id, label }))}
+            value={job.options[group.id]}
+            onChange={(choiceId) => pick(group.id, choiceId)}
           />
         </Column>
       ))}
@@ -90,10 +131,14 @@ export function PriceTable({ control }: Props): ReactNode {
 }
 
 /** The price that customers will see first, beside the button that saves it. */
-export function FromPriceBar({ control, children }: Props & { children: ReactNode }): ReactNode {
+export function FromPriceBar({
+  control,
+  usual,
+  children,
+}: Props & { children: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const list = usePriceList(control)
-  const least = list && fromPrice(list)
+  const least = list && fromPrice(list, usual)
   return (
     <PriceBar
       label={t('listings.preview.lowest')}

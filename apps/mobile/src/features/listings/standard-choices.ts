@@ -1,6 +1,6 @@
 import { type ListingInput, listingInput, type ProductDetail } from '@printmarket/contract'
 import type { StandardChoice, StandardGroup } from '@printmarket/domain'
-import type { TypedGroup } from './listing-form'
+import type { TypedGroup } from './typed-listing'
 
 export function starterListing({ id, starter }: ProductDetail): ListingInput {
   return listingInput.parse({ ...starter, productId: id })

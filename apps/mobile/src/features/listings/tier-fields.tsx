@@ -7,9 +7,9 @@ import { Card, Section } from '@/ui/card'
 import { Chip } from '@/ui/chip'
 import { FormField } from '@/ui/form-field'
 import { Column, Inline } from '@/ui/layout'
-import type { ListingControl } from './listing-form'
 import { percentChange } from './price-preview'
 import { PriceHeadings, PriceRow } from './price-rows'
+import type { ListingControl } from './typed-listing'
 
 export function TierFields({ control }: { control: ListingControl }): ReactNode {
   const { t } = useTranslation()

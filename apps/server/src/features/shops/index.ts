@@ -1,5 +1,4 @@
 export { createListing } from './listings/edit-listings.ts'
-export { priceListColumns } from './listings/read-listings.ts'
 export { offersNear, rankingFor } from './offers/offers-near.ts'
 export { shopEndpoints } from './routes.ts'
 export { createShop, findShop, shopColumns, updateShop } from './shop.ts'

@@ -7,19 +7,6 @@ import { notFound } from '../../../platform/validation.ts'
 import { type Catalogue, findProduct, productCard } from '../../catalogue/index.ts'
 import { findShop } from '../shop.ts'
 
-/** What a query selects of a listing in order to price a job on it. */
-export const priceListColumns = [
-  'listings.pricedBy',
-  'listings.basePrice',
-  'listings.minQty',
-  'listings.minCharge',
-  'listings.minSize',
-  'listings.maxSize',
-  'listings.optionGroups',
-  'listings.qtyTiers',
-  'listings.rateCard',
-] as const
-
 export function toListing(
   catalogue: Catalogue,
   { shopId, deleted: _deleted, ...row }: Row<'listings'>,
