@@ -1,3 +1,8 @@
+import type { PrintFormat } from './print-area.ts'
+
+/** What a file is for. `side` marks a file that holds only the back of the piece. */
+export type PrintTarget = PrintFormat & { side?: 'back' }
+
 /** Well above real jobs: a 10 × 4 ft banner at 150 ppi has 130 megapixels. */
 export const uploadLimits = { megapixels: 250, pages: 2000 } as const
 

@@ -2,7 +2,8 @@
 // Usage: node packages/print/scripts/check-samples.ts FOLDER
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { preflight, printFile, type Target } from '../src/preflight/index.ts'
+import type { PrintTarget } from '@printmarket/domain'
+import { preflight, printFile } from '../src/preflight/index.ts'
 
 type Sample = {
   path: string
@@ -14,7 +15,7 @@ type Sample = {
   heightPx?: number
 }
 
-const flyer: Target = {
+const flyer: PrintTarget = {
   categoryId: 'flyers',
   productId: 'flyer',
   size: { widthMm: 148, heightMm: 210 },

@@ -76,6 +76,8 @@ const fileCheck = z.object({
   /** The sides that this file prints. */
   pages: z.int(),
   size,
+  /** Cut as a circle. */
+  round: z.boolean(),
   /** The preview shows this much bleed around the trim. The thumbnail shows none. */
   previewBleedMm: z.number(),
 })

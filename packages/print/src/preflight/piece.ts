@@ -1,9 +1,6 @@
 import { printAreaOf, type PrintFormat } from '@printmarket/domain'
 import { type Box, box, inset } from '../scene/geometry.ts'
 
-/** What a file is for. `side` marks a file that holds only the back of the piece. */
-export type Target = PrintFormat & { side?: 'back' }
-
 /** Closer than any guillotine cuts. */
 export const TOLERANCE_MM = 0.3
 

@@ -4,6 +4,7 @@ import {
   type FindingCode,
   findingCodes,
   severities,
+  type PrintTarget,
 } from '@printmarket/domain'
 import type { Pictures } from '../uploads/pictures.ts'
 import { readUpload } from '../uploads/read-upload.ts'
@@ -16,7 +17,7 @@ import { blankPage, pageCount } from './checks/pages.ts'
 import { lowResolution } from './checks/resolution.ts'
 import { drawSide } from './draw-side.ts'
 import { fit } from './fit.ts'
-import { bleedOf, type Target } from './piece.ts'
+import { bleedOf } from './piece.ts'
 
 const checks: Record<FindingCode, Check> = {
   low_resolution: lowResolution,
@@ -41,7 +42,7 @@ export type Report = Verdict & { format: UploadFormat; pages: number } & (
 
 async function examine(
   upload: Upload,
-  target: Target,
+  target: PrintTarget,
   asked: Partial<Adjustments>,
 ): Promise<Verdict & { sides: Side[] }> {
   const { adjustments, sides: fitted } = fit(upload, target, asked)
@@ -62,7 +63,7 @@ async function examine(
 }
 
 /** What a file is, and what would go wrong if it were printed as it is. */
-export function preflight(bytes: Uint8Array, target: Target): Promise<Report | UploadProblem> {
+export function preflight(bytes: Uint8Array, target: PrintTarget): Promise<Report | UploadProblem> {
   return readUpload(bytes, async (upload) => {
     const {
       sides: [front],
@@ -80,7 +81,7 @@ export function preflight(bytes: Uint8Array, target: Target): Promise<Report | U
 /** The same check of a file as adjusted, with pictures of each side in the colours that paper will give. */
 export function checkFile(
   bytes: Uint8Array,
-  target: Target,
+  target: PrintTarget,
   asked: Partial<Adjustments> = {},
 ): Promise<(Verdict & { sides: Pictures[] }) | UploadProblem> {
   return readUpload(bytes, async (upload) => {

@@ -1,10 +1,9 @@
-import { type Adjustments, printAreaOf } from '@printmarket/domain'
+import { type Adjustments, printAreaOf, type PrintTarget } from '@printmarket/domain'
 import { numbers } from '../scene/paths.ts'
 import { inTurn } from '../uploads/matrix.ts'
 import { readUpload } from '../uploads/read-upload.ts'
 import type { UploadProblem } from '../uploads/upload.ts'
 import { fit, type FittedSide } from './fit.ts'
-import type { Target } from './piece.ts'
 
 function contentOf({ number, page, tiles }: FittedSide): string {
   return tiles
@@ -18,7 +17,7 @@ function contentOf({ number, page, tiles }: FittedSide): string {
 /** A file as adjusted, in a PDF of the ordered size with its bleed. Nothing is resampled or rasterised. */
 export function printFile(
   bytes: Uint8Array,
-  target: Target,
+  target: PrintTarget,
   asked: Partial<Adjustments> = {},
 ): Promise<Uint8Array | UploadProblem> {
   return readUpload(bytes, async (upload) => {

@@ -1,5 +1,5 @@
-import { type Artwork, type ArtworkCard, routes } from '@printmarket/contract'
-import type { SizeMm } from '@printmarket/domain'
+import { type Artwork, routes } from '@printmarket/contract'
+import type { PrintTarget } from '@printmarket/domain'
 import { router } from 'expo-router'
 import ImagesIcon from 'lucide-react-native/icons/images'
 import PenToolIcon from 'lucide-react-native/icons/pen-tool'
@@ -10,43 +10,45 @@ import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
 import { pickDocument } from '@/platform/pick-file'
 import { Button } from '@/ui/button'
-import { Card } from '@/ui/card'
+import { Card, Divider } from '@/ui/card'
+import { Toggle } from '@/ui/choice-list'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
-import { Notice } from '@/ui/notice'
 import { Text } from '@/ui/text'
 import { FieldNote } from '@/ui/text-field'
 import { makeStyles } from '@/ui/theme'
 import { ArtworkThumb } from './artwork-thumb'
 import { useAwaitDesign } from './awaited-design'
+import type { ChosenArtwork } from './chosen-artwork'
 import { describeArtwork } from './describe'
+import { FileCheckPanel } from './file-check'
 import { LibrarySheet } from './library-sheet'
-import { suitsSize } from './shape'
 import { UploadPhotoButton, UploadStatus, useUpload } from './upload'
 
 type Props = {
   label: string
-  value: ArtworkCard | null
-  onChange: (artwork: ArtworkCard | null) => void
-  categoryId: string
-  size: SizeMm
+  value: ChosenArtwork | null
+  onChange: (value: ChosenArtwork | null) => void
+  /** Null for a job with no size, whose file can't be checked. */
+  format: PrintTarget | null
+  /** A shop's proof is never a sample, needs no tick, and is not designed here. */
+  forProof?: boolean
   error?: string
 }
 
 function Chosen({
-  artwork,
-  size,
-  onRemove,
-}: {
-  artwork: ArtworkCard
-  size: SizeMm
-  onRemove: () => void
-}): ReactNode {
+  value,
+  onChange,
+  format,
+  forProof,
+}: Props & { value: ChosenArtwork }): ReactNode {
   const { t } = useTranslation()
+  const { artwork, use } = value
+  const isChecked = format !== null && !use.sample
   return (
     <Card>
       <Inline gap="md">
-        <ArtworkThumb artwork={artwork} size={88} />
+        {!isChecked && <ArtworkThumb artwork={artwork} size={88} />}
         <Column gap="none" grow>
           <Text strong numberOfLines={2}>
             {artwork.title}
@@ -55,25 +57,56 @@ function Chosen({
             {describeArtwork(artwork)}
           </Text>
         </Column>
-        <IconButton icon={XIcon} label={t('artworks.field.remove', artwork)} onPress={onRemove} />
+        <IconButton
+          icon={XIcon}
+          label={t('artworks.field.remove', artwork)}
+          onPress={() => onChange(null)}
+        />
       </Inline>
-      {artwork.source === 'ai' && <FieldNote hint={t('artworks.field.laidOutAgain')} />}
-      {artwork.source === 'upload' && !suitsSize(artwork.aspect, size) && (
-        <Notice tone="amber" text={t('artworks.field.otherShape')} />
+      {isChecked && (
+        <FileCheckPanel
+          key={artwork.id}
+          value={value}
+          onChange={onChange}
+          format={format}
+          asksForTick={!forProof}
+        />
+      )}
+      {!forProof && artwork.source === 'upload' && (
+        <>
+          <Divider />
+          <Inline gap="md">
+            <Column gap="none" grow>
+              <Text size="label" strong aria-hidden>
+                {t('artworks.field.sample')}
+              </Text>
+              <Text size="caption" color="muted">
+                {t('artworks.field.sampleDetail')}
+              </Text>
+            </Column>
+            <Toggle
+              label={t('artworks.field.sample')}
+              checked={use.sample ?? false}
+              onChange={(sample) => onChange({ ...value, use: { ...use, sample } })}
+            />
+          </Inline>
+        </>
       )}
     </Card>
   )
 }
 
-function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'>): ReactNode {
+function Sources({ format, forProof, onChange }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
-  const upload = useUpload(onChange)
+  const categoryId = format?.categoryId
+  const choose = (artwork: Artwork): void => onChange({ artwork, use: {} })
+  const upload = useUpload(choose)
   const awaitDesign = useAwaitDesign()
   const products = useApi(routes.listProducts).data?.items
   const [browsing, setBrowsing] = useState(false)
   const suits = ({ productId }: Artwork): boolean =>
-    !productId || products?.find(({ id }) => id === productId)?.categoryId === categoryId
+    !productId || !format || products?.find(({ id }) => id === productId)?.categoryId === categoryId
   return (
     <Card style={styles.empty}>
       <UploadStatus upload={upload} />
@@ -98,16 +131,18 @@ function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'
               label={t('artworks.field.library')}
               onPress={() => setBrowsing(true)}
             />
-            <Button
-              kind="quiet"
-              small
-              icon={PenToolIcon}
-              label={t('artworks.field.design')}
-              onPress={() => {
-                awaitDesign({ suits, take: onChange })
-                router.push({ pathname: '/design', params: { categoryId } })
-              }}
-            />
+            {!forProof && (
+              <Button
+                kind="quiet"
+                small
+                icon={PenToolIcon}
+                label={t('artworks.field.design')}
+                onPress={() => {
+                  awaitDesign({ suits, take: choose })
+                  router.push({ pathname: '/design', params: { categoryId } })
+                }}
+              />
+            )}
           </Inline>
         </Column>
       )}
@@ -115,7 +150,7 @@ function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'
         <LibrarySheet
           suits={suits}
           emptyText={t('artworks.picker.emptyText')}
-          onChoose={onChange}
+          onChoose={choose}
           onClose={() => setBrowsing(false)}
         />
       )}
@@ -124,24 +159,14 @@ function Sources({ categoryId, onChange }: Pick<Props, 'categoryId' | 'onChange'
 }
 
 /** The artwork for an item: a new upload, something from the library, or a design yet to be made. */
-export function ArtworkField({
-  label,
-  value,
-  onChange,
-  categoryId,
-  size,
-  error,
-}: Props): ReactNode {
+export function ArtworkField(props: Props): ReactNode {
+  const { label, value, error } = props
   return (
     <Column gap="xs" role="group" aria-label={label}>
       <Text size="label" strong aria-hidden>
         {label}
       </Text>
-      {value ? (
-        <Chosen artwork={value} size={size} onRemove={() => onChange(null)} />
-      ) : (
-        <Sources categoryId={categoryId} onChange={onChange} />
-      )}
+      {value ? <Chosen {...props} value={value} /> : <Sources {...props} />}
       <FieldNote error={error} />
     </Column>
   )

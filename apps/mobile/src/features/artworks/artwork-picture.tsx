@@ -1,4 +1,4 @@
-import { type ArtworkCard, routes } from '@printmarket/contract'
+import { type ArtworkCard, type FileCheck, routes } from '@printmarket/contract'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { ApiImage } from '@/data/api-image'
@@ -11,16 +11,27 @@ export type Side = 'front' | 'back'
 /** The widest that a 400 px thumbnail still looks sharp on a phone. */
 const THUMBNAIL_POINTS = 200
 
+/** With a `check`, an artwork is pictured as it will be printed, and with a `proofId` under that proof's watermark. */
+type Printed = { check?: FileCheck | null; proofId?: string }
+export type ShownArtwork = ArtworkCard & Printed
+
 type Props = {
-  artwork: Pick<ArtworkCard, 'id' | 'aspect'>
+  artwork: Pick<ArtworkCard, 'id' | 'aspect'> & Printed
   side?: Side
   /** Empty where the words beside it say what it is. */
   label?: string
+  /** Drawn over the whole preview, bleed and all. */
+  overlay?: (size: Box) => ReactNode
 }
 
-/** Only a design has a picture of its back. */
-export function sidesOf({ source, pages }: ArtworkCard): Side[] {
-  return source === 'ai' && pages > 1 ? ['front', 'back'] : ['front']
+/** An upload has a picture of its back only once it is checked. */
+export function sidesOf({ source, pages, check }: ShownArtwork): Side[] {
+  const count = check?.pages ?? (source === 'ai' ? pages : 1)
+  return count > 1 ? ['front', 'back'] : ['front']
+}
+
+export function aspectOf({ aspect, check }: Props['artwork']): number {
+  return check ? check.size.widthMm / check.size.heightMm : aspect
 }
 
 /** The trimmed sheet, as large as its true shape allows inside a box. */
@@ -29,21 +40,35 @@ export function ArtworkPicture({
   box,
   side = 'front',
   label = '',
+  overlay,
 }: Props & { box: Box }): ReactNode {
-  const { width, height } = fitInside(artwork.aspect, box)
+  const { id, check, proofId } = artwork
+  const fitted = fitInside(aspectOf(artwork), box)
   // At a fraction of a point, a line of the paper shows beside the picture.
-  const size = { width: Math.ceil(width), height: Math.ceil(height) }
-  const isSmall = Math.max(width, height) <= THUMBNAIL_POINTS
+  const [width, height] = [Math.ceil(fitted.width), Math.ceil(fitted.height)]
+  const isSmall = !overlay && Math.max(width, height) <= THUMBNAIL_POINTS
+  const route = proofId
+    ? routes.getProofPreview
+    : isSmall
+      ? routes.getArtworkThumbnail
+      : routes.getArtworkPreview
+  const bleed =
+    check && route === routes.getArtworkPreview
+      ? (width * check.previewBleedMm) / check.size.widthMm
+      : 0
   return (
-    <View style={[useStyles().sheet, size]}>
+    <View
+      style={[useStyles().sheet, { width, height, borderRadius: check?.round ? width / 2 : 0 }]}
+    >
       <ApiImage
-        route={isSmall ? routes.getArtworkThumbnail : routes.getArtworkPreview}
-        id={artwork.id}
+        route={route}
+        id={proofId ?? check?.id ?? id}
         query={{ side }}
         label={label}
         contentFit="fill"
-        style={size}
+        style={{ width: width + 2 * bleed, height: height + 2 * bleed, margin: -bleed }}
       />
+      {overlay?.({ width, height })}
     </View>
   )
 }
@@ -68,6 +93,7 @@ export function ArtworkStage({ shape, ...picture }: Props & { shape: number }): 
 const useStyles = makeStyles((colors) => ({
   // Paper is white in the dark theme too, and shows through a transparent PNG.
   sheet: {
+    overflow: 'hidden',
     backgroundColor: lightColors.card,
     outlineColor: colors.hairline,
     outlineWidth: 1,

@@ -1,14 +1,19 @@
-import type { ArtworkCard } from '@printmarket/contract'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
-import { ArtworkPicture } from './artwork-picture'
+import { ArtworkPicture, type ShownArtwork } from './artwork-picture'
 import { ArtworkViewer } from './artwork-viewer'
 
 /** An artwork at its true shape in a square. It is a button, which opens a larger preview. */
-export function ArtworkThumb({ artwork, size }: { artwork: ArtworkCard; size: number }): ReactNode {
+export function ArtworkThumb({
+  artwork,
+  size,
+}: {
+  artwork: ShownArtwork
+  size: number
+}): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const [open, setOpen] = useState(false)

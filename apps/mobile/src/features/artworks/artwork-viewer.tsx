@@ -1,4 +1,3 @@
-import type { ArtworkCard } from '@printmarket/contract'
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,11 +9,11 @@ import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { space } from '@/ui/tokens'
-import { type Side, sidesOf } from './artwork-picture'
+import { type ShownArtwork, type Side, sidesOf } from './artwork-picture'
 import { describeArtwork } from './describe'
 import { ZoomableArtwork } from './zoomable-artwork'
 
-type Props = { artwork: ArtworkCard; firstSide?: Side; onClose: () => void }
+type Props = { artwork: ShownArtwork; firstSide?: Side; onClose: () => void }
 
 /** Nothing, for an artwork with only one side to show. */
 export function SideChips({
@@ -22,7 +21,7 @@ export function SideChips({
   side,
   onChange,
 }: {
-  artwork: ArtworkCard
+  artwork: ShownArtwork
   side: Side
   onChange: (side: Side) => void
 }): ReactNode {
@@ -62,7 +61,7 @@ export function ArtworkViewer({ artwork, firstSide = 'front', onClose }: Props):
         </Inline>
         <ZoomableArtwork artwork={artwork} side={side}>
           <SideChips artwork={artwork} side={side} onChange={setSide} />
-          {artwork.source === 'upload' && artwork.pages > 1 && (
+          {artwork.source === 'upload' && !artwork.check && artwork.pages > 1 && (
             <Text size="label" color="muted">
               {t('artworks.firstPage', { count: artwork.pages })}
             </Text>

@@ -12,7 +12,7 @@ export function DownloadButton({
   artwork: { id, fileName },
   label,
 }: {
-  artwork: ArtworkCard
+  artwork: Pick<ArtworkCard, 'id' | 'fileName'>
   label?: string
 }): ReactNode {
   const { t } = useTranslation()

@@ -29,9 +29,34 @@ export const artworks = {
     library: 'From library',
     design: 'Design one',
     remove: 'Remove {{title}}',
-    laidOutAgain: 'It is laid out again for the size that you order.',
-    otherShape:
-      'This file is not the shape of this item, so the shop would have to crop it or leave a border. Say which in the notes, or upload one that fits.',
+    sample: 'This is a sample to recreate',
+    sampleDetail:
+      'Such as a photo of an old card. The shop designs from it, and does not print it.',
+  },
+  check: {
+    checking: 'Checking how it will print',
+    offline: 'The file will be checked when you are back online.',
+    failed: 'The file could not be checked',
+    again: 'Check again',
+    trim: 'Cut here',
+    safe: 'Keep text inside',
+    ready: {
+      upload: 'Ready to print. Check that all text is inside the dashed line.',
+      ai: 'Ready to print. The design is laid out for this size.',
+    },
+    tick: 'Print it anyway',
+    tickDetail: 'I have read the warning in red. The shop will see that I agreed.',
+    ticked: 'Agreed to print anyway',
+    notTicked: 'Not agreed by the customer',
+  },
+  remedies: { fill: 'Fill the piece', fit: 'Fit all of it', extend: 'Extend the bleed' },
+  adjust: {
+    scaling: 'Fit or fill',
+    fit: 'Fit',
+    fill: 'Fill',
+    rotate: 'Rotate',
+    extended: 'Bleed extended',
+    pageFor: { only: 'Page to print', front: 'Page for the front', back: 'Page for the back' },
   },
   picker: {
     title: 'Choose from your library',

@@ -1,4 +1,3 @@
-import type { ArtworkCard } from '@printmarket/contract'
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in'
 import ZoomOutIcon from 'lucide-react-native/icons/zoom-out'
 import { type ReactNode, useRef, useState } from 'react'
@@ -8,7 +7,7 @@ import { IconButton } from '@/ui/icon-button'
 import { Inline } from '@/ui/layout'
 import { makeStyles } from '@/ui/theme'
 import { space } from '@/ui/tokens'
-import { ArtworkPicture, type Side } from './artwork-picture'
+import { ArtworkPicture, aspectOf, type ShownArtwork, type Side } from './artwork-picture'
 import { type Box, fitInside } from './shape'
 import {
   type Finger,
@@ -35,7 +34,7 @@ export function ZoomableArtwork({
   side,
   children,
 }: {
-  artwork: ArtworkCard
+  artwork: ShownArtwork
   side: Side
   children: ReactNode
 }): ReactNode {
@@ -46,7 +45,8 @@ export function ZoomableArtwork({
   const fingers = useRef<Finger[]>([])
 
   function change(next: (zoom: Zoom) => Zoom): void {
-    if (frame) setZoom((zoom) => keptInFrame(next(zoom), fitInside(artwork.aspect, frame), frame))
+    if (frame)
+      setZoom((zoom) => keptInFrame(next(zoom), fitInside(aspectOf(artwork), frame), frame))
   }
 
   return (

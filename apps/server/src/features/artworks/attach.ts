@@ -5,7 +5,7 @@ import {
   type FileUse,
   type routes,
 } from '@printmarket/contract'
-import type { Piece, PrintFormat, Product } from '@printmarket/domain'
+import { type Piece, printAreaOf, type PrintFormat, type Product } from '@printmarket/domain'
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
@@ -66,6 +66,7 @@ export async function checkArtwork(
     findings: [],
     pages,
     size: format.size,
+    round: printAreaOf(format).round,
     previewBleedMm: 0,
   }
 }

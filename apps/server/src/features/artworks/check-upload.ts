@@ -1,6 +1,5 @@
 import { type FileCheck, invalidField } from '@printmarket/contract'
-import { type Adjustments, printAreaOf } from '@printmarket/domain'
-import type { Target } from '@printmarket/print/preflight'
+import { type Adjustments, printAreaOf, type PrintTarget } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import { inTransaction, json, type Row } from '../../platform/database/index.ts'
@@ -13,15 +12,16 @@ import { writeSidePictures } from './side-pictures.ts'
 type Fitting = NonNullable<Row<'artworks'>['fitting']>
 
 function checkOf(id: string, { target, adjustments, findings }: Fitting): FileCheck {
-  const [pages, previewBleedMm] = [adjustments.pages.length, printAreaOf(target).bleedMm]
-  return { id, adjustments, findings, pages, size: target.size, previewBleedMm }
+  const [{ size }, { round, bleedMm }] = [target, printAreaOf(target)]
+  const pages = adjustments.pages.length
+  return { id, adjustments, findings, pages, size, round, previewBleedMm: bleedMm }
 }
 
 /** Checks an upload once for each target and set of adjustments, and keeps that as an artwork of its own. */
 export async function checkUpload(
   ctx: Context,
   { id: parentId, userId, title, pages }: Row<'artworks'>,
-  target: Target,
+  target: PrintTarget,
   asked: Partial<Adjustments> = {},
 ): Promise<FileCheck> {
   if (asked.pages?.some((number) => number > pages))

@@ -1,13 +1,12 @@
-import type { Adjustments, Finding } from '@printmarket/domain'
+import type { Adjustments, Finding, PrintTarget } from '@printmarket/domain'
 import type { Marks, Upload, Word } from '../../uploads/upload.ts'
 import type { Drawing } from '../draw-side.ts'
 import type { FittedSide } from '../fit.ts'
-import type { Target } from '../piece.ts'
 
 export type Side = FittedSide & Marks & Drawing
 
 /** A file as it lies on the piece. */
-export type Job = { upload: Upload; target: Target; adjustments: Adjustments; sides: Side[] }
+export type Job = { upload: Upload; target: PrintTarget; adjustments: Adjustments; sides: Side[] }
 
 type Found = Omit<Finding, 'code'> | undefined
 

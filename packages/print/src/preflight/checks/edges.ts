@@ -1,8 +1,8 @@
-import { printAreaOf } from '@printmarket/domain'
+import { printAreaOf, type PrintTarget } from '@printmarket/domain'
 import { box, type Box, cornersOf, overlap } from '../../scene/geometry.ts'
 import type { Word } from '../../uploads/upload.ts'
 import { inkedShare } from '../draw-side.ts'
-import { margins, type Target, TOLERANCE_MM, trimOf } from '../piece.ts'
+import { margins, TOLERANCE_MM, trimOf } from '../piece.ts'
 import { type Check, quote, type Side } from './check.ts'
 
 /** Less bleed than the usual, but enough for a guillotine's drift. */
@@ -46,7 +46,7 @@ export const noBleed: Check = ({ sides, target }) => {
 function clearances(
   { box: word }: Word,
   { isBack }: Side,
-  target: Target,
+  target: PrintTarget,
 ): { mm: number; safeMm: number }[] {
   const [{ safeMm, bindingMm, round }, trim] = [printAreaOf(target), trimOf(target)]
   const radius = trim.w / 2

@@ -1,7 +1,6 @@
 import type { ArtworkCard, DesignPicture } from '@printmarket/contract'
-import type { Adjustments, Finding } from '@printmarket/domain'
+import type { Adjustments, Finding, PrintTarget } from '@printmarket/domain'
 import type { Design } from '@printmarket/print'
-import type { Target } from '@printmarket/print/preflight'
 import type { Generated } from 'kysely'
 
 export type ArtworkTables = {
@@ -15,7 +14,7 @@ export type ArtworkTables = {
     backThumbnailId: string | null
     backPreviewId: string | null
     fitting: {
-      target: Target
+      target: PrintTarget
       asked: Partial<Adjustments>
       adjustments: Adjustments
       findings: Finding[]
