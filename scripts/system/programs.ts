@@ -24,6 +24,7 @@ const sources = {
   qpdf: { debian: 'qpdf' },
   pdfinfo: { debian: 'poppler-utils' },
   pdftoppm: { debian: 'poppler-utils' },
+  pdftotext: { debian: 'poppler-utils' },
   gs: { debian: 'ghostscript' },
   zbarimg: { debian: 'zbar-tools' },
   weed: { conda: 'seaweedfs', setting: 'WEED_PATH' },

@@ -15,6 +15,7 @@ const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
       'qpdf',
       'pdfinfo',
       'pdftoppm',
+      'pdftotext',
       'gs',
       'zbarimg',
     ],

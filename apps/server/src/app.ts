@@ -54,7 +54,7 @@ export async function buildApp(
   })
   app.setErrorHandler(sendError)
   if (logLevel === 'debug') logRequests(app)
-  await setSecurityHeaders(app, tls !== undefined)
+  setSecurityHeaders(app, tls !== undefined)
   if (appOrigin)
     await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PATCH', 'DELETE'] })
   await setUpParsing(app)

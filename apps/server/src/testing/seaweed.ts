@@ -55,7 +55,8 @@ export async function startSeaweed(): Promise<Seaweed> {
   ]
   const weed = spawn(process.env.WEED_PATH ?? 'weed', ['server', ...flags.flat()], {
     cwd: folder,
-    env: { PATH: process.env.PATH, TMPDIR: folder },
+    // A young master that makes several volumes at once holds up writes for 15 seconds.
+    env: { PATH: process.env.PATH, TMPDIR: folder, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
     stdio: ['ignore', 'ignore', 'pipe'],
   })
   await once(weed, 'spawn')

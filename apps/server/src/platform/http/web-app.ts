@@ -1,15 +1,16 @@
 import { extname, join } from 'node:path'
-import helmet from '@fastify/helmet'
 import staticFiles from '@fastify/static'
 import { refusal } from '@printmarket/contract'
 import type { FastifyInstance } from 'fastify'
+import helmet from 'helmet'
 import { sendRefusal } from './errors.ts'
 
 const GOOGLE = 'https://accounts.google.com'
 
 /** The page runs only our scripts and Google's sign-in, whose pop-up must be able to answer it. */
-export async function setSecurityHeaders(app: FastifyInstance, overTls: boolean): Promise<void> {
-  await app.register(helmet, {
+export function setSecurityHeaders(app: FastifyInstance, overTls: boolean): void {
+  // Made once: Fastify's plugin for this works the whole policy out again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", GOOGLE],
@@ -27,6 +28,9 @@ export async function setSecurityHeaders(app: FastifyInstance, overTls: boolean)
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
   })
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  )
 }
 
 /** Serves the exported web app. Any address that is neither the API nor a file is one of its screens. */
