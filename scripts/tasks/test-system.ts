@@ -3,6 +3,7 @@ import { ensureWebApp } from '../setup/web-app.ts'
 import { startPostgres } from '../system/postgres.ts'
 import { pathOf, type Program, requirePrograms } from '../system/programs.ts'
 import { chooseSteps, reportFile, runSteps, vitestArgs } from './steps.ts'
+import { testPackage } from './test-package.ts'
 
 const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
   postgres: {
@@ -40,6 +41,7 @@ const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
       })
     },
   },
+  package: { needs: [], work: testPackage },
 }
 
 export async function testSystem(names: string[]): Promise<void> {
