@@ -10,6 +10,7 @@ import { checkPayments, expireCheckouts } from './features/settlement/index.ts'
 import { renewSubscriptions } from './features/subscriptions/index.ts'
 import { forgetOldKeys } from './platform/idempotency.ts'
 import type { Job } from './platform/jobs.ts'
+import { forgetUploadUsage } from './platform/upload-quota.ts'
 
 const EVERY_MINUTE = '* * * * *'
 const HOURLY = '0 * * * *'
@@ -31,5 +32,6 @@ export function jobsOf(ctx: Context): Job[] {
     { name: 'forget-expired-sessions', cron: HOURLY, run: () => forgetExpiredSessions(ctx) },
     { name: 'forget-unsaved-concepts', cron: HOURLY, run: () => forgetUnsavedConcepts(ctx) },
     { name: 'forget-old-keys', cron: HOURLY, run: () => forgetOldKeys(ctx) },
+    { name: 'forget-upload-usage', cron: HOURLY, run: () => forgetUploadUsage(ctx) },
   ]
 }

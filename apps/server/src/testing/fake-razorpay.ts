@@ -29,8 +29,8 @@ export type FakeRazorpay = AsyncDisposable & {
   /** Each call to the API, such as `POST /payment_links`. */
   calls: string[]
   down: boolean
-  /** Each runs once. `afterCreate` runs before the answer is sent, and may have it dropped. */
-  afterCreate?: (url: string) => Promise<'drop' | void>
+  /** Each runs once. `afterCreate` runs before the answer is sent, and drops it by giving `drop`. */
+  afterCreate?: (url: string) => Promise<unknown>
   beforeCancel?: () => void
   linkAt(url: string): Link
   /** Pays a link, or else makes or changes the attempt described. Gives the webhooks, unsent. */

@@ -1,5 +1,5 @@
-import type { Endpoint } from '../../platform/http/endpoint.ts'
-import type { PersonalData } from '../../platform/personal-data.ts'
-
-export const earningEndpoints: Endpoint[] = []
-export const earningData: PersonalData = { export: async () => ({}), erase: async () => {} }
+export { listOwed, settleOwed } from './owed.ts'
+export { listDue, recordPayout } from './pay-shops.ts'
+export { earningData } from './payout-details.ts'
+export type { Recorded, Sent } from './payouts.ts'
+export { earningEndpoints } from './routes.ts'

@@ -14,17 +14,21 @@ export async function walletBalance(db: Db, userId: string): Promise<Paise> {
   )
 }
 
-/** What the marketplace owes a shop, in all or for one order. */
-export async function unpaidEarnings(db: Db, shopId: string, orderId?: string): Promise<Paise> {
-  let entries = db
-    .selectFrom('ledgerEntries')
-    .select(sql<Paise>`coalesce(sum(amount), 0)::int8`.as('owed'))
-    .where('account', '=', `earnings:${shopId}`)
-  if (orderId)
-    entries = entries.where(
-      'transferId',
-      'in',
-      db.selectFrom('ledgerTransfers').select('id').where('orderId', '=', orderId),
-    )
-  return (await entries.executeTakeFirstOrThrow()).owed
+/** All that the marketplace owes a shop, payable or not. */
+export async function unpaidEarnings(db: Db, shopId: string): Promise<Paise> {
+  const { unpaid } = await db
+    .selectFrom('monthlyEarnings')
+    .select(sql<Paise>`coalesce(sum(earned - paid), 0)::int8`.as('unpaid'))
+    .where('shopId', '=', shopId)
+    .executeTakeFirstOrThrow()
+  return unpaid
+}
+
+export async function unpaidOnOrder(db: Db, orderId: string): Promise<Paise> {
+  const earnings = await db
+    .selectFrom('orderEarnings')
+    .select('unpaid')
+    .where('orderId', '=', orderId)
+    .executeTakeFirst()
+  return earnings?.unpaid ?? 0
 }

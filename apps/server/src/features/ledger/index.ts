@@ -1,4 +1,5 @@
-export { unpaidEarnings, walletBalance } from './balances.ts'
+export { unpaidEarnings, unpaidOnOrder, walletBalance } from './balances.ts'
+export { indiaClock, markPaidOut, monthOf } from './earnings.ts'
 export { ledgerEndpoints } from './routes.ts'
 export { transfer } from './transfer.ts'
 export { ledgerData, lockWallet } from './wallet.ts'

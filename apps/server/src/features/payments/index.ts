@@ -9,6 +9,7 @@ export {
   providerOf,
 } from './payments.ts'
 export {
+  awaitsMoney,
   CHECK_PAYMENTS,
   claimCheck,
   closePayment,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import type { Context } from '../../context.ts'
-import { inTransaction, type Trx } from '../../platform/database/index.ts'
+import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
 import { publish } from '../../platform/events.ts'
 import { DAY_MS, later, MINUTE_MS } from '../../platform/time.ts'
 import type { PaymentRow } from './payments.ts'
@@ -44,7 +44,7 @@ export async function stopCheckingIfOver(ctx: Context, payment: PaymentRow): Pro
   await ctx.db.updateTable('payments').set({ checkAt: null }).where('id', '=', payment.id).execute()
 }
 
-async function close(ctx: Context, trx: Trx, by: 'id' | 'userId', value: string): Promise<boolean> {
+async function close(ctx: Context, trx: Trx, by: 'id' | 'userId', value: string): Promise<void> {
   const now = ctx.now()
   const closed = await trx
     .updateTable('payments')
@@ -56,17 +56,27 @@ async function close(ctx: Context, trx: Trx, by: 'id' | 'userId', value: string)
     .where('status', '<>', 'succeeded')
     .returning('checkAt')
     .execute()
-  const watched = closed.some(({ checkAt }) => checkAt !== null)
-  if (watched) await publish(trx, { kind: 'wake', job: CHECK_PAYMENTS })
-  return watched
+  if (closed.some(({ checkAt }) => checkAt))
+    await publish(trx, { kind: 'wake', job: CHECK_PAYMENTS })
 }
 
 /** Ends the time to pay. A job then closes the gateway's page, outside this transaction. */
-export async function closePayment(ctx: Context, trx: Trx, id: string): Promise<void> {
-  await close(ctx, trx, 'id', id)
+export function closePayment(ctx: Context, trx: Trx, id: string): Promise<void> {
+  return close(ctx, trx, 'id', id)
 }
 
-/** Closes all of a person's payments, and says whether money may yet arrive for any. */
-export function closePaymentsOf(ctx: Context, trx: Trx, userId: string): Promise<boolean> {
+export function closePaymentsOf(ctx: Context, trx: Trx, userId: string): Promise<void> {
   return close(ctx, trx, 'userId', userId)
+}
+
+/** Whether money may yet arrive for any of a person's payments. */
+export async function awaitsMoney(db: Db, userId: string): Promise<boolean> {
+  const watched = await db
+    .selectFrom('payments')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('checkAt', 'is not', null)
+    .limit(1)
+    .executeTakeFirst()
+  return watched !== undefined
 }

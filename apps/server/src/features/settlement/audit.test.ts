@@ -1,13 +1,17 @@
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
+import { earn } from '../../testing/earning.ts'
 import { move, newCustomer, newSeller, placeOrder, topUp } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
+import { recordPayout } from '../earnings/index.ts'
 
-const { origin, ctx, brokenRules } = await startServer()
+const { origin, ctx, brokenRules } = await startServer({ PAYABLE_AFTER_DAYS: '0' })
 const [seller, customer] = [await newSeller(origin), await newCustomer(origin)]
 await topUp(customer, 200_000)
 await placeOrder(customer, seller, 'wallet')
 await move(customer, await placeOrder(customer, seller, 'wallet'), 'cancelled')
+await earn(customer, seller, 1)
+await recordPayout(ctx.db, seller.shop.id, { amount: 40, reference: 'UTR1', at: ctx.now() })
 
 const run = (statement: string) => sql.raw(statement).execute(ctx.db)
 const unguarded = (statement: string) =>
@@ -48,7 +52,19 @@ test.each([
   ],
   [
     'A prepaid order that was delivered earned its shop once, and no other did',
-    `update orders set status = case status when 'placed' then 'delivered' else 'placed' end where status <> 'cancelled'`,
+    `update orders set status = case status when 'placed' then 'delivered' else 'placed' end where status <> 'cancelled' and total > 100`,
+  ],
+  [
+    'Every shop’s unpaid orders add up to its earnings',
+    'update order_earnings set unpaid = unpaid ± 1',
+  ],
+  [
+    'Every month of a shop’s earnings is the sum of its entries',
+    'update monthly_earnings set earned = earned ± 1, paid = paid ± 1',
+  ],
+  [
+    'Every payout left the ledger once, and nothing else did',
+    'update payouts set amount = amount ± 1',
   ],
   [
     'Every subtotal is the sum of its items',

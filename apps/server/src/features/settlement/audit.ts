@@ -46,6 +46,23 @@ const rules: Record<string, RawBuilder<unknown>> = {
       select order_id, sum(amount) as earned from ${entries} where kind = 'earning' and amount > 0 group by order_id
     ) as ledger on order_id = id
     where coalesce(earned, 0) <> case when payment_method <> 'offline' and status = 'delivered' then total else 0 end`,
+  'Every shop’s unpaid orders add up to its earnings': sql`
+    select account from (select 'earnings:' || shop_id as account, sum(unpaid) as unpaid from order_earnings group by shop_id) as kept
+    full join (select * from ${balances} as b where account like 'earnings:%') as ledger using (account)
+    where unpaid is distinct from balance`,
+  'Every month of a shop’s earnings is the sum of its entries': sql`
+    select account || ' ' || month from (select 'earnings:' || shop_id as account, * from monthly_earnings) as kept
+    full join (
+      select account, to_char(at at time zone interval '5:30', 'YYYY-MM') as month, sum(amount) as change,
+        coalesce(-sum(amount) filter (where kind = 'payout'), 0) as paid_out, min(id) as first, max(id) as last
+      from ${entries} where account like 'earnings:%' group by 1, 2
+    ) as ledger using (account, month)
+    where (earned - paid, paid, first_transfer_id, last_transfer_id) is distinct from (change, paid_out, first, last)`,
+  'Every payout left the ledger once, and nothing else did': sql`
+    select id from payouts full join (
+      select payout_id as id, sum(amount) as sent from ${entries} where account = 'bank' group by payout_id
+    ) as ledger using (id)
+    where amount is distinct from sent`,
   'Every subtotal is the sum of its items': sql`
     select number from orders
     where subtotal is distinct from (select sum((item ->> 'total')::int8) from jsonb_array_elements(items) as item)`,

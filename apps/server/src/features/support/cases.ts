@@ -35,8 +35,7 @@ export async function listInbox(
   let query = db
     .selectFrom('threads')
     .selectAll()
-    .where(sql<SqlBool>`type = 'support' and status = 'open'`)
-    .where('lastSeq', '>', 0)
+    .where(sql<SqlBool>`type = 'support' and status = 'open' and last_seq > 0`)
     .where('openerId', '<>', agent.id)
     .where(readableBy(agent))
   const after = readMoment(cursor)

@@ -10,14 +10,19 @@ import { type Attempt, once } from '../../platform/idempotency.ts'
 import { newId } from '../../platform/ids.ts'
 import { DAY_MS, later } from '../../platform/time.ts'
 import { lockAccount } from '../accounts/index.ts'
-import { transfer, unpaidEarnings } from '../ledger/index.ts'
+import { transfer, unpaidOnOrder } from '../ledger/index.ts'
 import { notify } from '../notifications/index.ts'
 import { lockOrder } from '../orders/index.ts'
 import { type Case, findCase } from './cases.ts'
 
-/** A shop can be made to pay its own customer, out of what that order earned and no more. */
+/** A shop can be made to pay its own customer, out of what it is still owed for that order and no more. */
 export async function chargeableToShop(db: Db, { thread, order }: Case): Promise<Paise> {
-  return order?.customerId === thread.openerId ? unpaidEarnings(db, order.shopId, order.id) : 0
+  return order?.customerId === thread.openerId ? unpaidOnOrder(db, order.id) : 0
+}
+
+async function ownerOfShop(trx: Trx, shopId: string): Promise<string> {
+  const shop = trx.selectFrom('shops').select('userId').where('id', '=', shopId)
+  return (await shop.executeTakeFirstOrThrow()).userId
 }
 
 async function creditedInLastDay(ctx: Context, trx: Trx, agent: Caller): Promise<Paise> {
@@ -41,8 +46,12 @@ export function creditWallet(
   if (amount > caps.each) throw invalidField('amount', 'amount_at_most', { limit: caps.each })
   return once(ctx, attempt, async (trx) => {
     const { thread, order } = await findCase(trx, agent, threadId)
-    for (const id of [agent.id, thread.openerId].sort()) {
-      if ((await lockAccount(trx, id)).googleSub === null) throw refusal('account_gone')
+    // A payout locks the shop's owner too, so the two never spend the same earnings.
+    const sellerId = chargeShop && order ? [await ownerOfShop(trx, order.shopId)] : []
+    const parties = [agent.id, thread.openerId]
+    for (const id of [...parties, ...sellerId].sort()) {
+      const { googleSub } = await lockAccount(trx, id)
+      if (googleSub === null && parties.includes(id)) throw refusal('account_gone')
     }
     const left = caps.daily - (await creditedInLastDay(ctx, trx, agent))
     if (amount > left) throw refusal('daily_credit_cap', { left: Math.max(0, left) })

@@ -23,6 +23,7 @@ function paymentsOf(db: Db, order: OrderRow): Promise<SupportCase['payments']> {
     .innerJoin('ledgerEntries as entry', 'entry.transferId', 'transfer.id')
     .leftJoin('payments', 'payments.id', 'transfer.paymentId')
     .select(['kind', 'entry.amount', 'providerRef', 'at'])
+    .$narrowType<Pick<SupportCase['payments'][number], 'kind'>>()
     .where('entry.amount', '>', 0)
     .where((eb) =>
       eb.or([

@@ -1,4 +1,4 @@
-import { type AccessTable, signedIn, ownerOnly } from './world.ts'
+import { type AccessTable, anyShop, ownerOnly, signedIn } from './world.ts'
 
 /** No token opens these, and the server under test has no gateway. */
 const gatewayOnly = [404, 404, 404, 404, 404, 404]
@@ -14,4 +14,11 @@ export const money: AccessTable = {
   openPaymentPage: [ownerOnly, (world) => world.payment()],
   returnFromPayment: [gatewayOnly, (world) => world.payment()],
   receivePaymentWebhook: [gatewayOnly, () => ({ body: {} })],
+  getEarnings: [anyShop],
+  listEarningEntries: [anyShop],
+  getEarningStatement: [anyShop, () => ({ query: { month: '2027-01' } })],
+  setPayoutDetails: [
+    anyShop,
+    () => ({ body: { method: 'upi', holderName: 'Asha', upiId: 'asha@oksbi' } }),
+  ],
 }

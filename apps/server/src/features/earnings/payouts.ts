@@ -1,0 +1,57 @@
+import { formatRupees, type Paise } from '@printmarket/domain'
+import type { Trx } from '../../platform/database/index.ts'
+import { newId } from '../../platform/ids.ts'
+import { indiaClock, markPaidOut, transfer } from '../ledger/index.ts'
+import { isPayable } from './balances.ts'
+
+/** Money that the operator has sent by hand. */
+export type Sent = { amount: Paise; reference: string; at: Date }
+
+/** `left` is what could still be paid now. */
+export type Recorded = { isRepeat: boolean; left: Paise }
+
+/** Gives the new payout's id, or null if this very payout is already recorded. */
+export async function claimReference(trx: Trx, userId: string, sent: Sent): Promise<string | null> {
+  const claimed = await trx
+    .insertInto('payouts')
+    .values({ id: newId(), userId, ...sent })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  if (claimed) return claimed.id
+  const first = await trx
+    .selectFrom('payouts')
+    .selectAll()
+    .where('reference', '=', sent.reference)
+    .executeTakeFirstOrThrow()
+  if (first.userId === userId && first.amount === sent.amount) return null
+  const payee = first.userId === userId ? 'the same payee' : 'another payee'
+  throw new Error(
+    `The reference ${sent.reference} was used on ${indiaClock(first.at)} IST, for ${formatRupees(first.amount)} to ${payee}. Nothing was recorded.`,
+  )
+}
+
+export function tooMuch(amount: Paise, payable: Paise): Error {
+  return new Error(
+    `${formatRupees(amount)} is more than the ${formatRupees(payable)} that is payable now. Nothing was recorded.`,
+  )
+}
+
+/** Takes up to `amount` from what is payable to a shop whose owner is locked. Gives how much it took. */
+export async function drawOnEarnings(
+  trx: Trx,
+  shopId: string,
+  { payoutId, amount, at }: { payoutId: string; amount: Paise; at: Date },
+): Promise<Paise> {
+  const taken = await markPaidOut(trx, shopId, amount, isPayable(at))
+  await transfer(trx, {
+    reference: `payout:${payoutId}`,
+    kind: 'payout',
+    from: `earnings:${shopId}`,
+    to: 'bank',
+    amount: taken,
+    payoutId,
+    at,
+  })
+  return taken
+}
