@@ -1,8 +1,41 @@
 import type { Command } from 'commander'
 import { storeCommand } from './options.ts'
 
+function withTransfer(command: Command): Command {
+  return command
+    .requiredOption('--amount <rupees>', 'what you sent, such as 1,250.50')
+    .requiredOption(
+      '--reference <id>',
+      'the bank’s UTR or the gateway’s refund id; each counts once',
+    )
+}
+
 export function declareMoneyCommands(program: Command): void {
   storeCommand(program, 'audit')
     .description('check the ledger and the orders; exit 0 only if every rule holds')
     .action(async (options) => (await import('../audit.ts')).auditStore(options))
+
+  const payouts = program
+    .command('payouts')
+    .description('see what shops are due, and record paying them')
+  storeCommand(payouts, 'due')
+    .description('list what each shop can be paid now, and where to send it')
+    .option('--json', 'print JSON, with amounts in paise')
+    .action(async (options) => (await import('../payouts.ts')).printDue(options))
+  withTransfer(storeCommand(payouts, 'record'))
+    .description('record money that you have sent to a shop')
+    .argument('<shop-id>', 'as listed by `payouts due`')
+    .action(async (id, options) => (await import('../payouts.ts')).recordShopPayout(id, options))
+
+  const owed = program
+    .command('owed')
+    .description('see what deleted accounts are owed, and record repaying them')
+  storeCommand(owed, 'list')
+    .description('list each deleted account that still has money, and how to return it')
+    .option('--json', 'print JSON, with amounts in paise')
+    .action(async (options) => (await import('../payouts.ts')).printOwed(options))
+  withTransfer(storeCommand(owed, 'settle'))
+    .description('record money that you have returned to the owner of a deleted account')
+    .argument('<account-id>', 'as listed by `owed list`')
+    .action(async (id, options) => (await import('../payouts.ts')).recordRepayment(id, options))
 }
