@@ -7,7 +7,7 @@ const walletEntry = z.object({
   id,
   /** Negative where money left the wallet. */
   amount: paise,
-  /** With no order, a `payment` is for a design plan and a `refund` is money that came too late. */
+  /** With no order, a `payment` is for a design plan and a `refund` is money that came late, twice or in the wrong amount. */
   kind: z.enum(['topup', 'payment', 'refund', 'credit']),
   order: z.object({ id, number: z.string() }).nullable(),
   /** Why support gave a credit. */

@@ -19,6 +19,7 @@ import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useAccountPath } from '../navigation/sides'
+import { SignedAmount } from './signed-amount'
 import { TopUpSheet, useTopUpsOff } from './top-up-sheet'
 
 const kindIcons = {
@@ -30,7 +31,6 @@ const kindIcons = {
 
 function Entry({ entry: { kind, amount, order, reason, at } }: { entry: WalletEntry }): ReactNode {
   const { t } = useTranslation()
-  const isIn = amount > 0
   return (
     <Card flush>
       <Row
@@ -41,11 +41,7 @@ function Entry({ entry: { kind, amount, order, reason, at } }: { entry: WalletEn
         })}
         detail={formatMoment(at)}
         onPress={order ? () => router.push(`/orders/${order.id}`) : undefined}
-        trailing={
-          <Text strong color={isIn ? 'green' : 'ink'}>
-            {t(isIn ? 'ledger.moneyIn' : 'ledger.moneyOut', { amount: Math.abs(amount) })}
-          </Text>
-        }
+        trailing={<SignedAmount amount={amount} />}
       >
         {reason ? <Text size="label">{reason}</Text> : null}
       </Row>

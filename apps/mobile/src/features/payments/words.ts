@@ -13,6 +13,17 @@ export const payments = {
   close: 'Close without paying',
   failed: 'The payment failed',
   failedHint: 'Nothing was charged. You can try again.',
+  gateway: {
+    secure: 'You will pay by UPI, card or net banking on a secure page, and then come back here.',
+    waiting: 'Waiting for your payment',
+    waitingHint:
+      'If you have paid, there is no need to pay again: this screen changes when your bank confirms it.',
+    failedHint:
+      'You can try again. If money has left your account, it will either reach us or go back to you.',
+    check: 'I have paid: check now',
+    notYet: 'Your bank has not confirmed a payment yet.',
+    later: 'Close',
+  },
   done: {
     order: 'Paid {{amount, rupees}}',
     topup: '{{amount, rupees}} added to your wallet',
@@ -27,6 +38,17 @@ export const payments = {
     closed: {
       title: 'This can no longer be paid',
       text: 'The order was cancelled, or its time to pay ran out. Nothing was charged.',
+      text_started:
+        'The order was cancelled, or its time to pay ran out. If a payment of yours still reaches us, it will go to your wallet.',
+    },
+    expired: {
+      title: 'The time to pay has run out',
+      text: 'Nothing was charged. You can start again.',
+      text_started: 'You can start again. If a payment of yours still reaches us, it will count.',
+    },
+    wrongAmount: {
+      title: 'Your money is in your wallet',
+      text: 'We received {{returned, rupees}} instead of {{amount, rupees}}, so it bought nothing, and all of it went to your wallet.',
     },
   },
   viewOrder_one: 'View order',
