@@ -58,7 +58,7 @@ function FormulaFields({
 
 export function BasicFields({ control, productId, isNew }: Props): ReactNode {
   const { t } = useTranslation()
-  const { value: active = true, onChange } = useController({ control, name: 'active' }).field
+  const { value: active, onChange } = useController({ control, name: 'active' }).field
   const { field: kind } = useController({ control, name: 'kind' })
   return (
     <>

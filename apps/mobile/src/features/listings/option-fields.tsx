@@ -36,7 +36,7 @@ export function OptionFields({ form, standard }: Props): ReactNode {
           index={index}
           group={groups[index] ?? field}
           standard={standard}
-          onRemove={() => remove(index)}
+          onRemove={() => removeGroup(index)}
         />
       ))}
       {fields.length < limits.optionGroups && (
