@@ -66,7 +66,7 @@ function step([name, words]: (typeof STEPS)[number]): Block {
 export function posterPage(poster: Poster): Scene {
   const contact = text(poster.contact.join(' · '), { pt: 11, ink: MUTED, align }, WIDTH_MM)
   const foot = column([contact.h > 0 && divider(WIDTH_MM), contact], 4, align)
-  const code = padded(qrBlock(poster.link, 100), 0, 0, cropMarks)
+  const code = padded(qrBlock(poster.link, 96), 0, 0, cropMarks)
   const invitation = column(
     [
       text('Scan to order', { pt: 40, voice: 'display', ink: BLACK }),
@@ -78,10 +78,10 @@ export function posterPage(poster: Poster): Scene {
   const body = column(
     [
       invitation,
-      column([code, text(poster.link, { pt: 9, ink: MUTED, align }, 94)], 1, align),
+      column([code, text(poster.link, { pt: 9, ink: MUTED, align }, 92)], 1, align),
       row(STEPS.map(step), 0),
     ],
-    11,
+    13,
     align,
   )
   const below = between(PAGE.x, SIGN.y + SIGN.h, PAGE.x + PAGE.w, PAGE.y + PAGE.h - 3)

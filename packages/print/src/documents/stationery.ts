@@ -6,8 +6,8 @@ import { type Box, box, inset, MM_PER_PT } from '../scene/geometry.ts'
 import { rule } from '../scene/paths.ts'
 import { type Item, type Scene, stroke } from '../scene/scene.ts'
 import { breakRunningText } from '../type/break-lines.ts'
-import { settable } from '../type/coverage.ts'
-import { houseVoices } from '../type/house-voices.ts'
+import { isUrdu, settable } from '../type/coverage.ts'
+import { houseVoices, urduHouseVoices } from '../type/house-voices.ts'
 
 const A4 = box(0, 0, 210, 297)
 
@@ -27,12 +27,19 @@ export function pageOf(items: Item[]): Scene {
 
 export type Type = { pt: number; voice?: keyof typeof houseVoices; ink?: Ink; align?: Align }
 
+/** An English sentence may open with an Urdu quotation, and an Urdu one with an English word. */
+function isMostlyUrdu(line: string): boolean {
+  const letters = line.match(/\p{L}/gu) ?? []
+  return letters.filter(isUrdu).length > letters.length / 2
+}
+
 /** Anybody's text, wrapped to a width and as wide as its longest line. Nothing in it can fail. */
 export function text(words: string, type: Type, width = Infinity): Block {
   const line = settable(words)
   if (!line) return column([], 0, 'left')
-  const [voice, size] = [houseVoices[type.voice ?? 'text'], type.pt * MM_PER_PT]
-  const readsLeftward = /^\P{L}*\p{sc=Arabic}/u.test(line)
+  const readsLeftward = isMostlyUrdu(line)
+  const voice = (readsLeftward ? urduHouseVoices : houseVoices)[type.voice ?? 'text']
+  const size = type.pt * MM_PER_PT
   const { ink = BLACK, align = readsLeftward ? 'right' : 'left' } = type
   const lines = breakRunningText(line, voice, width / size)
   return setLines(line, lines, { voice, size, ink, align, live: true })

@@ -198,7 +198,7 @@ export function ticketPage(ticket: Ticket, aspects: number[]): Scene {
   const foot = column([checklist(), cutLine, parcelLabel(ticket)], 5, 'left')
   const room = box(PAGE.x, PAGE.y, PAGE.w, PAGE.h - foot.h - 6)
   const job =
-    descending(11, 7, 0.9)
+    descending(13, 7, 0.9)
       .values()
       .map((pt) => jobOf(ticket, aspects, pt))
       .find((block) => fits(block, room)) ?? jobOf(ticket, aspects, 7)

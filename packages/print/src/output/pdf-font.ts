@@ -36,13 +36,13 @@ function subsetName(face: Face, file: Uint8Array): string {
   return `${String.fromCharCode(...tag)}+${face.name.join('-').replaceAll(' ', '')}`
 }
 
-export async function embedFont(
+export function embedFont(
   context: PDFContext,
   face: Face,
   used: PlacedGlyph[],
-): Promise<PDFRef> {
+): PDFRef {
   const glyphs = used.map(({ glyph }) => glyph)
-  const file = await subsetOf(
+  const file = subsetOf(
     face,
     glyphs.map(({ id }) => id),
   )

@@ -11,7 +11,7 @@ import { codeOf, embedFont, utf16Of } from './pdf-font.ts'
 export type Typecase = {
   set(line: ShapedLine, where: Pick<TextItem, 'box' | 'sizePt'>): string
   /** The fonts of all that has been set, by their names in a page's resources. */
-  embed(context: PDFContext): Promise<Record<string, PDFRef>>
+  embed(context: PDFContext): Record<string, PDFRef>
 }
 
 type Font = { name: string; used: Map<number, PlacedGlyph> }
@@ -46,10 +46,10 @@ export function createTypecase(): Typecase {
         ? text
         : `/Span <</ActualText <feff${utf16Of(line.text)}>>> BDC ${text} EMC`
     },
-    async embed(context) {
+    embed(context) {
       const embedded: Record<string, PDFRef> = {}
       for (const [face, { name, used }] of fonts)
-        embedded[name] = await embedFont(context, face, [...used.values()])
+        embedded[name] = embedFont(context, face, [...used.values()])
       return embedded
     },
   }

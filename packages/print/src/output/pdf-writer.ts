@@ -55,8 +55,8 @@ export async function createWriter(): Promise<Writer> {
       // pdf-lib's own `addPage` walks every page before it, which a book of thousands can't afford.
       tree.pushLeafNode(context.register(PDFPageLeaf.fromMapWithContext(page.asMap(), context)))
     },
-    async save(resources) {
-      const fonts = await typecase.embed(context)
+    save(resources) {
+      const fonts = typecase.embed(context)
       const hasText = Object.keys(fonts).length > 0
       context.assign(
         sharedResources,

@@ -1,1 +1,2 @@
-export type Imposed = { pdf: Uint8Array }
+export { imposePdf } from './impose.ts'
+export { joinSides } from './join-sides.ts'

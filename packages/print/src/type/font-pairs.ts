@@ -10,6 +10,8 @@ export type Voice = {
   capitals?: boolean
   trackingEm?: number
   leadingEm?: number
+  /** Which way a line of mixed scripts reads. Without it, its first letter decides. */
+  direction?: 'ltr' | 'rtl'
 }
 
 export type FontPair = { moods: Mood[]; display: Voice; text: Voice; strong: Voice }

@@ -1,17 +1,13 @@
-import { readFile } from 'node:fs/promises'
+import { readFileSync } from 'node:fs'
 import { type Face, fontFileOf } from './faces.ts'
 
 type Call =
   | 'malloc'
-  | 'hb_blob_create'
-  | 'hb_blob_get_data'
-  | 'hb_blob_get_length'
-  | 'hb_face_create'
-  | 'hb_face_reference_blob'
+  | 'free'
+  | `hb_blob_${'create' | 'destroy' | 'get_data' | 'get_length'}`
+  | `hb_face_${'create' | 'destroy' | 'reference_blob'}`
   | 'hb_set_add'
-  | 'hb_subset_input_create_or_fail'
-  | 'hb_subset_input_glyph_set'
-  | 'hb_subset_input_set_flags'
+  | `hb_subset_input_${'create_or_fail' | 'destroy' | 'glyph_set' | 'set_flags'}`
   | 'hb_subset_or_fail'
 type Subsetter = Record<Call, (...values: number[]) => number> & { memory: WebAssembly.Memory }
 
@@ -19,30 +15,30 @@ const MEMORY_MODE_WRITABLE = 2
 const RETAIN_GIDS = 0x2
 const NO_LAYOUT_CLOSURE = 0x200
 
-let compiling: Promise<WebAssembly.Module> | undefined
+let subsetter: Subsetter | undefined
 
-async function compile(): Promise<WebAssembly.Module> {
-  const url = import.meta.resolve('harfbuzzjs/dist/harfbuzz-subset.wasm')
-  return WebAssembly.compile(await readFile(new URL(url)))
+function load(): Subsetter {
+  const wasm = readFileSync(new URL(import.meta.resolve('harfbuzzjs/dist/harfbuzz-subset.wasm')))
+  return new WebAssembly.Instance(new WebAssembly.Module(wasm)).exports as Subsetter
 }
 
 /** A TrueType file with only these glyphs of a face, under the same ids. */
-export async function subsetOf(face: Face, glyphIds: Iterable<number>): Promise<Uint8Array> {
-  // An instance for each font leaves nothing to free.
-  const instance = await WebAssembly.instantiate(await (compiling ??= compile()))
-  const hb = instance.exports as Subsetter
+export function subsetOf(face: Face, glyphIds: Iterable<number>): Uint8Array {
+  const hb = (subsetter ??= load())
+  using cleanup = new DisposableStack()
   const file = fontFileOf(face.name)
-  const address = hb.malloc(file.length)
+  const address = cleanup.adopt(hb.malloc(file.length), hb.free)
   new Uint8Array(hb.memory.buffer).set(file, address)
-  const whole = hb.hb_blob_create(address, file.length, MEMORY_MODE_WRITABLE, 0, 0)
+  const bytes = cleanup.adopt(hb.hb_blob_create(address, file.length, MEMORY_MODE_WRITABLE, 0, 0), hb.hb_blob_destroy)
+  const whole = cleanup.adopt(hb.hb_face_create(bytes, 0), hb.hb_face_destroy)
 
-  const wanted = hb.hb_subset_input_create_or_fail()
+  const wanted = cleanup.adopt(hb.hb_subset_input_create_or_fail(), hb.hb_subset_input_destroy)
   hb.hb_subset_input_set_flags(wanted, RETAIN_GIDS | NO_LAYOUT_CLOSURE)
   for (const id of glyphIds) hb.hb_set_add(hb.hb_subset_input_glyph_set(wanted), id)
-  const subset = hb.hb_subset_or_fail(hb.hb_face_create(whole, 0), wanted)
+  const subset = cleanup.adopt(hb.hb_subset_or_fail(whole, wanted), hb.hb_face_destroy)
   if (!subset) throw new Error(`HarfBuzz could not subset ${face.name.join(' ')}`)
 
-  const blob = hb.hb_face_reference_blob(subset)
+  const blob = cleanup.adopt(hb.hb_face_reference_blob(subset), hb.hb_blob_destroy)
   const start = hb.hb_blob_get_data(blob, 0)
   return new Uint8Array(hb.memory.buffer.slice(start, start + hb.hb_blob_get_length(blob)))
 }

@@ -1,3 +1,1 @@
-import type { Endpoint } from '../../platform/http/endpoint.ts'
-
-export const documentEndpoints: Endpoint[] = []
+export { documentEndpoints } from './routes.ts'

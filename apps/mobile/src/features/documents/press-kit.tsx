@@ -1,0 +1,64 @@
+import { documentNames, type Order, type OrderItem, pressJobOf, printFilesOf, routes } from '@printmarket/contract'
+import { openProofOf } from '@printmarket/domain'
+import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list'
+import FileDownIcon from 'lucide-react-native/icons/file-down'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { locate } from '@/data/api'
+import { Column, Inline } from '@/ui/layout'
+import { Text } from '@/ui/text'
+import { DocumentButton } from './document-button'
+import { PressSheet } from './press-sheet'
+
+type Props = { order: Order; item: OrderItem }
+
+function holdOf({ order, item }: Props): 'sent' | 'changes' | 'sample' | 'noFile' | null {
+  const open = openProofOf(order.proofs, item.id)
+  if (open) return open.status === 'sent' ? 'sent' : 'changes'
+  if (printFilesOf(item).length > 0) return null
+  return item.artwork?.sample || item.backArtwork?.sample ? 'sample' : 'noFile'
+}
+
+/** What a shop takes to the press for one item, or why there is nothing to take yet. */
+export function PressKit({ order, item }: Props): ReactNode {
+  const { t } = useTranslation()
+  if (order.status === 'cancelled' || order.status === 'rejected') return null
+  const [hold, job] = [holdOf({ order, item }), pressJobOf(item)]
+  const [id, itemId] = [order.id, item.id]
+  const sides = !job && printFilesOf(item).length > 1 ? (['front', 'back'] as const) : [undefined]
+  const source = item.proof
+    ? t('documents.kit.fromProof', { version: item.proof.version })
+    : t(job ? 'documents.kit.fromArtwork' : 'documents.kit.quoted')
+  return (
+    <Column>
+      <Column gap="none">
+        <Text size="label" strong>
+          {t('documents.kit.title')}
+        </Text>
+        <Text size="label" color="muted">
+          {hold ? t(`documents.kit.held.${hold}`) : source}
+        </Text>
+      </Column>
+      {!hold && job && <PressSheet order={order} item={item} job={job} />}
+      <Inline align="flex-start">
+        {!hold && sides.map((side) => (
+          <DocumentButton
+ key={side ?? 'both'}
+            small
+            grow
+            icon={FileDownIcon}
+            label={t(`documents.kit.files.${side ?? 'both'}`)}
+            file={() => ({ ...locate(routes.getPrintFile, { id, query: { itemId, side } }), name: documentNames.printFile(order, item, side) })}
+          />
+        ))}
+        <DocumentButton
+          small
+          grow
+          icon={ClipboardListIcon}
+          label={t('documents.kit.ticket')}
+          file={() => ({ ...locate(routes.getTicket, { id, query: { itemId } }), name: documentNames.ticket(order, item) })}
+        />
+      </Inline>
+    </Column>
+  )
+}
