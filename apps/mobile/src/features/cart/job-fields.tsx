@@ -3,14 +3,17 @@ import {
   type Choice,
   formatCount,
   formatRupees,
+  formatSize,
   hasRateCard,
   largerForLess,
   lengthUnits,
   nearestOffered,
+  nearestSize,
   offeredChoices,
   offeredQuantities,
   type OptionGroup,
   serialsOf,
+  usualBannerSizes,
 } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
@@ -20,6 +23,7 @@ import { FormField } from '@/ui/form-field'
 import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { type Job, jobFields, type JobValues, type LivePrice } from './job-form'
+import { typedSizeOf } from './job-start'
 import { LargerForLess } from './larger-for-less'
 
 export type FieldProps = {
@@ -79,7 +83,7 @@ export function OptionFields({ listing, price: { job }, form }: FieldProps): Rea
         choices.some((choice) => choice.priceDelta !== 0 && !choice.perJob),
       ) && (
         <Text size="caption" color="muted">
-          {t(`cart.customise.changesPer.${listing.pricedBy ?? 'piece'}`)}
+          {t(`cart.customise.changesPer.${listing.pricedBy}`)}
         </Text>
       )}
     </Column>
@@ -129,10 +133,12 @@ export function QuantityField({ listing, price: { job, total }, form }: FieldPro
   )
 }
 
-export function SizeFields({ listing: { basePrice, minCharge }, form }: FieldProps): ReactNode {
+export function SizeFields({ listing, price: { job }, form }: FieldProps): ReactNode {
   const { t } = useTranslation()
   const size = useWatch({ control: form.control, name: 'size' })
   if (!size) return null
+  const { basePrice, minCharge } = listing
+  const usual = listing.product.categoryId === 'banners' ? usualBannerSizes.filter((one) => nearestSize(one, listing) === one) : []
   const rate = t(minCharge ? 'cart.size.rateAndMinimum' : 'cart.size.rate', {
     basePrice,
     minCharge,
@@ -153,6 +159,7 @@ export function SizeFields({ listing: { basePrice, minCharge }, form }: FieldPro
           />
         ))}
       </Inline>
+      {usual.length > 0 && <ChoiceChips scroll label={t('cart.size.usual')} choices={usual.map((value) => ({ value, label: t(`orders.line.sizeIn.${value.unit}`, value) }))} value={usual.find((one) => job.size && formatSize(one) === formatSize(job.size))} onChange={(one) => form.setValue('size', typedSizeOf(one), { shouldValidate: true })} />}
       <ChoiceChips
         label={t('cart.size.unit')}
         choices={lengthUnits.map((value) => ({ value, label: t(`cart.size.units.${value}`) }))}

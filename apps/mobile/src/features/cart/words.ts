@@ -59,6 +59,7 @@ export const cart = {
     width: 'Width',
     height: 'Height',
     unit: 'Unit',
+    usual: 'Usual sizes',
     units: { ft: 'feet', in: 'inches', mm: 'mm' },
     rate: '{{basePrice, shortRupees}} a square foot.',
     rateAndMinimum:
