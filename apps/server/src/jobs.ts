@@ -4,6 +4,7 @@ import { forgetUnsavedConcepts } from './features/artworks/index.ts'
 import { ERASE_ACCOUNTS, eraseAccounts } from './features/deletion/index.ts'
 import { refundOverdueJobs } from './features/designs/index.ts'
 import { SEND_PUSHES, sendPushes } from './features/notifications/index.ts'
+import { CANCEL_SUSPENDED_ORDERS, cancelSuspendedOrders } from './features/operator/index.ts'
 import { cancelUnansweredOrders } from './features/orders/index.ts'
 import { CHECK_PAYMENTS } from './features/payments/index.ts'
 import { checkPayments, expireCheckouts } from './features/settlement/index.ts'
@@ -25,6 +26,7 @@ export function jobsOf(ctx: Context): Job[] {
       cron: EVERY_MINUTE,
       run: () => cancelUnansweredOrders(ctx),
     },
+    { name: CANCEL_SUSPENDED_ORDERS, cron: EVERY_MINUTE, run: () => cancelSuspendedOrders(ctx) },
     { name: 'refund-overdue-designs', cron: EVERY_MINUTE, run: () => refundOverdueJobs(ctx) },
     { name: 'renew-subscriptions', cron: EVERY_MINUTE, run: () => renewSubscriptions(ctx) },
     { name: ERASE_ACCOUNTS, cron: EVERY_MINUTE, run: () => eraseAccounts(ctx) },

@@ -87,6 +87,15 @@ export const upiId = typed(parseUpiId, 'upi_id')
 export const ifsc = typed(parseIfsc, 'ifsc')
 export const accountNumber = typed(parseAccountNumber, 'account_number')
 
+/** A field that may be left empty. Null or blank text clears it. */
+export function blankOr(field: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(field.nullable())
+}
+
 /** For forms, which pipe these into a route's own field: `typedRupees.pipe(topUpAmount)`. */
 export const typedRupees = typed(parseRupees, 'rupees')
 export const typedCount = typed(parseCount, 'number')

@@ -29,3 +29,8 @@ export function offsetPoint(from: Point, northM: number, eastM: number): Point {
     lng: lng - 360 * Math.round(lng / 360),
   }
 }
+
+/** Opens the way to a place in the phone's maps app, or on the web where there is none. */
+export function directionsLink({ lat, lng }: Point): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(6)}%2C${lng.toFixed(6)}`
+}

@@ -1,14 +1,16 @@
-import type { Point } from './distance.ts'
 import { plainDigits } from './typed-text.ts'
 
 export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const
 export type Weekday = (typeof weekdays)[number]
 
+/** `HH:MM` in India. */
+type Times = { opens: string; closes: string }
+
 /**
- * Times are `HH:MM` in India. A shift that closes no later than it opens runs into the next day.
+ * A shift that closes no later than it opens runs into the next day.
  * A shop that shuts for lunch has two shifts on the same days.
  */
-export type Shift = { days: Weekday[]; opens: string; closes: string }
+export type Shift = Times & { days: Weekday[] }
 
 /** Empty where the shop has not said. */
 export type OpeningHours = Shift[]
@@ -63,6 +65,20 @@ export function openState(hours: OpeningHours, at: Date): OpenState | null {
   return { open, next: day ? { day, time: timeOf(change), daysAhead } : null }
 }
 
+/** The whole week in a few lines: days with the same times share one, and so do the days that are closed. */
+export function weekAtAGlance(hours: OpeningHours): { days: Weekday[]; times: Times[] }[] {
+  const lines = new Map<string, { days: Weekday[]; times: Times[] }>()
+  for (const day of weekdays) {
+    const times = hours
+      .filter(({ days }) => days.includes(day))
+      .map(({ opens, closes }) => ({ opens, closes }))
+      .sort((a, b) => minutesOf(a.opens) - minutesOf(b.opens))
+    const key = JSON.stringify(times)
+    lines.set(key, { days: [...(lines.get(key)?.days ?? []), day], times })
+  }
+  return [...lines.values()]
+}
+
 /** Days that follow one another, as the first and last of each run: Monday to Friday, and Sunday. */
 export function dayRuns(days: Weekday[]): { first: Weekday; last: Weekday }[] {
   const runs: { first: Weekday; last: Weekday }[] = []
@@ -98,9 +114,4 @@ export function formatTimeOfDay(time: string): string {
   const hour = Number(time.slice(0, 2))
   const minutes = time.endsWith(':00') ? '' : time.slice(2)
   return `${hour % 12 || 12}${minutes} ${hour < 12 ? 'am' : 'pm'}`
-}
-
-/** Opens the way to a place in the phone's maps app, or on the web where there is none. */
-export function directionsLink({ lat, lng }: Point): string {
-  return `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(6)}%2C${lng.toFixed(6)}`
 }

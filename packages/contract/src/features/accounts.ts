@@ -1,6 +1,6 @@
 import { plainDigits } from '@printmarket/domain'
 import { z } from 'zod'
-import { gstin, id, lat, lng, phone, nameText } from '../fields.ts'
+import { blankOr, gstin, id, lat, lng, phone, nameText } from '../fields.ts'
 import { pageOf } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
@@ -19,15 +19,6 @@ const user = z.object({
   gstin: z.string().nullable(),
 })
 export type User = z.infer<typeof user>
-
-/** A field that may be left empty. Null or blank text clears it. */
-export function blankOr(field: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
-  return z
-    .string()
-    .nullable()
-    .transform((text) => text?.trim() || null)
-    .pipe(field.nullable())
-}
 
 export const profileInput = z.object({
   role: chosenRole,

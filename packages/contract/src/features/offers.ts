@@ -5,7 +5,8 @@ import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { because } from '../words/index.ts'
 import { productCard, qty } from './catalogue.ts'
-import { shop } from './shops.ts'
+import { listing } from './listings.ts'
+import { ownShop, shop } from './shops.ts'
 
 /** Where the customer is. Without it, shops are ranked by rating and have no distance. */
 const near = z
@@ -40,6 +41,11 @@ const productOffer = productCard.extend({
 })
 export type ProductOffer = z.infer<typeof productOffer>
 
+const shopPage = ownShop
+  .pick({ address: true, hours: true, shopPhone: true, isPublic: true })
+  .extend({ ...shop.shape, listings: z.array(listing) })
+export type ShopPage = z.infer<typeof shopPage>
+
 const area = z.object({ locality: z.string(), city: z.string(), lat, lng, shopCount: z.int() })
 export type Area = z.infer<typeof area>
 
@@ -55,6 +61,20 @@ export const offerRoutes = {
       categoryId: id.optional(),
     }),
     reply: pageOf(shopCard),
+  },
+  getSeller: {
+    method: 'GET',
+    path: '/sellers/:id',
+    summary: 'Read a shop’s page, with the listings that it has on sale',
+    access: 'account',
+    reply: shopPage,
+  },
+  getPublicShop: {
+    method: 'GET',
+    path: '/shops/:id',
+    summary: 'Read the page of a shop that has made it public',
+    access: 'public',
+    reply: shopPage,
   },
   listCategoryProducts: {
     method: 'GET',

@@ -1,8 +1,18 @@
 import { deliveryMethods, limits, sheetNames, weekdays } from '@printmarket/domain'
 import { z } from 'zod'
-import { distinctBy, freeText, gstin, id, lat, lng, nameText, phone, upiId } from '../fields.ts'
+import {
+  blankOr,
+  distinctBy,
+  freeText,
+  gstin,
+  id,
+  lat,
+  lng,
+  nameText,
+  phone,
+  upiId,
+} from '../fields.ts'
 import type { Route } from '../route.ts'
-import { blankOr } from './accounts.ts'
 
 export const deliveryMethod = z.enum(deliveryMethods)
 

@@ -24,6 +24,7 @@ import { Screen } from '@/ui/screen'
 import { useIsWide } from '@/ui/theme'
 import { DemoBadge } from '../navigation/brand'
 import { NotificationsSetting } from '../notifications/permission-prompts'
+import { ShopRows } from '../shops/shop-rows'
 import { signOut } from './sign-in'
 import { useSwitchSide } from './use-switch-side'
 
@@ -54,6 +55,7 @@ function AccountScreen({ side }: { side: Role }): ReactNode {
           )}
         </Row>
       </Rows>
+      {side === 'seller' && <ShopRows />}
       {side !== 'support' && (
         <Rows>
           {side === 'seller' && (

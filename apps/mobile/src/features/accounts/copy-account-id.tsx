@@ -1,20 +1,15 @@
-import { setStringAsync } from 'expo-clipboard'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '@/data/use-me'
 import { Rows } from '@/ui/card'
+import { copy } from '@/ui/copy'
 import { Row } from '@/ui/row'
-import { toast } from '@/ui/toast'
 
 /** The operator grants the support role by this id. It is copied, never shown. */
 export function CopyAccountId(): ReactNode {
   const { t } = useTranslation()
   const { id } = useMe()
-  async function copy(): Promise<void> {
-    if (await setStringAsync(id).catch(() => false)) toast.done(t('accounts.id.copied'))
-    else toast.error(t('accounts.id.notCopied'))
-  }
   return (
     <Rows>
       <Row
@@ -22,7 +17,7 @@ export function CopyAccountId(): ReactNode {
         title={t('accounts.id.copy')}
         detail={t('accounts.id.detail')}
         trailing={null}
-        onPress={copy}
+        onPress={() => copy(id, t('accounts.id.copied'))}
       />
     </Rows>
   )

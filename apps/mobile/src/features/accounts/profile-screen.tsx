@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '@/data/use-action'
 import { useMe } from '@/data/use-me'
 import { Button } from '@/ui/button'
+import { FormField } from '@/ui/form-field'
 import { goBack } from '@/ui/go-back'
 import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
@@ -21,14 +22,19 @@ export function ProfileScreen(): ReactNode {
   const accountPath = useAccountPath()
   const form = useForm({
     resolver: zodResolver(profileInput),
-    defaultValues: { role: 'customer' as const, name: me.name, phone: formatPhone(me.phone) },
+    defaultValues: {
+      role: 'customer' as const,
+      name: me.name,
+      phone: formatPhone(me.phone),
+      gstin: me.gstin ?? '',
+    },
   })
   const leave = useUnsavedGuard(form.formState.isDirty)
   const update = useAction(routes.updateProfile, {
     refreshes: [routes.getProfile],
     onSuccess: () => leave(() => goBack(accountPath)),
   })
-  const submit = form.handleSubmit(({ name, phone }) => update.mutate({ body: { name, phone } }))
+  const submit = form.handleSubmit(({ role: _role, ...body }) => update.mutate({ body }))
   return (
     <Screen
       title={t('accounts.profile')}
@@ -41,6 +47,15 @@ export function ProfileScreen(): ReactNode {
       }
     >
       <ProfileFields control={form.control} onSubmit={submit} />
+      <FormField
+        control={form.control}
+        name="gstin"
+        label={t('accounts.gstin')}
+        hint={t('accounts.gstinHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={() => submit()}
+      />
       <CopyAccountId />
     </Screen>
   )

@@ -1,4 +1,5 @@
 import { routes } from '@printmarket/contract'
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { CropMarks } from '@/ui/crop-marks'
+import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
 import { Loaded, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
@@ -17,7 +19,10 @@ import { GoogleSignIn } from './google-sign-in'
 
 const SHOWN = ['visiting-card', 'bill-book', 'banner', 'sticker']
 
-export function SignInScreen(): ReactNode {
+/** Given for a visitor who came from a shop's page. */
+type Props = { shopName?: string; onBack?: () => void }
+
+export function SignInScreen({ shopName, onBack }: Props): ReactNode {
   const { t } = useTranslation()
   const config = useApi(routes.getConfig)
   const [choosing, setChoosing] = useState(false)
@@ -30,7 +35,10 @@ export function SignInScreen(): ReactNode {
     >
       <Column gap="xl" style={styles.column}>
         <Inline between>
-          <Brand />
+          <Inline gap="xs">
+            {onBack && <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={onBack} />}
+            <Brand />
+          </Inline>
           <DemoBadge />
         </Inline>
         <CropMarks width={width} height={width * 0.75}>
@@ -44,9 +52,11 @@ export function SignInScreen(): ReactNode {
         </CropMarks>
         <Column gap="sm">
           <Text size="display" heading={1}>
-            {t('accounts.signIn.headline')}
+            {shopName ? t('accounts.signIn.forShop', { shopName }) : t('accounts.signIn.headline')}
           </Text>
-          <Text color="muted">{t('accounts.signIn.pitch')}</Text>
+          <Text color="muted">
+            {t(shopName ? 'accounts.signIn.forShopText' : 'accounts.signIn.pitch')}
+          </Text>
         </Column>
         <Loaded query={config} skeleton={<Skeleton rows={1} height={48} />}>
           {({ mode, google }) =>

@@ -1,79 +1,57 @@
-import { type ReplyOf, routes } from '@printmarket/contract'
+import { routes, type ShopPage } from '@printmarket/contract'
 import { shopReaches } from '@printmarket/domain'
 import { router, useLocalSearchParams } from 'expo-router'
-import TagsIcon from 'lucide-react-native/icons/tags'
-import type { ReactNode } from 'react'
+import Share2Icon from 'lucide-react-native/icons/share-2'
+import { type ReactNode, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
 import { useMe } from '@/data/use-me'
-import { Badge } from '@/ui/badge'
-import { Card, Section } from '@/ui/card'
-import { Inline } from '@/ui/layout'
+import { IconButton } from '@/ui/icon-button'
 import { Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
-import { Empty, Loaded } from '@/ui/states'
-import { Text } from '@/ui/text'
+import { Loaded } from '@/ui/states'
 import { CartButton } from '../cart/cart-button'
-import { ChatButton } from '../chat/chat-button'
+import { useOpenThread } from '../chat/use-open-thread'
 import { useLocation } from '../location/use-location'
+import { ShopReviews } from '../reviews/shop-reviews'
+import { type Errand, ShopFront } from '../shops/shop-front'
+import { shareShop } from '../shops/shop-link'
+import { takeErrand } from '../shops/waiting-errand'
 import { ReportButton } from '../support/report-button'
-import { ProductGrid, ProductTile } from './product-card'
-import { Rating, useDistanceTo } from './shop-facts'
+import { useDistanceTo } from './shop-facts'
 
-function ShopPage({ shop }: { shop: ReplyOf<typeof routes.getSeller> }): ReactNode {
+function CustomersView({ shop }: { shop: ShopPage }): ReactNode {
   const { t } = useTranslation()
   const { point } = useLocation()
   const distance = useDistanceTo(shop)
   const isOwn = useMe().shopId === shop.id
-  const terms = [
-    t('catalogue.shop.reach', { km: shop.radiusKm }),
-    shop.acceptsOffline && t('catalogue.shop.offline'),
-  ]
+  const chat = useOpenThread()
+
+  function carryOut(errand: Errand): void {
+    if (errand !== 'chat') router.push(`/customise/${errand.listingId}`)
+    else if (!isOwn) chat.open({ type: 'seller', sellerId: shop.id })
+  }
+  const resume = useEffectEvent(carryOut)
+  useEffect(() => {
+    const errand = takeErrand(shop.id)
+    if (errand) resume(errand)
+  }, [shop.id])
+
+  const beyondReach = shop.deliveryMethods.includes('collect') ? 'collectOnly' : 'outOfRange'
   return (
     <>
-      <Card>
-        <Inline wrap>
-          {isOwn && <Badge tone="accent" label={t('catalogue.yourShop')} />}
-          <Rating rating={shop.rating} count={shop.ratingCount} />
-          <Text size="label">
-            {[shop.locality, shop.city, distance].filter(Boolean).join(' · ')}
-          </Text>
-        </Inline>
-        <Text size="label" color="muted">
-          {terms.filter(Boolean).join(' · ')}
-        </Text>
-        {!isOwn && (
-          <Inline>
-            <ChatButton label={t('catalogue.shop.ask')} sellerId={shop.id} />
-          </Inline>
+      <ShopFront
+        shop={shop}
+        isOwn={isOwn}
+        distance={distance}
+        openingChat={chat.opening}
+        onErrand={carryOut}
+      >
+        {point && !shopReaches(shop, point) && !shop.paused && (
+          <Notice tone="amber" text={t(`catalogue.shop.${beyondReach}`)} />
         )}
-      </Card>
-      {shop.paused && <Notice tone="amber" text={t('catalogue.shop.paused')} />}
-      {point && !shopReaches(shop, point) && (
-        <Notice tone="amber" text={t('catalogue.shop.outOfRange')} />
-      )}
-      <Section title={t('catalogue.shop.prints')}>
-        {shop.listings.length === 0 && (
-          <Empty icon={TagsIcon} title={t('catalogue.shop.nothing')} />
-        )}
-        <ProductGrid>
-          {shop.listings.map(
-            ({ id, productId, productName, fromPrice, fromQty, turnaroundDays }) => (
-              <ProductTile
-                key={id}
-                productId={productId}
-                onPress={() => router.push(`/customise/${id}`)}
-              >
-                <Text strong>{productName}</Text>
-                <Text size="label">{t('catalogue.from', { total: fromPrice, qty: fromQty })}</Text>
-                <Text size="label" color="muted">
-                  {t('catalogue.ready', { count: turnaroundDays })}
-                </Text>
-              </ProductTile>
-            ),
-          )}
-        </ProductGrid>
-      </Section>
+      </ShopFront>
+      <ShopReviews shopId={shop.id} route={routes.listSellerReviews} />
       {!isOwn && <ReportButton kind="shop" targetId={shop.id} />}
     </>
   )
@@ -82,15 +60,27 @@ function ShopPage({ shop }: { shop: ReplyOf<typeof routes.getSeller> }): ReactNo
 export function ShopScreen(): ReactNode {
   const { t } = useTranslation()
   const { id } = useLocalSearchParams<{ id: string }>()
-  const shop = useApi(routes.getSeller, { id })
+  const page = useApi(routes.getSeller, { id })
+  const shop = page.data
   return (
     <Screen
       width="wide"
-      title={shop.data?.shopName ?? t('catalogue.shop.title')}
+      title={shop?.shopName ?? t('catalogue.shop.title')}
       back="/"
-      actions={<CartButton />}
+      actions={
+        <>
+          {shop?.isPublic && (
+            <IconButton
+              icon={Share2Icon}
+              label={t('shops.share.share')}
+              onPress={() => shareShop(t, shop)}
+            />
+          )}
+          <CartButton />
+        </>
+      }
     >
-      <Loaded query={shop}>{(loaded) => <ShopPage shop={loaded} />}</Loaded>
+      <Loaded query={page}>{(loaded) => <CustomersView shop={loaded} />}</Loaded>
     </Screen>
   )
 }

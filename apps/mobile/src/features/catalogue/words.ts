@@ -47,6 +47,8 @@ export const catalogue = {
     prints: 'What they print',
     outOfRange:
       'This shop does not deliver to where you are now. You can still order to an address within its range.',
+    collectOnly:
+      'This shop does not deliver to where you are now. You can still order and collect from the shop.',
     paused: 'This shop is not taking orders just now.',
     nothing: 'Nothing on sale yet',
   },

@@ -2,7 +2,7 @@ import { AnekLatin_600SemiBold } from '@expo-google-fonts/anek-latin/600SemiBold
 import { AnekLatin_700Bold } from '@expo-google-fonts/anek-latin/700Bold'
 import { focusManager, QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
+import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
@@ -19,9 +19,17 @@ import { i18n } from '@/words'
 import { ProfileGate } from '../accounts/profile-gate'
 import { SignInScreen } from '../accounts/sign-in-screen'
 import { Banners } from '../offline/banners'
+import { shopIdIn } from '../shops/shop-link'
+import { VisitorScreen } from '../shops/visitor-screen'
 import { SignedInApp } from './signed-in-app'
 
 const fonts = { AnekLatinSemiBold: AnekLatin_600SemiBold, AnekLatinBold: AnekLatin_700Bold }
+
+/** A shop's page is the one thing that can be seen without an account. */
+function SignedOut(): ReactNode {
+  const shopId = shopIdIn(usePathname())
+  return shopId ? <VisitorScreen key={shopId} shopId={shopId} /> : <SignInScreen />
+}
 
 /** Sign-in stands in front of the address instead of replacing it, so a deep link survives it. */
 function Gate(): ReactNode {
@@ -36,7 +44,7 @@ function Gate(): ReactNode {
             <SignedInApp />
           </ProfileGate>
         ) : (
-          <SignInScreen />
+          <SignedOut />
         )}
       </ConfirmProvider>
     </QueryClientProvider>

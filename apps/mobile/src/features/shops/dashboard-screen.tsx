@@ -21,6 +21,7 @@ import { NotificationsPrompt } from '../notifications/permission-prompts'
 import { OrderCard } from '../orders/order-card'
 import { CountTiles } from './count-tiles'
 import { PausedNotice } from './pause'
+import { ShopRows } from './shop-rows'
 
 const NEW_ORDERS_SHOWN = 6
 
@@ -131,6 +132,7 @@ export function DashboardScreen(): ReactNode {
           </>
         )}
       </Loaded>
+      <ShopRows />
     </Screen>
   )
 }

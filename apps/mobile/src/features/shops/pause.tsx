@@ -1,4 +1,5 @@
-import { routes, type Shop } from '@printmarket/contract'
+import { type OwnShop, routes } from '@printmarket/contract'
+import { router } from 'expo-router'
 import CirclePauseIcon from 'lucide-react-native/icons/circle-pause'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -22,10 +23,25 @@ function usePause(): { asked: boolean | undefined; setPaused: (paused: boolean) 
   }
 }
 
+function SuspendedNotice(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Notice tone="red" title={t('shops.pause.suspended')} text={t('shops.pause.suspendedText')}>
+      <Button
+        small
+        kind="secondary"
+        label={t('shops.pause.appeal')}
+        onPress={() => router.push('/seller/help')}
+      />
+    </Notice>
+  )
+}
+
 /** Takes effect at once, without Save. */
-export function PauseSwitch({ shop }: { shop: Shop }): ReactNode {
+export function PauseSwitch({ shop }: { shop: OwnShop }): ReactNode {
   const { t } = useTranslation()
   const { asked, setPaused } = usePause()
+  if (shop.suspended) return <SuspendedNotice />
   const paused = asked ?? shop.paused
   return (
     <Rows>
@@ -42,7 +58,9 @@ export function PauseSwitch({ shop }: { shop: Shop }): ReactNode {
 export function PausedNotice(): ReactNode {
   const { t } = useTranslation()
   const { asked, setPaused } = usePause()
-  if (!useApi(routes.getOwnShop).data?.paused) return null
+  const shop = useApi(routes.getOwnShop).data
+  if (!shop?.paused) return null
+  if (shop.suspended) return <SuspendedNotice />
   return (
     <Notice
       tone="amber"

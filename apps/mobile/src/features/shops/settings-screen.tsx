@@ -1,4 +1,4 @@
-import { routes, type Shop } from '@printmarket/contract'
+import { type OwnShop, routes } from '@printmarket/contract'
 import type { ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,13 +12,15 @@ import { toast } from '@/ui/toast'
 import { useFollowSaved } from '@/ui/use-follow-saved'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
 import { showingShop } from '../listings/showing-listings'
+import { HoursFields } from './hours-fields'
 import { PauseSwitch } from './pause'
 import { ShopFields, ShopProblem } from './shop-fields'
 import { shopAsTyped, useShopForm } from './shop-form'
+import { TradeFields } from './trade-fields'
 
 const BACK = '/seller/account'
 
-function Settings({ shop }: { shop: Shop }): ReactNode {
+function Settings({ shop }: { shop: OwnShop }): ReactNode {
   const { t } = useTranslation()
   const form = useShopForm(shop)
   const { isDirty } = useFormState({ control: form.control })
@@ -48,7 +50,10 @@ function Settings({ shop }: { shop: Shop }): ReactNode {
       }
     >
       <PauseSwitch shop={shop} />
-      <ShopFields form={form} />
+      <ShopFields form={form}>
+        <HoursFields form={form} />
+      </ShopFields>
+      <TradeFields form={form} />
     </Screen>
   )
 }

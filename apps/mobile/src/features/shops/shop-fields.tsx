@@ -31,6 +31,13 @@ function PlaceFields({ form: { control, setValue } }: Props): ReactNode {
             for (const part of ['locality', 'city'] as const) setValue(part, area[part], asEdit)
         }}
       />
+      <FormField
+        control={control}
+        name="address"
+        label={t('shops.form.address')}
+        autoCapitalize="words"
+        autoComplete="street-address"
+      />
       <Inline align="flex-start" gap="md">
         {(['locality', 'city'] as const).map((name) => (
           <FormField
@@ -110,8 +117,8 @@ function MethodFields({ form: { control } }: Props): ReactNode {
   )
 }
 
-/** The same fields open a shop and change it. */
-export function ShopFields({ form }: Props): ReactNode {
+/** The same fields open a shop and change it. The children follow its address. */
+export function ShopFields({ form, children }: Props & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation()
   return (
     <>
@@ -122,7 +129,16 @@ export function ShopFields({ form }: Props): ReactNode {
         autoCapitalize="words"
         autoComplete="organization"
       />
+      <FormField
+        control={form.control}
+        name="shopPhone"
+        label={t('shops.form.phone')}
+        hint={t('shops.form.phoneHint')}
+        autoComplete="tel"
+        inputMode="tel"
+      />
       <PlaceFields form={form} />
+      {children}
       <RadiusFields form={form} />
       <MethodFields form={form} />
     </>

@@ -1,4 +1,4 @@
-import type { Role } from '@printmarket/contract'
+import { refusal, type Role } from '@printmarket/contract'
 import { type RawBuilder, sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids.ts'
 
 type Profile = { role: Role; name: string; phone: string; gstin?: string | null }
 
-const callerColumns = [
+export const callerColumns = [
   'users.id',
   'users.name',
   'users.phone',
@@ -21,13 +21,15 @@ export function rolesWith(role: Role): RawBuilder<Role[]> {
 }
 
 export async function findCaller(db: Db, googleSub: string): Promise<Caller | null> {
-  return (
-    (await db
-      .selectFrom('users')
-      .select(callerColumns)
-      .where('googleSub', '=', googleSub)
-      .executeTakeFirst()) ?? null
-  )
+  const user = await db
+    .selectFrom('users')
+    .select([...callerColumns, 'suspended'])
+    .where('googleSub', '=', googleSub)
+    .executeTakeFirst()
+  if (!user) return null
+  const { suspended, ...caller } = user
+  if (suspended) throw refusal('account_suspended')
+  return caller
 }
 
 /** Sent twice, as after a lost reply, it updates the profile that the first one made. */
@@ -70,7 +72,7 @@ export function lockAccount(trx: Trx, userId: string): Promise<Row<'users'>> {
 }
 
 /**
- * Keeps a customer's account and those of these shops from being deleted until the transaction ends.
+ * Keeps a customer's account and those of these shops from being deleted or suspended until the transaction ends.
  * Says whether the customer's still stands.
  */
 export async function holdAccounts(
@@ -81,10 +83,12 @@ export async function holdAccounts(
   const sellerIds = trx.selectFrom('shops').select('userId').where('id', '=', anyOf(shopIds))
   const held = await trx
     .selectFrom('users')
-    .select(['id', 'googleSub'])
+    .select(['id', 'googleSub', 'suspended'])
     .where('id', '=', sql<string>`any(array_append(array${sellerIds}, ${customerId}))`)
     .orderBy('id')
     .forShare()
     .execute()
-  return held.some(({ id, googleSub }) => id === customerId && googleSub !== null)
+  return held.some(
+    ({ id, googleSub, suspended }) => id === customerId && googleSub !== null && !suspended,
+  )
 }

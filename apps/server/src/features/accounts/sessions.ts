@@ -25,11 +25,12 @@ async function identifySession(ctx: Context, token: string): Promise<Identity> {
       'users.phone',
       'users.gstin',
       'roles',
+      'users.suspended',
       'shops.id as shopId',
     ])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst()
-  if (!session || session.expiresAt <= now) throw refusal('signed_out')
+  if (!session || session.expiresAt <= now || session.suspended) throw refusal('signed_out')
 
   // The 30 days slide, at the cost of one write a day.
   if (session.expiresAt < later(now, LIFE_MS - DAY_MS)) {

@@ -1,3 +1,16 @@
-export { type Catalogue, findProduct, loadCatalogue, productCard } from './load-catalogue.ts'
+export {
+  type Catalogue,
+  findProduct,
+  loadCatalogue,
+  productCard,
+  readCatalogue,
+} from './load-catalogue.ts'
 export { catalogueEndpoints } from './routes.ts'
 export { preparePictures } from './pictures.ts'
+export {
+  type EntryKind,
+  insertCategory,
+  insertProduct,
+  markArchived,
+  stockCatalogue,
+} from './edit-catalogue.ts'

@@ -1,5 +1,3 @@
-import type { Endpoint } from '../../platform/http/endpoint.ts'
-import type { PersonalData } from '../../platform/personal-data.ts'
-
-export const reviewEndpoints: Endpoint[] = []
-export const reviewData: PersonalData = { export: async () => ({}), erase: async () => {} }
+export { reviewData } from './personal-data.ts'
+export { reviewEndpoints } from './routes.ts'
+export { strikeReviewWords } from './strike-words.ts'

@@ -4,10 +4,11 @@ import { endpoint } from '../../platform/http/endpoint.ts'
 import { onePage } from '../../platform/paging.ts'
 import { notFound } from '../../platform/validation.ts'
 import { createListing, deleteListing, updateListing } from './listings/edit-listings.ts'
-import { getListing, getSeller, listListings } from './listings/read-listings.ts'
+import { getListing, listListings } from './listings/read-listings.ts'
 import { listAreas } from './offers/list-areas.ts'
 import { listSellers, searchSellers } from './offers/list-sellers.ts'
 import { withOffers } from './offers/product-offers.ts'
+import { findShopPage } from './shop-page.ts'
 import { createShop, findOwnShop, updateShop } from './shop.ts'
 
 export const shopEndpoints = [
@@ -25,7 +26,8 @@ export const shopEndpoints = [
   ),
   endpoint(routes.deleteListing, (ctx, { caller, id }) => deleteListing(ctx, caller, id)),
 
-  endpoint(routes.getSeller, (ctx, { id }) => getSeller(ctx, id)),
+  endpoint(routes.getSeller, (ctx, { caller, id }) => findShopPage(ctx, caller, id)),
+  endpoint(routes.getPublicShop, (ctx, { id }) => findShopPage(ctx, null, id)),
   endpoint(routes.listSellers, (ctx, { query }) => listSellers(ctx.db, query)),
   endpoint(routes.listAreas, async (ctx) => onePage(await listAreas(ctx))),
   endpoint(routes.listCategoryProducts, async ({ db, catalogue }, { id, query }) => {

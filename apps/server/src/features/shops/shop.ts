@@ -7,6 +7,7 @@ import { publish } from '../../platform/events.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { refreshOffers } from './offers/refresh-offers.ts'
+import { holdCatalogue } from './offers/withdraw-archived.ts'
 
 export const shopColumns = [
   'shops.id',
@@ -56,14 +57,15 @@ export function findShop(db: Db, id: string): Promise<Shop> {
 
 /** Every change to a shop or its listings goes through here, so that its offers are never stale. */
 export function changeShop<Result>(
-  ctx: Context,
+  ctx: Pick<Context, 'db'>,
   shopId: string,
   change: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(ctx.db, async (trx) => {
+    await holdCatalogue(trx)
     await trx.selectFrom('shops').select('id').where('id', '=', shopId).forNoKeyUpdate().execute()
     const result = await change(trx)
-    await refreshOffers(trx, ctx.catalogue, shopId)
+    await refreshOffers(trx, shopId)
     return result
   })
 }
@@ -97,7 +99,8 @@ export function updateShop(
       .updateTable('shops')
       .set({ ...change, hours: hours && json(hours), id })
       .where('id', '=', id)
+      .$if(change.paused === false, (query) => query.where('suspended', '=', false))
       .returning(ownShopColumns)
-      .executeTakeFirstOrThrow(),
+      .executeTakeFirstOrThrow(() => refusal('shop_suspended')),
   )
 }

@@ -1,13 +1,13 @@
+import { invalidField } from '@printmarket/contract'
 import { fromPrice } from '@printmarket/domain'
 import type { Row, Trx } from '../../../platform/database/index.ts'
-import { type Catalogue, findProduct } from '../../catalogue/index.ts'
 import { bandOf, minCos, unitVector } from './geometry.ts'
 import type { Scope } from './scope.ts'
 
 type Cheapest = Pick<Row<'offers'>, 'listingId' | 'fromPrice' | 'fromQty' | 'turnaroundDays'>
 
 /** Rewrites one shop's rows in `offers` from the shop and its listings. */
-export async function refreshOffers(trx: Trx, catalogue: Catalogue, shopId: string): Promise<void> {
+export async function refreshOffers(trx: Trx, shopId: string): Promise<void> {
   await trx.deleteFrom('offers').where('shopId', '=', shopId).execute()
   const shop = await trx
     .selectFrom('shops')
@@ -18,29 +18,35 @@ export async function refreshOffers(trx: Trx, catalogue: Catalogue, shopId: stri
 
   const listings = await trx
     .selectFrom('listings')
-    .selectAll()
+    .innerJoin('products', 'products.id', 'productId')
+    .leftJoin('archivedProducts', 'archivedProducts.id', 'productId')
+    .selectAll('listings')
+    .select(['products.categoryId', 'products.piece', 'archivedProducts.id as archivedId'])
     .where('shopId', '=', shopId)
     .where('active', '=', true)
-    .orderBy('id')
+    .orderBy('listings.id')
     .execute()
+  // This process may not yet have heard that a product was archived.
+  if (listings.some((listing) => listing.archivedId))
+    throw invalidField('productId', 'unknown_product')
   const cheapestFirst = listings
     .map((listing) => ({
       listing,
-      least: fromPrice(listing, findProduct(catalogue, listing.productId).piece),
+      least: fromPrice(listing, listing.piece),
     }))
     .sort((a, b) => a.least.total - b.least.total)
   const byScope = new Map<Scope, Cheapest>([
     ['all', { listingId: null, fromPrice: null, fromQty: null, turnaroundDays: null }],
   ])
   for (const { listing, least } of cheapestFirst) {
-    const { id, categoryId } = findProduct(catalogue, listing.productId)
+    const { productId, categoryId } = listing
     const offer = {
       listingId: listing.id,
       fromPrice: least.total,
       fromQty: least.qty,
       turnaroundDays: listing.turnaroundDays,
     }
-    for (const scope of [`product:${id}`, `category:${categoryId}`] as const) {
+    for (const scope of [`product:${productId}`, `category:${categoryId}`] as const) {
       if (!byScope.has(scope)) byScope.set(scope, offer)
     }
   }

@@ -9,6 +9,7 @@ create table users (
   suspended boolean not null default false,
   created_at timestamptz not null
 );
+create index on users (id) where suspended;
 
 -- Keyed by the Google id, because a person has a session before they have a profile.
 create table sessions (

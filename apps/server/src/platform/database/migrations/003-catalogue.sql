@@ -3,7 +3,8 @@ create table categories (
   name text not null,
   icon text not null,
   keywords text[] not null,
-  sort int not null
+  sort int not null,
+  archived boolean not null default false
 );
 
 create table products (
@@ -14,5 +15,11 @@ create table products (
   keywords text[] not null,
   piece jsonb not null,
   starter jsonb not null,
-  sort int not null
+  sort int not null,
+  archived boolean not null default false
 );
+
+create view archived_products as
+  select products.id, category_id
+  from products join categories on categories.id = category_id
+  where products.archived or categories.archived;

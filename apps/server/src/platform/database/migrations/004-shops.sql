@@ -17,6 +17,8 @@ create table shops (
   sheet_size text not null default '12x18',
   is_public boolean not null default false,
   rating float8,
+  -- The sum of its ratings.
+  rating_stars int not null default 0,
   rating_count int not null default 0,
   paused boolean not null default false,
   suspended boolean not null default false,
@@ -24,3 +26,4 @@ create table shops (
   check (paused or not suspended)
 );
 create index on shops using gin ((shop_name || ' ' || locality) gin_trgm_ops);
+create index on shops (id) where suspended;

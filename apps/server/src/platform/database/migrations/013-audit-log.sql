@@ -6,5 +6,7 @@ create table audit_log (
   subject_id id not null,
   at timestamptz not null
 );
+create index on audit_log (actor_id);
+create index on audit_log (subject_id);
 create trigger append_only before update or delete or truncate on audit_log
   execute function refuse_change();

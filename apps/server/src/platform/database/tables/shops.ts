@@ -19,8 +19,18 @@ export type ShopTables = {
     sheetSize: Generated<SheetName>
     isPublic: Generated<boolean>
     rating: number | null
+    ratingStars: Generated<number>
     ratingCount: Generated<number>
     paused: Generated<boolean>
     suspended: Generated<boolean>
+  }
+  reviews: {
+    id: string
+    orderId: string
+    shopId: string
+    customerId: string
+    rating: number
+    text: string
+    at: Date
   }
 }

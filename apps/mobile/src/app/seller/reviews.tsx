@@ -1,0 +1,1 @@
+export { OwnReviewsScreen as default } from '@/features/reviews/own-reviews-screen'

@@ -1,0 +1,1 @@
+export { ShareShopScreen as default } from '@/features/shops/share-screen'

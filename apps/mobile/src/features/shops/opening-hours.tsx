@@ -1,0 +1,70 @@
+import {
+  dayRuns,
+  formatTimeOfDay,
+  type OpeningHours,
+  openState,
+  weekAtAGlance,
+} from '@printmarket/domain'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Badge } from '@/ui/badge'
+import { Column, Inline } from '@/ui/layout'
+import { Fact } from '@/ui/row'
+import { Text } from '@/ui/text'
+import { useNow } from '@/ui/use-now'
+
+const TICK_MS = 30_000
+
+function OpenNow({ hours }: { hours: OpeningHours }): ReactNode {
+  const { t } = useTranslation()
+  const state = openState(hours, useNow(TICK_MS))
+  if (!state) return null
+  const { open, next } = state
+  const when = next && ((['today', 'tomorrow'] as const)[next.daysAhead] ?? 'later')
+  return (
+    <Inline wrap>
+      <Badge
+        tone={open ? 'green' : 'amber'}
+        label={t(open ? 'shops.hours.openNow' : 'shops.hours.closedNow')}
+      />
+      {next && when && (
+        <Text size="label">
+          {t(`shops.hours.${open ? 'closes' : 'opens'}.${when}`, {
+            time: formatTimeOfDay(next.time),
+            day: t(`shops.hours.days.${next.day}`),
+          })}
+        </Text>
+      )}
+    </Inline>
+  )
+}
+
+export function Hours({ hours }: { hours: OpeningHours }): ReactNode {
+  const { t } = useTranslation()
+  const range = (from: string, to: string): string =>
+    from === to ? from : t('shops.hours.range', { from, to })
+  return (
+    <Column gap="sm">
+      <OpenNow hours={hours} />
+      {weekAtAGlance(hours).map(({ days, times }) => (
+        <Fact
+          key={days[0]}
+          name={dayRuns(days)
+            .map(({ first, last }) =>
+              range(t(`shops.hours.days.${first}`), t(`shops.hours.days.${last}`)),
+            )
+            .join(', ')}
+          value={
+            times
+              .map(({ opens, closes }) =>
+                opens === closes
+                  ? t('shops.hours.allDay')
+                  : range(formatTimeOfDay(opens), formatTimeOfDay(closes)),
+              )
+              .join('\n') || t('shops.hours.closed')
+          }
+        />
+      ))}
+    </Column>
+  )
+}
