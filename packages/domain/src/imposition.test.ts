@@ -1,6 +1,13 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { behind, parseSheetName, planPress, serialAt, sheetNames, sheetSizes } from './imposition.ts'
+import {
+  behind,
+  parseSheetName,
+  planPress,
+  serialAt,
+  sheetNames,
+  sheetSizes,
+} from './imposition.ts'
 
 const seeded = { seed: 5, numRuns: 200 }
 const card = { size: { widthMm: 89, heightMm: 51 }, bleedMm: 3, sides: 1, qty: 500 }
@@ -44,7 +51,8 @@ test('pieces and their bleeds keep off the margin and each other, and just enoug
       const [edge, apart] = [5 + job.bleedMm - 1e-6, 2 * job.bleedMm - 1e-6]
       for (const [index, { x, y, w, h }] of slots.entries()) {
         expect(Math.min(x, y, paper.widthMm - x - w, paper.heightMm - y - h)).toBeGreaterThan(edge)
-        const touches = (other) => Math.abs(other.x - x) - w < apart && Math.abs(other.y - y) - h < apart
+        const touches = (other) =>
+          Math.abs(other.x - x) - w < apart && Math.abs(other.y - y) - h < apart
         expect(slots.slice(0, index).some(touches)).toBe(false)
       }
       expect(sheets * slots.length).toBeGreaterThanOrEqual(job.qty)
@@ -96,7 +104,10 @@ test('ten duplicate books of 100 from 501 carry 501 to 1500, each number on two 
 const books = (most) =>
   fc.record({
     qty: fc.integer({ min: 1, max: most }),
-    book: fc.record({ sets: fc.constantFrom(1, 25, 50, 100), copies: fc.integer({ min: 1, max: 4 }) }),
+    book: fc.record({
+      sets: fc.constantFrom(1, 25, 50, 100),
+      copies: fc.integer({ min: 1, max: 4 }),
+    }),
     firstNumber: fc.nat(99_999),
   })
 
@@ -105,7 +116,10 @@ test('cut and stacked, any books come out whole and in order', () => {
     fc.property(jobs, books(12), sheetName, (job, order, name) => {
       const { qty, book, firstNumber } = order
       const length = qty * book.sets * book.copies
-      const wanted = Array.from({ length }, (_, leaf) => firstNumber + Math.floor(leaf / book.copies))
+      const wanted = Array.from(
+        { length },
+        (_, leaf) => firstNumber + Math.floor(leaf / book.copies),
+      )
       expect(stacked(planPress({ ...job, ...order }, name), book.copies).join()).toBe(wanted.join())
     }),
     seeded,
@@ -132,5 +146,14 @@ test('a very long run comes in parts of whole books, which follow on and waste n
 
 test('a sheet’s name is read as people type it', () => {
   const typed = ['12x18', '12 × 18 in', '19X13', '13"*19"', ' sra3 ', 'A3', '12x12', '']
-  expect(typed.map(parseSheetName)).toEqual(['12x18', '12x18', '13x19', '13x19', 'SRA3', null, null, null])
+  expect(typed.map(parseSheetName)).toEqual([
+    '12x18',
+    '12x18',
+    '13x19',
+    '13x19',
+    'SRA3',
+    null,
+    null,
+    null,
+  ])
 })

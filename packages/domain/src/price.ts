@@ -11,6 +11,7 @@ export {
   formatSize,
   type LengthUnit,
   lengthUnits,
+  nearestSize,
   sizeAsTyped,
   sizeInMm,
   type SizeMm,

@@ -35,7 +35,9 @@ type Options = {
 function countOf(option: string, typed: string | number, least: number, most: number): number {
   const count = parseCount(String(typed))
   if (count !== null && count >= least && count <= most) return count
-  throw new Error(`--${option} must be a whole number from ${least} to ${formatCount(most)}, not "${typed}".`)
+  throw new Error(
+    `--${option} must be a whole number from ${least} to ${formatCount(most)}, not "${typed}".`,
+  )
 }
 
 /** A bill book is numbered from 1 unless told otherwise, as it is in the app. */
@@ -53,7 +55,10 @@ function jobOf(format: PrintFormat, options: Options): PressJob {
       sets: countOf('sets', options.sets ?? usual.sets, 1, priceLimits.sets),
       copies: countOf('copies', options.copies ?? usual.copies, 1, priceLimits.copies),
     },
-    firstNumber: firstNumber === 'none' ? undefined : countOf('first-number', firstNumber, 0, limits.firstSerial),
+    firstNumber:
+      firstNumber === 'none'
+        ? undefined
+        : countOf('first-number', firstNumber, 0, limits.firstSerial),
   }
 }
 
@@ -67,20 +72,26 @@ function refuseParts({ parts: [first, second] }: PressPlan, { book }: PressJob):
 
 export async function impose(file: string, options: Options): Promise<void> {
   const sheet = parseSheetName(options.sheet)
-  if (!sheet) throw new Error(`There is no sheet "${options.sheet}". Choose from: ${sheetNames.join(', ')}.`)
-  if (resolve(options.out) === resolve(file)) throw new Error('--out would overwrite the artwork. Name another file.')
+  if (!sheet)
+    throw new Error(`There is no sheet "${options.sheet}". Choose from: ${sheetNames.join(', ')}.`)
+  if (resolve(options.out) === resolve(file))
+    throw new Error('--out would overwrite the artwork. Name another file.')
   // A file's second page is its back unless told otherwise, and a file with one page has no back.
   const format = formatOf({ sides: '2', ...options })
   const job = jobOf(format, options)
   const plan = planPress(job, sheet)
   refuseParts(plan, job)
 
-  const fitted = orRefuseFile(await printFile(await readArtwork(file), format, { extendBleed: true }))
+  const fitted = orRefuseFile(
+    await printFile(await readArtwork(file), format, { extendBleed: true }),
+  )
   const pdf = await imposePdf({ pdfs: [fitted], job, sheet, name: basename(file) })
   await mkdir(dirname(options.out), { recursive: true })
   await writeFile(options.out, pdf)
 
   const serials = plan.parts[0]?.serials
-  console.error(`${options.out}: ${sayLayout(plan)}${serials ? `, numbered ${serials.first} to ${serials.last}` : ''}`)
+  console.error(
+    `${options.out}: ${sayLayout(plan)}${serials ? `, numbered ${serials.first} to ${serials.last}` : ''}`,
+  )
   console.log(saySheets(plan.sheets))
 }

@@ -2,7 +2,15 @@ import { closeCodes, routes } from '@printmarket/contract'
 import { afterAll, expect, test } from 'vitest'
 import { connectPostgres } from '../platform/database/index.ts'
 import { runCommand } from '../testing/command.ts'
-import { addToCart, cardPdf, checkOut, checkoutOf, clientOf, connect, upload } from '../testing/index.ts'
+import {
+  addToCart,
+  cardPdf,
+  checkOut,
+  checkoutOf,
+  clientOf,
+  connect,
+  upload,
+} from '../testing/index.ts'
 import { startLink } from '../testing/link.ts'
 import { newPostgresUrl } from '../testing/postgres.ts'
 import { startProduction } from '../testing/production.ts'
@@ -12,10 +20,16 @@ const held = new AsyncDisposableStack()
 afterAll(() => held.disposeAsync())
 const DATABASE_URL = await newPostgresUrl()
 const s3 = held.use(await startSeaweed())
-const production = held.use(await startProduction({ DATABASE_URL, ...s3.environment, RATE_LIMIT_PER_MINUTE: '100000' }))
+const production = held.use(
+  await startProduction({ DATABASE_URL, ...s3.environment, RATE_LIMIT_PER_MINUTE: '100000' }),
+)
 const toDatabase = held.use(await startLink(DATABASE_URL))
 const toS3 = held.use(await startLink(s3.environment.S3_ENDPOINT))
-const server = await production.serve({ DATABASE_URL: toDatabase.url, S3_ENDPOINT: toS3.url, STORE_TIMEOUT_SECONDS: '2' })
+const server = await production.serve({
+  DATABASE_URL: toDatabase.url,
+  S3_ENDPOINT: toS3.url,
+  STORE_TIMEOUT_SECONDS: '2',
+})
 const { pool } = held.use(connectPostgres(DATABASE_URL))
 const seller = await production.newSeller(server)
 
@@ -39,7 +53,9 @@ async function readyToOrder() {
 
 /** Every connection in the pool has been tried, and is sound. */
 async function recovered() {
-  const statuses = await Promise.all(Array.from({ length: 30 }, async () => (await seller.send(routes.getWallet)).status))
+  const statuses = await Promise.all(
+    Array.from({ length: 30 }, async () => (await seller.send(routes.getWallet)).status),
+  )
   expect(statuses).not.toContain(500)
   return statuses.every((status) => status === 200)
 }
@@ -87,18 +103,24 @@ test('with the database’s disk full, a checkout is refused whole, and reading 
   expect((await order()).orders).toHaveLength(1)
 })
 
-test.each(['down', 'silent'])('with S3 %s, files ask for a retry and the rest goes on', async (state) => {
-  const [customer, card] = [await production.newCustomer(server), await cardPdf()]
-  const { id } = await upload(customer, card)
-  toS3.set(state)
-  const during = await Promise.allSettled([upload(customer, card), customer.call(routes.downloadArtwork, { id })])
-  expect(during).toMatchObject([{ reason: tryAgain }, { reason: tryAgain }])
-  expect((await customer.call(routes.listArtworks)).items).toMatchObject([{ id }])
-  expect(await statusOf('/health')).toBe(200)
-  toS3.set('up')
-  const download = await customer.send(routes.downloadArtwork, await upload(customer, card))
-  expect(card.equals(await download.bytes())).toBe(true)
-})
+test.each(['down', 'silent'])(
+  'with S3 %s, files ask for a retry and the rest goes on',
+  async (state) => {
+    const [customer, card] = [await production.newCustomer(server), await cardPdf()]
+    const { id } = await upload(customer, card)
+    toS3.set(state)
+    const during = await Promise.allSettled([
+      upload(customer, card),
+      customer.call(routes.downloadArtwork, { id }),
+    ])
+    expect(during).toMatchObject([{ reason: tryAgain }, { reason: tryAgain }])
+    expect((await customer.call(routes.listArtworks)).items).toMatchObject([{ id }])
+    expect(await statusOf('/health')).toBe(200)
+    toS3.set('up')
+    const download = await customer.send(routes.downloadArtwork, await upload(customer, card))
+    expect(card.equals(await download.bytes())).toBe(true)
+  },
+)
 
 test('a design that cannot be stored costs no credits', async () => {
   const customer = await production.newCustomer(server)
@@ -106,7 +128,9 @@ test('a design that cannot be stored costs no credits', async () => {
   toS3.set('down')
   const body = { productId: 'visiting-card', prompt: 'Asha Sweets, 98765 43210' }
   const { id } = await customer.call(routes.generateDesigns, { body, idempotencyKey: 'key' })
-  await expect.poll(() => customer.call(routes.getDesignJob, { id }), patiently).toMatchObject({ status: 'failed' })
+  await expect
+    .poll(() => customer.call(routes.getDesignJob, { id }), patiently)
+    .toMatchObject({ status: 'failed' })
   toS3.set('up')
   expect(await customer.call(routes.getSubscription)).toEqual(before)
 })
@@ -133,7 +157,10 @@ test('more requests than it can hold are refused at once, and those that it took
   {
     using _ = await lock('sessions')
     for (let count = 0; count < 1100; count++) {
-      const code = client.call(routes.getMe).then(() => 'ok', (error) => error.code)
+      const code = client.call(routes.getMe).then(
+        () => 'ok',
+        (error) => error.code,
+      )
       requests.push(code.then((known) => codes.push(known)))
     }
     await expect.poll(() => codes, patiently).toEqual(Array(100).fill('try_again'))

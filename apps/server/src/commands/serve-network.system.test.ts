@@ -21,11 +21,17 @@ function forwarded({ origin }, protocol: string, address: string) {
 }
 
 test('behind a declared proxy only https is served, and each forwarded address has its own limit', async () => {
-  const server = await production.serve({ ...withoutCertificate, TLS_PROXY: '127.0.0.1', RATE_LIMIT_PER_MINUTE: '1' })
+  const server = await production.serve({
+    ...withoutCertificate,
+    TLS_PROXY: '127.0.0.1',
+    RATE_LIMIT_PER_MINUTE: '1',
+  })
   const { status, headers } = await forwarded(server, 'https', '192.0.2.1')
   expect(status).toBe(200)
   expect(headers.get('strict-transport-security')).toContain('max-age=31536000')
-  expect(headers.get('content-security-policy')).toContain(`script-src 'self' https://accounts.google.com;`)
+  expect(headers.get('content-security-policy')).toContain(
+    `script-src 'self' https://accounts.google.com;`,
+  )
   expect((await forwarded(server, 'http', '192.0.2.2')).status).toBe(400)
   expect((await forwarded(server, 'https', '192.0.2.2')).status).toBe(200)
   // The proxy adds the true address after whatever the sender claimed.

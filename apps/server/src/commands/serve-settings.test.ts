@@ -44,7 +44,10 @@ test.each([
   [{ TLS_PROXY: '10.0.0.0/24, ::1' }, []],
   [{ TLS_CERT_FILE: 'cert.pem' }, ['TLS_KEY_FILE']],
   [{ TLS_CERT_FILE: 'missing.pem', TLS_KEY_FILE: 'missing.pem' }, ['TLS_CERT_FILE']],
-  [{ S3_BUCKET: 'files', S3_REGION: 'auto' }, ['DATA_DIR', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']],
+  [
+    { S3_BUCKET: 'files', S3_REGION: 'auto' },
+    ['DATA_DIR', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ],
   [{ RAZORPAY_KEY_ID: 'rzp_test_a', RAZORPAY_KEY_SECRET: 'hunter2' }, ['RAZORPAY_WEBHOOK_SECRET']],
   [{ RATE_LIMIT_PER_MINUTE: '0' }, ['RATE_LIMIT_PER_MINUTE']],
 ])('with %j, the settings at fault are %j', (changes, names) => {
@@ -54,13 +57,23 @@ test.each([
 test('a key that is not the certificate’s is refused', async () => {
   await using one = await mkdtempDisposable(join(tmpdir(), 'printmarket-'))
   await using two = await mkdtempDisposable(join(tmpdir(), 'printmarket-'))
-  const [own, { TLS_KEY_FILE }] = [await writeCertificate(one.path), await writeCertificate(two.path)]
+  const [own, { TLS_KEY_FILE }] = [
+    await writeCertificate(one.path),
+    await writeCertificate(two.path),
+  ]
   expect([faultsOf(own), faultsOf({ ...own, TLS_KEY_FILE })]).toEqual([[], ['TLS_CERT_FILE']])
 })
 
 test('settings are read as people type them, and the defaults are the safe ones', () => {
-  expect(readServeSettings({ ...least, PUBLIC_URL: ' https://Print.example/ ', LOG_LEVEL: 'WARN' })).toMatchObject({
-    server: { PUBLIC_URL: 'https://print.example', LOG_LEVEL: 'warn', TOP_UPS: false, METRICS_HOST: '127.0.0.1' },
+  expect(
+    readServeSettings({ ...least, PUBLIC_URL: ' https://Print.example/ ', LOG_LEVEL: 'WARN' }),
+  ).toMatchObject({
+    server: {
+      PUBLIC_URL: 'https://print.example',
+      LOG_LEVEL: 'warn',
+      TOP_UPS: false,
+      METRICS_HOST: '127.0.0.1',
+    },
     shared: { requestsPerMinute: { perAccount: 1200, perAddress: 12_000 }, uploadMbPerDay: 1000 },
     paymentGateway: null,
   })

@@ -4,7 +4,15 @@ import { jobsOf } from '../jobs.ts'
 import { connectPostgres } from '../platform/database/index.ts'
 import { publish } from '../platform/events.ts'
 import { runCommand } from '../testing/command.ts'
-import { balanceOf, cardPdf, connect, moveThrough, placeOrder, tell, upload } from '../testing/index.ts'
+import {
+  balanceOf,
+  cardPdf,
+  connect,
+  moveThrough,
+  placeOrder,
+  tell,
+  upload,
+} from '../testing/index.ts'
 import { newPostgresUrl } from '../testing/postgres.ts'
 import { startProduction } from '../testing/production.ts'
 import { startSeaweed } from '../testing/seaweed.ts'
@@ -56,7 +64,10 @@ async function runEveryJobThrice() {
 }
 
 test('two processes, asked in turn, carry an order from sign-in to a recorded payout', async () => {
-  expect([one.origin, two.origin]).toEqual([expect.stringMatching(/^https:/), expect.stringMatching(/^https:/)])
+  expect([one.origin, two.origin]).toEqual([
+    expect.stringMatching(/^https:/),
+    expect.stringMatching(/^https:/),
+  ])
   const customer = await production.newCustomer(one, two)
   const seller = await production.newSeller(two, one)
   using shopSocket = await connect(seller)
@@ -76,8 +87,19 @@ test('two processes, asked in turn, carry an order from sign-in to a recorded pa
   expect(await seller.call(routes.getEarnings)).toMatchObject({ payable: 45_000, paid: 0 })
 
   expect((await operator('payouts', 'due')).stdout).toContain(seller.shop.id)
-  const payout = ['payouts', 'record', seller.shop.id, '--amount', '450', '--reference', 'UTR000000001']
-  expect(await Promise.all([operator(...payout), operator(...payout)])).toMatchObject([{ code: 0 }, { code: 0 }])
+  const payout = [
+    'payouts',
+    'record',
+    seller.shop.id,
+    '--amount',
+    '450',
+    '--reference',
+    'UTR000000001',
+  ]
+  expect(await Promise.all([operator(...payout), operator(...payout)])).toMatchObject([
+    { code: 0 },
+    { code: 0 },
+  ])
   expect(await seller.call(routes.getEarnings)).toMatchObject({ payable: 0, paid: 45_000 })
   expect(await balanceOf(customer)).toBe(0)
   expect(await operator('audit')).toMatchObject({ code: 0 })
@@ -95,11 +117,15 @@ test('however often the two run the jobs, a payment, a refund, an expiry and a p
   await payAtGateway(customer, paid)
   await pool.query('update payments set check_at = now() where id = $1', [paid.paymentId])
   await runEveryJobThrice()
-  expect(await seller.call(routes.getOrder, { id: paid.id })).toMatchObject({ paymentStatus: 'paid' })
+  expect(await seller.call(routes.getOrder, { id: paid.id })).toMatchObject({
+    paymentStatus: 'paid',
+  })
   expect(expo.taken).toMatchObject([{ to: token, data: { id: paid.id } }])
 
   await pool.query('update orders set expires_at = now() where id = $1', [paid.id])
-  await pool.query('update checkouts set expires_at = now() where payment_id = $1', [unpaid.paymentId])
+  await pool.query('update checkouts set expires_at = now() where payment_id = $1', [
+    unpaid.paymentId,
+  ])
   await runEveryJobThrice()
   for (const { id } of [paid, unpaid]) {
     const { events } = await customer.call(routes.getOrder, { id })
@@ -129,18 +155,24 @@ test('the log is JSON with no token, coordinate or message, even when the databa
     await expect(tell(customer, thread, 'A secret')).rejects.toMatchObject({ status: 500 })
     await pool.query('alter table messages drop constraint broken')
   }
-  const failures = () => one.log.map((line) => JSON.parse(line)).filter(({ level }) => level === 'error')
-  await expect.poll(failures).toMatchObject([
-    { route: '/api/v1/threads/:id/messages', err: { code: '23514', constraint: 'broken' } },
-    { err: { code: '22P02', stack: expect.stringContaining('send-message.ts') } },
-  ])
+  const failures = () =>
+    one.log.map((line) => JSON.parse(line)).filter(({ level }) => level === 'error')
+  await expect
+    .poll(failures)
+    .toMatchObject([
+      { route: '/api/v1/threads/:id/messages', err: { code: '23514', constraint: 'broken' } },
+      { err: { code: '22P02', stack: expect.stringContaining('send-message.ts') } },
+    ])
   expect(one.log.join()).toContain('"route":"/api/v1/sellers"')
   expect(one.log.join()).not.toMatch(/secret|21\.14|79\.08|pm_|eyJ/)
 })
 
 test('a change to the catalogue reaches both processes, also if it came while they were not listening', async () => {
   const customer = await production.newCustomer(one, two)
-  const names = () => Promise.all(servers.map(async () => (await customer.call(routes.getProduct, { id: 'flyer' })).name))
+  const names = () =>
+    Promise.all(
+      servers.map(async () => (await customer.call(routes.getProduct, { id: 'flyer' })).name),
+    )
   await pool.query(`update products set name = 'Leaflet' where id = 'flyer'`)
   await publish(db, { kind: 'catalogue' })
   await expect.poll(names).toEqual(['Leaflet', 'Leaflet'])

@@ -20,6 +20,8 @@ test('a write that fails part of the way is an outage, and leaves no part of the
     yield 'the first half'
     throw new Error('ENOSPC')
   }
-  await expect(localDisk(folder.path).putStream('file', Readable.from(chunks()))).rejects.toSatisfy(isOutage)
+  await expect(localDisk(folder.path).putStream('file', Readable.from(chunks()))).rejects.toSatisfy(
+    isOutage,
+  )
   expect(await readdir(folder.path)).toEqual([])
 })

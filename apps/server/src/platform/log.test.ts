@@ -2,7 +2,10 @@ import { expect, test } from 'vitest'
 import { describeFault } from './log.ts'
 
 test.each([
-  ['invalid input syntax for type integer: "Meet "me" at six"', 'invalid input syntax for type integer: …'],
+  [
+    'invalid input syntax for type integer: "Meet "me" at six"',
+    'invalid input syntax for type integer: …',
+  ],
   [`Unexpected token 'M', "Meet\n    at six"... is not valid JSON`, 'Unexpected token …'],
   ['Bad claims {"sub":"six"}', 'Bad claims …'],
   ['No session pm_six-6 for eyJsix.six.six', 'No session … for …'],
@@ -12,6 +15,8 @@ test.each([
 ])('%j is logged as %j', (message, logged) => {
   const error = Object.assign(new Error(message), { detail: 'Failing row contains (six)' })
   const fault = describeFault(new AggregateError([new Error('Outer', { cause: error }), 'six']))
-  expect(fault).toMatchObject({ causes: [{ causes: [{ message: logged, stack: expect.stringContaining('log.test.ts') }] }, {}] })
+  expect(fault).toMatchObject({
+    causes: [{ causes: [{ message: logged, stack: expect.stringContaining('log.test.ts') }] }, {}],
+  })
   expect(JSON.stringify(fault)).not.toContain('six')
 })

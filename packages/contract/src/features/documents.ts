@@ -5,7 +5,13 @@ import type { Route } from '../route.ts'
 import { type OrderItem, printFilesOf } from './orders.ts'
 
 /** An item as the press sees it. One from a quote has no size, and cannot be imposed. */
-export function pressJobOf({ categoryId, productId, piece, qty, serials }: OrderItem): PressJob | null {
+export function pressJobOf({
+  categoryId,
+  productId,
+  piece,
+  qty,
+  serials,
+}: OrderItem): PressJob | null {
   if (!categoryId || !productId || !piece) return null
   const { size, sides, book } = piece
   const { bleedMm } = printAreaOf({ categoryId, productId, size })
@@ -25,11 +31,18 @@ function jobName({ number, items }: NamedOrder, { id, proof }: OrderItem): strin
 
 export const documentNames = {
   printFile(order: NamedOrder, item: OrderItem, side?: PrintSide): string {
-    const format = item.piece ? 'pdf' : (printFilesOf(item)[side === 'back' ? 1 : 0]?.format ?? 'pdf')
+    const format = item.piece
+      ? 'pdf'
+      : (printFilesOf(item)[side === 'back' ? 1 : 0]?.format ?? 'pdf')
     return `${jobName(order, item)}-${side ?? 'print'}.${format}`
   },
   ticket: (order: NamedOrder, item: OrderItem): string => `${jobName(order, item)}-ticket.pdf`,
-  pressSheet: (order: NamedOrder, item: OrderItem, { sheet, parts }: PressPlan, part: number): string =>
+  pressSheet: (
+    order: NamedOrder,
+    item: OrderItem,
+    { sheet, parts }: PressPlan,
+    part: number,
+  ): string =>
     `${jobName(order, item)}-${sheet ?? 'full-size'}${parts.length > 1 ? `-part-${part}` : ''}.pdf`,
   receipt: ({ number }: NamedOrder): string => `${number}-receipt.pdf`,
   poster: 'counter-poster.pdf',
@@ -49,7 +62,9 @@ export const documentRoutes = {
     path: '/orders/:id/print-file',
     summary: 'Seller: an item’s approved proof, or else its artwork as the customer adjusted it',
     access: 'account',
-    query: itemQuery.extend({ side: printSide.optional().describe('One of two files. A quoted item’s are never joined.') }),
+    query: itemQuery.extend({
+      side: printSide.optional().describe('One of two files. A quoted item’s are never joined.'),
+    }),
     reply: 'file',
   },
   getPressSheet: {

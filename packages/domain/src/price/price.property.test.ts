@@ -1,6 +1,14 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { firstJob, freeRun, fromPrice, largerForLess, matchJob, nearestOffered, priceJob } from '../price.ts'
+import {
+  firstJob,
+  freeRun,
+  fromPrice,
+  largerForLess,
+  matchJob,
+  nearestOffered,
+  priceJob,
+} from '../price.ts'
 
 const check = (...property) => fc.assert(fc.property(...property), { seed: 1, numRuns: 200 })
 const usual = { size: { widthMm: 1828.8, heightMm: 914.4 }, gsm: 280, sides: 1, sheets: 1 }
@@ -12,27 +20,45 @@ const size = fc.tuple(side, side).map((sides) => ft(...sides))
 
 const combinations = (groups) =>
   groups.reduce(
-    (sofar, { id, choices }) => sofar.flatMap((some) => choices.map((one) => ({ ...some, [id]: one.id }))),
+    (sofar, { id, choices }) =>
+      sofar.flatMap((some) => choices.map((one) => ({ ...some, [id]: one.id }))),
     [{}],
   )
 
 const group = (name, labels) =>
   fc
-    .array(fc.record({ priceDelta: fc.integer({ min: -60, max: 200 }), perJob: fc.boolean() }), { minLength: 1, maxLength: labels.length })
-    .map((choices) => ({ id: name, name, choices: choices.map((one, at) => ({ ...one, id: labels[at], label: labels[at] })) }))
+    .array(fc.record({ priceDelta: fc.integer({ min: -60, max: 200 }), perJob: fc.boolean() }), {
+      minLength: 1,
+      maxLength: labels.length,
+    })
+    .map((choices) => ({
+      id: name,
+      name,
+      choices: choices.map((one, at) => ({ ...one, id: labels[at], label: labels[at] })),
+    }))
 
 const byPiece = fc.record({
   basePrice: fc.integer({ min: 0, max: 500 }),
   minQty: quantity,
-  optionGroups: fc.tuple(group('Paper', ['250 gsm', '300 gsm', 'Kraft 300 gsm']), group('Finish', ['Gloss', 'Matte'])),
+  optionGroups: fc.tuple(
+    group('Paper', ['250 gsm', '300 gsm', 'Kraft 300 gsm']),
+    group('Finish', ['Gloss', 'Matte']),
+  ),
   qtyTiers: fc.uniqueArray(
-    fc.record({ qty: quantity, multiplier: fc.integer({ min: 1, max: 20_000 }).map((points) => points / 10_000) }),
+    fc.record({
+      qty: quantity,
+      multiplier: fc.integer({ min: 1, max: 20_000 }).map((points) => points / 10_000),
+    }),
     { selector: (tier) => tier.qty, maxLength: 3 },
   ),
 })
-const byArea = fc
-  .tuple(byPiece, fc.constantFrom(0, 300, 3000))
-  .map(([list, minCharge]) => ({ ...list, pricedBy: 'sqft', minCharge, minSize: ft(1, 0.5), maxSize: ft(5, 10) }))
+const byArea = fc.tuple(byPiece, fc.constantFrom(0, 300, 3000)).map(([list, minCharge]) => ({
+  ...list,
+  pricedBy: 'sqft',
+  minCharge,
+  minSize: ft(1, 0.5),
+  maxSize: ft(5, 10),
+}))
 const byCard = fc.tuple(byPiece, fc.nat(2)).chain(([list, carded]) => {
   const choices = fc.constantFrom(...combinations(list.optionGroups.slice(0, carded)))
   const rate = fc.record({ choices, qty: quantity, total: fc.integer({ min: 1, max: 5000 }) })
@@ -69,7 +95,13 @@ test('a total is the exact product, rounded half up once, in pieces or in any un
     (basePrice, points, qty, [width, height, unit]) => {
       const foot = footIn[unit]
       const qtyTiers = [{ qty: 1, multiplier: points / 10_000 }]
-      const list = { pricedBy: foot ? 'sqft' : 'piece', basePrice, minQty: 1, optionGroups: [], qtyTiers }
+      const list = {
+        pricedBy: foot ? 'sqft' : 'piece',
+        basePrice,
+        minQty: 1,
+        optionGroups: [],
+        qtyTiers,
+      }
       const typed = foot && { width: width / 1000, height: height / 1000, unit }
       const { total } = priceJob(list, usual, { options: {}, qty, size: typed })
       const [area, whole] = foot ? [BigInt(width * height), foot * foot * 10_000n] : [1n, 10_000n]
@@ -93,8 +125,12 @@ test('a larger quantity is suggested exactly when one costs less', async () => {
   await check(savedList, fc.nat(), (list, pick) => {
     const jobs = offered(list)
     const { job, total } = jobs[pick % jobs.length]
-    const cheaper = jobs.filter((one) => one.job.options === job.options && one.job.qty > job.qty && one.total < total)
-    expect(largerForLess(list, usual, job)?.total ?? Infinity).toBe(Math.min(...cheaper.map((one) => one.total)))
+    const cheaper = jobs.filter(
+      (one) => one.job.options === job.options && one.job.qty > job.qty && one.total < total,
+    )
+    expect(largerForLess(list, usual, job)?.total ?? Infinity).toBe(
+      Math.min(...cheaper.map((one) => one.total)),
+    )
   })
 })
 

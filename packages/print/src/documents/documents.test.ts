@@ -37,15 +37,27 @@ function legibleText({ items }) {
   return unspaced(marks.map(({ text }) => text).join(''))
 }
 
-test.each(sampleWords)('the longest $script names, addresses and notes are printed whole', ({ usual: words }) => {
-  const [name, address, notes] = [filled(words.business, 80), filled(words.address, 280), filled(words.tagline, 500)]
-  const { ticket, receipt, poster } = sampleDocuments({ ...words, business: name, person: name, address })
-  const page = ticketPage({ ...ticket, notes }, [0.7])
-  expect(legibleText(page)).toContain(unspaced(settable(notes)))
-  expect(Math.min(...marksOf(page.items).map(({ pt }) => pt))).toBeGreaterThanOrEqual(7)
-  for (const text of [page, ...receiptPages(receipt), posterPage(poster)].map(legibleText))
-    for (const part of [name, address]) expect(text).toContain(unspaced(settable(part)))
-})
+test.each(sampleWords)(
+  'the longest $script names, addresses and notes are printed whole',
+  ({ usual: words }) => {
+    const [name, address, notes] = [
+      filled(words.business, 80),
+      filled(words.address, 280),
+      filled(words.tagline, 500),
+    ]
+    const { ticket, receipt, poster } = sampleDocuments({
+      ...words,
+      business: name,
+      person: name,
+      address,
+    })
+    const page = ticketPage({ ...ticket, notes }, [0.7])
+    expect(legibleText(page)).toContain(unspaced(settable(notes)))
+    expect(Math.min(...marksOf(page.items).map(({ pt }) => pt))).toBeGreaterThanOrEqual(7)
+    for (const text of [page, ...receiptPages(receipt), posterPage(poster)].map(legibleText))
+      for (const part of [name, address]) expect(text).toContain(unspaced(settable(part)))
+  },
+)
 
 test('a ticket with the most of everything, and no spaces to break at, is still one legible page', () => {
   const wide = (length) => 'W'.repeat(length)
@@ -55,12 +67,17 @@ test('a ticket with the most of everything, and no spaces to break at, is still 
     hold: 'Do not print',
     product: wide(200),
     facts: times(17, () => ({ label: wide(40), value: wide(60) })),
-    findings: times(18, () => ({ label: 'Front: Low resolution', value: filled('It will blur.', 220) })),
+    findings: times(18, () => ({
+      label: 'Front: Low resolution',
+      value: filled('It will blur.', 220),
+    })),
     notes: 'M'.repeat(500),
     label: { heading: 'Deliver to', to: party, from: party },
   }
   expect(legibleText(ticketPage(ticket, [1, 1]))).toContain(ticket.notes)
-  expect(legibleText(ticketPage({ ...usual.ticket, notes: 'x\n'.repeat(250) }, []))).toContain('x/'.repeat(249))
+  expect(legibleText(ticketPage({ ...usual.ticket, notes: 'x\n'.repeat(250) }, []))).toContain(
+    'x/'.repeat(249),
+  )
 })
 
 test('emoji are left out, and letters that we have no font for are marked', () => {
@@ -70,7 +87,11 @@ test('emoji are left out, and letters that we have no font for are marked', () =
 
 test('no text fails a ticket', async () => {
   const nearIndia = fc.integer({ min: 0x600, max: 0xdff }).map((code) => String.fromCodePoint(code))
-  const unit = fc.oneof(nearIndia, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }), fc.constantFrom(...'\u200c\u200d\ud800 ()\\]^-a\u0301ﷺ'))
+  const unit = fc.oneof(
+    nearIndia,
+    fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
+    fc.constantFrom(...'\u200c\u200d\ud800 ()\\]^-a\u0301ﷺ'),
+  )
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, minLength: 60, maxLength: 120 }), async (notes) => {
       expect((await ticketPdf({ ...usual.ticket, notes })).length).toBeGreaterThan(1000)
@@ -79,10 +100,13 @@ test('no text fails a ticket', async () => {
   )
 })
 
-test.each([1, 9, 10, 11, 100])('a receipt of %i lines has each once, and its total after the last', (count) => {
-  const lines = times(count, (index) => ({ ...usual.receipt.lines[0], name: `Job#${index};` }))
-  const pages = receiptPages({ ...usual.receipt, lines }).map(legibleText)
-  expect(pages.join('').match(/Job#\d+;/g)).toEqual(lines.map(({ name }) => name))
-  expect(pages.at(-1)).toMatch(new RegExp(`Job#${count - 1};.*Total₹585.00`))
-  for (const page of pages) expect(page).toContain('Notataxinvoice')
-})
+test.each([1, 9, 10, 11, 100])(
+  'a receipt of %i lines has each once, and its total after the last',
+  (count) => {
+    const lines = times(count, (index) => ({ ...usual.receipt.lines[0], name: `Job#${index};` }))
+    const pages = receiptPages({ ...usual.receipt, lines }).map(legibleText)
+    expect(pages.join('').match(/Job#\d+;/g)).toEqual(lines.map(({ name }) => name))
+    expect(pages.at(-1)).toMatch(new RegExp(`Job#${count - 1};.*Total₹585.00`))
+    for (const page of pages) expect(page).toContain('Notataxinvoice')
+  },
+)

@@ -4,7 +4,12 @@ import type { Receipt } from './receipt.ts'
 import type { Ticket } from './ticket.ts'
 
 /** An invented order in the script of some sample words, for tests and the benchmark. */
-export function sampleDocuments({ business = '', person = '', tagline = '', address = '' }: Words): {
+export function sampleDocuments({
+  business = '',
+  person = '',
+  tagline = '',
+  address = '',
+}: Words): {
   ticket: Ticket
   receipt: Receipt
   poster: Poster
@@ -24,7 +29,12 @@ export function sampleDocuments({ business = '', person = '', tagline = '', addr
       ],
       file: { heading: 'The customer’s artwork', names: [`${business}.pdf`], thumbnails: [] },
       notes: `${tagline} ₹499\n${address}`,
-      findings: [{ label: 'Very small text', value: `“${tagline}” will print at 4 pt, which is hard to read.` }],
+      findings: [
+        {
+          label: 'Very small text',
+          value: `“${tagline}” will print at 4 pt, which is hard to read.`,
+        },
+      ],
       payment: { label: 'Amount to collect', value: '₹585.00', detail: '' },
       label: { heading: 'Deliver to', to: customer, from: shop },
     },
@@ -34,7 +44,9 @@ export function sampleDocuments({ business = '', person = '', tagline = '', addr
       date: '7 Jan 2027',
       shop,
       customer,
-      lines: [{ name: 'Visiting Card', detail: `Paper: ${tagline}`, qty: '500', amount: '₹500.00' }],
+      lines: [
+        { name: 'Visiting Card', detail: `Paper: ${tagline}`, qty: '500', amount: '₹500.00' },
+      ],
       charges: [{ label: 'Courier', amount: '₹85.00' }],
       total: { label: 'Total', amount: '₹585.00' },
       settlement: [{ label: 'Paid', amount: '₹585.00' }],

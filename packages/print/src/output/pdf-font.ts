@@ -36,11 +36,7 @@ function subsetName(face: Face, file: Uint8Array): string {
   return `${String.fromCharCode(...tag)}+${face.name.join('-').replaceAll(' ', '')}`
 }
 
-export function embedFont(
-  context: PDFContext,
-  face: Face,
-  used: PlacedGlyph[],
-): PDFRef {
+export function embedFont(context: PDFContext, face: Face, used: PlacedGlyph[]): PDFRef {
   const glyphs = used.map(({ glyph }) => glyph)
   const file = subsetOf(
     face,

@@ -14,7 +14,14 @@ import { imposePdf, joinSides } from './index.ts'
 const pt = (mm) => mm / MM_PER_PT
 const format = (id) => formatOf(standardProducts.find((product) => product.id === id))
 const card = { size: { widthMm: 89, heightMm: 51 }, bleedMm: 3, sides: 2, qty: 500 }
-const book = { size: { widthMm: 148, heightMm: 210 }, bleedMm: 0, sides: 1, qty: 1, book: { sets: 1, copies: 1 }, firstNumber: 7351 }
+const book = {
+  size: { widthMm: 148, heightMm: 210 },
+  bleedMm: 0,
+  sides: 1,
+  qty: 1,
+  book: { sets: 1, copies: 1 },
+  firstNumber: 7351,
+}
 
 async function printPdf({ size, bleedMm }, ...pages) {
   const pdf = await PDFDocument.create()
@@ -29,7 +36,13 @@ async function printPdf({ size, bleedMm }, ...pages) {
 /** Green all over, with a square in a top corner. */
 const flagged = (color, isLeft) => (page) => {
   const { width, height } = page.getSize()
-  page.drawRectangle({ x: -99, y: -99, width: width + 200, height: height + 200, color: rgb(0, 1, 0) })
+  page.drawRectangle({
+    x: -99,
+    y: -99,
+    width: width + 200,
+    height: height + 200,
+    color: rgb(0, 1, 0),
+  })
   page.drawSquare({ x: isLeft ? 0 : width - pt(15), y: height - pt(15), size: pt(15), color })
 }
 const [front, back] = [flagged(rgb(1, 0, 0), true), flagged(rgb(0, 0, 1), false)]
@@ -47,7 +60,10 @@ test.each([
   expect([pages.length, slots.length, slots[0].degrees]).toEqual([2, 21, degrees])
   for (const { x, y, w } of slots) {
     const flag = degrees ? x + w - 5 : x + 5
-    expect([pages[0].colourAt(flag, y + 5), pages[1].colourAt(paper.widthMm - flag, y + 5)]).toEqual([RED, BLUE])
+    expect([
+      pages[0].colourAt(flag, y + 5),
+      pages[1].colourAt(paper.widthMm - flag, y + 5),
+    ]).toEqual([RED, BLUE])
   }
   expect(pages[0].text()).toMatch(/21 up on 12 × 18 in · Run 24 sheets .* Front/)
 })
@@ -56,7 +72,10 @@ test('artwork reaches its bleed and no further, and a one-sided job has no back'
   const { pages, slots } = await imposed([await printPdf(card, front, back)], { ...card, sides: 1 })
   const [{ x, y }] = slots
   expect(pages).toHaveLength(1)
-  expect([pages[0].colourAt(x - 2, y + 30), pages[0].colourAt(x - 4, y + 30)]).toEqual([GREEN, WHITE])
+  expect([pages[0].colourAt(x - 2, y + 30), pages[0].colourAt(x - 4, y + 30)]).toEqual([
+    GREEN,
+    WHITE,
+  ])
 })
 
 test('a front and a back from two files are joined, and imposed, as one', async () => {
@@ -99,16 +118,32 @@ test('a 4000 × 3000 photo with orientation 6 is upright on the press sheet', as
   const job = { ...format('flyer'), sides: 1, bleedMm: 3, qty: 100 }
   const { pages, slots } = await imposed([await printFile(photo, job)], job)
   const [{ x, y, degrees }] = slots
-  const corners = [[10, 20], [138, 20], [10, 190], [138, 190]]
+  const corners = [
+    [10, 20],
+    [138, 20],
+    [10, 190],
+    [138, 190],
+  ]
   expect(degrees).toBe(0)
-  expect(corners.map(([across, down]) => pages[0].colourAt(x + across, y + down))).toEqual([RED, RED, BLUE, BLUE])
+  expect(corners.map(([across, down]) => pages[0].colourAt(x + across, y + down))).toEqual([
+    RED,
+    RED,
+    BLUE,
+    BLUE,
+  ])
 })
 
 test('ten duplicate books of 100 from 501, cut and stacked, read 501, 501, 502 and so on to 1500', async () => {
   const job = { ...book, qty: 10, book: { sets: 100, copies: 2 }, firstNumber: 501 }
   const { pages, slots } = await imposed([await printPdf(job, () => {})], job, '12x18')
   const leaves = slots.flatMap((slot) => pages.map((page) => page.textIn(slot)))
-  expect(leaves).toEqual([...Array.from({ length: 2000 }, (_, leaf) => `No. ${501 + (leaf >> 1)}`), '', '', '', ''])
+  expect(leaves).toEqual([
+    ...Array.from({ length: 2000 }, (_, leaf) => `No. ${501 + (leaf >> 1)}`),
+    '',
+    '',
+    '',
+    '',
+  ])
   expect(pages.at(-1).text()).toMatch(/668 sheets.*Duplicate/)
 })
 
@@ -119,21 +154,32 @@ test('every design of ours has its number in its "No." blank', async () => {
     const design = sampleDesign(shops[index], direction, product)
     const label = layOut(design).scenes[0].items.find(({ source }) => source === 'No.').box
     const { pdf } = await renderPdf(design, { createdAt: new Date(0) })
-    const { pages, slots } = await imposed([pdf], { ...book, size: product.size }, index % 3 === 1 ? '12x18' : '13x19')
+    const { pages, slots } = await imposed(
+      [pdf],
+      { ...book, size: product.size },
+      index % 3 === 1 ? '12x18' : '13x19',
+    )
     const blank = box(slots[0].x + label.x + label.w + 1, slots[0].y + label.y, 14, label.h)
     expect(pages[0].textIn(blank), direction).toBe('7351')
   }
 })
 
 test('an upload is numbered beside its bill number, and not beside a phone’s, a shop’s or a column’s', async () => {
-  const lines = [['Ph. No.', 20], ['Shop No. 5, Main Road', 30], ['No.   Particulars', 40], ['Sl. No. ............', 60]]
+  const lines = [
+    ['Ph. No.', 20],
+    ['Shop No. 5, Main Road', 30],
+    ['No.   Particulars', 40],
+    ['Sl. No. ............', 60],
+  ]
   const form = (rows) =>
     printPdf(book, (page) => {
       for (const [words, y] of rows) page.drawText(words, { x: pt(20), y: pt(210 - y), size: 10 })
     })
   const numberedRows = async (rows) => {
     const { pages, slots } = await imposed([await form(rows)], book)
-    return rows.filter(([, y]) => /7.*3.*5.*1/.test(pages[0].textIn(box(slots[0].x, slots[0].y + y - 3, 148, 2))))
+    return rows.filter(([, y]) =>
+      /7.*3.*5.*1/.test(pages[0].textIn(box(slots[0].x, slots[0].y + y - 3, 148, 2))),
+    )
   }
   expect(await numberedRows(lines)).toEqual([lines[3]])
   expect(await numberedRows([...lines, ['INVOICE NO :', 80]])).toEqual([['INVOICE NO :', 80]])
@@ -141,12 +187,17 @@ test('an upload is numbered beside its bill number, and not beside a phone’s, 
 
 test('with no "No.", the number goes in a clear corner, or else on a white patch', async () => {
   const inkedAbove = (mm) =>
-    printPdf(book, (page) => page.drawRectangle({ x: 0, y: pt(210 - mm), width: 999, height: 999, color: rgb(0, 0, 1) }))
+    printPdf(book, (page) =>
+      page.drawRectangle({ x: 0, y: pt(210 - mm), width: 999, height: 999, color: rgb(0, 0, 1) }),
+    )
   const headed = await imposed([await inkedAbove(70)], book)
   const [{ x, y }] = headed.slots
   expect(headed.pages[0].textIn(box(x + 110, y + 195, 34, 11))).toBe('No. 7351')
 
   const [covered] = (await imposed([await inkedAbove(210)], book)).pages
   expect(covered.textIn(box(x + 110, y + 4, 34, 11))).toBe('No. 7351')
-  expect([covered.colourAt(x + 135, y + 5.2), covered.colourAt(x + 135, y + 15)]).toEqual([WHITE, BLUE])
+  expect([covered.colourAt(x + 135, y + 5.2), covered.colourAt(x + 135, y + 15)]).toEqual([
+    WHITE,
+    BLUE,
+  ])
 })

@@ -46,7 +46,9 @@ export async function readLeaf(bytes: Uint8Array, { size, bleedMm }: PressJob): 
     const letters = pdfium.FPDFText_LoadPage(handle)
     const count = Math.min(MOST_LETTERS, pdfium.FPDFText_CountChars(letters))
     return {
-      text: String.fromCharCode(...times(count, (index) => pdfium.FPDFText_GetUnicode(letters, index))),
+      text: String.fromCharCode(
+        ...times(count, (index) => pdfium.FPDFText_GetUnicode(letters, index)),
+      ),
       endOf(index) {
         pdfium.FPDFText_GetCharBox(letters, index, scratch, scratch + 8, scratch + 16, scratch + 24)
         pdfium.FPDFText_GetCharOrigin(letters, index, scratch + 16, scratch + 24)

@@ -19,7 +19,11 @@ export async function pagesOf(bytes: Uint8Array): Promise<ReadPage[]> {
 
   function withPage<T>(index: number, read: (page: number, w: number, h: number) => T): T {
     const page = pdf.page(index + 1)
-    const answer = read(page, pdfium.FPDF_GetPageWidthF(page) * MM_PER_PT, pdfium.FPDF_GetPageHeightF(page) * MM_PER_PT)
+    const answer = read(
+      page,
+      pdfium.FPDF_GetPageWidthF(page) * MM_PER_PT,
+      pdfium.FPDF_GetPageHeightF(page) * MM_PER_PT,
+    )
     pdfium.FPDF_ClosePage(page)
     return answer
   }
@@ -29,12 +33,21 @@ export async function pagesOf(bytes: Uint8Array): Promise<ReadPage[]> {
       withPage(index, (page, _, height) => {
         const text = pdfium.FPDFText_LoadPage(page)
         const pt = (mm: number): number => mm / MM_PER_PT
-        const length = pdfium.FPDFText_GetBoundedText(text, pt(x), pt(height - y), pt(x + w), pt(height - y - h), letters, MOST_LETTERS)
+        const length = pdfium.FPDFText_GetBoundedText(
+          text,
+          pt(x),
+          pt(height - y),
+          pt(x + w),
+          pt(height - y - h),
+          letters,
+          MOST_LETTERS,
+        )
         pdfium.FPDFText_ClosePage(text)
         const read = Buffer.from(pdfium.pdfium.HEAPU8.subarray(letters, letters + 2 * length))
         return read.toString('utf16le').replaceAll('\0', '').replace(/\s+/g, ' ').trim()
       })
-    const draw = () => withPage(index, (page, w, h) => ({ ...drawPage(pdf, page, box(0, 0, w, h), 900), w }))
+    const draw = () =>
+      withPage(index, (page, w, h) => ({ ...drawPage(pdf, page, box(0, 0, w, h), 900), w }))
     let raster: ReturnType<typeof draw> | undefined
     return {
       textIn,
@@ -42,7 +55,10 @@ export async function pagesOf(bytes: Uint8Array): Promise<ReadPage[]> {
       colourAt(x, y) {
         const { pixels, width, channels, w } = (raster ??= draw())
         const start = (Math.floor((y * width) / w) * width + Math.floor((x * width) / w)) * channels
-        return pixels.slice(start, start + 3).map((value) => value >> 7).join('')
+        return pixels
+          .slice(start, start + 3)
+          .map((value) => value >> 7)
+          .join('')
       },
     }
   })

@@ -1,6 +1,8 @@
 import type { Voice } from './font-pairs.ts'
 
-function voicesReading(direction: 'ltr' | 'rtl'): Record<'text' | 'strong' | 'label' | 'display', Voice> {
+function voicesReading(
+  direction: 'ltr' | 'rtl',
+): Record<'text' | 'strong' | 'label' | 'display', Voice> {
   const voiceOf = (family: string, weight: 400 | 700): Voice => ({
     latin: [family, weight],
     devanagari: [family, weight],

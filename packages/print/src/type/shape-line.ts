@@ -30,7 +30,10 @@ const NO_LIGATURES = [new hb.Feature('liga', 0)]
 /** Stretches of one font and one direction, in the order that they are read. */
 function runsOf(text: string, voice: Voice): Run[] {
   // Read as one number, the groups of a phone keep their order inside Urdu.
-  const { levels } = bidi.getEmbeddingLevels(text.replace(/(?<=\d)[ -](?=\d)|[+₹](?=\d)/g, '0'), voice.direction)
+  const { levels } = bidi.getEmbeddingLevels(
+    text.replace(/(?<=\d)[ -](?=\d)|[+₹](?=\d)/g, '0'),
+    voice.direction,
+  )
   const runs: Run[] = []
   for (const { 0: character, index } of text.matchAll(/./gsu)) {
     const last = runs.at(-1)

@@ -29,7 +29,10 @@ export function subsetOf(face: Face, glyphIds: Iterable<number>): Uint8Array {
   const file = fontFileOf(face.name)
   const address = cleanup.adopt(hb.malloc(file.length), hb.free)
   new Uint8Array(hb.memory.buffer).set(file, address)
-  const bytes = cleanup.adopt(hb.hb_blob_create(address, file.length, MEMORY_MODE_WRITABLE, 0, 0), hb.hb_blob_destroy)
+  const bytes = cleanup.adopt(
+    hb.hb_blob_create(address, file.length, MEMORY_MODE_WRITABLE, 0, 0),
+    hb.hb_blob_destroy,
+  )
   const whole = cleanup.adopt(hb.hb_face_create(bytes, 0), hb.hb_face_destroy)
 
   const wanted = cleanup.adopt(hb.hb_subset_input_create_or_fail(), hb.hb_subset_input_destroy)

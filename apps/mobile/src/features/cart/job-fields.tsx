@@ -100,6 +100,7 @@ export function QuantityField({ listing, price: { job, total }, form }: FieldPro
     detail: formatRupees(quote.total, { short: true }),
   }))
   const label = t('cart.customise.quantity')
+  const { minQty } = listing
   const fixed = hasRateCard(listing)
   return (
     <Column gap="sm">
@@ -112,9 +113,7 @@ export function QuantityField({ listing, price: { job, total }, form }: FieldPro
           label={label}
           inputMode="numeric"
           selectTextOnFocus
-          after={
-            listing.minQty > 1 ? t('cart.customise.minimum', { qty: listing.minQty }) : undefined
-          }
+          after={minQty > 1 ? t('cart.customise.minimum', { qty: minQty }) : undefined}
         />
       )}
       {(fixed || offered.length > 1) && (
@@ -138,7 +137,10 @@ export function SizeFields({ listing, price: { job }, form }: FieldProps): React
   const size = useWatch({ control: form.control, name: 'size' })
   if (!size) return null
   const { basePrice, minCharge } = listing
-  const usual = listing.product.categoryId === 'banners' ? usualBannerSizes.filter((one) => nearestSize(one, listing) === one) : []
+  const usual =
+    listing.product.categoryId === 'banners'
+      ? usualBannerSizes.filter((one) => nearestSize(one, listing) === one)
+      : []
   const rate = t(minCharge ? 'cart.size.rateAndMinimum' : 'cart.size.rate', {
     basePrice,
     minCharge,
@@ -159,7 +161,18 @@ export function SizeFields({ listing, price: { job }, form }: FieldProps): React
           />
         ))}
       </Inline>
-      {usual.length > 0 && <ChoiceChips scroll label={t('cart.size.usual')} choices={usual.map((value) => ({ value, label: t(`orders.line.sizeIn.${value.unit}`, value) }))} value={usual.find((one) => job.size && formatSize(one) === formatSize(job.size))} onChange={(one) => form.setValue('size', typedSizeOf(one), { shouldValidate: true })} />}
+      {usual.length > 0 && (
+        <ChoiceChips
+          scroll
+          label={t('cart.size.usual')}
+          choices={usual.map((value) => ({
+            value,
+            label: t(`orders.line.sizeIn.${value.unit}`, value),
+          }))}
+          value={usual.find((one) => job.size && formatSize(one) === formatSize(job.size))}
+          onChange={(one) => form.setValue('size', typedSizeOf(one), { shouldValidate: true })}
+        />
+      )}
       <ChoiceChips
         label={t('cart.size.unit')}
         choices={lengthUnits.map((value) => ({ value, label: t(`cart.size.units.${value}`) }))}

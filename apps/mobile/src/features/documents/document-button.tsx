@@ -14,5 +14,13 @@ export function DocumentButton({ file, ...button }: Props): ReactNode {
     mutationFn: () => saveFile(file()),
     onError: () => toast.error(t('documents.failed')),
   })
-  return <Button kind="secondary" needsNetwork busy={download.isPending} onPress={download.mutate} {...button} />
+  return (
+    <Button
+      kind="secondary"
+      needsNetwork
+      busy={download.isPending}
+      onPress={download.mutate}
+      {...button}
+    />
+  )
 }

@@ -1,4 +1,11 @@
-import { documentNames, type Order, type OrderItem, pressJobOf, printFilesOf, routes } from '@printmarket/contract'
+import {
+  documentNames,
+  type Order,
+  type OrderItem,
+  pressJobOf,
+  printFilesOf,
+  routes,
+} from '@printmarket/contract'
 import { openProofOf } from '@printmarket/domain'
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list'
 import FileDownIcon from 'lucide-react-native/icons/file-down'
@@ -41,22 +48,29 @@ export function PressKit({ order, item }: Props): ReactNode {
       </Column>
       {!hold && job && <PressSheet order={order} item={item} job={job} />}
       <Inline align="flex-start">
-        {!hold && sides.map((side) => (
-          <DocumentButton
- key={side ?? 'both'}
-            small
-            grow
-            icon={FileDownIcon}
-            label={t(`documents.kit.files.${side ?? 'both'}`)}
-            file={() => ({ ...locate(routes.getPrintFile, { id, query: { itemId, side } }), name: documentNames.printFile(order, item, side) })}
-          />
-        ))}
+        {!hold &&
+          sides.map((side) => (
+            <DocumentButton
+              key={side ?? 'both'}
+              small
+              grow
+              icon={FileDownIcon}
+              label={t(`documents.kit.files.${side ?? 'both'}`)}
+              file={() => ({
+                ...locate(routes.getPrintFile, { id, query: { itemId, side } }),
+                name: documentNames.printFile(order, item, side),
+              })}
+            />
+          ))}
         <DocumentButton
           small
           grow
           icon={ClipboardListIcon}
           label={t('documents.kit.ticket')}
-          file={() => ({ ...locate(routes.getTicket, { id, query: { itemId } }), name: documentNames.ticket(order, item) })}
+          file={() => ({
+            ...locate(routes.getTicket, { id, query: { itemId } }),
+            name: documentNames.ticket(order, item),
+          })}
         />
       </Inline>
     </Column>

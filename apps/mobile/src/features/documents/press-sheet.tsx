@@ -33,16 +33,34 @@ function PartStepper({ part, parts, onChange }: PartProps): ReactNode {
   const { t } = useTranslation()
   return (
     <Inline>
-      <IconButton icon={ChevronLeftIcon} label={t('documents.kit.previousPart')} disabled={part === 1} onPress={() => onChange(part - 1)} />
+      <IconButton
+        icon={ChevronLeftIcon}
+        label={t('documents.kit.previousPart')}
+        disabled={part === 1}
+        onPress={() => onChange(part - 1)}
+      />
       <Text size="label" strong>
         {t('documents.kit.part', { part, parts })}
       </Text>
-      <IconButton icon={ChevronRightIcon} label={t('documents.kit.nextPart')} disabled={part === parts} onPress={() => onChange(part + 1)} />
+      <IconButton
+        icon={ChevronRightIcon}
+        label={t('documents.kit.nextPart')}
+        disabled={part === parts}
+        onPress={() => onChange(part + 1)}
+      />
     </Inline>
   )
 }
 
-export function PressSheet({ order, item, job }: { order: Order; item: OrderItem; job: PressJob }): ReactNode {
+export function PressSheet({
+  order,
+  item,
+  job,
+}: {
+  order: Order
+  item: OrderItem
+  job: PressJob
+}): ReactNode {
   const { t } = useTranslation()
   const [sheet, chooseSheet] = useSheet()
   const [chosenPart, choosePart] = useState(1)
@@ -61,7 +79,10 @@ export function PressSheet({ order, item, job }: { order: Order; item: OrderItem
       {fitsSomeSheet && (
         <ChoiceChips
           label={t('documents.kit.sheetSize')}
-          choices={sheetNames.map((name) => ({ value: name, label: t(`documents.kit.sheets.${name}`) }))}
+          choices={sheetNames.map((name) => ({
+            value: name,
+            label: t(`documents.kit.sheets.${name}`),
+          }))}
           value={sheet}
           onChange={chooseSheet}
         />
@@ -83,7 +104,10 @@ export function PressSheet({ order, item, job }: { order: Order; item: OrderItem
         icon={LayoutGridIcon}
         label={t('documents.kit.pressSheet')}
         file={() => ({
-          ...locate(routes.getPressSheet, { id: order.id, query: { itemId: item.id, sheet, part } }),
+          ...locate(routes.getPressSheet, {
+            id: order.id,
+            query: { itemId: item.id, sheet, part },
+          }),
           name: documentNames.pressSheet(order, item, plan, part),
         })}
       />

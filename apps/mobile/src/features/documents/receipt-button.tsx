@@ -12,7 +12,10 @@ export function ReceiptButton({ order }: { order: Order }): ReactNode {
     <DocumentButton
       icon={ReceiptIcon}
       label={t(wasPaid ? 'documents.receipt' : 'documents.summary')}
-      file={() => ({ ...locate(routes.getReceipt, { id: order.id }), name: documentNames.receipt(order) })}
+      file={() => ({
+        ...locate(routes.getReceipt, { id: order.id }),
+        name: documentNames.receipt(order),
+      })}
     />
   )
 }

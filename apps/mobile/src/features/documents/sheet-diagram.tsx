@@ -11,9 +11,23 @@ export function SheetDiagram({ plan: { paper, slots } }: { plan: PressPlan }): R
   const { widthMm, heightMm } = paper
   const scale = LONGEST_SIDE / Math.max(widthMm, heightMm)
   return (
-    <Svg aria-hidden width={widthMm * scale} height={heightMm * scale} viewBox={`0 0 ${widthMm} ${heightMm}`}>
-      <Path d={slots.map(({ x, y, w, h }) => `M${x} ${y}h${w}v${h}H${x}Z`).join('')} fill={colors.hairline} />
-      <Rect width={widthMm} height={heightMm} fill="none" stroke={colors.outline} strokeWidth={2 / scale} />
+    <Svg
+      aria-hidden
+      width={widthMm * scale}
+      height={heightMm * scale}
+      viewBox={`0 0 ${widthMm} ${heightMm}`}
+    >
+      <Path
+        d={slots.map(({ x, y, w, h }) => `M${x} ${y}h${w}v${h}H${x}Z`).join('')}
+        fill={colors.hairline}
+      />
+      <Rect
+        width={widthMm}
+        height={heightMm}
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={2 / scale}
+      />
     </Svg>
   )
 }

@@ -24,9 +24,12 @@ export const documents = {
     quoted: 'A quoted job has no set size, so its file comes as it was sent, with no press sheet.',
     held: {
       sent: 'The files to print come once the customer approves your proof.',
-      changes: 'The customer asked for changes. The files to print come once they approve a new proof.',
-      sample: 'The customer sent a sample to recreate. The proof that they approve becomes the file to print.',
-      noFile: 'There is nothing to print yet. The proof that the customer approves becomes the file to print.',
+      changes:
+        'The customer asked for changes. The files to print come once they approve a new proof.',
+      sample:
+        'The customer sent a sample to recreate. The proof that they approve becomes the file to print.',
+      noFile:
+        'There is nothing to print yet. The proof that the customer approves becomes the file to print.',
     },
   },
 }

@@ -43,10 +43,8 @@ export function PayoutDetailsSheet({
 }): ReactNode {
   const { t } = useTranslation()
   const start = { ...blank, ...saved }
-  const form = useForm({
-    resolver: zodResolver(detailsForm),
-    defaultValues: { ...start, accountNumberAgain: start.accountNumber },
-  })
+  const defaultValues = { ...start, accountNumberAgain: start.accountNumber }
+  const form = useForm({ resolver: zodResolver(detailsForm), defaultValues })
   const { control, formState } = form
   const method = useWatch({ control, name: 'method' })
   const save = useAction(routes.setPayoutDetails, {

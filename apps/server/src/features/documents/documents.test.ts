@@ -3,7 +3,16 @@ import { routes } from '@printmarket/contract'
 import { BLUE, GREEN, pagesOf, RED } from '@printmarket/print/testing'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
-import { addToCart, checkOut, move, newCustomer, newSeller, pay, placeOrder, upload } from '../../testing/index.ts'
+import {
+  addToCart,
+  checkOut,
+  move,
+  newCustomer,
+  newSeller,
+  pay,
+  placeOrder,
+  upload,
+} from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
 
 const { origin } = await startServer()
@@ -25,7 +34,8 @@ async function download(person, route, { id }, query) {
   return pagesOf(await response.bytes())
 }
 
-const textOf = async (...request) => (await download(...request)).map((page) => page.text()).join(' ')
+const textOf = async (...request) =>
+  (await download(...request)).map((page) => page.text()).join(' ')
 
 /** The colour of each page of the print file and of the press sheet, or why there is none. */
 function printed(order) {
@@ -38,7 +48,9 @@ function printed(order) {
 }
 
 test('the press gets the customer’s artwork, then nothing while a proof is open, then the approved proof', async () => {
-  const order = await placeOrder(customer, seller, 'offline', 500, { artworkId: await plainCard(customer, 'red') })
+  const order = await placeOrder(customer, seller, 'offline', 500, {
+    artworkId: await plainCard(customer, 'red'),
+  })
   const sendProof = async (colour) =>
     seller.call(routes.sendProof, {
       id: order.id,
@@ -48,7 +60,10 @@ test('the press gets the customer’s artwork, then nothing while a proof is ope
   await move(seller, order, 'accepted')
   expect(await printed(order)).toEqual([[RED], [RED]])
 
-  await customer.call(routes.requestProofChanges, { ...(await sendProof('lime')), body: { changes: 'Blue' } })
+  await customer.call(routes.requestProofChanges, {
+    ...(await sendProof('lime')),
+    body: { changes: 'Blue' },
+  })
   const second = await sendProof('blue')
   expect(await printed(order)).toEqual(['proof_open', 'proof_open'])
   expect(await textOf(seller, routes.getTicket, order)).toContain('Do not print yet')
@@ -67,7 +82,10 @@ test('a front and a back that came as two files are printed as one', async () =>
     artworkId: await plainCard(customer, 'red'),
     backArtworkId: await plainCard(customer, 'lime'),
   })
-  expect(await printed(order)).toEqual([[RED, GREEN], [RED, GREEN]])
+  expect(await printed(order)).toEqual([
+    [RED, GREEN],
+    [RED, GREEN],
+  ])
   const [back] = await download(seller, routes.getPrintFile, order, { side: 'back' })
   expect(back.colourAt(50, 45)).toBe(GREEN)
 })
@@ -80,7 +98,10 @@ test('a sample is pictured on the ticket and never printed', async () => {
 })
 
 test('bill books are numbered as ordered, on the shop’s sheet unless another is asked for', async () => {
-  const binder = await newSeller(origin, { shop: { sheetSize: '13x19' }, listing: { productId: 'bill-book' } })
+  const binder = await newSeller(origin, {
+    shop: { sheetSize: '13x19' },
+    listing: { productId: 'bill-book' },
+  })
   const order = await placeOrder(customer, binder, 'offline', 2, {
     artworkId: await plainCard(customer, 'white', 2400),
     artworkUse: { accepted: true },
@@ -91,7 +112,9 @@ test('bill books are numbered as ordered, on the shop’s sheet unless another i
   expect(pages[1].text()).toMatch(/^No. 501 No. 526 No. 551 No. 576 /)
   expect(await download(binder, routes.getPressSheet, order, { sheet: '12x18' })).toHaveLength(68)
   expect(await download(binder, routes.getPressSheet, order, { part: 2 })).toBe('not_found')
-  expect(await textOf(binder, routes.getTicket, order)).toMatch(/501 to 600.*50 sheets, 4 up on 13 × 19 in/)
+  expect(await textOf(binder, routes.getTicket, order)).toMatch(
+    /501 to 600.*50 sheets, 4 up on 13 × 19 in/,
+  )
 })
 
 test('a ticket is one page with the job, its findings, the amount to collect and the address', async () => {
@@ -102,19 +125,36 @@ test('a ticket is one page with the job, its findings, the amount to collect and
   })
   const pages = await download(seller, routes.getTicket, order)
   expect(pages).toHaveLength(1)
-  for (const words of [order.number, '1,500', 'Round corners (please) \\', 'Low resolution', 'accepted by the customer', '₹1,500.00', 'Asha Rao', 'Nagpur 440001'])
+  for (const words of [
+    order.number,
+    '1,500',
+    'Round corners (please) \\',
+    'Low resolution',
+    'accepted by the customer',
+    '₹1,500.00',
+    'Asha Rao',
+    'Nagpur 440001',
+  ])
     expect(pages[0].text()).toContain(words)
 
   await seller.call(routes.markOfflinePaid, order)
   expect(await textOf(seller, routes.getTicket, order)).not.toContain('₹')
-  expect(await download(seller, routes.getTicket, order, { itemId: randomUUID() })).toBe('not_found')
+  expect(await download(seller, routes.getTicket, order, { itemId: randomUUID() })).toBe(
+    'not_found',
+  )
 })
 
 test('a collected order’s label has a name and a phone, and no address', async () => {
   const { total } = await addToCart(customer, seller, 100)
   const deliveries = [{ sellerId: seller.shop.id, method: 'collect' }]
-  const { orders } = await checkOut(customer, { paymentMethod: 'offline', deliveries, expectedTotal: total })
-  expect(await textOf(seller, routes.getTicket, orders[0])).toMatch(/TO BE COLLECTED BY.*Asha Rao \+91 98765 43210/)
+  const { orders } = await checkOut(customer, {
+    paymentMethod: 'offline',
+    deliveries,
+    expectedTotal: total,
+  })
+  expect(await textOf(seller, routes.getTicket, orders[0])).toMatch(
+    /TO BE COLLECTED BY.*Asha Rao \+91 98765 43210/,
+  )
 })
 
 test('a receipt has the GSTINs that were given, and says that it is not a tax invoice', async () => {

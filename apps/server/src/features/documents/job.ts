@@ -13,7 +13,12 @@ export function shopById(db: Db, id: string): Promise<Row<'shops'>> {
 }
 
 /** For the order's shop alone: a job's files may be the shop's own design, which the customer sees only watermarked. */
-export async function findJob(db: Db, caller: Caller, orderId: string, itemId?: string): Promise<Job> {
+export async function findJob(
+  db: Db,
+  caller: Caller,
+  orderId: string,
+  itemId?: string,
+): Promise<Job> {
   const order = await findOrder(db, caller, orderId)
   if (actorOf(caller, order) !== 'seller') throw notFound()
   const item = order.items.find(({ id }) => id === (itemId ?? id))

@@ -3,6 +3,7 @@ import {
   pressJobOf,
   type PressSheetQuery,
   printFilesOf,
+  type PrintSide,
   refusal,
 } from '@printmarket/contract'
 import { planPress } from '@printmarket/domain'
@@ -25,16 +26,24 @@ async function fileIdsOf(ctx: Context, { item, isProofOpen }: Job): Promise<[str
   return [front, ...back]
 }
 
-export async function printFileOfJob(ctx: Context, job: Job): Promise<FileReply> {
+export async function printFileOfJob(ctx: Context, job: Job, side?: PrintSide): Promise<FileReply> {
   const ids = await fileIdsOf(ctx, job)
-  const name = documentNames.printFile(job.order, job.item)
+  const name = documentNames.printFile(job.order, job.item, side)
   const pressJob = pressJobOf(job.item)
-  if (ids.length === 1 || !pressJob) return { ...(await openFile(ctx, ids[0])), downloadAs: name }
+  if (side || ids.length === 1 || !pressJob) {
+    const id = ids[side === 'back' ? 1 : 0]
+    if (!id) throw notFound()
+    return { ...(await openFile(ctx, id)), downloadAs: name }
+  }
   const pdfs = await Promise.all(ids.map((id) => bytesOf(ctx, id)))
   return pdfReply(await ctx.workers.run('joinSides', [pdfs, pressJob, name], TIMEOUT_MS), name)
 }
 
-export async function pressSheetOf(ctx: Context, job: Job, query: PressSheetQuery): Promise<FileReply> {
+export async function pressSheetOf(
+  ctx: Context,
+  job: Job,
+  query: PressSheetQuery,
+): Promise<FileReply> {
   const { order, item, shop } = job
   const { sheet = shop.sheetSize, part } = query
   const pressJob = pressJobOf(item)

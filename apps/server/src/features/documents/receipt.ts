@@ -10,13 +10,25 @@ import { pdfReply, TIMEOUT_MS } from './pdf-reply.ts'
 import { standingOf } from './standing.ts'
 import { customerOf, deliveryNames, present, sayDate, sayMoment, shopLines } from './wording.ts'
 
-function lineOf({ productName, size, choices, serials, qty, total }: OrderItem): Receipt['lines'][number] {
+function lineOf({
+  productName,
+  size,
+  choices,
+  serials,
+  qty,
+  total,
+}: OrderItem): Receipt['lines'][number] {
   const detail = present([
     size && `${size.width} × ${size.height} ${size.unit}`,
     ...choices.map(({ group, label }) => `${group}: ${label}`),
     serials && `Numbered ${serials.first} to ${serials.last}`,
   ])
-  return { name: productName, detail: detail.join(' · '), qty: formatCount(qty), amount: formatRupees(total) }
+  return {
+    name: productName,
+    detail: detail.join(' · '),
+    qty: formatCount(qty),
+    amount: formatRupees(total),
+  }
 }
 
 function withGstin({ name, lines }: Party, gstin: string | null): Party {
@@ -44,7 +56,10 @@ export async function receiptOf(ctx: Context, caller: Caller, orderId: string): 
     title: sums.includes('Paid') ? 'Receipt' : 'Order summary',
     number: order.number,
     date: sayDate(order.createdAt),
-    shop: withGstin({ name: order.shopName || 'A closed shop', lines: shopLines(shop) }, shop.gstin),
+    shop: withGstin(
+      { name: order.shopName || 'A closed shop', lines: shopLines(shop) },
+      shop.gstin,
+    ),
     customer: withGstin(customerOf(order), customer.gstin),
     lines: order.items.map(lineOf),
     charges: [{ label: 'Subtotal', amount: formatRupees(order.subtotal) }, deliveryOf(order)],
@@ -53,5 +68,8 @@ export async function receiptOf(ctx: Context, caller: Caller, orderId: string): 
     standing: { stamp, detail, isPaid: stamp === 'Paid' },
     issued: sayMoment(ctx.now()),
   }
-  return pdfReply(await ctx.workers.run('receiptPdf', [receipt], TIMEOUT_MS), documentNames.receipt(order))
+  return pdfReply(
+    await ctx.workers.run('receiptPdf', [receipt], TIMEOUT_MS),
+    documentNames.receipt(order),
+  )
 }

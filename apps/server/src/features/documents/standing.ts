@@ -1,4 +1,10 @@
-import { awaitsOfflinePayment, awaitsOnlinePayment, isRefundDueFromShop, type OrderState, type PaymentMethod } from '@printmarket/domain'
+import {
+  awaitsOfflinePayment,
+  awaitsOnlinePayment,
+  isRefundDueFromShop,
+  type OrderState,
+  type PaymentMethod,
+} from '@printmarket/domain'
 
 /** Where an order's money stands. `sums` name what has happened to its whole total, in order. */
 type Standing = { stamp: string; detail: string; sums: string[] }
@@ -13,15 +19,35 @@ export function standingOf(order: OrderState): Standing {
   const { status, paymentMethod, paymentStatus } = order
   const ended = `${paid[paymentMethod]} The order was then ${status}`
   if (paymentStatus === 'refunded') {
-    const how = paymentMethod === 'offline' ? 'the shop says that it has returned the money' : 'the money was refunded to the wallet'
+    const how =
+      paymentMethod === 'offline'
+        ? 'the shop says that it has returned the money'
+        : 'the money was refunded to the wallet'
     return { stamp: 'Refunded', detail: `${ended}, and ${how}.`, sums: ['Paid', 'Refunded'] }
   }
   if (isRefundDueFromShop(order))
-    return { stamp: 'Refund due', detail: `${ended}, and the shop owes a refund.`, sums: ['Paid', 'Refund due'] }
-  if (paymentStatus === 'paid') return { stamp: 'Paid', detail: paid[paymentMethod], sums: ['Paid'] }
+    return {
+      stamp: 'Refund due',
+      detail: `${ended}, and the shop owes a refund.`,
+      sums: ['Paid', 'Refund due'],
+    }
+  if (paymentStatus === 'paid')
+    return { stamp: 'Paid', detail: paid[paymentMethod], sums: ['Paid'] }
   if (awaitsOfflinePayment(order))
-    return { stamp: 'Unpaid', detail: 'To be paid to the shop, which has not confirmed a payment.', sums: ['Amount due'] }
+    return {
+      stamp: 'Unpaid',
+      detail: 'To be paid to the shop, which has not confirmed a payment.',
+      sums: ['Amount due'],
+    }
   if (awaitsOnlinePayment(order))
-    return { stamp: 'Unpaid', detail: 'The online payment has not been made.', sums: ['Amount due'] }
-  return { stamp: 'Not charged', detail: `The order was ${status} before any payment for it, and nothing is due.`, sums: [] }
+    return {
+      stamp: 'Unpaid',
+      detail: 'The online payment has not been made.',
+      sums: ['Amount due'],
+    }
+  return {
+    stamp: 'Not charged',
+    detail: `The order was ${status} before any payment for it, and nothing is due.`,
+    sums: [],
+  }
 }

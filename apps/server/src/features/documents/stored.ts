@@ -13,6 +13,10 @@ export function artworkAsPrinted(db: Db, file: Attachment): Promise<Row<'artwork
 }
 
 export async function bytesOf(ctx: Context, fileId: string): Promise<Uint8Array> {
-  const file = await ctx.db.selectFrom('files').selectAll().where('id', '=', fileId).executeTakeFirstOrThrow()
+  const file = await ctx.db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', fileId)
+    .executeTakeFirstOrThrow()
   return readFile(ctx, file)
 }

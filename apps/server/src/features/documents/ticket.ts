@@ -6,7 +6,14 @@ import {
   printFilesOf,
   sayFinding,
 } from '@printmarket/contract'
-import { awaitsOfflinePayment, formatCount, formatRupees, planPress, sayLayout, saySheets } from '@printmarket/domain'
+import {
+  awaitsOfflinePayment,
+  formatCount,
+  formatRupees,
+  planPress,
+  sayLayout,
+  saySheets,
+} from '@printmarket/domain'
 import type { Ticket } from '@printmarket/print/documents'
 import type { Context } from '../../context.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
@@ -17,7 +24,8 @@ import { artworkAsPrinted, bytesOf } from './stored.ts'
 import { customerOf, deliveryNames, present, sayDate, sayDay, shopLines } from './wording.ts'
 
 function holdOf({ order: { status }, isProofOpen }: Job): string | undefined {
-  if (status === 'cancelled' || status === 'rejected') return `Do not print: this order was ${status}.`
+  if (status === 'cancelled' || status === 'rejected')
+    return `Do not print: this order was ${status}.`
   if (isProofOpen) return 'Do not print yet: the latest proof has not been approved.'
   return status === 'placed' ? 'This order has not been accepted yet.' : undefined
 }
@@ -35,7 +43,10 @@ function factsOf({ order, item, shop }: Job): Ticket['facts'] {
     ...choices.map(({ group, label }) => ({ label: group, value: label })),
     make && { label: 'Finished piece', value: make.join(', ') },
     piece?.book && { label: 'Each book', value: `${piece.book.sets} sets of ${piece.book.copies}` },
-    piece?.book && { label: 'Numbers', value: serials ? `${serials.first} to ${serials.last}` : 'None' },
+    piece?.book && {
+      label: 'Numbers',
+      value: serials ? `${serials.first} to ${serials.last}` : 'None',
+    },
     plan && { label: 'Press', value: `${saySheets(plan.sheets)}, ${sayLayout(plan)}` },
     { label: 'Delivery', value: deliveryNames[order.deliveryMethod] },
   ])
@@ -58,9 +69,13 @@ function findingsOf(item: OrderItem): Ticket['findings'] {
   const files = printFilesOf(item)
   const found = files.flatMap(({ check, accepted }, side) =>
     (check?.findings ?? []).map((finding) => ({
-      label: present([files.length > 1 && (side ? 'Back' : 'Front'), sayFinding(finding, 'title')]).join(': '),
+      label: present([
+        files.length > 1 && (side ? 'Back' : 'Front'),
+        sayFinding(finding, 'title'),
+      ]).join(': '),
       value: present([
-        finding.severity === 'serious' && (accepted ? 'Serious, and accepted by the customer.' : 'Serious.'),
+        finding.severity === 'serious' &&
+          (accepted ? 'Serious, and accepted by the customer.' : 'Serious.'),
         sayFinding(finding),
       ]).join(' '),
     })),
@@ -81,7 +96,9 @@ function paymentOf({ order }: Job): Ticket['payment'] {
 }
 
 async function thumbnailsOf(ctx: Context, item: OrderItem): Promise<Uint8Array[]> {
-  const [front, back] = await Promise.all(picturedOf(item).map((file) => artworkAsPrinted(ctx.db, file)))
+  const [front, back] = await Promise.all(
+    picturedOf(item).map((file) => artworkAsPrinted(ctx.db, file)),
+  )
   const ids = present([front?.thumbnailId, back?.thumbnailId ?? front?.backThumbnailId])
   return Promise.all(ids.map((id) => bytesOf(ctx, id)))
 }
@@ -110,5 +127,8 @@ export async function ticketOf(ctx: Context, job: Job): Promise<FileReply> {
       from: { name: order.shopName, lines: shopLines(shop) },
     },
   }
-  return pdfReply(await ctx.workers.run('ticketPdf', [ticket], TIMEOUT_MS), documentNames.ticket(order, item))
+  return pdfReply(
+    await ctx.workers.run('ticketPdf', [ticket], TIMEOUT_MS),
+    documentNames.ticket(order, item),
+  )
 }

@@ -23,7 +23,9 @@ export function present<T>(values: (T | '' | false | null | undefined)[]): T[] {
 
 /** A shop's address and the number on its page. Its owner's own number is never printed. */
 export function shopLines({ address, locality, city, shopPhone }: Row<'shops'>): string[] {
-  const unsaid = [locality, city].filter((place) => !address.toLowerCase().includes(place.toLowerCase()))
+  const unsaid = [locality, city].filter(
+    (place) => !address.toLowerCase().includes(place.toLowerCase()),
+  )
   return present([present([address, ...unsaid]).join(', '), shopPhone && formatPhone(shopPhone)])
 }
 

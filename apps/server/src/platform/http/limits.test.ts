@@ -8,7 +8,10 @@ import { forgetUploadUsage } from '../upload-quota.ts'
 import { createCapacity } from './capacity.ts'
 
 const MB = 1024 * 1024
-const { origin, ctx, wait } = await startServer({ RATE_LIMIT_PER_MINUTE: '20', UPLOAD_MB_PER_DAY: '1' })
+const { origin, ctx, wait } = await startServer({
+  RATE_LIMIT_PER_MINUTE: '20',
+  UPLOAD_MB_PER_DAY: '1',
+})
 
 async function statuses(client, route, count: number) {
   const seen = []
@@ -38,7 +41,9 @@ test('uploads stop at the day’s quota, even sent together, and one that is ref
   const [customer, neighbour] = [await newCustomer(origin), await newCustomer(origin)]
   const picture = await photo(480, 480).png().toBuffer()
   expect(picture.length / MB).toBeCloseTo(0.6, 0.8)
-  await expect(upload(customer, randomBytes(0.75 * MB))).rejects.toMatchObject({ code: 'file_wrong_type' })
+  await expect(upload(customer, randomBytes(0.75 * MB))).rejects.toMatchObject({
+    code: 'file_wrong_type',
+  })
   const results = await Promise.allSettled([upload(customer, picture), upload(customer, picture)])
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
     { reason: { code: 'upload_quota', facts: { limitMb: 1 } } },
@@ -47,12 +52,16 @@ test('uploads stop at the day’s quota, even sent together, and one that is ref
   wait(DAY_MS)
   await upload(customer, picture)
   await forgetUploadUsage(ctx)
-  expect(await ctx.db.selectFrom('uploadUsage').select('bytes').execute()).toEqual([{ bytes: picture.length }])
+  expect(await ctx.db.selectFrom('uploadUsage').select('bytes').execute()).toEqual([
+    { bytes: picture.length },
+  ])
 })
 
 test('an address past its limit holds up nobody who has signed in, and no health check', async () => {
   const customer = await newCustomer(origin)
-  expect(new Set(await statuses(clientOf(origin, 'pm_guess'), routes.getWallet, 21))).toEqual(new Set([401, 429]))
+  expect(new Set(await statuses(clientOf(origin, 'pm_guess'), routes.getWallet, 21))).toEqual(
+    new Set([401, 429]),
+  )
   expect(await statuses(clientOf(origin), routes.getConfig, 1)).toEqual([429])
   expect(await statuses(customer, routes.getWallet, 1)).toEqual([200])
   expect((await fetch(`${origin}/health`)).status).toBe(200)

@@ -5,7 +5,10 @@ import { type AccessTable, bothSides, OK, pdf, sellerOnly } from './world.ts'
 const forTheShop: AccessTable['getTicket'] = [
   sellerOnly,
   async ({ owner, seller }) =>
-    placeOrder(owner, seller, 'offline', 1, { artworkId: (await upload(owner, pdf)).id, artworkUse: { accepted: true } }),
+    placeOrder(owner, seller, 'offline', 1, {
+      artworkId: (await upload(owner, pdf)).id,
+      artworkUse: { accepted: true },
+    }),
 ]
 
 export const documents: AccessTable = {

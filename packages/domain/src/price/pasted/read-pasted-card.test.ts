@@ -13,22 +13,47 @@ const listed = [
 /** Each rate as a line of text, so that their order doesn't matter. */
 function read(text) {
   const { rates, problem } = readPastedCard(text, listed)
-  const line = ({ choices, qty, total }) => [...Object.entries(choices).flat(), qty, total].join(' ')
+  const line = ({ choices, qty, total }) =>
+    [...Object.entries(choices).flat(), qty, total].join(' ')
   return problem ? [problem.name, problem.cell?.name] : rates.map(line).toSorted()
 }
 
 test.each([
   ['tabs', '\t100\t1000\nOne side\t180\t900\nBoth sides\t240\t1500'],
-  ['tabs, with the empty corner trimmed away', '100\t1000\nOne side\t180\t900\nBoth sides\t240\t1500'],
-  ['CSV from Excel', '\ufeffSides,100,"1,000"\r\nOne side,180,900\r\nBoth sides,240, "₹1,500.00" \r\n'],
+  [
+    'tabs, with the empty corner trimmed away',
+    '100\t1000\nOne side\t180\t900\nBoth sides\t240\t1500',
+  ],
+  [
+    'CSV from Excel',
+    '\ufeffSides,100,"1,000"\r\nOne side,180,900\r\nBoth sides,240, "₹1,500.00" \r\n',
+  ],
   ['semicolons', 'Sides;100;1,000\nOne side;180;900\nBoth sides;240;1,500'],
-  ['titles, blank rows and a footer', 'Sri Ganesh Printers, Bengaluru\nRates\t2027\n\n\t\t100 pcs\t1k\n\n\t single side \tRs. 180/-\t९००\n\tDouble sided\t₹ 240\t1 500\nGST included'],
-  ['a heading over the quantities', 'Sides\tQuantity\n\t100\t1000\nOne side\t180\t900\nBoth sides\t240\t1500'],
-  ['serial numbers and remarks', 'S.No,Sides,100,1000,Remarks\n1,One side,180,900,Popular\n2,Both sides,240,1500,'],
-  ['quantities down', 'Cards\nQty\tOne side\tBoth sides\n\t(₹)\t(₹)\n100\t180\t240\n1,000\t900\t1,500'],
+  [
+    'titles, blank rows and a footer',
+    'Sri Ganesh Printers, Bengaluru\nRates\t2027\n\n\t\t100 pcs\t1k\n\n\t single side \tRs. 180/-\t९००\n\tDouble sided\t₹ 240\t1 500\nGST included',
+  ],
+  [
+    'a heading over the quantities',
+    'Sides\tQuantity\n\t100\t1000\nOne side\t180\t900\nBoth sides\t240\t1500',
+  ],
+  [
+    'serial numbers and remarks',
+    'S.No,Sides,100,1000,Remarks\n1,One side,180,900,Popular\n2,Both sides,240,1500,',
+  ],
+  [
+    'quantities down',
+    'Cards\nQty\tOne side\tBoth sides\n\t(₹)\t(₹)\n100\t180\t240\n1,000\t900\t1,500',
+  ],
   ['quantities down, with no corner', ',One side,Both sides\n100,180,240\n1000,900,1500'],
-  ['quantities down, with the corner trimmed away', 'One side\tBoth sides\n100\t180\t240\n1000\t900\t1500'],
-  ['one price a line', 'Sides,Qty,Price (₹)\nOne side,100,180\n,1000,900\nBoth sides,100,240\n,1000,1500'],
+  [
+    'quantities down, with the corner trimmed away',
+    'One side\tBoth sides\n100\t180\t240\n1000\t900\t1500',
+  ],
+  [
+    'one price a line',
+    'Sides,Qty,Price (₹)\nOne side,100,180\n,1000,900\nBoth sides,100,240\n,1000,1500',
+  ],
 ])('a card reads the same with %s', (_, text) => {
   expect(read(text)).toEqual([
     'Sides Both sides 100 24000',
@@ -55,7 +80,10 @@ test('a card can bring choices and options of its own, or have none', () => {
     { name: 'Size', labels: ['A6', 'A5'] },
     { name: 'Ink', labels: ['Black'] },
   ])
-  expect(read('GSM,100\n300,180\n350,200')).toEqual(['Paper 300 gsm 100 18000', 'Paper 350 gsm 100 20000'])
+  expect(read('GSM,100\n300,180\n350,200')).toEqual([
+    'Paper 300 gsm 100 18000',
+    'Paper 350 gsm 100 20000',
+  ])
   for (const text of ['Qty,Price\n100,180\n500,500', 'Qty,100,500\nTotal,180,500'])
     expect(read(text)).toEqual(['100 18000', '500 50000'])
   expect(read('Books,Price\n5,550\n10,1000')).toEqual(['10 100000', '5 55000'])
@@ -98,14 +126,26 @@ test('any card reads the same however its amounts are written, and either way ro
   ]
   const row = fc.array(fc.integer({ min: 10_000, max: 1e9 }), { minLength: 3, maxLength: 3 })
   await fc.assert(
-    fc.property(row, row, fc.constantFrom(...writers), fc.boolean(), fc.boolean(), (one, both, write, down, csv) => {
-      const rows = [['', 100, 200, 500], ['One side', ...one.map(write)], ['Both sides', ...both.map(write)]]
-      const table = down ? rows[0].map((_, at) => rows.map((cells) => cells[at])) : rows
-      const lines = table.map((cells) => (csv ? `"${cells.join('","')}"` : cells.join('\t')))
-      const { rates } = readPastedCard(['Our rates', '', ...lines].join('\n'), listed)
-      const totalsOf = (label) => rates.filter(({ choices }) => choices.Sides === label).map(({ total }) => total)
-      expect([totalsOf('One side'), totalsOf('Both sides')]).toEqual([one, both])
-    }),
+    fc.property(
+      row,
+      row,
+      fc.constantFrom(...writers),
+      fc.boolean(),
+      fc.boolean(),
+      (one, both, write, down, csv) => {
+        const rows = [
+          ['', 100, 200, 500],
+          ['One side', ...one.map(write)],
+          ['Both sides', ...both.map(write)],
+        ]
+        const table = down ? rows[0].map((_, at) => rows.map((cells) => cells[at])) : rows
+        const lines = table.map((cells) => (csv ? `"${cells.join('","')}"` : cells.join('\t')))
+        const { rates } = readPastedCard(['Our rates', '', ...lines].join('\n'), listed)
+        const totalsOf = (label) =>
+          rates.filter(({ choices }) => choices.Sides === label).map(({ total }) => total)
+        expect([totalsOf('One side'), totalsOf('Both sides')]).toEqual([one, both])
+      },
+    ),
     { seed: 1, numRuns: 200 },
   )
 })
