@@ -42,9 +42,12 @@ export function PayoutDetailsSheet({
   onClose: () => void
 }): ReactNode {
   const { t } = useTranslation()
-  const start = { ...blank, ...saved }
-  const defaultValues = { ...start, accountNumberAgain: start.accountNumber }
-  const form = useForm({ resolver: zodResolver(detailsForm), defaultValues })
+  const accountNumberAgain = saved?.method === 'bank' ? saved.accountNumber : ''
+  const defaultValues = { ...blank, ...saved, accountNumberAgain }
+  const form = useForm<z.input<typeof detailsForm>, unknown, PayoutDetails>({
+    resolver: zodResolver(detailsForm),
+    defaultValues,
+  })
   const { control, formState } = form
   const method = useWatch({ control, name: 'method' })
   const save = useAction(routes.setPayoutDetails, {
