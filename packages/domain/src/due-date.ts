@@ -2,7 +2,7 @@ import type { OrderStatus } from './order-process.ts'
 
 const DAY_MS = 86_400_000
 /** India keeps one time all year. */
-const INDIA_OFFSET_MS = 19_800_000
+export const INDIA_OFFSET_MS = 19_800_000
 
 /** The last moment, in India, of the day that comes this many days after another. */
 export function endOfDayAfter(from: Date, days: number): Date {

@@ -8,13 +8,14 @@ import { openSocket } from './socket'
 
 const threads = [routes.listThreads, routes.getThread, routes.countUnread, routes.listInbox]
 const orders = [routes.listOrders, routes.getOrder, routes.getDashboard, routes.getPayment]
+const earnings = [routes.getEarnings, routes.listEarningEntries]
 
 /** The routes whose answers each event can change. */
 const changedBy: Record<LiveEvent['type'], readonly Route[]> = {
   message: [...threads, routes.getCase],
   read: threads,
   thread_closed: [...threads, routes.getCase],
-  order_status: [...orders, routes.listThreads, routes.getThread, routes.getQuote],
+  order_status: [...orders, routes.listThreads, routes.getThread, routes.getQuote, ...earnings],
   order_updated: orders,
   quote_withdrawn: [routes.getQuote, routes.getCart],
   wallet: [routes.getWallet, routes.getPayment],

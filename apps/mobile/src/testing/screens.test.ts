@@ -67,6 +67,7 @@ test('a seller’s screens open', async () => {
     [`/seller/orders/${order.id}`, 'To print'],
     [`/seller/chats/${chat.id}`, 'Matte or gloss?'],
     ['/seller/shop', /Courier/],
+    ['/seller/earnings', /Pending/],
     ['/seller/listings/new', /Banner/],
     [`/seller/listings/${seller.listing.id}`, 'What customers pay'],
   ])

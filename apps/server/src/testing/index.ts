@@ -1,6 +1,7 @@
 export * from './chat.ts'
 export * from './client.ts'
 export * from './designs.ts'
+export * from './earning.ts'
 export * from './factories.ts'
 export * from './files.ts'
 export * from './ordering.ts'

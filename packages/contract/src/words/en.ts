@@ -157,6 +157,8 @@ const pushes = {
   quote: 'Sent a quote for {{total, rupees}}',
   wallet: 'Money in your wallet',
   refund: '{{amount, rupees}} has been refunded to your wallet.',
+  wrongAmount:
+    'We received {{amount, rupees}}, which is not the amount that was due, so it is in your wallet.',
   late: 'Your payment of {{amount, rupees}} came too late, so it is in your wallet.',
   credit: 'Support has added {{amount, rupees}} to your wallet.',
   support: 'Support',

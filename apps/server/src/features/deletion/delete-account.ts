@@ -9,6 +9,7 @@ import type { Output } from '../../platform/http/endpoint.ts'
 import { closeAccount, seizeAccount } from '../accounts/index.ts'
 import { unpaidEarnings, walletBalance } from '../ledger/index.ts'
 import { activeOrderNumbers, dueFromShops } from '../orders/index.ts'
+import { awaitsMoney, closePaymentsOf } from '../payments/index.ts'
 import { updateShop } from '../shops/index.ts'
 import { stopRenewal } from '../subscriptions/index.ts'
 import { ERASE_ACCOUNTS } from './erase-accounts.ts'
@@ -37,6 +38,7 @@ export function deleteAccount(ctx: Context, caller: Caller): Promise<{ owed: Pai
 
     await closeAccount(trx, account)
     await stopRenewal(trx, caller.id)
+    await closePaymentsOf(ctx, trx, caller.id)
     if (caller.shopId) await updateShop({ ...ctx, db: trx }, caller.shopId, { paused: true })
     await trx
       .insertInto('deletions')
@@ -45,7 +47,7 @@ export function deleteAccount(ctx: Context, caller: Caller): Promise<{ owed: Pai
         requestedAt: ctx.now(),
         eraseAt: ctx.now(),
         googleSubHash: hash('sha256', account.googleSub),
-        phone: owed > 0 ? account.phone : null,
+        phone: owed > 0 || (await awaitsMoney(trx, caller.id)) ? account.phone : null,
       })
       .execute()
     await publish(trx, { kind: 'wake', job: ERASE_ACCOUNTS })

@@ -1,9 +1,7 @@
-import type { Paise } from '@printmarket/domain'
+import { INDIA_OFFSET_MS, type Paise } from '@printmarket/domain'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Row, Trx } from '../../platform/database/index.ts'
-import { later, MINUTE_MS } from '../../platform/time.ts'
-
-const INDIA_OFFSET_MS = 330 * MINUTE_MS
+import { later } from '../../platform/time.ts'
 
 /** A moment as India's clocks show it: 2027-01-31 23:59. */
 export function indiaClock(at: Date): string {

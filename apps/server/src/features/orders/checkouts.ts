@@ -3,14 +3,13 @@ import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { json, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
-import { HOUR_MS, later, MINUTE_MS } from '../../platform/time.ts'
+import { HOUR_MS, later } from '../../platform/time.ts'
+import { closePayment, PAY_WITHIN_MS } from '../payments/index.ts'
 import { type OrderRow, ordersOf } from './access.ts'
 import { announceStatus } from './announce.ts'
 import { applyMove, type MoveDetails, updateOrder } from './apply-move.ts'
 import { linkFiles } from './order-files.ts'
 import { holdPayment } from './order-money.ts'
-
-const PAY_WITHIN_MS = 30 * MINUTE_MS
 
 /** One shop's part of a checkout, priced and checked. */
 export type OrderDraft = Pick<
@@ -146,11 +145,13 @@ export async function abandonCheckout(
   cancel: Transition,
   details: MoveDetails,
 ): Promise<OrderRow[]> {
-  await trx
+  const { paymentId } = await trx
     .updateTable('checkouts')
     .set({ status: 'abandoned' })
     .where('id', '=', checkoutId)
-    .execute()
+    .returning('paymentId')
+    .executeTakeFirstOrThrow()
+  if (paymentId) await closePayment(ctx, trx, paymentId)
   const orders = await ordersOf(trx, checkoutId)
   for (const order of orders) await applyMove(ctx, trx, order, cancel, details)
   return orders

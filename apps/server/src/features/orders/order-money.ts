@@ -1,6 +1,7 @@
 import { scaleAmount } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Trx } from '../../platform/database/index.ts'
+import { DAY_MS, later } from '../../platform/time.ts'
 import { transfer } from '../ledger/index.ts'
 import type { OrderRow } from './access.ts'
 
@@ -52,6 +53,7 @@ export async function payShop(ctx: Context, trx: Trx, order: OrderRow): Promise<
     kind: 'earning',
     to: earnings,
     amount: order.total,
+    payableAt: later(ctx.now(), ctx.settings.payableAfterDays * DAY_MS),
   })
   await transfer(trx, {
     reference: `commission:${order.id}`,
