@@ -7,7 +7,14 @@ import { forgetSession, useSession } from './session'
 import { openSocket } from './socket'
 
 const threads = [routes.listThreads, routes.getThread, routes.countUnread, routes.listInbox]
-const orders = [routes.listOrders, routes.getOrder, routes.getDashboard, routes.getPayment]
+const orders = [
+  routes.listOrders,
+  routes.getOrder,
+  routes.getDashboard,
+  routes.getPayment,
+  routes.getOrderReview,
+  routes.listOwnShopReviews,
+]
 const earnings = [routes.getEarnings, routes.listEarningEntries]
 
 /** The routes whose answers each event can change. */

@@ -34,6 +34,8 @@ const KEPT: unknown[] = [
   routes.getListing,
   routes.listOrders,
   routes.getOrder,
+  routes.getOrderReview,
+  routes.listSellerReviews,
   routes.listThreads,
   routes.getThread,
   routes.listMessages,

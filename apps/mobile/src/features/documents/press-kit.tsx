@@ -12,6 +12,7 @@ import FileDownIcon from 'lucide-react-native/icons/file-down'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { locate } from '@/data/api'
+import { Divider } from '@/ui/card'
 import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { DocumentButton } from './document-button'
@@ -38,6 +39,7 @@ export function PressKit({ order, item }: Props): ReactNode {
     : t(job ? 'documents.kit.fromArtwork' : 'documents.kit.quoted')
   return (
     <Column>
+      <Divider />
       <Column gap="none">
         <Text size="label" strong>
           {t('documents.kit.title')}

@@ -10,6 +10,7 @@ export function ReceiptButton({ order }: { order: Order }): ReactNode {
   const wasPaid = order.paymentStatus === 'paid' || order.paymentStatus === 'refunded'
   return (
     <DocumentButton
+      small
       icon={ReceiptIcon}
       label={t(wasPaid ? 'documents.receipt' : 'documents.summary')}
       file={() => ({

@@ -1,4 +1,4 @@
-import type { Attachment, Order, OrderItem } from '@printmarket/contract'
+import { type Attachment, type Order, type OrderItem, printFilesOf } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,27 +9,35 @@ import { Fact } from '@/ui/row'
 import { Text } from '@/ui/text'
 import { ArtworkThumb } from '../artworks/artwork-thumb'
 import { DownloadButton } from '../artworks/download-button'
+import { Findings } from '../artworks/findings'
+import { PressKit } from '../documents/press-kit'
 import { SendProofButton } from '../proofs/send-proof'
 import { factsOf } from './item-facts'
 
-function JobFile({ artwork, side }: { artwork: Attachment; side: string }): ReactNode {
+type FileProps = { item: OrderItem; artwork: Attachment; side: string }
+
+/** Findings matter only on a file that will print. */
+function JobFile({ item, artwork, side }: FileProps): ReactNode {
   const { t } = useTranslation()
   const format = artwork.format.toUpperCase()
   return (
-    <Inline gap="md">
-      <ArtworkThumb artwork={artwork} size={96} />
-      <Column gap="sm" align="flex-start" grow>
-        <Column gap="none" style={{ maxWidth: '100%' }}>
-          <Text size="label" strong numberOfLines={2}>
-            {artwork.fileName}
-          </Text>
-          <Text size="caption" color="muted">
-            {t('orders.job.pages', { side, format, count: artwork.pages })}
-          </Text>
+    <Column gap="sm">
+      <Inline gap="md">
+        <ArtworkThumb artwork={artwork} size={96} />
+        <Column gap="sm" align="flex-start" grow>
+          <Column gap="none" style={{ maxWidth: '100%' }}>
+            <Text size="label" strong numberOfLines={2}>
+              {artwork.fileName}
+            </Text>
+            <Text size="caption" color="muted">
+              {t('orders.job.pages', { side, format, count: artwork.pages })}
+            </Text>
+          </Column>
+          <DownloadButton artwork={artwork} />
         </Column>
-        <DownloadButton artwork={artwork} />
-      </Column>
-    </Inline>
+      </Inline>
+      {printFilesOf(item).includes(artwork) && <Findings brief attachment={artwork} />}
+    </Column>
   )
 }
 
@@ -75,10 +83,13 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
       </Column>
       {item.notes ? <Notice title={t('orders.job.notes')} text={item.notes} /> : null}
       <Divider />
-      {proof && <JobFile artwork={proof.file} side={t('orders.job.approvedProof')} />}
-      {artwork && <JobFile artwork={artwork} side={t(`orders.job.${frontRole(item)}`)} />}
+      {proof && <JobFile item={item} artwork={proof.file} side={t('orders.job.approvedProof')} />}
+      {artwork && (
+        <JobFile item={item} artwork={artwork} side={t(`orders.job.${frontRole(item)}`)} />
+      )}
       {backArtwork && (
         <JobFile
+          item={item}
           artwork={backArtwork}
           side={t(proof ? 'orders.job.replaced' : 'orders.job.back')}
         />
@@ -89,6 +100,7 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
         </Text>
       )}
       <SendProofButton order={order} item={item} />
+      <PressKit order={order} item={item} />
     </Card>
   )
 }

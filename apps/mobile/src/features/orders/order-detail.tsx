@@ -16,7 +16,9 @@ import { Screen } from '@/ui/screen'
 import { Loaded, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useIsWide } from '@/ui/theme'
+import { ReceiptButton } from '../documents/receipt-button'
 import { OpenProofs } from '../proofs/open-proofs'
+import { OrderReview } from '../reviews/order-review'
 import { HelpButton } from '../support/help-button'
 import { Bill } from './bill'
 import { CancelButton } from './cancel-button'
@@ -95,6 +97,7 @@ function ForCustomer({ order }: { order: Order }): ReactNode {
     <>
       <OrderHead order={order} />
       <OpenProofs order={order} />
+      <OrderReview order={order} />
       <OrderFacts order={order} />
       <Column gap="sm">
         <CancelButton order={order} />
@@ -110,6 +113,7 @@ function ForSeller({ order }: { order: Order }): ReactNode {
     <>
       <OrderHead order={order} />
       <OpenProofs order={order} />
+      <OrderReview order={order} />
       <Section title={t(isActive(order.status) ? 'orders.job.title' : 'orders.items')}>
         {order.items.map((item) => (
           <JobCard key={item.id} order={order} item={item} />
@@ -120,6 +124,7 @@ function ForSeller({ order }: { order: Order }): ReactNode {
         {awaitsOfflinePayment(order) && nextStepOf(order) !== 'received' && (
           <OfflinePaymentButton order={order} was="received" small />
         )}
+        <ReceiptButton order={order} />
       </Bill>
       <Timeline order={order} />
       <HelpButton orderId={order.id} />

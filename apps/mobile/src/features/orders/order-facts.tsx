@@ -1,8 +1,10 @@
-import type { Order } from '@printmarket/contract'
+import { type Order, printFilesOf } from '@printmarket/contract'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider, Section } from '@/ui/card'
 import { Column } from '@/ui/layout'
+import { Findings } from '../artworks/findings'
+import { ReceiptButton } from '../documents/receipt-button'
 import { Bill } from './bill'
 import { Delivery } from './delivery'
 import { LineSummary } from './line-summary'
@@ -22,12 +24,23 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
             <Fragment key={item.id}>
               {place > 0 && <Divider />}
               <LineSummary line={item} />
+              {!item.proof &&
+                printFilesOf(item).map((file, side) => (
+                  <Findings key={side} brief attachment={file} />
+                ))}
               <OrderAgainButton order={order} item={item} />
             </Fragment>
           ))}
         </Card>
       </Section>
-      <Bill order={order}>{order.viewer === 'customer' && <UpiPayment order={order} />}</Bill>
+      <Bill order={order}>
+        {order.viewer === 'customer' && (
+          <>
+            <UpiPayment order={order} />
+            <ReceiptButton order={order} />
+          </>
+        )}
+      </Bill>
       <Delivery order={order} />
     </Column>
   )
