@@ -1,4 +1,5 @@
 import { reportFailure } from './run.ts'
+import { bench } from './tasks/bench.ts'
 import { build } from './tasks/build.ts'
 import { countTests } from './tasks/count-tests.ts'
 import { dev } from './tasks/dev.ts'
@@ -14,6 +15,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   dev,
   format,
   build,
+  bench,
   test,
   'test:system': testSystem,
   'export:native': exportNative,

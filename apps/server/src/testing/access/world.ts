@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto'
 import { type RouteName, routes } from '@printmarket/contract'
 import {
   cardPdf,
+  type Client,
   clientOf,
+  type Customer,
   formWith,
   generate,
   newCustomer,
@@ -11,29 +13,24 @@ import {
   photo,
   placeOrder,
   type RawRequest,
+  type Seller,
   upload,
 } from '../index.ts'
+import type { TestServer } from '../server.ts'
+
+type Pay = (customer: Client, paymentId: string) => Promise<unknown>
 import type { startServer } from '../server.ts'
 
 export const pdf = await cardPdf()
 export const png = await photo(20, 20).png().toBuffer()
 
-/** New people and records for each route, so that what one call changes cannot sway another route. */
-export async function newWorld({ origin, newAgent }: Awaited<ReturnType<typeof startServer>>) {
-  const [owner, seller] = [await newCustomer(origin), await newSeller(origin)]
-  const callers = {
-    signedOut: clientOf(origin),
-    otherCustomer: await newCustomer(origin),
-    otherSeller: await newSeller(origin),
-    support: await newAgent(),
-    seller,
-    owner,
-  }
+/** Ways to make each kind of record between a customer and a shop. */
+export function worldOf(owner: Customer, seller: Seller, payFor: Pay = pay) {
   const artwork = () => upload(owner, pdf)
   const order = () => placeOrder(owner, seller, 'offline')
   const orderedArtwork = async () => {
     const { id } = await artwork()
-    await pay(owner, (await placeOrder(owner, seller, 'online', 1, { artworkId: id })).paymentId)
+    await payFor(owner, (await placeOrder(owner, seller, 'online', 1, { artworkId: id })).paymentId)
     return { id }
   }
   const payment = async () => ({ id: (await placeOrder(owner, seller, 'online')).paymentId })
@@ -52,7 +49,6 @@ export async function newWorld({ origin, newAgent }: Awaited<ReturnType<typeof s
   const concept = async () => (await generate(owner, 'Asha Sweets')).artworks[0]
   return {
     concept,
-    callers,
     owner,
     seller,
     order,
@@ -64,7 +60,21 @@ export async function newWorld({ origin, newAgent }: Awaited<ReturnType<typeof s
   }
 }
 
-export type World = Awaited<ReturnType<typeof newWorld>>
+/** New people and records for each route, so that what one call changes cannot sway another route. */
+export async function newWorld({ origin, newAgent }: TestServer) {
+  const [owner, seller] = [await newCustomer(origin), await newSeller(origin)]
+  const callers = {
+    signedOut: clientOf(origin),
+    otherCustomer: await newCustomer(origin),
+    otherSeller: await newSeller(origin),
+    support: await newAgent(),
+    seller,
+    owner,
+  }
+  return { ...worldOf(owner, seller), callers }
+}
+
+export type World = ReturnType<typeof worldOf>
 export const OK = 'ok'
 
 //                  signed out, other customer, other seller, support, the seller, the owner
