@@ -119,7 +119,6 @@ const problems = {
   back_of_one_side: 'This item is printed on one side, so it takes no artwork for the back.',
   needs_name: 'This design still shows a placeholder. Add your business name to it first.',
   other_product: 'This design is for another kind of product. Open it and make a matching one.',
-  unknown_size: 'Choose one of this product’s sizes.',
   higher_plan: 'Buy the higher plan to move up to it.',
   thread_subject: 'Name the order or the shop that this chat is about.',
   frame: 'Send JSON frames of type auth or ping, with auth first.',

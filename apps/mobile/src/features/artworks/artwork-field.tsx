@@ -139,7 +139,10 @@ function Sources({ format, forProof, onChange }: Props): ReactNode {
                 label={t('artworks.field.design')}
                 onPress={() => {
                   awaitDesign({ suits, take: choose })
-                  router.push({ pathname: '/design', params: { categoryId } })
+                  router.push({
+                    pathname: '/design',
+                    params: { productId: format?.productId, ...format?.size },
+                  })
                 }}
               />
             )}

@@ -1,5 +1,5 @@
 import type { ApprovedProof } from '@printmarket/contract'
-import { type PrintFormat, printsAlike } from '@printmarket/domain'
+import { type PrintFormat, printsAlike, type PrintTarget } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -28,6 +28,10 @@ type JobFiles = {
   keepProof: boolean
   /** Why the files cannot be ordered yet. */
   holdUp: 'checking' | 'needs_tick' | undefined
+}
+
+function backOf(format: PrintFormat): PrintTarget {
+  return { ...format, sides: 1, side: 'back' }
 }
 
 export function useJobFiles(
@@ -59,7 +63,7 @@ export function useJobFiles(
     size,
     sides: back ? 1 : piece.sides,
   }
-  const standings = [useArtworkStanding(front, format), useArtworkStanding(back, format)]
+  const standings = [useArtworkStanding(front, format), useArtworkStanding(back, backOf(format))]
   const isSettling = front !== null && !printsAlike({ ...piece, size }, piece)
   const holdUp = isSettling
     ? 'checking'
@@ -112,7 +116,7 @@ export function ArtworkFields({
       )}
       {takesBack && (
         <ArtworkField
-          format={{ ...format, sides: 1 }}
+          format={backOf(format)}
           label={t('cart.customise.back')}
           value={back}
           onChange={set('backArtwork')}

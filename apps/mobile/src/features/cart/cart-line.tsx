@@ -18,6 +18,7 @@ import { ErrorNotice, Notice } from '@/ui/notice'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius } from '@/ui/tokens'
+import { Findings } from '../artworks/findings'
 import { UploadStatus, useUpload } from '../artworks/upload'
 import { LineSummary } from '../orders/line-summary'
 import { LargerForLess } from './larger-for-less'
@@ -79,6 +80,9 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
   return (
     <Column>
       <LineSummary line={item} />
+      {[item.artwork, item.backArtwork].map(
+        (file, side) => file && <Findings key={side} brief attachment={file} />,
+      )}
       {!item.available && (
         <Notice tone="red" text={t(listingId ? 'cart.unavailable' : 'cart.quoteClosed')} />
       )}

@@ -41,13 +41,14 @@ export type Job = Omit<Extras, 'firstSerial'> & Required<JobChoice> & { firstSer
 
 const artwork = z.custom<ChosenArtwork | null>()
 
+export const sizeFields = z
+  .object({ width: typedLength, height: typedLength, unit: z.enum(lengthUnits) })
+  .pipe(typedSize)
+
 export const jobFields = z.object({
   options: cartItemInput.shape.options,
   qty: typedCount.pipe(qty),
-  size: z
-    .object({ width: typedLength, height: typedLength, unit: z.enum(lengthUnits) })
-    .pipe(typedSize)
-    .nullable(),
+  size: sizeFields.nullable(),
   firstSerial: z
     .string()
     .transform((text) => text.trim() || null)

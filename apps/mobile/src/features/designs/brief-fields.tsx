@@ -55,7 +55,12 @@ export function BriefFields({
             onPress={() => setChoosing(true)}
           />
         </Rows>
-        <SizeChips product={product} size={size} onChange={(to) => setValue('size', to, EDITED)} />
+        <SizeChips
+          key={product.id}
+          product={product}
+          size={size}
+          onChange={(to) => setValue('size', to, EDITED)}
+        />
       </Column>
       <FormField
         control={control}

@@ -24,15 +24,15 @@ import { useSubscription } from '../subscriptions/use-subscription'
 import { BriefFields } from './brief-fields'
 import { JobResult } from './job-result'
 import { TwoPanes } from './two-panes'
-import { useBrief } from './use-brief'
+import { type Asked, useBrief } from './use-brief'
 import { useDesignJob, usePaidWork } from './use-design-job'
 
 function Studio({ products }: { products: ProductCard[] }): ReactNode {
   const { t } = useTranslation()
   const wide = useIsWide()
-  const { job: jobId, categoryId } = useLocalSearchParams<{ job?: string; categoryId?: string }>()
+  const { job: jobId, ...asked } = useLocalSearchParams<{ job?: string } & Asked>()
   const job = useDesignJob(jobId)
-  const form = useBrief(products, categoryId, job.data)
+  const form = useBrief(products, asked, job.data)
   const isDemo = useConfig()?.mode === 'demo'
   const [failNext, setFailNext] = useState(false)
   const canAfford = (useSubscription().data?.creditsLeft ?? 0) >= creditCosts.generate

@@ -9,6 +9,7 @@ import { ErrorNotice } from '@/ui/notice'
 import { Row } from '@/ui/row'
 import { ProductSheet } from './product-sheet'
 import { SizeChips } from './size-chips'
+import { UNREADABLE_SIZE } from './typed-size-fields'
 import { usePaidWork } from './use-design-job'
 
 type Props = { id: string; onMatched: (id: string) => void }
@@ -34,6 +35,7 @@ function MatchSheet({ id, onMatched, onClose }: Props & { onClose: () => void })
         target && (
           <>
             <SizeChips
+              key={target.product.id}
               product={target.product}
               size={target.size}
               onChange={(size) => setTarget({ ...target, size })}
@@ -42,6 +44,7 @@ function MatchSheet({ id, onMatched, onClose }: Props & { onClose: () => void })
             <Button
               label={t('designs.match.button', target.product)}
               needsNetwork
+              disabledBecause={target.size === UNREADABLE_SIZE && t('designs.product.checkSize')}
               busy={work.busy}
               onPress={() =>
                 work.start({ id, body: { productId: target.product.id, size: target.size } })

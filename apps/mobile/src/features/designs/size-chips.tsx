@@ -1,10 +1,11 @@
 import { type ProductCard, routes } from '@printmarket/contract'
-import type { SizeMm } from '@printmarket/domain'
-import type { ReactNode } from 'react'
+import { sizeAsTyped, sizeInMm, type SizeMm, usualBannerSizes } from '@printmarket/domain'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
 import { ChoiceChips } from '@/ui/chip'
 import { useIsWide } from '@/ui/theme'
+import { TypedSizeFields } from './typed-size-fields'
 
 type Props = {
   product: ProductCard
@@ -13,26 +14,52 @@ type Props = {
   onChange: (size: SizeMm) => void
 }
 
-export function SizeChips({ product, size, onChange }: Props): ReactNode {
+/** A product's standard sizes. One that is sold by the square foot can also have any that is typed. */
+export function SizeChips({ product, size = product.piece.size, onChange }: Props): ReactNode {
   const { t } = useTranslation()
-  const groups = useApi(routes.getProduct, { id: product.id }).data?.starter.optionGroups ?? []
-  const named = groups
+  const [choseToType, setChoseToType] = useState(false)
+  const starter = useApi(routes.getProduct, { id: product.id }).data?.starter
+  const takesAnySize = starter?.pricedBy === 'sqft'
+  const unnamed = (value: SizeMm): { label: string; value: SizeMm } => {
+    const typed = sizeAsTyped(value)
+    return { label: t(`orders.line.sizeIn.${typed.unit}`, typed), value }
+  }
+  const named = (starter?.optionGroups ?? [])
     .flatMap((group) => group.choices)
     .flatMap(({ label, size: value }) => (value ? [{ label, value }] : []))
-  const usual = product.piece.size
-  const choices =
-    named.length > 0 ? named : [{ label: t('designs.product.millimetres', usual), value: usual }]
-  const { widthMm, heightMm } = size ?? usual
-  const chosen = choices.find(
-    ({ value }) => value.widthMm === widthMm && value.heightMm === heightMm,
+  const usual = takesAnySize ? usualBannerSizes.map(sizeInMm) : [product.piece.size]
+  const standard = named.length > 0 ? named : usual.map(unnamed)
+  const match = standard.find(
+    ({ value }) => value.widthMm === size.widthMm && value.heightMm === size.heightMm,
   )
+  const isTyping = takesAnySize && (choseToType || !match)
+  // It comes first, where a narrow screen shows it without scrolling.
+  const other = takesAnySize
+    ? [{ label: t('designs.product.otherSize'), value: null }]
+    : match
+      ? []
+      : [unnamed(size)]
   return (
-    <ChoiceChips
-      scroll={!useIsWide()}
-      label={t('designs.product.size')}
-      choices={choices}
-      value={chosen?.value}
-      onChange={onChange}
-    />
+    <>
+      <ChoiceChips<SizeMm | null>
+        scroll={!useIsWide()}
+        label={t('designs.product.size')}
+        choices={[...other, ...standard]}
+        value={isTyping ? null : (match?.value ?? size)}
+        onChange={(chosen) => {
+          setChoseToType(!chosen)
+          if (chosen) onChange(chosen)
+        }}
+      />
+      {isTyping && (
+        <TypedSizeFields
+          first={sizeAsTyped(size)}
+          onChange={(typed) => {
+            setChoseToType(true)
+            onChange(typed)
+          }}
+        />
+      )}
+    </>
   )
 }

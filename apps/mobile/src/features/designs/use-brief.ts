@@ -5,16 +5,23 @@ import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useApi } from '@/data/queries'
 import type { Brief } from './brief-fields'
 
+/** What another screen asks to have designed. */
+export type Asked = { productId?: string; widthMm?: string; heightMm?: string }
+
 /** The Design tab's form. After a reload, it is filled in again from the job that the address names. */
 export function useBrief(
   products: ProductCard[],
-  categoryId: string | undefined,
+  { widthMm, heightMm, ...asked }: Asked,
   job: DesignJob | undefined,
 ): UseFormReturn<Brief> {
-  const asked = products.find((product) => product.categoryId === categoryId)
+  const product = products.find(({ id }) => id === asked.productId) ?? products[0]
+  const size = promptInput.shape.size.safeParse({
+    widthMm: Number(widthMm),
+    heightMm: Number(heightMm),
+  }).data
   const form = useForm<Brief>({
     resolver: zodResolver(promptInput),
-    defaultValues: { productId: (asked ?? products[0])?.id, prompt: '' },
+    defaultValues: { productId: product?.id, size, prompt: '' },
   })
   const { isDirty, isSubmitted } = form.formState
   const isUntouched = !isDirty && !isSubmitted

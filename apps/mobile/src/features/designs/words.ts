@@ -4,7 +4,8 @@ export const designs = {
     title: 'What are you printing?',
     change: 'Change',
     size: 'Size',
-    millimetres: '{{widthMm}} × {{heightMm}} mm',
+    otherSize: 'Type a size',
+    checkSize: 'Check the size.',
   },
   prompt: {
     label: 'Describe your design',

@@ -1,11 +1,4 @@
-import {
-  type Attachment,
-  type CartItemInput,
-  type FileUse,
-  invalidField,
-  type OrderItem,
-  refusal,
-} from '@printmarket/contract'
+import { type CartItemInput, invalidField, type OrderItem, refusal } from '@printmarket/contract'
 import { type Paise, printsAlike } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
@@ -32,13 +25,13 @@ async function attachArtwork(
   const product = productId === null ? null : findProduct(ctx.catalogue, productId)
   // With a file of its own for the back, each of the two is one side.
   const each = piece && request.backArtworkId ? { ...piece, sides: 1 as const } : piece
-  const file = async (
-    id: string | null | undefined,
-    use: FileUse = {},
-  ): Promise<Attachment | null> => (id ? attach(ctx, caller, id, use, product, each) : null)
+  const { artworkId, artworkUse = {}, backArtworkId, backArtworkUse = {} } = request
+  const back = each && { ...each, side: 'back' as const }
   return {
-    artwork: await file(request.artworkId, request.artworkUse),
-    backArtwork: await file(request.backArtworkId, request.backArtworkUse),
+    artwork: artworkId ? await attach(ctx, caller, artworkId, artworkUse, product, each) : null,
+    backArtwork: backArtworkId
+      ? await attach(ctx, caller, backArtworkId, backArtworkUse, product, back)
+      : null,
   }
 }
 

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util'
 import {
   type correctionInput,
   invalidField,
@@ -19,15 +18,10 @@ import { startJob } from './jobs.ts'
 type Target = { productId: string; size?: SizeMm }
 type Started = Promise<{ id: string }>
 
+/** Any size will do, since a customer types a banner's and a shop may list sizes of its own. */
 function formatOf(catalogue: Catalogue, { productId, size }: Target): Format {
   const product = catalogue.products.get(productId)
   if (!product) throw invalidField('productId', 'unknown_product')
-  const sizes = [
-    product.piece.size,
-    ...product.starter.optionGroups.flatMap(({ choices }) => choices.map((choice) => choice.size)),
-  ]
-  if (size && !sizes.some((standard) => isDeepStrictEqual(standard, size)))
-    throw invalidField('size', 'unknown_size')
   return { categoryId: product.categoryId, productId, size: size ?? product.piece.size }
 }
 
