@@ -8,12 +8,13 @@ import { delimiter, dirname, join, resolve } from 'node:path'
 
 const MAJOR = 24
 const OLDEST = `${MAJOR}.4`
+const SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])
 const cacheHome = process.env.XDG_CACHE_HOME || join(homedir(), '.cache')
 const cachedFolder = resolve(cacheHome, 'printmarket', `node-${MAJOR}`)
 const cachedNode = join(cachedFolder, 'bin', 'node')
 
 /**
- * Runs a program to its end, and passes on any request to stop.
+ * Runs a program to its end, and passes on any request to stop or to reload.
  * @param {string} program
  * @param {string[]} args
  * @param {import('node:child_process').StdioOptions} stdio
@@ -21,7 +22,7 @@ const cachedNode = join(cachedFolder, 'bin', 'node')
  */
 async function supervise(program, args, stdio) {
   const child = spawn(program, args, { stdio })
-  process.on('SIGINT', () => child.kill('SIGINT')).on('SIGTERM', () => child.kill('SIGTERM'))
+  for (const signal of SIGNALS) process.on(signal, () => child.kill(signal))
   await once(child, 'exit')
   return child.signalCode ? 128 + constants.signals[child.signalCode] : (child.exitCode ?? 1)
 }

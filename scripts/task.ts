@@ -1,6 +1,7 @@
 import { reportFailure } from './run.ts'
 import { bench } from './tasks/bench.ts'
 import { build } from './tasks/build.ts'
+import { checkSamples } from './tasks/check-samples.ts'
 import { countTests } from './tasks/count-tests.ts'
 import { dev } from './tasks/dev.ts'
 import { exportNative } from './tasks/export-native.ts'
@@ -19,6 +20,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   test,
   'test:system': testSystem,
   'export:native': exportNative,
+  'check-samples': checkSamples,
   'count-tests': countTests,
 }
 
