@@ -3,7 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify'
 import type { Context } from './context.ts'
 import { endpoints } from './endpoints.ts'
 import { identify } from './features/accounts/index.ts'
-import { loadCatalogue } from './features/catalogue/index.ts'
+import { readCatalogue } from './features/catalogue/index.ts'
 import { loadMessage } from './features/chat/index.ts'
 import { createCapacity } from './platform/http/capacity.ts'
 import type { Endpoint } from './platform/http/endpoint.ts'
@@ -11,7 +11,7 @@ import { sendError } from './platform/http/errors.ts'
 import { serveHealth } from './platform/http/health.ts'
 import { mount } from './platform/http/mount.ts'
 import { serveOpenApi } from './platform/http/openapi.ts'
-import { setUpParsing } from './platform/http/parsing.ts'
+import { schemaController, setUpParsing } from './platform/http/parsing.ts'
 import { limitRates } from './platform/http/rate-limit.ts'
 import { readCertificate, requireTls, type Tls } from './platform/http/tls.ts'
 import { serveWebApp, setSecurityHeaders } from './platform/http/web-app.ts'
@@ -39,11 +39,12 @@ export async function buildApp(
   { extraEndpoints = [], webFolder, appOrigin, publicUrl, tls, logLevel = 'warn' }: AppOptions = {},
 ): Promise<FastifyInstance> {
   keepFresh(ctx, 'catalogue', async () => {
-    ctx.catalogue = await loadCatalogue(ctx.db)
+    ctx.catalogue = await readCatalogue(ctx.db)
   })
   const app = Fastify({
     ...logOptions(logLevel),
     ...(tls?.files && { https: readCertificate(tls.files) }),
+    schemaController,
     trustProxy: tls?.proxies,
     // Enough for the largest upload on a poor mobile connection.
     requestTimeout: 10 * MINUTE_MS,
@@ -58,7 +59,7 @@ export async function buildApp(
   if (appOrigin)
     await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PATCH', 'DELETE'] })
   await setUpParsing(app)
-  await serveOpenApi(app)
+  serveOpenApi(app)
   await serveWebApp(app, webFolder)
   serveHealth(app, ctx.db)
 

@@ -1,5 +1,8 @@
 import { Refusal, refusal, requiredText } from '@printmarket/contract'
-import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from 'jose'
+import * as errors from 'jose/errors'
+import { createRemoteJWKSet } from 'jose/jwks/remote'
+import { decodeJwt } from 'jose/jwt/decode'
+import { jwtVerify, type JWTVerifyGetKey } from 'jose/jwt/verify'
 
 /** Refuses with `signed_out`, or `try_again` if its keys cannot be had. */
 export type IdTokenVerifier = (token: string) => Promise<{ sub: string; issuedAt: Date }>

@@ -111,13 +111,13 @@ test.each(['down', 'silent'])(
     toS3.set(state)
     const during = await Promise.allSettled([
       upload(customer, card),
-      customer.call(routes.downloadArtwork, { id }),
+      customer.call(routes.getArtworkFile, { id }),
     ])
     expect(during).toMatchObject([{ reason: tryAgain }, { reason: tryAgain }])
     expect((await customer.call(routes.listArtworks)).items).toMatchObject([{ id }])
     expect(await statusOf('/health')).toBe(200)
     toS3.set('up')
-    const download = await customer.send(routes.downloadArtwork, await upload(customer, card))
+    const download = await customer.send(routes.getArtworkFile, await upload(customer, card))
     expect(card.equals(await download.bytes())).toBe(true)
   },
 )

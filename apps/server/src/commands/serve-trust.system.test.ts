@@ -17,7 +17,7 @@ const demo = await startServer()
 const all = Object.values<Route>(routes)
 const isDemos = ({ path }: Route) => path.startsWith('/demo/')
 
-test('production serves the declared routes but the demo’s, and four of them without a token', async () => {
+test('production serves the declared routes but the demo’s, and six of them without a token', async () => {
   const { paths } = await (await fetch(`${server.origin}/api/docs/json`)).json()
   expect(new Set(Object.keys(paths))).toEqual(
     new Set(
@@ -41,6 +41,8 @@ test('production serves the declared routes but the demo’s, and four of them w
     '/payments/:id/return',
     '/payments/webhook',
     '/products/:id/picture',
+    '/shops/:id',
+    '/shops/:id/reviews',
   ])
 })
 
@@ -104,7 +106,7 @@ test('no route makes money or a plan on a customer’s word, and the gateway’s
 
   await using database = connectPostgres(DATABASE_URL)
   const holdings = async () => ({
-    transfers: (await database.pool.query('select from transfers')).rowCount,
+    transfers: (await database.pool.query('select from ledger_transfers')).rowCount,
     plan: (await customer.call(routes.getSubscription)).plan,
     balance: (await customer.call(routes.getWallet)).balance,
     shopOrders: (await seller.call(routes.listOrders, { query: { as: 'seller' } })).items.length,
@@ -167,8 +169,7 @@ test('production loads nothing of the demo, the simulator, the embedded engine o
   expect(
     loaded.filter(
       (path) =>
-        /server.*(demo|simulated)|pglite|packages\/print|sharp|pdf-lib|pdfium|aws-sdk/.test(path) &&
-        !path.includes('pg-boss'),
+        /^apps\/server.*(demo|simulated)|electric-sql|swagger|packages\/print|sharp|pdf-lib|pdfium|aws-sdk/.test(path),
     ),
   ).toEqual([])
 })

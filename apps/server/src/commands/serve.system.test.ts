@@ -80,7 +80,7 @@ test('two processes, asked in turn, carry an order from sign-in to a recorded pa
   expect(new Set(answers.flat())).toEqual(new Set([204]))
   await expect.poll(() => shopSocket.heard).toMatchObject([{ orderId: order.id, status: 'placed' }])
   for (const _ of servers) {
-    const download = await seller.send(routes.downloadArtwork, { id: artworkId })
+    const download = await seller.send(routes.getArtworkFile, { id: artworkId })
     expect(card.equals(await download.bytes())).toBe(true)
   }
   await moveThrough(seller, order, 'accepted', 'printing', 'ready', 'shipped', 'delivered')

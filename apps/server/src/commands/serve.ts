@@ -7,6 +7,7 @@ import { connectPostgres } from '../platform/database/index.ts'
 import { listenForEvents } from '../platform/events.ts'
 import { drain } from '../platform/http/drain.ts'
 import { reloadCertificate } from '../platform/http/tls.ts'
+import { releaseStartUpMemory } from '../platform/release-memory.ts'
 import { createWorkers } from '../platform/workers/pool.ts'
 import { prepareStore } from './prepare-store.ts'
 import { buildProductionApp } from './serve-app.ts'
@@ -95,6 +96,7 @@ export async function serve(settings: ServeSettings, web: string | undefined): P
     metrics?.measureJobs(jobs) ?? jobs,
     ctx.logFault,
   )
+  await releaseStartUpMemory()
   const onlinePayments = ctx.paymentProvider !== null
   app.log.info({ address, metricsPort: exporter?.port, onlinePayments }, 'ready')
 

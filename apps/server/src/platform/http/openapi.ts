@@ -1,35 +1,19 @@
-import swagger, { type SwaggerTransform } from '@fastify/swagger'
-import swaggerUi from '@fastify/swagger-ui'
-import type { FastifyInstance } from 'fastify'
-import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import type { FastifyInstance, RouteOptions } from 'fastify'
 
-/** An upload is read as a stream, so its form has no schema of its own to describe it. */
-const uploadForm = {
-  type: 'object',
-  required: ['file'],
-  properties: { file: { type: 'string', format: 'binary' } },
-}
+const PATH = '/api/docs'
 
-const transform: SwaggerTransform = (route) => {
-  const { schema, url } = jsonSchemaTransform(route)
-  return { url, schema: schema?.consumes ? { ...schema, body: uploadForm } : schema }
-}
-
-/** Serves the API's reference at /api/docs, and its OpenAPI document at /api/docs/json. */
-export async function serveOpenApi(app: FastifyInstance): Promise<void> {
-  await app.register(swagger, {
-    transform,
-    hideUntagged: true,
-    openapi: {
-      openapi: '3.1.0',
-      info: {
-        title: 'Printing Marketplace API',
-        version: '1',
-        description:
-          'Amounts are whole paise. A refusal is `{code, message}` with its facts beside them.',
-      },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
+/** Serves the API's reference, and its OpenAPI document at /json. Few ever ask, so it is built when one does. */
+export function serveOpenApi(app: FastifyInstance): void {
+  const described: RouteOptions[] = []
+  app.addHook('onRoute', (route) => {
+    if (route.schema?.tags && route.method !== 'HEAD') described.push({ ...route })
   })
-  await app.register(swaggerUi, { routePrefix: '/api/docs' })
+  let reference: Promise<FastifyInstance> | undefined
+  for (const url of [PATH, `${PATH}/*`])
+    app.get(url, async (request, reply) => {
+      const site = await (reference ??= import('./openapi-reference.ts').then(({ buildReference }) =>
+        buildReference(described, PATH),
+      ))
+      site.routing(request.raw, reply.hijack().raw)
+    })
 }

@@ -1,9 +1,26 @@
 import multipart from '@fastify/multipart'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyServerOptions } from 'fastify'
 import type { z } from 'zod'
 import { refusalOfIssues } from '../validation.ts'
 
-/** How bodies are read, checked and written. */
+const compilersFactory = {
+  buildValidator:
+    () =>
+    ({ schema }: { schema: z.ZodType }) =>
+    (data: unknown) => {
+      const result = schema.safeParse(data)
+      return result.success ? { value: result.data } : { error: refusalOfIssues(result.error) }
+    },
+  // Replies are checked against the contract by the compiler and in every test, not on each request.
+  buildSerializer: () => () => (data: unknown) => JSON.stringify(data),
+}
+
+/** Given at the start, these keep Fastify from loading compilers of its own, for which their types are written. */
+export const schemaController = {
+  compilersFactory,
+} as unknown as FastifyServerOptions['schemaController']
+
+/** How bodies are read. */
 export async function setUpParsing(app: FastifyInstance): Promise<void> {
   await app.register(multipart, { limits: { files: 1, fields: 10 } })
 
@@ -14,13 +31,6 @@ export async function setUpParsing(app: FastifyInstance): Promise<void> {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
   )
-
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
-    const result = schema.safeParse(data)
-    return result.success ? { value: result.data } : { error: refusalOfIssues(result.error) }
-  })
-  // Replies are checked against the contract by the compiler and in every test, not on each request.
-  app.setSerializerCompiler(() => (data) => JSON.stringify(data))
 }
 
 /** For a scope whose routes check a signature over the very bytes that were sent. */
