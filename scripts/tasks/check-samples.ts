@@ -7,5 +7,8 @@ import { ensurePackages } from '../setup/packages.ts'
 export async function checkSamples([folder]: string[]): Promise<void> {
   if (!folder) throw new Error('Name a folder that holds a manifest.json.')
   await ensurePackages()
-  await run(process.execPath, [join(root, 'packages/print/scripts/check-samples.ts'), resolve(folder)])
+  await run(process.execPath, [
+    join(root, 'packages/print/scripts/check-samples.ts'),
+    resolve(folder),
+  ])
 }

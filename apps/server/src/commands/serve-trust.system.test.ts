@@ -167,9 +167,10 @@ test('production loads nothing of the demo, the simulator, the embedded engine o
   const loaded = log.map((url) => url.replace(/^.*?\/(?=apps\/|packages\/|node_modules\/)/, ''))
   expect(loaded).toContain('apps/server/src/app.ts')
   expect(
-    loaded.filter(
-      (path) =>
-        /^apps\/server.*(demo|simulated)|electric-sql|swagger|packages\/print|sharp|pdf-lib|pdfium|aws-sdk/.test(path),
+    loaded.filter((path) =>
+      /^apps\/server.*(demo|simulated)|electric-sql|swagger|packages\/print|sharp|pdf-lib|pdfium|aws-sdk/.test(
+        path,
+      ),
     ),
   ).toEqual([])
 })

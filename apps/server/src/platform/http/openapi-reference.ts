@@ -17,7 +17,10 @@ const transform: SwaggerTransform = (route) => {
 }
 
 /** A site that never listens, and serves only a description of another's routes. */
-export async function buildReference(routes: RouteOptions[], routePrefix: string): Promise<FastifyInstance> {
+export async function buildReference(
+  routes: RouteOptions[],
+  routePrefix: string,
+): Promise<FastifyInstance> {
   const app = Fastify({ schemaController })
   await app.register(swagger, {
     transform,

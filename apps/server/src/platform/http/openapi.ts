@@ -11,8 +11,8 @@ export function serveOpenApi(app: FastifyInstance): void {
   let reference: Promise<FastifyInstance> | undefined
   for (const url of [PATH, `${PATH}/*`])
     app.get(url, async (request, reply) => {
-      const site = await (reference ??= import('./openapi-reference.ts').then(({ buildReference }) =>
-        buildReference(described, PATH),
+      const site = await (reference ??= import('./openapi-reference.ts').then(
+        ({ buildReference }) => buildReference(described, PATH),
       ))
       site.routing(request.raw, reply.hijack().raw)
     })
