@@ -1,17 +1,8 @@
-import type { OrderQuery, Page, routes } from '@printmarket/contract'
-import {
-  isStillDue,
-  type OrderStage,
-  orderStages,
-  parsePhone,
-  plainDigits,
-  sum,
-} from '@printmarket/domain'
-import { type RawBuilder, sql, type SqlBool } from 'kysely'
-import type { Context } from '../../context.ts'
+import type { OrderQuery, Page } from '@printmarket/contract'
+import { orderStages, parsePhone, plainDigits } from '@printmarket/domain'
+import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
-import { anyOf, containing, type Db } from '../../platform/database/index.ts'
-import type { Output } from '../../platform/http/endpoint.ts'
+import { anyOf, containing, type Db, type Tables } from '../../platform/database/index.ts'
 import {
   momentCursor,
   readMoment,
@@ -19,75 +10,68 @@ import {
   serialBefore,
   toPage,
 } from '../../platform/paging.ts'
-import { isUnfinished, ofShop, refundDueFromShop } from './access.ts'
-import { type OrderSummary, summaryOf } from './views.ts'
+import { isUnfinished, ofShop, type OrderRow } from './access.ts'
+import { type OrderSummary, summaryColumns, summaryOf } from './views.ts'
 
-const MOST_REFUNDS_SHOWN = 50
+type Orders = SelectQueryBuilder<Tables, 'orders', object>
+
+/** A common word fills a page from this many orders. Only a rare one is looked up in the index. */
+const READ_BEFORE_INDEX = 300
 
 /** Every word must be somewhere in the order. A phone number is one word, however it is spaced. */
 function matching(text: string): RawBuilder<SqlBool> {
-  const words = (parsePhone(text) ?? plainDigits(text))
+  const patterns = (parsePhone(text) ?? plainDigits(text))
     .split(/[\s#]+/)
-    .map((word) => word.replace(/^pm-?(?=\d)/i, 'PM-'))
-  const productNames = sql`jsonb_path_query_array(items, '$[*].productName')`
-  return sql`concat_ws(' ', number, customer_name, customer_phone, ${productNames}) ilike all(${words.map(containing)})`
+    .map((word) => containing(word.replace(/^pm-?(?=\d)/i, 'PM-')))
+  const words = sql`order_words(number, customer_name, customer_phone, items)`
+  // The index serves a plain `ilike`, and not `ilike all`.
+  return sql`${words} ilike ${patterns[0]} and ${words} ilike ${patterns.at(-1)} and ${words} ilike all(${patterns})`
+}
+
+/** Keeps the orders that the caller asked for, in their order, from the cursor on. */
+function listed(from: Orders, caller: Caller, { as, stage, sort, cursor }: OrderQuery): Orders {
+  let orders =
+    as === 'seller' ? from.where(ofShop(caller.shopId)) : from.where('customerId', '=', caller.id)
+  if (stage) orders = orders.where('status', '=', anyOf(orderStages[stage]))
+  if (sort === 'newest')
+    return orders.where('serial', '<', serialBefore(cursor)).orderBy('serial', 'desc')
+  const after = readMoment(cursor)
+  if (after)
+    orders = orders.where(sql<SqlBool>`(due_at, serial) > (${after[0]}, ${readSerial(after[1])})`)
+  return orders.where(isUnfinished).orderBy('dueAt').orderBy('serial')
 }
 
 export async function listOrders(
   db: Db,
   caller: Caller,
-  { as, stage, sort, q, cursor, limit }: OrderQuery,
+  query: OrderQuery,
 ): Promise<Page<OrderSummary>> {
-  let query = db
-    .selectFrom('orders')
-    .selectAll()
-    .limit(limit + 1)
-  query =
-    as === 'seller' ? query.where(ofShop(caller.shopId)) : query.where('customerId', '=', caller.id)
-  if (stage) query = query.where('status', '=', anyOf(orderStages[stage]))
-  if (q) query = query.where(matching(q))
-  if (sort === 'newest') {
-    const rows = await query
-      .where('serial', '<', serialBefore(cursor))
-      .orderBy('serial', 'desc')
-      .execute()
-    return toPage(rows, limit, (row) => row.serial, summaryOf)
-  }
-  const after = readMoment(cursor)
-  if (after)
-    query = query.where(sql<SqlBool>`(due_at, serial) > (${after[0]}, ${readSerial(after[1])})`)
-  const rows = await query.where(isUnfinished).orderBy('dueAt').orderBy('serial').execute()
-  return toPage(rows, limit, (row) => momentCursor(row.dueAt, String(row.serial)), summaryOf)
-}
+  const { as, sort, q, limit } = query
+  const all = db.selectFrom('orders')
+  const among = (some: RawBuilder<OrderRow>): Orders => db.selectFrom(some.as('orders')) as Orders
 
-export async function readDashboard(
-  { db, now }: Context,
-  shopId: string,
-): Promise<Output<typeof routes.getDashboard>> {
-  const orders = db.selectFrom('orders').where(ofShop(shopId))
-  const counts = await orders
-    .select([
-      'status',
-      sql<number>`count(*)`.as('count'),
-      sql<number>`count(*) filter (where due_at < ${now()})`.as('late'),
-    ])
-    .where(isUnfinished)
-    .groupBy('status')
-    .execute()
-  const refundsDue = await orders
-    .selectAll()
-    .where(refundDueFromShop)
-    .orderBy('serial')
-    .limit(MOST_REFUNDS_SHOWN)
-    .execute()
-  const inStage = (stage: OrderStage): number =>
-    sum(orderStages[stage].map((status) => counts.find((row) => row.status === status)?.count ?? 0))
-  return {
-    new: inStage('new'),
-    inProgress: inStage('inProgress'),
-    ready: inStage('ready'),
-    shipped: inStage('shipped'),
-    overdue: sum(counts.filter((row) => isStillDue(row.status)).map((row) => row.late)),
-    refundsDue: refundsDue.map(summaryOf),
+  async function pageOf(from: Orders): Promise<Page<OrderSummary>> {
+    const rows = await listed(from, caller, query)
+      .select([...summaryColumns, 'serial'])
+      .limit(sql.lit(limit + 1))
+      .execute()
+    return toPage(
+      rows,
+      limit,
+      (row) => (sort === 'newest' ? row.serial : momentCursor(row.dueAt, String(row.serial))),
+      summaryOf,
+    )
   }
+
+  if (!q) return pageOf(all)
+  const first = listed(all, caller, query).selectAll().limit(sql.lit(READ_BEFORE_INDEX))
+  const page = await pageOf(among(sql`${first}`).where(matching(q)))
+  if (page.nextCursor) return page
+  const party = as === 'seller' ? caller.shopId : caller.id
+  return pageOf(
+    among(sql`(
+      select * from orders where array[shop_id::text, customer_id::text] @> array[${party}] and ${matching(q)}
+      offset 0
+    )`),
+  )
 }

@@ -9,7 +9,28 @@ import { actorOf, type OrderRow } from './access.ts'
 export type OrderSummary = Output<typeof routes.listOrders>['items'][number]
 export type OrderDetail = Output<typeof routes.getOrder>
 
-export function summaryOf(order: OrderRow): OrderSummary {
+export const summaryColumns = [
+  'id',
+  'number',
+  'shopId',
+  'shopName',
+  'customerName',
+  'customerPhone',
+  'status',
+  'paymentMethod',
+  'paymentStatus',
+  'deliveryMethod',
+  'items',
+  'subtotal',
+  'deliveryFee',
+  'total',
+  'expiresAt',
+  'dueAt',
+  'proofWaitsOn',
+  'createdAt',
+] as const
+
+export function summaryOf(order: Pick<OrderRow, (typeof summaryColumns)[number]>): OrderSummary {
   return {
     id: order.id,
     number: order.number,

@@ -1,4 +1,5 @@
 export { createListing } from './listings/edit-listings.ts'
+export { filingOf } from './offers/geometry.ts'
 export { offersNear, rankingFor } from './offers/offers-near.ts'
 export { shopEndpoints } from './routes.ts'
 export { createShop, findShop, shopColumns, updateShop } from './shop.ts'

@@ -1,18 +1,23 @@
 import { EARTH_RADIUS_M, limits, type Point } from '@printmarket/domain'
+import type { Row } from '../../../platform/database/index.ts'
 
 const RADIANS = Math.PI / 180
 
 /**
- * Shops are filed in bands of latitude. The few that deliver far have bands of their own, so that
- * looking for them does not widen the search among the many that deliver nearby.
+ * A place is a unit vector, so that the poles and the date line are like anywhere else. Shops are
+ * filed by it twice: in thin bands of z to find the nearest, and in large cells to find the cheapest.
+ * The few that deliver far are filed apart, so that looking for them does not widen the search among the rest.
  */
-const local = { maxRadiusKm: 50, bandsPerDegree: 4, firstBand: 0 }
-const wide = { maxRadiusKm: limits.radiusKm, bandsPerDegree: 0.25, firstBand: 1000 }
+export const reaches = [
+  { maxRadiusKm: 50, bandsPerUnit: 1024, cellsPerUnit: 64, firstKey: 0 },
+  { maxRadiusKm: limits.radiusKm, bandsPerUnit: 16, cellsPerUnit: 4, firstKey: 1_000_000 },
+] as const
 
-/** A stretch of one band that may hold shops in reach. */
-export type Strip = { band: number; west: number; east: number }
+type Reach = (typeof reaches)[number]
+export type Vector = { x: number; y: number; z: number }
+export type Filing = Pick<Row<'offers'>, 'band' | 'cell' | 'x' | 'y' | 'z' | 'minCos'>
 
-export function unitVector({ lat, lng }: Point): { x: number; y: number; z: number } {
+export function unitVector({ lat, lng }: Point): Vector {
   const ring = Math.cos(lat * RADIANS)
   return {
     x: ring * Math.cos(lng * RADIANS),
@@ -21,8 +26,11 @@ export function unitVector({ lat, lng }: Point): { x: number; y: number; z: numb
   }
 }
 
-/** The angle at the earth's centre. Distances round to whole metres, hence the half. */
-function arc(radiusKm: number): number {
+/**
+ * The angle at the earth's centre, and so the most that a coordinate can differ within this distance.
+ * Distances round to whole metres, hence the half.
+ */
+export function arc(radiusKm: number): number {
   return (radiusKm * 1000 + 0.5) / EARTH_RADIUS_M
 }
 
@@ -31,32 +39,31 @@ export function minCos(radiusKm: number): number {
   return Math.cos(arc(radiusKm))
 }
 
-function bandAt(lat: number, reach: typeof local): number {
-  return reach.firstBand + Math.floor(lat * reach.bandsPerDegree)
+function cellAt(row: number, column: number, { firstKey, cellsPerUnit }: Reach): number {
+  return firstKey + row * 4 * cellsPerUnit + column
 }
 
-export function bandOf(shop: Point & { radiusKm: number }): number {
-  return bandAt(shop.lat, shop.radiusKm <= local.maxRadiusKm ? local : wide)
+export function filingOf(shop: Point & { radiusKm: number }): Filing {
+  const place = unitVector(shop)
+  const reach = reaches[shop.radiusKm <= reaches[0].maxRadiusKm ? 0 : 1]
+  const step = (coordinate: number): number => Math.floor(coordinate * reach.cellsPerUnit)
+  return {
+    ...place,
+    band: reach.firstKey + Math.floor(place.z * reach.bandsPerUnit),
+    cell: cellAt(step(place.z), step(place.x), reach),
+    minCos: minCos(shop.radiusKm),
+  }
 }
 
-function longitudeRanges({ lat, lng }: Point, angle: number): Omit<Strip, 'band'>[] {
-  const sine = Math.sin(angle) / Math.cos(lat * RADIANS)
-  const coversAPole = sine >= 1
-  if (coversAPole) return [{ west: -180, east: 180 }]
-  const spread = Math.asin(sine) / RADIANS
-  return [lng - 360, lng, lng + 360]
-    .map((centre) => ({ west: centre - spread, east: centre + spread }))
-    .filter(({ west, east }) => west <= 180 && east >= -180)
-}
-
-/** Where to look for every shop that could reach a place from no further than `withinKm`. */
-export function stripsAround(place: Point, withinKm: number): Strip[] {
-  return [local, wide].flatMap((reach) => {
-    const angle = arc(Math.min(reach.maxRadiusKm, withinKm))
-    const south = bandAt(place.lat - angle / RADIANS, reach)
-    const north = bandAt(place.lat + angle / RADIANS, reach)
-    return longitudeRanges(place, angle).flatMap((range) =>
-      Array.from({ length: north - south + 1 }, (_, step) => ({ band: south + step, ...range })),
-    )
+/** The cells of every shop that could reach a place from no further than `withinKm`. */
+export function cellsAround({ x, z }: Vector, withinKm: number): number[] {
+  return reaches.flatMap((reach) => {
+    const spread = arc(Math.min(reach.maxRadiusKm, withinKm))
+    function steps(centre: number): number[] {
+      const first = Math.floor((centre - spread) * reach.cellsPerUnit)
+      const last = Math.floor((centre + spread) * reach.cellsPerUnit)
+      return Array.from({ length: last - first + 1 }, (_, at) => first + at)
+    }
+    return steps(z).flatMap((row) => steps(x).map((column) => cellAt(row, column, reach)))
   })
 }

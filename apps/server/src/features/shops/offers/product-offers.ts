@@ -3,7 +3,7 @@ import type { Product } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Db } from '../../../platform/database/index.ts'
 import { productCard } from '../../catalogue/index.ts'
-import { offersNear, rankingFor } from './offers-near.ts'
+import { cheapestNear, offersNear } from './offers-near.ts'
 
 type Found = { productId: string; fromPrice: number; fromQty: number } & NonNullable<
   ProductOffer['nearest']
@@ -11,12 +11,12 @@ type Found = { productId: string; fromPrice: number; fromQty: number } & NonNull
 
 /** Each product with its lowest price among the shops in reach, and the nearest of them. */
 export async function withOffers(db: Db, products: Product[], near: Near): Promise<ProductOffer[]> {
-  const offers = offersNear(sql`'product:' || product_id`, near)
+  const scope = sql<string>`'product:' || product_id`
   const { rows } = await sql<Found>`
     select product_id, cheapest.*, distance_m, id, shop_name, lat, lng, rating
     from unnest(${products.map((product) => product.id)}::text[]) as product_id,
-    lateral (select from_price, from_qty from ${offers} as offer order by from_price limit 1) as cheapest,
-    lateral (select shop_id, distance_m from ${offers} as offer order by ${rankingFor(near)} limit 1) as nearest
+    lateral ${cheapestNear(scope, near)} as cheapest,
+    lateral ${offersNear(scope, near, { limit: 1 })} as nearest
     join shops on shops.id = nearest.shop_id
   `.execute(db)
 

@@ -1,7 +1,7 @@
 import { invalidField } from '@printmarket/contract'
 import { fromPrice } from '@printmarket/domain'
 import type { Row, Trx } from '../../../platform/database/index.ts'
-import { bandOf, minCos, unitVector } from './geometry.ts'
+import { filingOf } from './geometry.ts'
 import type { Scope } from './scope.ts'
 
 type Cheapest = Pick<Row<'offers'>, 'listingId' | 'fromPrice' | 'fromQty' | 'turnaroundDays'>
@@ -51,14 +51,7 @@ export async function refreshOffers(trx: Trx, shopId: string): Promise<void> {
     }
   }
 
-  const place = {
-    shopId,
-    band: bandOf(shop),
-    lng: shop.lng,
-    ...unitVector(shop),
-    minCos: minCos(shop.radiusKm),
-    rank: 0 - (shop.rating ?? 0),
-  }
+  const place = { shopId, ...filingOf(shop), rank: 0 - (shop.rating ?? 0) }
   await trx
     .insertInto('offers')
     .values([...byScope].map(([scope, offer]) => ({ ...place, scope, ...offer })))

@@ -23,7 +23,7 @@ export async function withdrawArchived(trx: Trx): Promise<number> {
     where scope in ('product:' || id, 'category:' || category_id)
   `.execute(trx)
   // A shop's offer for a category is the cheapest of its offers for that category's products.
-  const rest = sql`band, lng, x, y, z, min_cos, rank, listing_id, from_price, from_qty, turnaround_days`
+  const rest = sql`band, cell, x, y, z, min_cos, rank, listing_id, from_price, from_qty, turnaround_days`
   await sql`
     insert into offers (shop_id, scope, ${rest})
     select distinct on (shop_id, category_id) shop_id, 'category:' || category_id, ${rest}

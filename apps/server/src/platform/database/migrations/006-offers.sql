@@ -4,7 +4,7 @@ create table offers (
   shop_id id not null references shops,
   scope text collate "C" not null,
   band int not null,
-  lng float8 not null,
+  cell int not null,
   -- The shop as a unit vector. It reaches a place whose dot product with this is at least min_cos.
   x float8 not null,
   y float8 not null,
@@ -18,7 +18,8 @@ create table offers (
   turnaround_days int,
   primary key (shop_id, scope)
 );
-create index on offers (scope, band, lng)
-  include (x, y, z, min_cos, rank, shop_id, listing_id, from_price, from_qty, turnaround_days);
+create index on offers (scope, band, x)
+  include (y, z, min_cos, rank, shop_id, listing_id, from_price, from_qty, turnaround_days);
+create index on offers (scope, cell, from_price) include (x, y, z, min_cos, from_qty);
 create index on offers (scope, rank, shop_id);
 create index on offers (scope, from_price);

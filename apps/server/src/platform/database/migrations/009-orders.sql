@@ -38,13 +38,21 @@ create table orders (
 );
 create index on orders (checkout_id);
 create index on orders (customer_id, serial);
-create index on orders (shop_id, serial) where shop_sees;
+create index on orders (shop_id, serial);
 create index on orders (shop_id, status, serial) where shop_sees;
 create index on orders (shop_id, due_at, serial)
   where shop_sees and status not in ('delivered', 'rejected', 'cancelled');
 create index on orders (shop_id, serial)
   where status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid';
 create index on orders (expires_at) where expires_at is not null;
+
+create function order_words(number text, name text, phone text, items jsonb) returns text
+  language sql immutable
+  return number || ' ' || name || ' ' || phone || ' ' || jsonb_path_query_array(items, '$[*].productName')::text;
+create index on orders using gin (
+  (array[shop_id::text, customer_id::text]),
+  order_words(number, customer_name, customer_phone, items) gin_trgm_ops
+) with (gin_pending_list_limit = 512);
 
 create table order_events (
   id int8 primary key generated always as identity,

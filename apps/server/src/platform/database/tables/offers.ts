@@ -5,7 +5,7 @@ export type OfferTables = {
     shopId: string
     scope: string
     band: number
-    lng: number
+    cell: number
     x: number
     y: number
     z: number
