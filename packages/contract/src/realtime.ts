@@ -22,6 +22,10 @@ export type LiveEvent =
   | { type: 'order_updated'; orderId: string }
   | { type: 'quote_withdrawn'; quoteId: string }
   | { type: 'wallet' }
+  /** For a shop: support has charged its earnings, or it has been paid. */
+  | { type: 'earnings' }
+  /** For agents: an order that a support thread links has changed, or its money or its chat has. */
+  | { type: 'case_updated'; orderId: string }
 
 export type ServerFrame =
   | LiveEvent

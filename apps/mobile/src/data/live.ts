@@ -26,6 +26,8 @@ const changedBy: Record<LiveEvent['type'], readonly Route[]> = {
   order_updated: orders,
   quote_withdrawn: [routes.getQuote, routes.getCart],
   wallet: [routes.getWallet, routes.getPayment],
+  earnings,
+  case_updated: [routes.getCase, routes.getThread, routes.listMessages, routes.listInbox],
 }
 const everything = [...Object.values(changedBy).flat(), routes.listMessages]
 

@@ -14,7 +14,7 @@ import { openExistingDatabase, type StoreOptions } from './store.ts'
 import { printTable } from './terminal.ts'
 
 type ListOptions = StoreOptions & { json?: boolean }
-type RecordOptions = StoreOptions & { amount: string; reference: string }
+type RecordOptions = StoreOptions & { amount: string; reference: string; early?: boolean }
 
 const CAPTURES_SHOWN = 5
 
@@ -74,7 +74,7 @@ function readSent(options: RecordOptions): Sent {
   const reference = options.reference.replace(/[\s-]/g, '').toUpperCase()
   if (!/^[\w/.:]{1,64}$/.test(reference))
     throw new Error('--reference must be up to 64 letters and digits, such as a UTR.')
-  return { amount, reference, at: new Date() }
+  return { amount, reference, at: new Date(), early: options.early }
 }
 
 async function record(

@@ -43,6 +43,8 @@ const earningEntry = z.object({
   order: z.object({ id, number: z.string() }).nullable(),
   /** The bank's name for a payout. */
   reference: z.string().nullable(),
+  /** Why support gave a `credit`. */
+  reason: z.string().nullable(),
   /** For an `earning`. It is `settled` once nothing of it is left to pay. */
   standing: z
     .object({ status: z.enum(['pending', 'held', 'payable', 'settled']), payableAt: instant })

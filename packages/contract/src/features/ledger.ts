@@ -3,7 +3,7 @@ import { id, instant, paise } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 
-const walletEntry = z.object({
+export const walletEntry = z.object({
   id,
   /** Negative where money left the wallet. */
   amount: paise,

@@ -6,7 +6,7 @@ export const PUSH_CHANNEL = 'default'
 
 /** What a push carries, so that a tap opens the right screen on the right side of the app. */
 export const pushTarget = z.object({
-  screen: z.enum(['order', 'thread', 'wallet']),
+  screen: z.enum(['order', 'thread', 'wallet', 'earnings']),
   id: z.string(),
   as: z.enum(['customer', 'seller']),
 })

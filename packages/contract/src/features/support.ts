@@ -4,18 +4,23 @@ import { amountBetween, id, instant, paise, requiredText } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { reportInput, thread } from './chat.ts'
+import { walletEntry } from './ledger.ts'
 import { order } from './orders.ts'
 
 const supportCase = z.object({
   thread,
   opener: z.object({ id, name: z.string(), phone: z.string(), walletBalance: paise }),
   order: order.nullable(),
+  /** With no order, the latest of the opener's wallet. It names orders, and opens none. */
+  wallet: z.array(walletEntry),
   /** Every movement of money that the order or its payment caused, oldest first. */
   payments: z.array(
     z.object({
       kind: z.enum(['topup', 'payment', 'refund', 'credit', 'earning', 'commission']),
       amount: paise,
       providerRef: z.string().nullable(),
+      /** It came late, twice or in the wrong amount, and so went to the wallet. */
+      boughtNothing: z.boolean(),
       at: instant,
     }),
   ),

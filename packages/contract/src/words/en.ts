@@ -160,6 +160,10 @@ const pushes = {
     'We received {{amount, rupees}}, which is not the amount that was due, so it is in your wallet.',
   late: 'Your payment of {{amount, rupees}} came too late, so it is in your wallet.',
   credit: 'Support has added {{amount, rupees}} to your wallet.',
+  earnings: 'Your earnings',
+  charged:
+    'Support has credited {{amount, rupees}} to the customer of {{number}}, out of your earnings.',
+  payout: '{{amount, rupees}} has been sent to you. Its reference is {{reference}}.',
   support: 'Support',
   photo: 'Sent a photo',
 }

@@ -25,7 +25,7 @@ const tones = { pending: 'cyan', held: 'amber', payable: 'green', settled: 'neut
 
 export function EarningRow({ entry }: { entry: EarningEntry }): ReactNode {
   const { t } = useTranslation()
-  const { kind, amount, order, reference, standing, at } = entry
+  const { kind, amount, order, reference, reason, standing, at } = entry
   return (
     <Card flush>
       <Row
@@ -40,6 +40,7 @@ export function EarningRow({ entry }: { entry: EarningEntry }): ReactNode {
             {t('earnings.reference', { reference })}
           </Text>
         ) : null}
+        {reason ? <Text size="label">{reason}</Text> : null}
         {standing && (
           <Inline style={{ marginTop: space.xs }}>
             <Badge

@@ -1,53 +1,20 @@
-import { routes, type WalletEntry } from '@printmarket/contract'
+import { routes } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import { router } from 'expo-router'
-import HeadsetIcon from 'lucide-react-native/icons/headset'
-import PlusIcon from 'lucide-react-native/icons/plus'
-import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text'
-import Undo2Icon from 'lucide-react-native/icons/undo-2'
 import WalletIcon from 'lucide-react-native/icons/wallet'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi, usePagedApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { Card } from '@/ui/card'
-import { formatMoment } from '@/ui/dates'
 import { Column } from '@/ui/layout'
 import { PagedList } from '@/ui/paged-list'
-import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useAccountPath } from '../navigation/sides'
-import { SignedAmount } from './signed-amount'
 import { TopUpSheet, useTopUpsOff } from './top-up-sheet'
-
-const kindIcons = {
-  topup: PlusIcon,
-  payment: ReceiptTextIcon,
-  refund: Undo2Icon,
-  credit: HeadsetIcon,
-}
-
-function Entry({ entry: { kind, amount, order, reason, at } }: { entry: WalletEntry }): ReactNode {
-  const { t } = useTranslation()
-  return (
-    <Card flush>
-      <Row
-        icon={kindIcons[kind]}
-        title={t(`ledger.entry.${kind}`, {
-          context: order ? 'order' : undefined,
-          number: order?.number,
-        })}
-        detail={formatMoment(at)}
-        onPress={order ? () => router.push(`/orders/${order.id}`) : undefined}
-        trailing={<SignedAmount amount={amount} />}
-      >
-        {reason ? <Text size="label">{reason}</Text> : null}
-      </Row>
-    </Card>
-  )
-}
+import { WalletRow } from './wallet-row'
 
 function Balance({ balance }: { balance: number }): ReactNode {
   const { t } = useTranslation()
@@ -102,7 +69,11 @@ export function WalletScreen(): ReactNode {
           )
         }
         empty={<Empty icon={WalletIcon} title={t('ledger.none')} text={t('ledger.noneHint')} />}
-        renderItem={(entry) => <Entry entry={entry} />}
+        renderItem={(entry) => (
+          <Card flush>
+            <WalletRow entry={entry} onOpenOrder={(id) => router.push(`/orders/${id}`)} />
+          </Card>
+        )}
       />
       <TopUpSheet open={toppingUp} onClose={() => setToppingUp(false)} />
     </Screen>

@@ -11,7 +11,7 @@ export const ledger = {
     topup: 'Top-up',
     payment: 'Design plan',
     payment_order: 'Order {{number}}',
-    refund: 'Payment returned to your wallet',
+    refund: 'Payment returned to the wallet',
     refund_order: 'Refund for {{number}}',
     credit: 'Credit from support',
     credit_order: 'Credit from support for {{number}}',

@@ -12,6 +12,7 @@ import { usePermission } from './use-permission'
 
 function pathTo({ screen, id, as }: PushTarget, onlySells: boolean): string {
   if (screen === 'wallet') return '/wallet'
+  if (screen === 'earnings') return '/seller/earnings'
   // Support's replies name the customer's side, which somebody who only sells has never seen.
   const selling = as === 'seller' || (screen === 'thread' && onlySells)
   return `${selling ? '/seller' : ''}/${screen === 'order' ? 'orders' : 'chats'}/${id}`

@@ -1,17 +1,19 @@
 import { routes, type SupportCase } from '@printmarket/contract'
-import { formatPhone, formatRupees } from '@printmarket/domain'
+import { formatRupees } from '@printmarket/domain'
 import FlagIcon from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { ApiImage } from '@/data/api-image'
-import { Card, Rows, Section } from '@/ui/card'
+import { Rows, Section } from '@/ui/card'
 import { formatMoment } from '@/ui/dates'
 import { Notice } from '@/ui/notice'
-import { Fact, Row } from '@/ui/row'
+import { Row } from '@/ui/row'
 import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
+import { WalletRow } from '../ledger/wallet-row'
 import { OrderFacts } from '../orders/order-facts'
+import { CasePeople } from './case-people'
 
 function Amount({ of }: { of: number }): ReactNode {
   return <Text strong>{formatRupees(of)}</Text>
@@ -20,15 +22,10 @@ function Amount({ of }: { of: number }): ReactNode {
 /** Everything that an agent may see about a case, and can change none of from here. */
 export function CaseDetails({ supportCase }: { supportCase: SupportCase }): ReactNode {
   const { t } = useTranslation()
-  const { opener, order, payments, reports, credits } = supportCase
+  const { order, wallet, payments, reports, credits } = supportCase
   return (
     <>
-      <Card>
-        {opener.phone ? (
-          <Fact name={t('support.case.phone')} value={formatPhone(opener.phone)} />
-        ) : null}
-        <Fact name={t('support.case.wallet')} value={formatRupees(opener.walletBalance)} />
-      </Card>
+      <CasePeople supportCase={supportCase} />
       {reports.length > 0 && (
         <Section title={t('support.case.reports')}>
           <Rows>
@@ -78,10 +75,10 @@ export function CaseDetails({ supportCase }: { supportCase: SupportCase }): Reac
               <Text color="muted">{t('support.case.noPayments')}</Text>
             ) : (
               <Rows>
-                {payments.map(({ kind, amount, providerRef, at }, index) => (
+                {payments.map(({ kind, amount, providerRef, boughtNothing, at }, index) => (
                   <Row
                     key={index}
-                    title={t(`support.case.kinds.${kind}`)}
+                    title={t(`support.case.kinds.${boughtNothing ? 'boughtNothing' : kind}`)}
                     detail={formatMoment(at)}
                     trailing={<Amount of={amount} />}
                   >
@@ -98,7 +95,18 @@ export function CaseDetails({ supportCase }: { supportCase: SupportCase }): Reac
           <OrderFacts order={order} />
         </>
       ) : (
-        <Notice text={t('support.case.noOrder')} />
+        <>
+          {wallet.length > 0 && (
+            <Section title={t('support.case.walletHistory')}>
+              <Rows>
+                {wallet.map((entry) => (
+                  <WalletRow key={entry.id} entry={entry} />
+                ))}
+              </Rows>
+            </Section>
+          )}
+          <Notice text={t('support.case.noOrder')} />
+        </>
       )}
     </>
   )

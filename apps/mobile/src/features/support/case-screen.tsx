@@ -16,8 +16,6 @@ import { CaseActions } from './case-actions'
 import { CaseDetails } from './case-details'
 
 const INBOX = '/support'
-/** Agents hear their own threads as they change, and not the orders and shop chats behind them. */
-const REREAD_MS = 15_000
 
 function ShopChat({ id }: { id: string }): ReactNode {
   return (
@@ -79,7 +77,7 @@ function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
 
 export function CaseScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation()
-  const query = useApi(routes.getCase, { id }, { refetchInterval: REREAD_MS })
+  const query = useApi(routes.getCase, { id })
   if (query.data) return <Case supportCase={query.data} />
   return (
     <Screen title={t('support.case.title')} back={INBOX}>

@@ -8,6 +8,7 @@ function withTransfer(command: Command): Command {
       '--reference <id>',
       'the bank’s UTR or the gateway’s refund id; each counts once',
     )
+    .option('--early', 'let earnings that are pending or on hold cover what is not yet payable')
 }
 
 export function declareMoneyCommands(program: Command): void {

@@ -6,6 +6,7 @@ import { type Db, inTransaction, type Trx } from '../../platform/database/index.
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 import { notify } from '../notifications/index.ts'
+import { tellSupport } from '../orders/index.ts'
 import { createQuote } from '../quotes/index.ts'
 import { announce, lockThread, sideOf, type ThreadRow } from './access.ts'
 import { type Message, selectMessages, toMessage } from './read-messages.ts'
@@ -122,6 +123,7 @@ export function sendMessage(
       .execute()
 
     await announce(trx, thread, { type: 'message', id: message.id })
+    if (thread.shopId && thread.orderId) await tellSupport(trx, 'id', thread.orderId)
     const news = quote
       ? say('pushes.quote', quote)
       : text.slice(0, PUSHED_LENGTH).toWellFormed() || say('pushes.photo')

@@ -20,6 +20,8 @@ import {
   pay,
   photo,
   placeOrder,
+  sendProof,
+  sendQuote,
   signIn,
   startGenerating,
   tell,
@@ -31,8 +33,6 @@ import { startServer } from '../../testing/server.ts'
 const { origin, ctx, wait, runJobs, newAgent } = await startServer()
 
 const remove = (person) => person.call(routes.deleteAccount, { body: { confirmation: 'DELETE' } })
-const deliver = (seller, order) =>
-  moveThrough(seller, order, 'accepted', 'printing', 'ready', 'shipped', 'delivered')
 
 /** Each table that holds a match, and each stored file that does. */
 async function placesHolding(pattern: string) {
@@ -165,6 +165,10 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
       shopName: 'PLANTED shop',
       locality: 'PLANTED locality',
       city: 'PLANTED city',
+      address: 'PLANTED counter',
+      shopPhone: '9811144455',
+      upiId: 'planted@oksbi',
+      gstin: '27AAPFU0939F1ZV',
       lat: 21.14581234,
     },
     listing: {
@@ -173,7 +177,17 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
       ],
     },
   })
-  await seller.call(routes.updateProfile, { body: { name: 'PLANTED name', phone: '9811122233' } })
+  await seller.call(routes.updateProfile, {
+    body: { name: 'PLANTED name', phone: '9811122233', gstin: '29AAGCB7383J1Z4' },
+  })
+  await seller.call(routes.setPayoutDetails, {
+    body: {
+      method: 'bank',
+      holderName: 'PLANTED holder',
+      accountNumber: '556677889900',
+      ifsc: 'SBIN0001234',
+    },
+  })
   const address = await seller.call(routes.createAddress, {
     body: addressBody.build({
       label: 'PLANTED label',
@@ -201,7 +215,27 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
     id: bought.id,
     body: { trackingRef: 'PLANTED tracking' },
   })
-  await deliver(otherShop, bought)
+  await moveThrough(otherShop, bought, 'accepted')
+  await person.call(routes.requestProofChanges, {
+    id: (await sendProof(otherShop, bought)).id,
+    body: { changes: 'PLANTED changes' },
+  })
+  // The shop's proof carries its customer's own details, so it goes with them.
+  const proofBytes = Buffer.concat([await cardPdf(), Buffer.from('\n% PLANTED proof')])
+  await person.call(routes.approveProof, await sendProof(otherShop, bought, { bytes: proofBytes }))
+  await moveThrough(otherShop, bought, 'printing', 'ready', 'shipped', 'delivered')
+  await person.call(routes.reviewOrder, {
+    id: bought.id,
+    body: { rating: 4, text: 'PLANTED review' },
+  })
+  await sendQuote(otherShop, person, { description: 'PLANTED quote' })
+
+  const quote = await sendQuote(person, otherCustomer, { description: 'PLANTED offer' })
+  await otherCustomer.call(routes.addQuoteToCart, quote)
+  const [sold] = (await checkOut(otherCustomer, await checkoutOf(otherCustomer, 'offline'))).orders
+  await moveThrough(person, sold, 'accepted')
+  await sendProof(person, sold, { bytes: proofBytes, note: 'PLANTED note' })
+  await move(person, sold, 'rejected', 'Busy')
   await move(person, await placeOrder(person, otherShop, 'offline'), 'cancelled', 'PLANTED reason')
   await move(
     person,
@@ -244,9 +278,20 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
   await generate(person, 'Card for "PLANTED Designs"')
 
   const download = await (await person.send(routes.exportData)).text()
-  for (const field of ['name', 'line', 'shop', 'choice', 'notes', 'cart', 'message', 'report'])
+  for (const field of 'name line shop counter holder choice notes cart changes review quote offer message report'.split(
+    ' ',
+  ))
     expect(download).toContain(`PLANTED ${field}`)
-  const planted = `PLANTED|9811122233|"987123|,987123|21.14581234|21.14585678|${person.sub}`
+  const numbers = [
+    '9811122233',
+    '9811144455',
+    'planted@oksbi',
+    '27AAPFU0939F1ZV',
+    '29AAGCB7383J1Z4',
+    '556677889900',
+  ]
+  for (const number of numbers) expect(download).toContain(number)
+  const planted = `PLANTED|${numbers.join('|')}|"987123|,987123|21.14581234|21.14585678|${person.sub}`
   expect(await placesHolding(planted)).toEqual(
     expect.arrayContaining(['users', 'orders', 'messages', 'idempotency_keys', 'pushes', 'a file']),
   )

@@ -9,7 +9,9 @@ import { newCustomer, newSeller } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
 import { listDue, recordPayout } from './index.ts'
 
-const { origin, ctx, wait, newAgent, brokenRules } = await startServer({ COMMISSION_PERCENT: '10' })
+const { origin, ctx, wait, newAgent, brokenRules, runJobs, expo } = await startServer({
+  COMMISSION_PERCENT: '10',
+})
 
 async function newShop() {
   const [seller, customer] = [await newSeller(origin), await newCustomer(origin)]
@@ -21,8 +23,8 @@ async function newShop() {
       const { pending, held, payable, paid } = await seller.call(routes.getEarnings)
       return { pending, held, payable, paid }
     },
-    payOut: (amount, reference = randomUUID()) =>
-      recordPayout(ctx.db, seller.shop.id, { amount, reference, at: ctx.now() }),
+    payOut: (amount, reference = randomUUID(), early = false) =>
+      recordPayout(ctx.db, seller.shop.id, { amount, reference, early, at: ctx.now() }),
     statement: async (month) => {
       const response = await seller.send(routes.getEarningStatement, { query: { month } })
       return (await response.text()).trimEnd().split('\r\n')
@@ -69,12 +71,38 @@ test('an open support thread holds its order’s earnings, and one with no messa
   await chargeShop(agent, thread, 5000)
   expect(await balances()).toEqual({ ...none, pending: 40_000, held: 40_000 })
   expect((await seller.call(routes.listEarningEntries)).items).toMatchObject([
-    { kind: 'credit', amount: -5000, standing: null },
+    { kind: 'credit', amount: -5000, reason: 'Misprint', standing: null },
     { kind: 'commission', amount: -5000 },
     { kind: 'earning', amount: 50_000, order: { id: order.id }, standing: { status: 'held' } },
   ])
   await agent.call(routes.closeThread, thread)
   expect(await balances()).toEqual({ ...none, payable: 40_000 })
+})
+
+test('a transfer that a complaint overtook is recorded as early, payable earnings first', async () => {
+  const { seller, customer, balances, payOut } = await newShop()
+  const disputed = await earn(customer, seller)
+  await earn(customer, seller)
+  wait(7 * DAY_MS)
+  await complain(customer, disputed)
+  await expect(payOut(60_000)).rejects.toThrow('--early')
+  await expect(payOut(90_001, 'EARLY', true)).rejects.toThrow('₹900.00 that is payable or pending')
+  await payOut(60_000, 'EARLY', true)
+  expect(await balances()).toEqual({ payable: 0, pending: 30_000, held: 30_000, paid: 60_000 })
+})
+
+test('a shop is told of each charge and payout, once', async () => {
+  const { seller, customer, agent, payOut } = await newShop()
+  const order = await earn(customer, seller)
+  await seller.call(routes.registerPushToken, { body: { token: 'ExpoPushToken[shop]' } })
+  await chargeShop(agent, await complain(customer, order), 5000)
+  await payOut(40_000, 'TOLD', true)
+  await payOut(40_000, 'TOLD', true)
+  await runJobs()
+  expect(expo.taken.map(({ body }) => body)).toEqual([
+    `Support has credited ₹50.00 to the customer of ${order.number}, out of your earnings.`,
+    '₹400.00 has been sent to you. Its reference is TOLD.',
+  ])
 })
 
 test('a reference records one payout, and one that was refused uses up none', async () => {

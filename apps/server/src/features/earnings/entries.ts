@@ -9,7 +9,7 @@ import { isDisputed, isPayable } from './balances.ts'
 type Page = Output<typeof routes.listEarningEntries>
 type Standing = NonNullable<Page['items'][number]['standing']>
 
-export type Entry = Pick<EarningEntry, 'kind' | 'amount' | 'reference'> & {
+export type Entry = Pick<EarningEntry, 'kind' | 'amount' | 'reference' | 'reason'> & {
   id: number
   at: Date
   orderId: string | null
@@ -45,6 +45,15 @@ export function entriesOf(
         .select('payouts.reference')
         .whereRef('payouts.id', '=', 'payoutId')
         .as('reference'),
+      eb
+        .selectFrom('supportCredits')
+        .select('reason')
+        .where(
+          'supportCredits.id',
+          '=',
+          sql<string>`substring(transfer.reference from '^credit:(.*)')`,
+        )
+        .as('reason'),
     ])
     .$narrowType<Pick<Entry, 'kind'>>()
     .orderBy('transferId', 'desc')

@@ -56,8 +56,9 @@ async function repay(
   trx: Trx,
   { userId, shopId }: Deleted,
   payoutId: string,
-  { amount, at }: Sent,
+  sent: Sent,
 ): Promise<void> {
+  const { amount, at } = sent
   const fromWallet = Math.min(amount, await lockWallet(trx, userId))
   await transfer(trx, {
     reference: `repayment:${payoutId}`,
@@ -68,13 +69,13 @@ async function repay(
     payoutId,
     at,
   })
-  const rest = { payoutId, amount: amount - fromWallet, at }
-  const taken = fromWallet + (shopId ? await drawOnEarnings(trx, shopId, rest) : 0)
-  if (taken < amount) throw tooMuch(amount, taken)
+  const rest = { ...sent, amount: amount - fromWallet }
+  const taken = fromWallet + (shopId ? await drawOnEarnings(trx, shopId, payoutId, rest) : 0)
+  if (taken < amount) throw tooMuch(sent, taken)
   await logAction(trx, { actorId: null, action: 'settle_owed', subjectId: userId, at })
 }
 
-/** Records a repayment once, and never for more than is payable. With the last of it goes the phone number. */
+/** Records a repayment once, and never for more than is owed. With the last of it goes the phone number. */
 export function settleOwed(db: Db, userId: string, sent: Sent): Promise<Recorded> {
   return inTransaction(db, async (trx) => {
     const deleted = await trx

@@ -1,10 +1,11 @@
-import type { PayoutDetails } from '@printmarket/contract'
+import { type PayoutDetails, say } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
 import { logAction } from '../../platform/audit-log.ts'
 import { type Db, inTransaction } from '../../platform/database/index.ts'
 import { lockAccount } from '../accounts/index.ts'
 import { balancesOf, shopBalances } from './balances.ts'
 import { claimReference, drawOnEarnings, type Recorded, type Sent, tooMuch } from './payouts.ts'
+import { tellShop } from './tell-shop.ts'
 
 type Due = {
   shopId: string
@@ -33,7 +34,7 @@ export function listDue(db: Db, now: Date): Promise<Due[]> {
     .execute()
 }
 
-/** Records a payout once, and never for more than is payable. */
+/** Records a payout once, and never for more than the shop is owed. */
 export function recordPayout(db: Db, shopId: string, sent: Sent): Promise<Recorded> {
   return inTransaction(db, async (trx) => {
     const shop = await trx
@@ -45,8 +46,9 @@ export function recordPayout(db: Db, shopId: string, sent: Sent): Promise<Record
     const owner = await lockAccount(trx, shop.userId)
     const payoutId = await claimReference(trx, owner.id, sent)
     if (payoutId) {
-      const taken = await drawOnEarnings(trx, shopId, { payoutId, ...sent })
-      if (taken < sent.amount) throw tooMuch(sent.amount, taken)
+      const taken = await drawOnEarnings(trx, shopId, payoutId, sent)
+      if (taken < sent.amount) throw tooMuch(sent, taken)
+      await tellShop(trx, shopId, say('pushes.payout', sent), sent.at)
       await logAction(trx, {
         actorId: null,
         action: 'record_payout',

@@ -1,11 +1,12 @@
 import { formatRupees, type Paise } from '@printmarket/domain'
+import { sql } from 'kysely'
 import type { Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { indiaClock, markPaidOut, transfer } from '../ledger/index.ts'
 import { isPayable } from './balances.ts'
 
-/** Money that the operator has sent by hand. */
-export type Sent = { amount: Paise; reference: string; at: Date }
+/** Money that the operator has sent by hand. If it is `early`, pending earnings may cover it. */
+export type Sent = { amount: Paise; reference: string; at: Date; early?: boolean }
 
 /** `left` is what could still be paid now. */
 export type Recorded = { isRepeat: boolean; left: Paise }
@@ -14,7 +15,7 @@ export type Recorded = { isRepeat: boolean; left: Paise }
 export async function claimReference(trx: Trx, userId: string, sent: Sent): Promise<string | null> {
   const claimed = await trx
     .insertInto('payouts')
-    .values({ id: newId(), userId, ...sent })
+    .values({ id: newId(), userId, amount: sent.amount, reference: sent.reference, at: sent.at })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst()
@@ -31,9 +32,12 @@ export async function claimReference(trx: Trx, userId: string, sent: Sent): Prom
   )
 }
 
-export function tooMuch(amount: Paise, payable: Paise): Error {
+export function tooMuch({ amount, early }: Sent, most: Paise): Error {
+  const more = `${formatRupees(amount)} is more than the ${formatRupees(most)}`
   return new Error(
-    `${formatRupees(amount)} is more than the ${formatRupees(payable)} that is payable now. Nothing was recorded.`,
+    early
+      ? `${more} that is payable or pending. Nothing was recorded.`
+      : `${more} that is payable now. Nothing was recorded. If it is already sent, --early takes the rest from what is pending.`,
   )
 }
 
@@ -41,9 +45,12 @@ export function tooMuch(amount: Paise, payable: Paise): Error {
 export async function drawOnEarnings(
   trx: Trx,
   shopId: string,
-  { payoutId, amount, at }: { payoutId: string; amount: Paise; at: Date },
+  payoutId: string,
+  { amount, at, early }: Sent,
 ): Promise<Paise> {
-  const taken = await markPaidOut(trx, shopId, amount, isPayable(at))
+  let taken = await markPaidOut(trx, shopId, amount, isPayable(at))
+  // A complaint can put earnings on hold between the bank transfer and its recording.
+  if (early) taken += await markPaidOut(trx, shopId, amount - taken, sql`true`)
   await transfer(trx, {
     reference: `payout:${payoutId}`,
     kind: 'payout',

@@ -1,7 +1,6 @@
 import type { PageQuery, routes } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
 import { sql } from 'kysely'
-import type { Caller } from '../../platform/caller.ts'
 import type { Db, Trx } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { serialBefore, toPage } from '../../platform/paging.ts'
@@ -21,7 +20,7 @@ export async function lockWallet(trx: Trx, userId: string): Promise<Paise> {
 
 export async function readWallet(
   db: Db,
-  caller: Caller,
+  userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Output<typeof routes.getWallet>> {
   const entries = await db
@@ -41,7 +40,7 @@ export async function readWallet(
       'reason',
     ])
     .$narrowType<{ kind: 'topup' | 'payment' | 'refund' | 'credit' }>()
-    .where('account', '=', `wallet:${caller.id}`)
+    .where('account', '=', `wallet:${userId}`)
     .where('transferId', '<', serialBefore(cursor))
     .orderBy('transferId', 'desc')
     .limit(limit + 1)
@@ -57,7 +56,7 @@ export async function readWallet(
       order: orderId && number ? { id: orderId, number } : null,
     }),
   )
-  return { balance: await walletBalance(db, caller.id), ...page }
+  return { balance: await walletBalance(db, userId), ...page }
 }
 
 export const ledgerData: PersonalData = {

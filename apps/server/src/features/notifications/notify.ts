@@ -8,7 +8,7 @@ export const SEND_PUSHES = 'send-pushes'
 
 /** Queues a push to each of a person's devices, or of a shop's owner's, in the caller's transaction. */
 export async function notify(
-  ctx: Context,
+  ctx: Pick<Context, 'now'>,
   trx: Trx,
   to: { userId: string } | { shopId: string },
   content: PushContent,

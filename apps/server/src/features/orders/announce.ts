@@ -5,6 +5,7 @@ import type { Trx } from '../../platform/database/index.ts'
 import { type Audience, publish } from '../../platform/events.ts'
 import { notify } from '../notifications/index.ts'
 import type { OrderRow } from './access.ts'
+import { tellSupport } from './tell-support.ts'
 
 function audienceOf(order: OrderRow): Audience {
   return order.shopSees ? [order.customerId, `shop:${order.shopId}`] : [order.customerId]
@@ -53,8 +54,9 @@ export async function announceStatus(
   else if (by !== 'customer') await pushAbout(ctx, trx, order, 'customer', news())
 }
 
-export function announceUpdate(trx: Trx, order: OrderRow): Promise<void> {
-  return publish(trx, {
+export async function announceUpdate(trx: Trx, order: OrderRow): Promise<void> {
+  await tellSupport(trx, 'id', order.id)
+  await publish(trx, {
     kind: 'live',
     to: audienceOf(order),
     event: { type: 'order_updated', orderId: order.id },

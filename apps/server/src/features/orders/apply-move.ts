@@ -5,6 +5,7 @@ import type { Trx } from '../../platform/database/index.ts'
 import type { OrderRow } from './access.ts'
 import { announceStatus } from './announce.ts'
 import { payShop, refundCustomer } from './order-money.ts'
+import { tellSupport } from './tell-support.ts'
 
 export type MoveDetails = { byUserId: string | null; note: string; trackingRef?: string }
 
@@ -56,5 +57,6 @@ export async function applyMove(
       at: ctx.now(),
     })
   await announceStatus(ctx, trx, moved, move.by)
+  await tellSupport(trx, 'id', order.id)
   return moved
 }

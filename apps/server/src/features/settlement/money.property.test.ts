@@ -106,7 +106,7 @@ async function newStory() {
       if (action.do === 'reject') await move(seller, order, 'rejected', 'Busy')
       if (action.do === 'takeCash') await seller.call(routes.markOfflinePaid, order)
       for (let done = 0; done < (action.steps ?? 0); done++)
-        order = await move(seller, order, movesFor('seller', order.status)[0]?.to ?? 'delivered')
+        order = await move(seller, order, movesFor('seller', order)[0]?.to ?? 'delivered')
     }
   }
   return { customer, taken, orders, play }

@@ -5,7 +5,7 @@ import { inTransaction, type Trx } from '../../platform/database/index.ts'
 import { holdAccounts, lockAccount } from '../accounts/index.ts'
 import { transfer } from '../ledger/index.ts'
 import { notify } from '../notifications/index.ts'
-import { completeCheckout, lockCheckout, markCheckoutUnpaid } from '../orders/index.ts'
+import { completeCheckout, lockCheckout, markCheckoutUnpaid, tellSupport } from '../orders/index.ts'
 import { closePayment, type PaymentRow, recordCapture, recordOutcome } from '../payments/index.ts'
 import { startPaidPlan } from '../subscriptions/index.ts'
 import { endUnpaid, stillOpen } from './expire-checkouts.ts'
@@ -54,7 +54,9 @@ async function settle(ctx: Context, trx: Trx, payment: PaymentRow, report: Repor
   const { id, userId, purpose } = payment
   if (purpose === 'plan') await lockAccount(trx, userId)
   else await holdAccounts(trx, userId, await shopsPaidBy(trx, id))
-  const checkout = await stillOpen(ctx, trx, await lockCheckout(trx, 'paymentId', id))
+  const locked = await lockCheckout(trx, 'paymentId', id)
+  if (locked) await tellSupport(trx, 'checkoutId', locked.id)
+  const checkout = await stillOpen(ctx, trx, locked)
 
   if (report.outcome === 'failed') {
     if ((await recordOutcome(trx, id, report)) && checkout)

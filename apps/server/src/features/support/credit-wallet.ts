@@ -10,9 +10,10 @@ import { type Attempt, once } from '../../platform/idempotency.ts'
 import { newId } from '../../platform/ids.ts'
 import { DAY_MS, later } from '../../platform/time.ts'
 import { lockAccount } from '../accounts/index.ts'
+import { tellShop } from '../earnings/index.ts'
 import { transfer, unpaidOnOrder } from '../ledger/index.ts'
 import { notify } from '../notifications/index.ts'
-import { lockOrder } from '../orders/index.ts'
+import { lockOrder, tellSupport } from '../orders/index.ts'
 import { type Case, findCase } from './cases.ts'
 
 /** A shop can be made to pay its own customer, out of what it is still owed for that order and no more. */
@@ -87,6 +88,9 @@ export function creditWallet(
         data: { screen: 'wallet', id, as: 'customer' },
       },
     )
+    if (order) await tellSupport(trx, 'id', order.id)
+    if (order && chargeShop)
+      await tellShop(trx, order.shopId, say('pushes.charged', { amount, number: order.number }), at)
     return { id }
   })
 }

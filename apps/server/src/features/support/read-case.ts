@@ -5,12 +5,14 @@ import type { Caller } from '../../platform/caller.ts'
 import type { Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { describeThread } from '../chat/index.ts'
-import { walletBalance } from '../ledger/index.ts'
+import { readWallet, walletBalance } from '../ledger/index.ts'
 import { detailOf, type OrderRow } from '../orders/index.ts'
 import { findCase } from './cases.ts'
 import { chargeableToShop } from './credit-wallet.ts'
 
 type SupportCase = Output<typeof routes.getCase>
+
+const WALLET_ENTRIES_SHOWN = 10
 
 /** The order's own transfers, and its payment's if that came too late and went to the wallet. */
 function paymentsOf(db: Db, order: OrderRow): Promise<SupportCase['payments']> {
@@ -22,7 +24,14 @@ function paymentsOf(db: Db, order: OrderRow): Promise<SupportCase['payments']> {
     .selectFrom('ledgerTransfers as transfer')
     .innerJoin('ledgerEntries as entry', 'entry.transferId', 'transfer.id')
     .leftJoin('payments', 'payments.id', 'transfer.paymentId')
-    .select(['kind', 'entry.amount', 'providerRef', 'at'])
+    .select(['kind', 'entry.amount', 'at'])
+    // A deposit is named for its own capture, which may not be the one that paid.
+    .select(
+      sql<string | null>`coalesce(substring(reference from '^deposit:(.*)'), provider_ref)`.as(
+        'providerRef',
+      ),
+    )
+    .select(sql<boolean>`order_id is null`.as('boughtNothing'))
     .$narrowType<Pick<SupportCase['payments'][number], 'kind'>>()
     .where('entry.amount', '>', 0)
     .where((eb) =>
@@ -74,6 +83,7 @@ export async function readCase(
     thread: await describeThread(db, agent, thread),
     opener: { ...opener, walletBalance: await walletBalance(db, opener.id) },
     order: order && (await detailOf(db, agent, order)),
+    wallet: order ? [] : (await readWallet(db, opener.id, { limit: WALLET_ENTRIES_SHOWN })).items,
     payments: order ? await paymentsOf(db, order) : [],
     shopThreadId: shopThread?.id ?? null,
     reports: await reportsOf(db, id),

@@ -177,6 +177,39 @@ test('an agent with a shop neither reads nor hears a complaint or a report about
   expect(own.heard).toEqual([])
 })
 
+test('agents hear of a linked order’s moves, chat and late money, and of no other order', async () => {
+  const { seller, customer, agent, order, complain } = await complaint()
+  await setSupportRole(ctx.db, seller.user.id, true, ctx.now())
+  using desk = await connect(agent)
+  using own = await connect(seller)
+  const cases = ({ heard }) =>
+    heard.flatMap((event) => (event.type === 'case_updated' ? event.orderId : []))
+  await moveThrough(seller, order, 'accepted')
+  await complain()
+  await moveThrough(seller, order, 'printing')
+  const chat = await seller.call(routes.openThread, { body: { type: 'seller', orderId: order.id } })
+  await tell(seller, chat, 'Tomorrow')
+  await expect.poll(() => cases(desk)).toEqual([order.id, order.id])
+
+  const lapsed = await placeOrder(customer, seller, 'online')
+  await move(customer, lapsed, 'cancelled')
+  const thread = await customer.call(routes.openThread, {
+    body: { type: 'support', orderId: lapsed.id },
+  })
+  await pay(customer, lapsed.paymentId)
+  await expect.poll(() => cases(desk)).toEqual([order.id, order.id, lapsed.id])
+  expect(cases(own)).toEqual([])
+  expect(await agent.call(routes.getCase, thread)).toMatchObject({
+    wallet: [],
+    payments: [{ amount: 50_000, boughtNothing: true, providerRef: expect.any(String) }],
+  })
+
+  const general = await customer.call(routes.openThread, { body: { type: 'support' } })
+  expect((await agent.call(routes.getCase, general)).wallet).toMatchObject([
+    { kind: 'refund', amount: 50_000 },
+  ])
+})
+
 test('the inbox is oldest first, and a new message puts a closed thread at its back', async () => {
   const [first, second] = [await complaint(), await complaint()]
   const older = await first.complain()
