@@ -157,7 +157,7 @@ test('more requests than it can hold are refused at once, and those that it took
   {
     using _ = await lock('sessions')
     for (let count = 0; count < 1100; count++) {
-      const code = client.call(routes.getMe).then(
+      const code = client.call(routes.getProfile).then(
         () => 'ok',
         (error) => error.code,
       )
