@@ -2,6 +2,7 @@ import type { Words } from '../brief/brief.ts'
 import { schemeOf, twoInkScheme } from '../colour/scheme.ts'
 import { directions } from '../directions/index.ts'
 import { fieldsIn, type Kit, only, type PictureFacts } from '../layout/kit.ts'
+import { withPrintableLines } from '../scene/printable-lines.ts'
 import type { Scene } from '../scene/scene.ts'
 import { structureFor } from '../structures/index.ts'
 import type { Part } from '../structures/structure.ts'
@@ -72,7 +73,7 @@ export function layOut(design: Design, picture?: PictureFacts): Layout | DesignP
       items.flatMap((item) => (item.kind === 'text' ? [item.source] : [])),
     )
     return {
-      scenes,
+      scenes: scenes.map((scene) => ({ ...scene, items: withPrintableLines(scene.items) })),
       texts: [...new Set(texts)],
       needsName: !given.business && !given.person,
       leftOut,

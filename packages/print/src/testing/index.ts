@@ -2,6 +2,8 @@ import { box, MM_PER_PT, times } from '../scene/geometry.ts'
 import { drawPage } from '../uploads/open-pdf.ts'
 import { loadPdf } from '../uploads/pdfium.ts'
 
+export { nestedPdf, pdfOf, plain } from './files.ts'
+
 type ReadPage = {
   text(): string
   /** The text within a box, in millimetres from the top left of the page. */

@@ -263,3 +263,35 @@ test('only saved concepts are in the library, and after 30 days those neither sa
   const [{ artwork }] = (await person.call(routes.getCart)).groups[0].items
   expect((await person.send(routes.getArtworkFile, artwork)).status).toBe(200)
 })
+
+async function bannerOf(size) {
+  const person = await newCustomer(origin)
+  const body = { productId: 'banner', prompt: 'Sharma Sweets, 98765 43210', size }
+  const started = person.call(routes.generateDesigns, { idempotencyKey: randomUUID(), body })
+  return { person, job: await finished(person, started) }
+}
+
+test('a banner is designed at the size typed, and printed at the size ordered', async () => {
+  const { person, job } = await bannerOf({ widthMm: 2133.6, heightMm: 914.4 })
+  expect(job.artworks.map(({ aspect }) => aspect)).toEqual(
+    Array.from({ length: 4 }, () => expect.closeTo(7 / 3)),
+  )
+  const seller = await newSeller(origin, { listing: { productId: 'banner', pricedBy: 'sqft' } })
+  const { items } = await placeOrder(person, seller, 'offline', 1, {
+    artworkId: job.artworks[0].id,
+    size: { width: 2.5, height: 9, unit: 'ft' },
+  })
+  const pdf = await PDFDocument.load(await bytesOf(seller, routes.getArtworkFile, items[0].artwork))
+  expect(pdf.getPage(0).getTrimBox()).toMatchObject({
+    width: expect.closeTo(2.5 * 864),
+    height: expect.closeTo(9 * 864),
+  })
+})
+
+test('a typed size that cannot hold the words costs nothing', async () => {
+  const { person, job } = await bannerOf({ widthMm: 9000, heightMm: 1 })
+  expect([job.status, await creditsOf(person)]).toEqual([
+    'failed',
+    await creditsOf(await newCustomer(origin)),
+  ])
+})
