@@ -1,7 +1,7 @@
 import { expect, type Page, test, type WebSocketRoute } from '@playwright/test'
 import { REALTIME_PATH, routes } from '@printmarket/contract'
 import { move, newCustomer, newSeller, photo, placeOrder, tell } from '@printmarket/server/testing'
-import { messageBox, messagesOn, say } from './chatting.ts'
+import { attach, messageBox, messagesOn, say } from './chatting.ts'
 import { openAs, openOnAnotherDevice, origin } from './people.ts'
 
 /** Far from every other journey's shops. */
@@ -44,12 +44,6 @@ function loseNextReply(page: Page) {
     },
     { times: 1 },
   )
-}
-
-async function attach(page: Page, name: string, buffer: Buffer) {
-  const choosing = page.waitForEvent('filechooser')
-  await page.getByRole('button', { name: 'Attach a photo' }).click()
-  await (await choosing).setFiles({ name, mimeType: 'image/jpeg', buffer })
 }
 
 test('check 10: a message appears on the other device', async ({ page, browser }) => {

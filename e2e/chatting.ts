@@ -14,3 +14,9 @@ export async function say(page: Page, text: string): Promise<void> {
   await messageBox(page).press('Enter')
   await expect(messageBox(page)).toHaveValue('')
 }
+
+export async function attach(page: Page, name: string, buffer: Buffer): Promise<void> {
+  const choosing = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: 'Attach a photo' }).click()
+  await (await choosing).setFiles({ name, mimeType: 'image/jpeg', buffer })
+}

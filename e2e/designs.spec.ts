@@ -96,7 +96,7 @@ test('a prompt becomes a refined, corrected and renamed design in the cart', asy
 
   await button(page, 'Order this').click()
   await button(page, 'Customise').click()
-  await expect(button(page, 'Preview Diwali card')).toBeVisible()
+  await expect(button(page, 'Front of Diwali card')).toBeVisible()
   await button(page, 'Add to cart').click()
   await expect(page).toHaveURL(/\/cart/)
   await expect(button(page, 'Preview Diwali card')).toBeVisible()

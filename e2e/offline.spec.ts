@@ -34,7 +34,9 @@ async function customerWithOrder(name) {
     body: { type: 'seller', orderId: order.id },
   })
   await tell(seller, chat, 'Matte or gloss?')
-  return { seller, customer, artwork, order, chat }
+  // An ordered artwork is pictured as it was checked.
+  const thumbnail = `${order.items[0].artwork.check.id}/thumbnail`
+  return { seller, customer, artwork, thumbnail, order, chat }
 }
 
 test('check 11: with the network off, Orders shows the cached orders under the banner, and Checkout is disabled', async ({
@@ -69,12 +71,12 @@ test('weeks later and offline, the catalogue, plan, order and chat open with the
   page,
   context,
 }) => {
-  const { customer, artwork, order, chat } = await customerWithOrder('Meena Joshi')
+  const { customer, thumbnail, order, chat } = await customerWithOrder('Meena Joshi')
   await openAs(page, customer)
   await installed(page)
   await expect.poll(() => drawn(page)).toContain('/visiting-card/picture')
   await page.goto(`/orders/${order.id}`)
-  await expect.poll(() => storedOn(page)).toContain(`${artwork.id}/thumbnail`)
+  await expect.poll(() => storedOn(page)).toContain(thumbnail)
   await page.goto(`/chats/${chat.id}`)
   await expect.poll(() => storedOn(page)).toContain('/threads/:id/messages')
   await context.setOffline(true)
@@ -105,13 +107,14 @@ test('on a shared phone, nothing of one person is on screen or in storage after 
   page,
   context,
 }) => {
-  const { customer, artwork, order, chat } = await customerWithOrder('Zubin Earlier')
+  const { customer, artwork, thumbnail, order, chat } = await customerWithOrder('Zubin Earlier')
   const traces = [
     'Zubin Earlier',
     'An unsent secret',
     'Matte or gloss?',
     order.number,
     artwork.id,
+    thumbnail,
     customer.token,
   ]
   const tracesLeft = async () => {
@@ -120,7 +123,7 @@ test('on a shared phone, nothing of one person is on screen or in storage after 
   }
   await openAs(page, customer, `/orders/${order.id}`)
   await installed(page)
-  await expect.poll(() => storedOn(page)).toContain(`${artwork.id}/thumbnail`)
+  await expect.poll(() => storedOn(page)).toContain(thumbnail)
   await page.goto(`/chats/${chat.id}`)
   await messageBox(page).fill('An unsent secret')
   await expect.poll(tracesLeft).toEqual(traces)

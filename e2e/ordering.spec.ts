@@ -85,7 +85,7 @@ test('a customer orders 500 cards with their own PDF, and in a second tab the se
   await seller.goto(`/seller${new URL(page.url()).pathname}`)
   await tap(seller, /^Accept/)
   const downloading = seller.waitForEvent('download')
-  await tap(seller, /Download/)
+  await tap(seller, /^Download$/)
   expect(await readFile(await (await downloading).path())).toEqual(pdf)
   for (const step of [/Start printing/, /Mark ready/, /Mark shipped/, /Mark delivered/])
     await tap(seller, step)

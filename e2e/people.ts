@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto'
+import { randomInt, randomUUID } from 'node:crypto'
 import type { Browser, Locator, Page } from '@playwright/test'
+import type { Point } from '@printmarket/domain'
 import type { Client } from '@printmarket/server/testing'
 
 /** The API's address. It is the app's too, unless Metro is serving that. */
@@ -29,6 +30,19 @@ export async function openOnAnotherDevice(
   path = '/',
 ): Promise<Page> {
   return openAs(await (await browser.newContext()).newPage(), person, path)
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true })
+}
+
+export function field(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('textbox', { name, exact: true })
+}
+
+/** Somewhere that no sample shop and no other test's shop reaches. */
+export function emptyPlace(): Point {
+  return { lat: randomInt(-4000, -1000) / 100, lng: randomInt(6000, 9000) / 100 }
 }
 
 /** Screens left behind stay in the page, hidden, and so does their text. */

@@ -1,14 +1,10 @@
+import { execFileSync } from 'node:child_process'
 import { expect, type Page, test } from '@playwright/test'
 import { routes } from '@printmarket/contract'
-import { newCustomer, newSeller } from '@printmarket/server/testing'
+import { newCustomer, newSeller, photo } from '@printmarket/server/testing'
 import { deliveredOrder } from '../apps/server/src/testing/reviews.ts'
-import { messageBox } from './chatting.ts'
-import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
-const field = (page: Page, name: string | RegExp) =>
-  page.getByRole('textbox', { name, exact: true })
+import { attach, messageBox } from './chatting.ts'
+import { button, emptyPlace, field, openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
 async function signUp(page: Page) {
   await button(page, 'Continue with Google').click()
@@ -80,4 +76,68 @@ test('a customer reviews a delivered order, and the shop and its visitors read i
   await openAs(page, seller, '/seller/reviews')
   await button(page, new RegExp(order.number)).click()
   await expect(page.getByRole('heading', { name: 'The customer’s review' })).toBeVisible()
+})
+
+/** What a phone's camera would read from the printed page. */
+function scan(pdf: string): string {
+  const picture = `${pdf}.png`
+  execFileSync('pdftoppm', ['-png', '-singlefile', '-r', '60', pdf, pdf])
+  return execFileSync('zbarimg', ['--quiet', '--raw', '--nodbus', picture]).toString().trim()
+}
+
+test('from the counter poster, a stranger signs in, sends a photo, takes a quote and collects the order', async ({
+  page,
+  browser,
+}) => {
+  test.slow()
+  const seller = await newSeller(origin, {
+    shop: { ...emptyPlace(), deliveryMethods: ['collect'], upiId: 'kaveri@invalid' },
+  })
+  const counter = await openOnAnotherDevice(browser, seller, '/seller/share')
+  await counter.getByRole('switch', { name: /^Public page/ }).click()
+  const downloading = counter.waitForEvent('download')
+  await button(counter, 'Download counter poster').click()
+  const link = scan(await (await downloading).path())
+
+  await page.goto(link)
+  await button(page, 'Sign in').click()
+  await signUp(page)
+  await expect(button(page, /^Cart/)).toBeVisible()
+  await expect(page).toHaveURL(link)
+  await button(page, 'Ask a question').click()
+  await messageBox(page).fill('300 like this one?')
+  await attach(page, 'invitation.jpg', await photo(900, 600).jpeg().toBuffer())
+  await expect(shown(page, /^invitation\./)).toBeVisible()
+  await button(page, 'Send').click()
+
+  await counter.goto('/seller/chats')
+  await button(counter, /Kavita Iyer/).click()
+  await expect(counter.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 900)
+  await button(counter, 'Send a quote').click()
+  await field(counter, 'What you will print').fill('Wedding cards, gold foil')
+  await field(counter, 'Quantity').fill('300')
+  await field(counter, 'Total').fill('Rs. 4,500/-')
+  await button(counter, 'Send quote').click()
+
+  await button(page, 'Add to cart').click()
+  await button(page, 'Check out').click()
+  await page.getByRole('radio', { name: /^Offline/ }).click()
+  await expect(page.getByRole('status', { name: 'Total', exact: true })).toContainText('₹4,500.00')
+  await button(page, 'Place order').click()
+  await expect(shown(page, '₹4,500.00 to kaveri@invalid')).toBeVisible()
+
+  await button(counter, 'See the order').click()
+  await expect(button(counter, 'Call Kavita Iyer')).toBeVisible()
+  for (const step of [/^Accept/, /^Start printing/, /^Mark ready to collect/])
+    await button(counter, step).click()
+  await expect(shown(page, 'Your order is waiting at the shop')).toBeVisible()
+  for (const step of [/^Mark payment received/, 'Yes, received', /^Mark collected/])
+    await button(counter, step).first().click()
+  await expect(button(page, 'Post review')).toBeVisible()
+  await expect(shown(page, /^Collected$/).first()).toBeVisible()
+  await expect(shown(page, 'Shipped')).toHaveCount(0)
+  expect((await seller.call(routes.listOrders, { query: { as: 'seller' } })).items).toMatchObject([
+    { status: 'delivered', paymentStatus: 'paid', deliveryFee: 0, total: 450_000 },
+  ])
+  await counter.context().close()
 })

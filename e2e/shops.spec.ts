@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import { expect, type Page, test } from '@playwright/test'
 import { routes } from '@printmarket/contract'
 import type { Point } from '@printmarket/domain'
@@ -10,15 +10,9 @@ import {
   newSeller,
   placeOrder,
 } from '@printmarket/server/testing'
-import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
+import { button, emptyPlace, field, openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
-/** Somewhere that no sample shop and no other test's shop reaches. */
-const emptyPlace = () => ({ lat: randomInt(-4000, -1000) / 100, lng: randomInt(6000, 9000) / 100 })
 const newName = () => `Kaveri Press ${randomUUID().slice(0, 4)}`
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 
 /** From a seller with no shop to a live one: a 10 km radius, and visiting cards on sale. */
 async function openShop(page: Page, shopName: string, { lat, lng }: Point) {
@@ -72,6 +66,7 @@ test('check 4: base ₹2, Matte ₹0.50 and 500 at 0.8 come to ₹1,000', async 
   await openAs(page, seller, '/seller/listings')
   await button(page, 'Add a listing').click()
   await button(page, 'Visiting Card').click()
+  await page.getByRole('radio', { name: /^Per piece/ }).click()
   await field(page, 'Base price').fill('2')
   await field(page, 'Extra for Matte').fill('0.50')
   await field(page, 'Multiplier from 500').fill('0.8')

@@ -31,7 +31,7 @@ export const priceProblems = {
   grid_no_quantities:
     'The row of cell {{name}} has no quantities above it. Copy the table with its top row.',
   grid_either_way:
-    'There are numbers both across and down from cell {{name}}, so either could be the quantities. Add a word to the choices, as in “300 gsm”.',
+    'There are numbers both across and down from cell {{name}}, so either could be the quantities. Add headings, such as Qty and Price, or a word to the choices, as in “300 gsm”.',
   grid_quantity:
     'Cell {{name}} should be a quantity from 1 to 1,00,000, such as 500, but it has “{{text}}”.',
   grid_total:
@@ -44,6 +44,10 @@ export const priceProblems = {
     'Cell {{name}} says “{{text}}”, but a rate card takes the total for each quantity. Copy only the totals.',
   grid_label: 'Cell {{name}} should name the choice that its prices are for, in up to 60 letters.',
   grid_repeated: 'Cell {{name}} is a second price for the same choices and quantity. Keep one.',
+  grid_line:
+    'Line {{name}} should be a quantity and its total, such as “500 - ₹900”, but it has “{{text}}”. Correct it or remove it.',
+  grid_uneven:
+    'Line {{name}}, “{{text}}”, does not have one total for each quantity. Put a dash for each that you do not offer.',
   grid_too_many:
     'A rate card has up to 30 quantities, and 30 choices of an option. Cell {{name}} is one too many.',
 }

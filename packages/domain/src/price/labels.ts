@@ -88,7 +88,7 @@ const FILLER =
 
 /** What a label says beyond its facts: "kraft" in "Kraft card, 300 gsm". */
 export function qualityIn(label: string): string {
-  const stated = [A_SIZE, MEASURED, GSM, TWO_SIDES, ONE_SIDE, SETS, COPIES, FILLER]
+  const stated = [A_SIZE, MEASURED, GSM, SETS, COPIES, TWO_SIDES, ONE_SIDE, FILLER]
   const text = plainDigits(label).toLowerCase()
   return plainName(stated.reduce((rest, pattern) => rest.replace(pattern, ''), text))
 }

@@ -102,7 +102,16 @@ export function matchJob(list: PriceList, usual: Piece, wanted: WantedJob): Matc
   const otherFacts = facts.flatMap(({ fact, name, gap }) => {
     if (gap(piece, wanted.piece) === 0) return []
     const setter = chosen.find(({ group, choice }) => factsOf(group.name, choice)[fact])
-    if (setter) return [setter.group.name]
+    // The same holds when it was the other shop that never said, and left the product's usual weight.
+    const wasUnsaid =
+      fact === 'gsm' &&
+      namesThePaper &&
+      wanted.piece.gsm === usual.gsm &&
+      wanted.choices.some(
+        ({ group, label }) =>
+          topicOf(group) === 'paper' && qualityIn(label) && !factsOf(group, { label }).gsm,
+      )
+    if (setter) return wasUnsaid ? [] : [setter.group.name]
     if (fact !== 'gsm') return [name]
     const asked = wanted.choices.find(({ group }) => topicOf(group) === 'paper')
     return namesThePaper ? [] : [asked?.group ?? name]

@@ -79,7 +79,7 @@ export const listings = {
     open: 'Paste a table',
     title: 'Paste your rate card',
     field: 'Your table',
-    hint: 'Copy it from Excel or Google Sheets, with its quantities and the names of its choices.',
+    hint: 'Copy it from Excel, Google Sheets or WhatsApp, with its quantities and the names of its choices.',
     example: 'Sides, 100, 200, 500\nOne side, 180, 260, 500\nBoth sides, 240, 380, 800',
     found_one: 'We read {{count}} total. It will replace your rate card.',
     found_other: 'We read {{count}} totals. They will replace your rate card.',

@@ -1,5 +1,6 @@
 import { type OrderSummary, routes } from '@printmarket/contract'
 import { router } from 'expo-router'
+import ClockAlertIcon from 'lucide-react-native/icons/clock-alert'
 import InboxIcon from 'lucide-react-native/icons/inbox'
 import SettingsIcon from 'lucide-react-native/icons/settings'
 import TagsIcon from 'lucide-react-native/icons/tags'
@@ -43,6 +44,22 @@ function NothingOnSale(): ReactNode {
         onPress={() => router.navigate(hasNone ? '/seller/onboarding' : '/seller/listings')}
       />
     </Notice>
+  )
+}
+
+/** The queue runs by due date, so these are at its top. */
+function Overdue({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Rows>
+      <Row
+        danger
+        icon={ClockAlertIcon}
+        title={t('shops.dashboard.overdue', { count })}
+        detail={t('shops.dashboard.overdueDetail')}
+        onPress={() => router.navigate('/seller/orders?stage=active')}
+      />
+    </Rows>
   )
 }
 
@@ -108,9 +125,10 @@ export function DashboardScreen(): ReactNode {
       <NothingOnSale />
       <NotificationsPrompt />
       <Loaded query={dashboard}>
-        {({ refundsDue, shipped, ...counts }) => (
+        {({ refundsDue, shipped, overdue, ...counts }) => (
           <>
             <Column>
+              {overdue > 0 && <Overdue count={overdue} />}
               <CountTiles counts={{ ...counts, unread }} />
               {shipped > 0 && (
                 <Rows>

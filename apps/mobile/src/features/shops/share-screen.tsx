@@ -19,6 +19,7 @@ import { Screen } from '@/ui/screen'
 import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { toast } from '@/ui/toast'
+import { PosterButton } from '../documents/poster-button'
 import { shareShop, shopLink } from './shop-link'
 
 function PublicSwitch({ shop }: { shop: OwnShop }): ReactNode {
@@ -64,6 +65,9 @@ function Sharing({ shop }: { shop: OwnShop }): ReactNode {
             )}
           </Inline>
         </Card>
+      </Section>
+      <Section title={t('shops.share.poster')} hint={t('shops.share.posterHint')}>
+        <PosterButton />
       </Section>
     </>
   )

@@ -118,6 +118,9 @@ export const shops = {
   dashboard: {
     title: 'Dashboard',
     counts: { new: 'New', inProgress: 'In progress', ready: 'Ready', unread: 'Unread chats' },
+    overdue_one: '{{count}} order is overdue',
+    overdue_other: '{{count}} orders are overdue',
+    overdueDetail: 'Finish the job, or tell the customer when to expect it.',
     shipped_one: '{{count}} order on its way',
     shipped_other: '{{count}} orders on their way',
     shippedDetail: 'Mark each delivered when it arrives.',

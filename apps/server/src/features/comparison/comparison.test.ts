@@ -1,5 +1,5 @@
 import { routes } from '@printmarket/contract'
-import { daysUntil } from '@printmarket/domain'
+import { daysUntil, matchJob } from '@printmarket/domain'
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { priceOf } from '../../../../mobile/src/features/cart/job-form.ts'
@@ -152,6 +152,20 @@ test.each([
         expect([bid.differences, bid.readyBy, daysUntil(new Date(order.dueAt), ctx.now())]).toEqual(
           [[], order.dueAt, body.turnaroundDays],
         )
+
+        expect(listing.fromPrice).toBeLessThanOrEqual(shown.total)
+        const mm = size && { ft: 304.8, in: 25.4 }[size.unit]
+        const { size: usual, gsm } = listing.product.piece
+        const areaMm = size ? size.width * size.height * mm ** 2 : usual.widthMm * usual.heightMm
+        const grams = (areaMm / 1e6) * gsm * qty
+        expect(Math.abs(cart.weightG - grams)).toBeLessThanOrEqual(1 + grams / 200)
+
+        const { item } = await customer.call(routes.getRepeat, {
+          id: order.id,
+          query: { itemId: order.items[0].id },
+        })
+        const again = matchJob(listing, listing.product.piece, item)
+        expect(again).toEqual({ job: shown.job, differs: [] })
       },
     )
     await fc.assert(agree, { seed: 6, numRuns: 25 })

@@ -22,6 +22,8 @@ export class GridProblem extends Error {
     | 'grid_label'
     | 'grid_repeated'
     | 'grid_too_many'
+    | 'grid_line'
+    | 'grid_uneven'
   readonly cell?: Cell
 
   constructor(name: GridProblem['name'], cell?: Cell) {
@@ -88,6 +90,17 @@ function refuseSplitNumbers(row: Cell[]): void {
   }
 }
 
+/** Chats and text fields trim the tab that an empty corner leaves, which moves the top row left. */
+function lostItsCorner([top = [], next = []]: string[][]): boolean {
+  const [first, below] = [top, next].map(([text = '']) => isFigure({ name: '', text }))
+  return (
+    top.length > 1 &&
+    top.length === next.length - 1 &&
+    first !== below &&
+    !/^(?:qty|quantity|$)/i.test(top[0] ?? '')
+  )
+}
+
 const MOST_LETTERS = 100_000
 const MOST_CELLS = 20_000
 const MOST_COLUMNS = 100
@@ -104,6 +117,7 @@ export function cellsOf(text: string): Cell[][] {
     .replace(/[^\S\t\r\n]+/g, ' ')
     .replace(new RegExp(`(^|[${delimiter}]) ?("[^"]*") ?(?=[${delimiter}]|$)`, 'gm'), '$1$2')
   const table = dsvFormat(delimiter).parseRows(tidy)
+  if (delimiter === '\t' && lostItsCorner(table)) table[0]?.unshift('')
   const width = table.reduce((widest, row) => Math.max(widest, row.length), 0)
   if (width > MOST_COLUMNS || table.length * width > MOST_CELLS)
     throw new GridProblem('grid_too_large')

@@ -37,6 +37,12 @@ function holdsPrices({ heading, cells }: Column): boolean {
   return cells.some(isNumber) && !NUMBERED_CHOICE.test(heading.text)
 }
 
+/** 300 under the heading GSM is "300 gsm". */
+function withUnit({ text }: Cell, heading: Cell): string {
+  const unit = /\b(?:gsm|copies|sets|pages|sheets|sides)\b/i.exec(heading.text)?.[0]
+  return unit && /^\d+$/.test(text) ? `${text} ${unit.toLowerCase()}` : text
+}
+
 /** The cells that hold a price. A label left blank, as under a merged cell, is the one above it. */
 function layOut(
   labelColumns: Column[],
@@ -51,7 +57,7 @@ function layOut(
       let text = ''
       return {
         heading,
-        cells: cells.map((cell) => ({ ...cell, text: (text = cell.text || text) })),
+        cells: cells.map((cell) => ({ ...cell, text: (text = withUnit(cell, heading) || text) })),
       }
     })
     .filter(({ cells }) => rows.some((row) => cells[row]?.text))
@@ -71,7 +77,9 @@ function quantitiesAcross(columns: Column[]): Layout {
   const start = columns.findIndex((column) => isFigure(column.heading) || holdsPrices(column))
   const [corner = NO_CELL, next = NO_CELL] = columns.map(({ heading }) => heading)
   if (start < 0) throw new GridProblem('grid_no_prices')
-  if (start === 0 && isFigure(next) && (!corner.text || QUANTITY.test(corner.text)))
+  const isOneLongRow = columns.length > 2 && columns[0]?.cells.length === 1 && isFigure(corner)
+  const isOpen = !corner.text || isFigure(corner) || QUANTITY.test(corner.text)
+  if (start === 0 && isFigure(next) && isOpen && !isOneLongRow)
     throw new GridProblem('grid_either_way', corner)
   return layOut(columns.slice(0, start), columns.slice(start), (qty) => ({ labels: [], qty }))
 }

@@ -54,6 +54,23 @@ test.each([
     'one price a line',
     'Sides,Qty,Price (₹)\nOne side,100,180\n,1000,900\nBoth sides,100,240\n,1000,1500',
   ],
+  [
+    'Excel’s accounting format, under a title of two lines',
+    '"Visiting cards\nrates"\t\t\r\n\t100\t1000\t2000\r\nOne side\t ₹ 180.00 \t ₹ 900.00 \t ₹ -   \r\nBoth sides\t ₹ 240.00 \t ₹ 1,500.00 \t\r\n',
+  ],
+  [
+    'a WhatsApp message',
+    '[11/01, 10:15 am] Ramesh: *Card rates 2026-27*\n\n_One side_\n• 100 cards - ₹180\n• 1,000 cards – Rs. 900/-\n\n*Both sides:*\n100 = 240\n1000 pcs ₹1,500\nCall 98765-43210',
+  ],
+  ['a line for each choice', 'One side: 100 - 180, 1000 - 900\nBoth sides 100-240; 1k for 1,500'],
+  [
+    'a dash between totals',
+    'Sides 100 500 1000\nOne side 180 - 900\nBoth sides 240 - 1500',
+  ],
+  [
+    'spaces for tabs',
+    'Our rates\nSides       100   1,000  2000\nOne side ₹ 180 ₹ 900 -\nBoth sides  240   1,500  -',
+  ],
 ])('a card reads the same with %s', (_, text) => {
   expect(read(text)).toEqual([
     'Sides Both sides 100 24000',
@@ -65,6 +82,7 @@ test.each([
 
 test.each([
   'Size\tCopies\t5 books\t10 books\nA5\tDuplicate\t550\t1000\n\tTriplicate\t-\t1300\nA4\t1+1\t950',
+  'A5 Duplicate 5 books - 550, 10 books - 1000\nA5 Triplicate\n10 - 1300\nA4 1+1 5 - 950',
   'Book,5,10\nA5 Duplicate,550,1000\nA5 / Triplicate,n/a,1300\nA4 duplicate,950,',
 ])('two options share the rows, and an empty cell is not offered: %j', (text) => {
   expect(read(text)).toEqual([
@@ -84,7 +102,7 @@ test('a card can bring choices and options of its own, or have none', () => {
     'Paper 300 gsm 100 18000',
     'Paper 350 gsm 100 20000',
   ])
-  for (const text of ['Qty,Price\n100,180\n500,500', 'Qty,100,500\nTotal,180,500'])
+  for (const text of ['Qty,Price\n100,180\n500,500', 'Qty,100,500\nTotal,180,500', 'Our cards\n100 - 180\n500 - 500'])
     expect(read(text)).toEqual(['100 18000', '500 50000'])
   expect(read('Books,Price\n5,550\n10,1000')).toEqual(['10 100000', '5 55000'])
 })
@@ -109,6 +127,12 @@ test.each([
   ['\t100\nOne side\t180\nSingle side\t190', 'grid_repeated', 'B3'],
   ['Sides\t100\t200\n\t180\t260\nBoth sides\t240\t380', 'grid_label', 'A2'],
   ['Qty\tRate per piece\n100\t1.80', 'grid_per_piece', 'B1'],
+  ['100 - 180\n200 - 2,60', 'grid_total', 'C2'],
+  ['100 - 1.80 each\n200 - 1.30 each', 'grid_total', 'C1'],
+  ['100 - 180\n200 - 260\n500 - ask us', 'grid_line', '3'],
+  ['100 - 180\n200 - 260\nDesign ₹200 extra', 'grid_line', '3'],
+  ['Sides 100 200 500\nOne side 180 260 500\nBoth sides 380 800', 'grid_uneven', '3'],
+  ['100 pcs 180\n200 pcs 260\n500 - 500 800', 'grid_line', '3'],
   ['Ask at the counter', 'grid_no_prices', undefined],
 ])('%j is refused as %s at %s', (text, ...problem) => {
   expect(read(text)).toEqual(problem)

@@ -4,6 +4,7 @@ import { least } from '../least.ts'
 import { priceLimits, type Rate } from '../list.ts'
 import { type Cell, cellsOf, GridProblem, readQuantity, readTotal } from './cells.ts'
 import { type Layout, readLayout } from './layout.ts'
+import { readMessage, withTabs } from './message.ts'
 
 /** An option group, by its name and its choices' labels. */
 export type NamedGroup = { name: string; labels: string[] }
@@ -14,7 +15,11 @@ export type PastedCard = { groups: NamedGroup[]; rates: Rate[] }
 /** One text for labels that mean the same: "Single side" and "One side", or "300GSM" and "300 gsm". */
 function meaningOf(groupName: string, label: string): string {
   const facts = JSON.stringify(factsOf(groupName, { label }))
-  return facts === '{}' ? plainName(label) : facts + qualityIn(label)
+  if (facts === '{}') return plainName(label)
+  // Facts of other groups count too, or "A5 Duplicate" and "A4 Duplicate" would both be "Duplicate".
+  const [{ size }, { gsm }] = [factsOf('Size', { label }), factsOf('Paper', { label })]
+  const sides = /side|front/i.test(label) ? factsOf('Sides', { label }).sides : factsOf(groupName, { label }).sides
+  return facts + JSON.stringify({ size, gsm, sides }) + qualityIn(label)
 }
 
 /** Finds a group's own word for a pasted label. */
@@ -82,7 +87,8 @@ function groupsFor({ headings, entries }: Layout, listed: NamedGroup[]): NamedGr
 }
 
 function readCard(text: string, listed: NamedGroup[]): PastedCard {
-  const whole = readLayout(cellsOf(text))
+  const isChoice = (label: string): boolean => listed.some((group) => ownLabels(group)(label))
+  const whole = readMessage(text, isChoice) ?? readLayout(cellsOf(withTabs(text)))
   if (whole.entries.length > priceLimits.rates || whole.headings.length > limits.optionGroups)
     throw new GridProblem('grid_too_large')
   const unnamed = whole.entries
@@ -125,7 +131,7 @@ function readCard(text: string, listed: NamedGroup[]): PastedCard {
   }
 }
 
-/** Reads a rate card copied from a spreadsheet, or saved as CSV. Whatever is unclear is refused by its cell. */
+/** Reads a rate card copied from a spreadsheet or a chat, or saved as CSV. Whatever is unclear is refused by its cell. */
 export function readPastedCard(
   text: string,
   listed: NamedGroup[],
