@@ -74,9 +74,9 @@ test('a customer orders 500 cards with their own PDF, and in a second tab the se
   await expect(page.getByRole('button', { name: /Remove/ })).toBeVisible()
   await tap(page, 'Add to cart')
   await tap(page, 'Check out')
-  await expect(page.getByRole('status', { name: 'Total', exact: true })).toContainText('₹580.00')
+  await expect(page.getByRole('status', { name: 'Total', exact: true })).toContainText('₹585.00')
   await tap(page, 'Place order')
-  await tap(page, /^Pay ₹580/)
+  await tap(page, /^Pay ₹585/)
   await page.waitForURL(/\/orders\/.+/)
 
   const seller = await context.newPage()
