@@ -11,13 +11,20 @@ const itemTotal = (page: Page) => page.getByRole('status', { name: 'Item total' 
 /** The listing has one price and no options, so a total can come out right only by being entered. */
 async function openEditor(page: Page, productId: string) {
   const place = emptyPlace()
-  const seller = await newSeller(origin, { shop: place, listing: { productId, basePrice: 777, optionGroups: [], qtyTiers: [] } })
+  const seller = await newSeller(origin, {
+    shop: place,
+    listing: { productId, basePrice: 777, optionGroups: [], qtyTiers: [] },
+  })
   const customer = await newCustomer(origin, { at: place })
   await openAs(page, seller, `/seller/listings/${seller.listing.id}`)
   async function saveAndCustomise() {
     await button(page, 'Save').click()
     await expect(page.getByRole('heading', { name: 'Listings' })).toBeVisible()
-    return openOnAnotherDevice(page.context().browser(), customer, `/customise/${seller.listing.id}`)
+    return openOnAnotherDevice(
+      page.context().browser(),
+      customer,
+      `/customise/${seller.listing.id}`,
+    )
   }
   async function addToCart(phone: Page) {
     await button(phone, 'Add to cart').click()

@@ -171,7 +171,7 @@ test('a shop works from its dashboard, changes its settings, pauses and resumes'
 
   await button(page, '1 In progress').click()
   await expect(page).toHaveURL(/\/seller\/orders\?stage=inProgress/)
-  await expect(button(page, /Meena Rao/)).toHaveCount(1)
+  await expect(button(page, 'Call Meena Rao')).toHaveCount(1)
 })
 
 test('someone half way through setting up a shop can go and buy instead', async ({ page }) => {

@@ -63,10 +63,7 @@ test.each([
     '[11/01, 10:15 am] Ramesh: *Card rates 2026-27*\n\n_One side_\n• 100 cards - ₹180\n• 1,000 cards – Rs. 900/-\n\n*Both sides:*\n100 = 240\n1000 pcs ₹1,500\nCall 98765-43210',
   ],
   ['a line for each choice', 'One side: 100 - 180, 1000 - 900\nBoth sides 100-240; 1k for 1,500'],
-  [
-    'a dash between totals',
-    'Sides 100 500 1000\nOne side 180 - 900\nBoth sides 240 - 1500',
-  ],
+  ['a dash between totals', 'Sides 100 500 1000\nOne side 180 - 900\nBoth sides 240 - 1500'],
   [
     'spaces for tabs',
     'Our rates\nSides       100   1,000  2000\nOne side ₹ 180 ₹ 900 -\nBoth sides  240   1,500  -',
@@ -102,7 +99,11 @@ test('a card can bring choices and options of its own, or have none', () => {
     'Paper 300 gsm 100 18000',
     'Paper 350 gsm 100 20000',
   ])
-  for (const text of ['Qty,Price\n100,180\n500,500', 'Qty,100,500\nTotal,180,500', 'Our cards\n100 - 180\n500 - 500'])
+  for (const text of [
+    'Qty,Price\n100,180\n500,500',
+    'Qty,100,500\nTotal,180,500',
+    'Our cards\n100 - 180\n500 - 500',
+  ])
     expect(read(text)).toEqual(['100 18000', '500 50000'])
   expect(read('Books,Price\n5,550\n10,1000')).toEqual(['10 100000', '5 55000'])
 })

@@ -18,7 +18,9 @@ function meaningOf(groupName: string, label: string): string {
   if (facts === '{}') return plainName(label)
   // Facts of other groups count too, or "A5 Duplicate" and "A4 Duplicate" would both be "Duplicate".
   const [{ size }, { gsm }] = [factsOf('Size', { label }), factsOf('Paper', { label })]
-  const sides = /side|front/i.test(label) ? factsOf('Sides', { label }).sides : factsOf(groupName, { label }).sides
+  const sides = /side|front/i.test(label)
+    ? factsOf('Sides', { label }).sides
+    : factsOf(groupName, { label }).sides
   return facts + JSON.stringify({ size, gsm, sides }) + qualityIn(label)
 }
 
