@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process'
 import { readFile } from 'node:fs/promises'
-import { expect, type Locator, type Page, test } from '@playwright/test'
+import { expect, type Page, test } from '@playwright/test'
 import { routes } from '@printmarket/contract'
 import {
   addToCart,
@@ -16,17 +17,14 @@ import {
   topUp,
   upload,
 } from '@printmarket/server/testing'
+import { button, downloadPdf, step } from './order-screens.ts'
 import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
 const TIME = /\d{1,2} \w+ \d{4}, \d{1,2}:\d\d\s[ap]m/
 
 const people = () => Promise.all([newCustomer(origin), newSeller(origin)])
-const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true })
 const cardOf = (page: Page, order: { number: string }) =>
   page.getByRole('button', { name: `${order.number} ·` })
-const step = (page: Page, name: string) =>
-  page.getByRole('list', { name: 'Timeline' }).getByRole('listitem').filter({ hasText: name })
 
 test('check 6: the timeline shows accepted and printing, with times', async ({ page, browser }) => {
   const [customer, seller] = await people()
@@ -199,4 +197,82 @@ test('a cancel that comes after printing began reloads the order and says so', a
   await expect(shown(page, 'This order had changed')).toBeVisible()
   await expect(step(page, 'Printing')).toContainText(TIME)
   expect(await balanceOf(customer)).toBe(0)
+})
+
+test('a collected order is paid by UPI, and then has a receipt and a review', async ({
+  page,
+  browser,
+  context,
+}) => {
+  const customer = await newCustomer(origin)
+  const seller = await newSeller(origin, {
+    shop: { deliveryMethods: ['collect'], upiId: 'press@okbank' },
+  })
+  const { total } = await addToCart(customer, seller, 1250)
+  const deliveries = [{ sellerId: seller.shop.id, method: 'collect' as const }]
+  const {
+    orders: [order],
+  } = await checkOut(customer, { paymentMethod: 'offline', deliveries, expectedTotal: total })
+  await moveThrough(seller, order, 'accepted', 'printing')
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await openAs(page, customer, `/orders/${order.id}`)
+  await expect(shown(page, '₹1,250.00 to press@okbank')).toBeVisible()
+  await button(page, 'Copy the UPI id').click()
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('press@okbank')
+  const code = page.getByRole('img', { name: 'QR code to pay the shop by UPI' })
+  const scanned = execFileSync('zbarimg', ['--quiet', '--raw', '--nodbus', '-'], {
+    input: await code.screenshot(),
+  })
+  const link = new URL(String(scanned))
+  expect([link.protocol, link.searchParams.get('pa'), link.searchParams.get('am')]).toEqual([
+    'upi:',
+    'press@okbank',
+    '1250.00',
+  ])
+
+  const counter = await openOnAnotherDevice(browser, seller, `/seller/orders/${order.id}`)
+  await button(counter, 'Mark ready to collect').click()
+  await expect(shown(page, 'Your order is waiting at the shop')).toBeVisible()
+  await expect(step(page, 'Shipped')).toBeHidden()
+  await button(counter, 'Mark payment received').click()
+  await button(counter, 'Yes, received').click()
+  await button(counter, 'Mark collected').click()
+  await expect(step(page, 'Collected')).toContainText(TIME)
+  await expect(code).toBeHidden()
+
+  const [receipt] = (await downloadPdf(page, 'Download receipt')).pages
+  expect(receipt.text()).toMatch(/PAID.*not a tax invoice.*Total ₹1,250.00/)
+
+  await page.getByRole('radio', { name: '4 stars' }).click()
+  await page.getByRole('textbox', { name: 'What should others know?' }).fill('Sharp, and on time')
+  await button(page, 'Post review').click()
+  await expect(page.getByRole('heading', { name: 'Your review' })).toBeVisible()
+  await expect(shown(counter, 'Sharp, and on time')).toBeVisible()
+})
+
+test('a shop’s queue is in order of due date, flags what is overdue, and moves an order in one tap', async ({
+  page,
+}) => {
+  const customer = await newCustomer(origin, { name: 'Asha Rao' })
+  const seller = await newSeller(origin)
+  const dueIn = async (turnaroundDays: number) => {
+    await seller.call(routes.updateListing, { id: seller.listing.id, body: { turnaroundDays } })
+    return move(seller, await placeOrder(customer, seller, 'offline'), 'accepted')
+  }
+  const [later, soon, last] = [await dueIn(5), await dueIn(1), await dueIn(9)]
+  await page.clock.install({ time: Date.parse(soon.dueAt) + 3_600_000 })
+
+  await openAs(page, seller, '/seller/orders')
+  await expect(cardOf(page, soon)).toContainText('Overdue')
+  await expect(shown(page, 'Overdue')).toHaveCount(1)
+  const tops = await Promise.all(
+    [soon, later, last].map(async (order) => (await cardOf(page, order).boundingBox())?.y ?? NaN),
+  )
+  expect(tops[0]).toBeLessThan(tops[1])
+  expect(tops[1]).toBeLessThan(tops[2])
+  await expect(button(page, 'Call Asha Rao')).toHaveCount(3)
+
+  await button(page, `Start printing, order ${soon.number}`).click()
+  await expect(button(page, `Mark ready, order ${soon.number}`)).toBeVisible()
 })

@@ -23,6 +23,8 @@ export type PressJob = {
   /** The trim. */
   size: SizeMm
   bleedMm: number
+  /** Cut as a circle inside its trim. */
+  round?: boolean
   sides: 1 | 2
   qty: number
   /** A book's leaves: each of its sets is an original and its copies, `copies` leaves in all. */
@@ -137,4 +139,9 @@ export function saySheets(sheets: number): string {
 /** "21 up on 12 × 18 in" */
 export function sayLayout({ sheet, slots }: PressPlan): string {
   return sheet ? `${slots.length} up on ${sheet.replace(/(\d+)x(\d+)/, '$1 × $2 in')}` : 'full size'
+}
+
+/** "89 × 51 mm", or "50 mm round" */
+export function sayTrim({ size, round }: Pick<PressJob, 'size' | 'round'>): string {
+  return round ? `${size.widthMm} mm round` : `${size.widthMm} × ${size.heightMm} mm`
 }

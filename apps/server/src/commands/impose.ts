@@ -46,10 +46,12 @@ function jobOf(format: PrintFormat, options: Options): PressJob {
   if (!usual && (options.sets ?? options.copies) !== undefined)
     throw new Error('--sets and --copies are only for bill books.')
   const { firstNumber = usual ? '1' : 'none' } = options
+  const { bleedMm, round } = printAreaOf(format)
   return {
     size: format.size,
     sides: format.sides,
-    bleedMm: printAreaOf(format).bleedMm,
+    bleedMm,
+    round,
     qty: countOf('qty', options.qty, 1, limits.qty),
     book: usual && {
       sets: countOf('sets', options.sets ?? usual.sets, 1, priceLimits.sets),

@@ -9,7 +9,8 @@ const POINTS_PER_MM = 72 / 25.4
 export async function cardPdf({
   pages = 1,
   password,
-}: { pages?: number; password?: string } = {}): Promise<Buffer> {
+  words = 'Asha Sweets',
+}: { pages?: number; password?: string; words?: string } = {}): Promise<Buffer> {
   const pdf = await PDFDocument.create()
   for (let count = 0; count < pages; count++) {
     const page = pdf.addPage([89 * POINTS_PER_MM, 51 * POINTS_PER_MM])
@@ -20,7 +21,7 @@ export async function cardPdf({
       height: page.getHeight(),
       color: rgb(0.8, 0.2, 0.1),
     })
-    page.drawText('Asha Sweets', { x: 80, y: 70, size: 22 })
+    page.drawText(words, { x: 80, y: 70, size: 22 })
   }
   if (password) pdf.encrypt({ userPassword: password, ownerPassword: password })
   return Buffer.from(await pdf.save())

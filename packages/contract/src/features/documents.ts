@@ -14,8 +14,8 @@ export function pressJobOf({
 }: OrderItem): PressJob | null {
   if (!categoryId || !productId || !piece) return null
   const { size, sides, book } = piece
-  const { bleedMm } = printAreaOf({ categoryId, productId, size })
-  return { size, bleedMm, sides, qty, book, firstNumber: serials?.first }
+  const { bleedMm, round } = printAreaOf({ categoryId, productId, size })
+  return { size, bleedMm, round, sides, qty, book, firstNumber: serials?.first }
 }
 
 const printSide = z.enum(['front', 'back'])

@@ -61,7 +61,11 @@ export const order = orderSummary.extend({
   /** Where to pay the shop, while an offline payment is due. */
   shopUpiId: z.string().nullable(),
   /** An order has the customer's address or, if it is collected, the shop's. */
-  address: address.omit({ id: true }).nullable(),
+  address: address
+    .omit({ id: true })
+    // Empty once its customer has been erased.
+    .extend({ label: z.string(), line: z.string(), city: z.string() })
+    .nullable(),
   collectFrom: ownShop
     .pick({ address: true, locality: true, city: true, lat: true, lng: true, hours: true })
     .nullable(),

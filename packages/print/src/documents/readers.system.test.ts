@@ -58,7 +58,14 @@ test.each(sampleWords)(
         height: 1782,
       }),
     )
-    const ours = await small(sharp(await rasterise(ticketPage(ticket, []), 1782).png().toBuffer()))
+    const ours = await small(
+      sharp(
+        await rasterise(ticketPage(ticket, []), 1782)
+          .flatten({ background: 'white' })
+          .png()
+          .toBuffer(),
+      ),
+    )
     expect(ours.filter((grey, at) => Math.abs(grey - theirs[at]) > 48).length).toBeLessThan(20)
   },
 )

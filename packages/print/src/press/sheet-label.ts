@@ -5,6 +5,7 @@ import {
   type PressRun,
   sayLayout,
   saySheets,
+  sayTrim,
 } from '@printmarket/domain'
 import { settable } from '../type/coverage.ts'
 
@@ -12,10 +13,9 @@ const LEAF_NAMES = ['Original', 'Duplicate', 'Triplicate']
 
 /** What every page of a press file says of its job. */
 export function jobLabel(name: string, job: PressJob, plan: PressPlan, run: PressRun): string[] {
-  const { size, qty } = job
   return [
     settable(name),
-    `${formatCount(qty)} of ${size.widthMm} × ${size.heightMm} mm`,
+    `${formatCount(job.qty)} of ${sayTrim(job)}`,
     sayLayout(plan),
     `Run ${saySheets(run.sheets)} at 100%`,
   ]
@@ -24,5 +24,5 @@ export function jobLabel(name: string, job: PressJob, plan: PressPlan, run: Pres
 /** Which leaf of which sheet a numbered page is, so that a dropped pile can be put back in order. */
 export function leafLabel(sheet: number, copies: number): string {
   const copy = sheet % copies
-  return `S${sheet + 1} ${LEAF_NAMES[copy] ?? `Copy ${copy + 1}`}`
+  return `Sheet ${sheet + 1}, ${LEAF_NAMES[copy] ?? `Copy ${copy + 1}`}`
 }

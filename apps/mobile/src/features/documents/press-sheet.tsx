@@ -90,7 +90,12 @@ export function PressSheet({
       <Inline gap="md">
         <SheetDiagram plan={plan} />
         <Column gap="none" grow aria-live="polite">
-          <Text strong>{t('documents.kit.run', { count: sheets, up: plan.slots.length })}</Text>
+          <Text strong>
+            {t(plan.sheet ? 'documents.kit.run' : 'documents.kit.runFullSize', {
+              count: sheets,
+              up: plan.slots.length,
+            })}
+          </Text>
           {advice.length > 0 && (
             <Text size="label" color="muted">
               {advice.join(' ')}

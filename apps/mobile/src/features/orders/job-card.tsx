@@ -1,4 +1,10 @@
-import { type Attachment, type Order, type OrderItem, printFilesOf } from '@printmarket/contract'
+import {
+  type Attachment,
+  type Order,
+  type OrderItem,
+  pressJobOf,
+  printFilesOf,
+} from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -58,7 +64,7 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
   const unsaid = (
     piece
       ? [
-          t('orders.job.sizeMm', piece.size),
+          t(pressJobOf(item)?.round ? 'orders.job.roundMm' : 'orders.job.sizeMm', piece.size),
           t('orders.job.gsm', { gsm: piece.gsm }),
           t('orders.job.sides', { count: piece.sides }),
           ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),

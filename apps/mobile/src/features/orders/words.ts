@@ -143,6 +143,7 @@ export const orders = {
   job: {
     title: 'To print',
     sizeMm: '{{widthMm}} × {{heightMm}} mm',
+    roundMm: '{{widthMm}} mm round',
     gsm: '{{gsm}} gsm',
     sides_one: 'One side',
     sides_other: 'Both sides',

@@ -13,6 +13,7 @@ import {
   planPress,
   sayLayout,
   saySheets,
+  sayTrim,
 } from '@printmarket/domain'
 import type { Ticket } from '@printmarket/print/documents'
 import type { Context } from '../../context.ts'
@@ -35,7 +36,7 @@ function factsOf({ order, item, shop }: Job): Ticket['facts'] {
   const job = pressJobOf(item)
   const plan = job && planPress(job, shop.sheetSize)
   const make = piece && [
-    `${piece.size.widthMm} × ${piece.size.heightMm} mm`,
+    sayTrim(job ?? piece),
     `${piece.gsm} gsm`,
     piece.sides === 2 ? 'both sides' : 'one side',
   ]
