@@ -33,7 +33,7 @@ const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
     },
   },
   browser: {
-    needs: ['chromium'],
+    needs: ['chromium', 'pdftoppm', 'zbarimg'],
     async work() {
       await ensureWebApp()
       await run('playwright', ['test', '--config', 'e2e', '--reporter=list,json'], {

@@ -17,7 +17,7 @@ import type { Customer, Person, Seller } from './people.ts'
 
 const main = fileURLToPath(new URL('../main.ts', import.meta.url))
 
-export type RunningServe = {
+type RunningServe = {
   origin: string
   pid: number | undefined
   /** If METRICS_PORT was set. */
@@ -26,7 +26,7 @@ export type RunningServe = {
   log: string[]
   signal(signal: NodeJS.Signals): void
   /** Gives the exit code. */
-  stop(signal: NodeJS.Signals): Promise<unknown>
+  stop: (signal: NodeJS.Signals) => Promise<unknown>
 }
 
 export type Production = AsyncDisposable & {

@@ -12,7 +12,7 @@ export type Capacity = {
   /** Only our own work counts, and not the time that a slow connection takes. */
   work<Result>(step: () => Result | Promise<Result>): Promise<Result>
   /** Makes room for a body that is about to be read. The function that it gives frees that room. */
-  reserve(sender: string, bytes: number): () => void
+  reserve: (sender: string, bytes: number) => () => void
 }
 
 export function createCapacity(): Capacity {

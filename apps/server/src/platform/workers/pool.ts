@@ -1,10 +1,13 @@
 import { availableParallelism } from 'node:os'
 import { fileURLToPath } from 'node:url'
 import { refusal } from '@printmarket/contract'
-import workerpool from 'workerpool'
+import workerpool, { type Pool } from 'workerpool'
+import { MINUTE_MS } from '../time.ts'
 import type { Tasks } from './tasks.ts'
 
 const MAX_WAITING = 64
+/** A worker holds more memory than the server itself, and starts again in about a second. */
+const IDLE_MS = 10 * MINUTE_MS
 /** 512 MB each for the JavaScript heap and for WebAssembly, which the heap's limit doesn't bound. */
 const MEMORY_CAPS = ['--max-old-space-size=512', '--wasm-max-mem-pages=8192']
 
@@ -38,22 +41,37 @@ function turnsOf(most: number): (ownerId: string) => Promise<Disposable> {
   }
 }
 
-/** A pool of child processes, each started when it is first needed. */
-export function createWorkers(): Workers {
+/** A pool of child processes, each started when it is first needed. All end once none has had work for `idleMs`. */
+export function createWorkers(idleMs = IDLE_MS): Workers {
   const maxWorkers = Math.min(4, Math.max(2, availableParallelism() - 1))
   const takeTurn = turnsOf(maxWorkers - 1)
-  const pool = workerpool.pool(fileURLToPath(new URL('worker.ts', import.meta.url)), {
-    workerType: 'process',
-    maxWorkers,
-    forkOpts: { execArgv: MEMORY_CAPS, serialization: 'advanced' },
-  })
+  const newPool = (): Pool =>
+    workerpool.pool(fileURLToPath(new URL('worker.ts', import.meta.url)), {
+      workerType: 'process',
+      maxWorkers,
+      forkOpts: { execArgv: MEMORY_CAPS, serialization: 'advanced' },
+    })
+  let pool = newPool()
+  let running = 0
+  const idle = setTimeout(() => {
+    if (running > 0) return
+    pool.terminate().catch(() => {})
+    pool = newPool()
+  }, idleMs).unref()
   return {
     async run(name, args, timeoutMs, ownerId) {
       using _turn = ownerId ? await takeTurn(ownerId) : null
       if (pool.stats().pendingTasks >= MAX_WAITING) throw refusal('try_again')
-      return await pool.exec(name, args).timeout(timeoutMs)
+      running++
+      try {
+        return await pool.exec(name, args).timeout(timeoutMs)
+      } finally {
+        running--
+        idle.refresh()
+      }
     },
     async [Symbol.asyncDispose]() {
+      clearTimeout(idle)
       await pool.terminate(true)
     },
   }
