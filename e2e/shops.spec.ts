@@ -174,6 +174,19 @@ test('a shop works from its dashboard, changes its settings, pauses and resumes'
   await expect(button(page, 'Call Meena Rao')).toHaveCount(1)
 })
 
+test('the dashboard’s overdue count leads to the queue', async ({ page }) => {
+  const place = emptyPlace()
+  const seller = await newSeller(origin, { shop: place })
+  const order = await placeOrder(await newCustomer(origin, { at: place }), seller, 'offline')
+  // The demo's clock cannot be moved. The server's own tests show how it counts.
+  const counts = { ...(await seller.call(routes.getDashboard)), overdue: 1 }
+  await page.route('**/shop/dashboard', (route) => route.fulfill({ json: counts }))
+  await openAs(page, seller, '/seller')
+  await button(page, /^1 order is overdue/).click()
+  await expect(page.getByRole('radio', { name: 'Active' })).toBeChecked()
+  await expect(shown(page, order.number).first()).toBeVisible()
+})
+
 test('someone half way through setting up a shop can go and buy instead', async ({ page }) => {
   await openAs(page, await newPerson(origin, 'seller'), '/seller')
   await field(page, 'Shop name').fill('Kaveri Press')

@@ -60,7 +60,7 @@ export function Screen({
         {back && (
           <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={() => goBack(back)} />
         )}
-        <Column gap="none" grow>
+        <Column gap="none" grow style={subtitle && !back ? styles.tallTitle : undefined}>
           <Text size={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
             {title}
           </Text>
@@ -121,6 +121,7 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
+  tallTitle: { paddingVertical: space.xs },
   header: { minHeight: 56, paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
   headerWithBack: { paddingLeft: space.xs },
   content: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },

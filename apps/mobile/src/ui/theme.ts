@@ -1,15 +1,26 @@
+import { useSyncExternalStore } from 'react'
 import {
+  Appearance,
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   useWindowDimensions,
   type ViewStyle,
 } from 'react-native'
 import { type Colors, darkColors, lightColors, WIDE_FROM } from './tokens'
 
+function onSchemeChange(notify: () => void): () => void {
+  const subscription = Appearance.addChangeListener(notify)
+  return () => subscription.remove()
+}
+
+/** The web's `useColorScheme` listens anew at every render, so part of a screen can miss a change. */
+export function useIsDark(): boolean {
+  return useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark')
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors
+  return useIsDark() ? darkColors : lightColors
 }
 
 /** Builds a component's styles once for each theme, and gives the hook that picks between them. */
@@ -19,7 +30,7 @@ export function makeStyles<const Styles extends Record<string, ViewStyle | TextS
   const light = StyleSheet.create(build(lightColors))
   const dark = StyleSheet.create(build(darkColors))
   return function useStyles() {
-    return useColorScheme() === 'dark' ? dark : light
+    return useIsDark() ? dark : light
   }
 }
 

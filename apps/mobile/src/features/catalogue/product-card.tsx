@@ -60,7 +60,7 @@ export function ProductCard({
       {nearest ? (
         <>
           <Text size="label" strong>
-            {t('catalogue.from', { total: fromPrice, qty: fromQty })}
+            {t('catalogue.from', { total: fromPrice, count: fromQty })}
           </Text>
           <Inline wrap>
             <Rating rating={nearest.rating} />

@@ -62,7 +62,7 @@ export function ProductScreen(): ReactNode {
           {shop.shopName}
         </Text>
         <Text size="label" color="muted">
-          {t('catalogue.from', { total: shop.fromPrice, qty: shop.fromQty })}
+          {t('catalogue.from', { total: shop.fromPrice, count: shop.fromQty })}
         </Text>
       </Column>
       <Button

@@ -44,7 +44,7 @@ function ShopSummary({ shop }: { shop: Shop }): ReactNode {
       {shop.fromPrice !== null && (
         <Text size="label" color="muted">
           <Text size="label" strong>
-            {t('catalogue.from', { total: shop.fromPrice, qty: shop.fromQty })}
+            {t('catalogue.from', { total: shop.fromPrice, count: shop.fromQty })}
           </Text>
           {` · ${t('catalogue.ready', { count: shop.turnaroundDays ?? 0 })}`}
         </Text>

@@ -39,7 +39,7 @@ function ListingRow({ listing }: { listing: Listing }): ReactNode {
           onPress={() => router.push(`/seller/listings/${id}`)}
         >
           <Text size="label">
-            {t('catalogue.from', { total: listing.fromPrice, qty: listing.fromQty })}
+            {t('catalogue.from', { total: listing.fromPrice, count: listing.fromQty })}
           </Text>
           <Text size="caption" color={active ? 'muted' : 'amber'}>
             {active ? t('catalogue.ready', { count: listing.turnaroundDays }) : t('listings.off')}

@@ -143,7 +143,7 @@ export function FromPriceBar({
     <PriceBar
       label={t('listings.preview.lowest')}
       amount={least ? t('listings.preview.from', least) : t('listings.preview.noPrice')}
-      note={least ? t('listings.preview.fromQty', least) : undefined}
+      note={least && least.qty > 1 ? t('listings.preview.fromQty', least) : undefined}
     >
       {children}
     </PriceBar>

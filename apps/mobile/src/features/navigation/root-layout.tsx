@@ -6,7 +6,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { AppState, useColorScheme, View } from 'react-native'
+import { AppState, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { watchConnection } from '@/data/connection'
 import { createQueryClient } from '@/data/query-client'
@@ -14,7 +14,7 @@ import { closeSession, restoreSession, useSession } from '@/data/session'
 import { KeyboardProvider } from '@/platform/keyboard'
 import { Toaster } from '@/platform/toaster'
 import { ConfirmProvider } from '@/ui/confirm'
-import { useColors } from '@/ui/theme'
+import { useColors, useIsDark } from '@/ui/theme'
 import { i18n } from '@/words'
 import { ProfileGate } from '../accounts/profile-gate'
 import { SignInScreen } from '../accounts/sign-in-screen'
@@ -53,7 +53,7 @@ function Gate(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const colors = useColors()
-  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const theme = useIsDark() ? DarkTheme : DefaultTheme
   const { top, left, right } = useSafeAreaInsets()
   const [fontsLoaded, fontError] = useFonts(fonts)
   useEffect(() => {

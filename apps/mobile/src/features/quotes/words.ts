@@ -16,7 +16,7 @@ export const quotes = {
     title: 'Send a quote',
     description: 'What you will print',
     example: 'Wedding cards, gold foil, with envelopes',
-    totalHint: 'With tax, and without delivery.',
+    totalHint: 'With tax, before delivery.',
     readyIn: 'Ready in',
     validFor: 'Valid for',
     days: 'days',

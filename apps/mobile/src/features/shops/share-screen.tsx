@@ -13,7 +13,8 @@ import { Button } from '@/ui/button'
 import { Card, Rows, Section } from '@/ui/card'
 import { SwitchRow } from '@/ui/choice-list'
 import { copy } from '@/ui/copy'
-import { Inline } from '@/ui/layout'
+import { Column, Inline } from '@/ui/layout'
+import { QrCode } from '@/ui/qr-code'
 import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
 import { Loaded } from '@/ui/states'
@@ -44,13 +45,16 @@ function Sharing({ shop }: { shop: OwnShop }): ReactNode {
     <>
       <Section title={t('shops.share.link')} hint={t('shops.share.linkHint')}>
         <Card>
-          <Text size="label" selectable>
+          <Column align="center">
+            <QrCode text={shopLink(shop)} label={t('shops.share.code')} size={168} />
+          </Column>
+          <Text size="label" color="muted" center selectable>
             {shopLink(shop)}
           </Text>
           <Inline>
             <Button
               grow
-              kind="secondary"
+              kind={shareText ? 'secondary' : undefined}
               icon={CopyIcon}
               label={t('shops.share.copy')}
               onPress={() => copy(shopLink(shop), t('shops.share.copied'))}

@@ -114,6 +114,9 @@ function About(props: Props): ReactNode {
       </Card>
       {shop.hours.length > 0 && (
         <Card style={styles.card}>
+          <Text strong heading={2}>
+            {t('shops.hours.title')}
+          </Text>
           <Hours hours={shop.hours} />
         </Card>
       )}
@@ -137,23 +140,25 @@ export function ShopFront({ children, ...props }: Props): ReactNode {
             <Empty icon={TagsIcon} title={t('catalogue.shop.nothing')} />
           )}
           <ProductGrid>
-            {shop.listings.map(
-              ({ id, productId, productName, fromPrice, fromQty, turnaroundDays }) => (
-                <ProductTile
-                  key={id}
-                  productId={productId}
-                  onPress={() => onErrand({ listingId: id })}
-                >
-                  <Text strong>{productName}</Text>
-                  <Text size="label">
-                    {t('catalogue.from', { total: fromPrice, qty: fromQty })}
-                  </Text>
-                  <Text size="label" color="muted">
-                    {t('catalogue.ready', { count: turnaroundDays })}
-                  </Text>
-                </ProductTile>
-              ),
-            )}
+            {shop.listings.map((listing) => (
+              <ProductTile
+                key={listing.id}
+                productId={listing.productId}
+                onPress={() => onErrand({ listingId: listing.id })}
+              >
+                <Text strong>{listing.productName}</Text>
+                <Text size="label">
+                  {t(listing.pricedBy === 'sqft' ? 'shops.page.bySquareFoot' : 'catalogue.from', {
+                    total: listing.fromPrice,
+                    count: listing.fromQty,
+                    rate: listing.basePrice,
+                  })}
+                </Text>
+                <Text size="label" color="muted">
+                  {t('catalogue.ready', { count: listing.turnaroundDays })}
+                </Text>
+              </ProductTile>
+            ))}
           </ProductGrid>
         </Section>
       )}

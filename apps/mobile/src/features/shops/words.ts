@@ -66,6 +66,7 @@ export const shops = {
     directions: 'Directions',
     away: '{{distance}} away',
     signIn: 'Sign in',
+    bySquareFoot: '{{rate, shortRupees}} a sq ft, from {{total, shortRupees}}',
   },
   share: {
     title: 'Shop page and poster',
@@ -74,7 +75,8 @@ export const shops = {
     publicDetail:
       'Anyone with your link can see your address, phone, prices and reviews without signing in.',
     link: 'Your link',
-    linkHint: 'Send it to your customers, or add it to your WhatsApp profile.',
+    linkHint: 'Let a customer scan it, send it to them, or add it to your WhatsApp profile.',
+    code: 'QR code of your page',
     copy: 'Copy link',
     copied: 'Link copied',
     share: 'Share',

@@ -101,7 +101,7 @@ function lostItsCorner([top = [], next = []]: string[][]): boolean {
   )
 }
 
-const MOST_LETTERS = 100_000
+export const MOST_LETTERS = 100_000
 const MOST_CELLS = 20_000
 const MOST_COLUMNS = 100
 
@@ -130,7 +130,7 @@ export function cellsOf(text: string): Cell[][] {
       })),
     )
     .filter((row) => row.some((cell) => cell.text))
-  if (delimiter === ',') rows.forEach(refuseSplitNumbers)
+  if (delimiter === ',' && width > 2) rows.forEach(refuseSplitNumbers)
   const isUsed = Array.from({ length: width }, (_, at) => rows.some((row) => row[at]?.text))
   return rows.map((row) => row.filter((_, at) => isUsed[at]))
 }

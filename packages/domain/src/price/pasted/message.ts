@@ -1,11 +1,13 @@
 import { plainDigits } from '../../typed-text.ts'
-import { type Cell, GridProblem, isBlank, isFigure } from './cells.ts'
+import { type Cell, GridProblem, isBlank, isFigure, MOST_LETTERS } from './cells.ts'
 import type { Layout } from './layout.ts'
 
 /** What WhatsApp adds: the sender of a copied message, bullets, and marks for bold and the like. */
-const DRESSING = /^\[[^\]]{5,30}\] [^:]{1,40}: |^[-•>] (?=\S)|[`_]|(?<!\d)\*|\*(?!\d)/g
-/** A phone number and a financial year look like a quantity and its total. */
-const NO_PRICE = /\b[6-9]\d{4}[ -]?\d{5}\b|\b20[23]\d-(?:20)?[23]\d\b/
+const DRESSING =
+  /^\[[^\]]{5,30}\] [^:]{1,40}: |^(?:[-•>]|\d\d?[.)]) (?=\S)|[`_]|(?<!\d)\*|\*(?!\d)/g
+/** Phone numbers, dates, financial years and opening hours look like a quantity and its total. */
+const NO_PRICE =
+  /\b[6-9]\d{4}[ -]?\d{5}\b|\b20[23]\d-(?:20)?[23]\d\b|\b\d\d?[-/]\d\d?[-/]\d{2,4}\b|^(?:ph|phone|tel|open|timings?|hours)\b/i
 const PAIR =
   /^(?:(.*?[^\d,.\s]|.*?[a-z+]\d) )??(\d[\d,]* ?[a-z]*?\.?) ?(?:[-=:→>]+|\bfor\b|(?=₹|rs\b)|(?<=[a-z]) ) ?((?:₹|rs\.?)? ?\d\S*(?: \D+)?)$/i
 const MONEY = /₹|\brs\b|\/-|^\d[\d,]* ?[-=:@]/i
@@ -16,13 +18,20 @@ function linesOf(text: string): string[] | null {
   const lines = text.split(/\r\n?|\n/, 2000)
   const isMessage =
     lines.length < 2000 && lines.every((line) => line.length < LONGEST_LINE && !/[\t|]/.test(line))
-  return isMessage
-    ? lines.map((line) => plainDigits(line).replace(DRESSING, '').trim()).map(withoutPhone)
-    : null
+  if (!isMessage || text.length > MOST_LETTERS) return null
+  return lines
+    .map((line) => plainDigits(line).replace(DRESSING, '').trim())
+    .map((line) => (NO_PRICE.test(line) ? '' : line))
 }
 
-function withoutPhone(line: string): string {
-  return NO_PRICE.test(line) ? '' : line
+const isPrice = (text: string): boolean => [isFigure, isBlank].some((is) => is({ name: '', text }))
+
+/** A choice, a quantity and a total. "Delivery in 2-3 days" has that shape too, but is only prose. */
+function pairIn(part: string): RegExpExecArray | null {
+  const pair = PAIR.exec(part.replace(/ +/g, ' '))
+  const [, label, qty = '', total = ''] = pair ?? []
+  const isProse = label && !MONEY.test(part) && !(isPrice(qty) && isPrice(total))
+  return isProse ? null : pair
 }
 
 function lineCell(at: number, text: string): Cell {
@@ -38,7 +47,7 @@ export function readMessage(text: string, isChoice: (label: string) => boolean):
   const unread: Cell[] = []
   let heading = ''
   for (const [at, line] of (linesOf(text) ?? []).entries()) {
-    const pairs = line.split(/[,;] (?=\d)/).map((part) => PAIR.exec(part.replace(/ +/g, ' ')))
+    const pairs = line.split(/[,;] (?=\d)/).map(pairIn)
     if (pairs.includes(null)) {
       // Under a row of quantities, "180 - 500" is two totals with a gap between them.
       if (entries.length === 0 && !MONEY.test(line) && splitAtSpaces(line).length > 2) return null
@@ -64,8 +73,6 @@ export function readMessage(text: string, isChoice: (label: string) => boolean):
     : { headings: [], entries: entries.map((entry) => ({ ...entry, labels: [] })) }
 }
 
-const isPrice = (text: string): boolean => [isFigure, isBlank].some((is) => is({ name: '', text }))
-
 /** The words at the start of a line, and then each figure that follows them. */
 function splitAtSpaces(line: string): string[] {
   const words = line.match(/(?:(?:₹|rs\.?) *)?\S+/gi) ?? []
@@ -81,6 +88,7 @@ export function withTabs(text: string): string {
   const rows = (linesOf(text) ?? []).map(splitAtSpaces)
   const top = rows.findIndex((row) => row.length > 2)
   if (rows.filter((row) => row.length > 2).length < 2 || /\D[,;] ?\d|;/.test(text)) return text
+  if (rows[top]?.includes('-')) return text
   for (const [at, row] of rows.entries())
     if (at > top && row.length > 1 && row.length !== rows[top]?.length)
       throw new GridProblem('grid_uneven', lineCell(at, row.join(' ')))

@@ -134,6 +134,7 @@ test.each([
   ['100 - 180\n200 - 260\nDesign ₹200 extra', 'grid_line', '3'],
   ['Sides 100 200 500\nOne side 180 260 500\nBoth sides 380 800', 'grid_uneven', '3'],
   ['100 pcs 180\n200 pcs 260\n500 - 500 800', 'grid_line', '3'],
+  ['Matte - 180\nGloss - 260', 'grid_no_prices', undefined],
   ['Ask at the counter', 'grid_no_prices', undefined],
 ])('%j is refused as %s at %s', (text, ...problem) => {
   expect(read(text)).toEqual(problem)
