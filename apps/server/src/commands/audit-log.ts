@@ -1,3 +1,4 @@
+import { indiaClock } from '../features/ledger/index.ts'
 import { readAuditLog } from '../features/operator/index.ts'
 import { openExistingDatabase, type StoreOptions } from './store.ts'
 import { printTable } from './terminal.ts'
@@ -9,10 +10,10 @@ export async function printAuditLog(
   const entries = await readAuditLog(database.db, options)
   if (entries.length === 0) return console.error('There are no such entries.')
   printTable(
-    ['Entry', 'At', 'Action', 'On', 'By'],
+    ['Entry', 'At (IST)', 'Action', 'On', 'By'],
     entries.map(({ id, at, action, subjectId, subjectName, actorId, actorName }) => [
       String(id),
-      at.toISOString(),
+      indiaClock(at),
       action,
       `${subjectId} ${subjectName ?? ''}`,
       actorId ? `${actorId} ${actorName}` : 'operator',

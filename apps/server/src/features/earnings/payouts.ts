@@ -37,7 +37,7 @@ export function tooMuch({ amount, early }: Sent, most: Paise): Error {
   return new Error(
     early
       ? `${more} that is payable or pending. Nothing was recorded.`
-      : `${more} that is payable now. Nothing was recorded. If it is already sent, --early takes the rest from what is pending.`,
+      : `${more} that is payable now. Nothing was recorded. If it is already sent and earnings are pending, add --early.`,
   )
 }
 

@@ -84,6 +84,7 @@ test('an archived product leaves the catalogue, offers and carts, and its orders
 
 test('an archived category takes its products with it, and a restart does not bring them back', async () => {
   await setArchived(db, 'category', 'diaries', true, now())
+  await expect(setArchived(db, 'product', 'diary', false, now())).rejects.toThrow('category')
   await stockCatalogue(db)
   const { categories, archived } = await readCatalogue(db)
   expect(categories.map(({ id }) => id)).not.toContain('diaries')

@@ -59,7 +59,10 @@ export function setArchived(
   return inTransaction(db, async (trx) => {
     if (!(await markArchived(trx, kind, id, archived)))
       throw new Error(`There is no ${kind} with the id ${id}. "product list" shows them all.`)
-    if ((await readCatalogue(trx)).products.size === 0)
+    const { products } = await readCatalogue(trx)
+    if (kind === 'product' && !archived && !products.has(id))
+      throw new Error(`The category of ${id} is archived. Restore that first.`)
+    if (products.size === 0)
       throw new Error('That would leave nothing to sell. Add another product first.')
     await announce(trx, `${archived ? 'archive' : 'restore'}_${kind}`, id, at)
     return archived ? withdrawArchived(trx) : 0
