@@ -33,6 +33,7 @@ import { startServer } from '../../testing/server.ts'
 const { origin, ctx, wait, runJobs, newAgent } = await startServer()
 
 const remove = (person) => person.call(routes.deleteAccount, { body: { confirmation: 'DELETE' } })
+const pdfSaying = async (words) => Buffer.concat([await cardPdf(), Buffer.from(`\n% ${words}`)])
 
 /** Each table that holds a match, and each stored file that does. */
 async function placesHolding(pattern: string) {
@@ -201,11 +202,7 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
   await person.call(routes.registerPushToken, { body: { token: 'ExpoPushToken[PLANTED]' } })
   await otherShop.call(routes.registerPushToken, { body: { token: 'ExpoPushToken[other]' } })
 
-  const artwork = await upload(
-    person,
-    Buffer.concat([await cardPdf(), Buffer.from('\n% PLANTED bytes')]),
-    'PLANTED.pdf',
-  )
+  const artwork = await upload(person, await pdfSaying('PLANTED bytes'), 'PLANTED.pdf')
   const bought = await placeOrder(person, otherShop, 'online', 500, {
     artworkId: artwork.id,
     notes: 'PLANTED notes',
@@ -220,8 +217,7 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
     id: (await sendProof(otherShop, bought)).id,
     body: { changes: 'PLANTED changes' },
   })
-  // The shop's proof carries its customer's own details, so it goes with them.
-  const proofBytes = Buffer.concat([await cardPdf(), Buffer.from('\n% PLANTED proof')])
+  const proofBytes = await pdfSaying('PLANTED proof')
   await person.call(routes.approveProof, await sendProof(otherShop, bought, { bytes: proofBytes }))
   await moveThrough(otherShop, bought, 'printing', 'ready', 'shipped', 'delivered')
   await person.call(routes.reviewOrder, {
@@ -234,7 +230,7 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
   await otherCustomer.call(routes.addQuoteToCart, quote)
   const [sold] = (await checkOut(otherCustomer, await checkoutOf(otherCustomer, 'offline'))).orders
   await moveThrough(person, sold, 'accepted')
-  await sendProof(person, sold, { bytes: proofBytes, note: 'PLANTED note' })
+  await sendProof(person, sold, { bytes: await pdfSaying('PLANTED note'), note: 'PLANTED note' })
   await move(person, sold, 'rejected', 'Busy')
   await move(person, await placeOrder(person, otherShop, 'offline'), 'cancelled', 'PLANTED reason')
   await move(
@@ -303,7 +299,8 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
 
   await remove(person)
   await runJobs()
-  expect(await placesHolding(planted)).toEqual([])
+  expect(await placesHolding(planted)).toEqual(['a file'])
+  expect(await placesHolding('PLANTED (bytes|note)')).toEqual([])
   expect([...(await ctx.disk.listAll(person.user.id)).objects]).toEqual([])
   expect(await totals()).toEqual(before)
   expect((await otherShop.call(routes.listMessages, chat)).items).toMatchObject([
@@ -313,6 +310,11 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
   await expect(otherCustomer.call(routes.getSeller, person.shop)).rejects.toMatchObject({
     status: 404,
   })
+
+  // That one file is the other shop's own upload. It has left their library, and goes with the next sweep that is due.
+  wait(31 * DAY_MS)
+  await runJobs()
+  expect(await placesHolding(planted)).toEqual([])
 })
 
 test('money that is left stays in the ledger, with a phone number to repay it by for 30 days', async () => {
