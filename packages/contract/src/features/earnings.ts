@@ -47,7 +47,11 @@ const earningEntry = z.object({
   reason: z.string().nullable(),
   /** For an `earning`. It is `settled` once nothing of it is left to pay. */
   standing: z
-    .object({ status: z.enum(['pending', 'held', 'payable', 'settled']), payableAt: instant })
+    .object({
+      status: z.enum(['pending', 'held', 'payable', 'settled']),
+      payableAt: instant,
+      unpaid: paise,
+    })
     .nullable(),
   at: instant,
 })

@@ -20,7 +20,7 @@ export function Balances({ earnings }: { earnings: Earnings }): ReactNode {
           </Text>
           <Text size="display">{formatRupees(payable)}</Text>
           <Text size="label" color="muted">
-            {t('earnings.payableHint')}
+            {t(payable > 0 ? 'earnings.payableHint' : 'earnings.nonePayable')}
           </Text>
         </Column>
         <Divider />

@@ -47,6 +47,7 @@ export function EarningRow({ entry }: { entry: EarningEntry }): ReactNode {
               tone={tones[standing.status]}
               label={t(`earnings.standing.${standing.status}`, {
                 day: formatDay(standing.payableAt),
+                unpaid: standing.unpaid,
               })}
             />
           </Inline>

@@ -2,13 +2,14 @@ export const earnings = {
   title: 'Earnings',
   payable: 'Payable',
   payableHint: 'Due to you in your next payout.',
+  nonePayable: 'Nothing is due to you now.',
   pending: 'Pending',
   paid: 'Paid to you',
   wait_zero: 'Online and wallet orders are payable once they are delivered.',
   wait_one: 'Online and wallet orders are payable a day after delivery.',
   wait_other: 'Online and wallet orders are payable {{count}} days after delivery.',
   commission: 'A commission of {{percent}}% is taken from each.',
-  held: '{{amount, rupees}} of what is pending is on hold until support closes its cases about those orders.',
+  held: '{{amount, rupees}} of what is pending is on hold while support looks into it.',
   history: 'History',
   none: 'No earnings yet',
   noneHint:
@@ -22,8 +23,8 @@ export const earnings = {
   reference: 'Reference {{reference}}',
   standing: {
     pending: 'Payable from {{day}}',
-    held: 'On hold for support',
-    payable: 'Payable',
+    held: '{{unpaid, rupees}} on hold',
+    payable: '{{unpaid, rupees}} payable',
     settled: 'Settled',
   },
   statements: {

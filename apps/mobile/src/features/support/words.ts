@@ -53,7 +53,7 @@ export const support = {
       topup: 'Top-up',
       payment: 'Payment',
       refund: 'Refund to wallet',
-      boughtNothing: 'Could not pay for the order, so put in the wallet',
+      boughtNothing: 'Late or wrong payment, put in the wallet',
       credit: 'Support credit',
       earning: 'Shop’s earnings',
       commission: 'Commission',

@@ -73,7 +73,12 @@ test('an open support thread holds its order’s earnings, and one with no messa
   expect((await seller.call(routes.listEarningEntries)).items).toMatchObject([
     { kind: 'credit', amount: -5000, reason: 'Misprint', standing: null },
     { kind: 'commission', amount: -5000 },
-    { kind: 'earning', amount: 50_000, order: { id: order.id }, standing: { status: 'held' } },
+    {
+      kind: 'earning',
+      amount: 50_000,
+      order: { id: order.id },
+      standing: { status: 'held', unpaid: 40_000 },
+    },
   ])
   await agent.call(routes.closeThread, thread)
   expect(await balances()).toEqual({ ...none, payable: 40_000 })

@@ -66,7 +66,7 @@ async function standingsOf(ctx: Context, orderIds: string[]): Promise<Map<string
     when ${isDisputed} then 'held' else 'pending' end`
   const rows = await ctx.db
     .selectFrom('orderEarnings')
-    .select(['orderId', 'payableAt', status.as('status')])
+    .select(['orderId', 'payableAt', 'unpaid', status.as('status')])
     .where('orderId', '=', anyOf(orderIds))
     .execute()
   return new Map(rows.map(({ orderId, ...standing }) => [orderId, standing]))
