@@ -1,4 +1,10 @@
-import { documentNames, type Order, type OrderItem, routes } from '@printmarket/contract'
+import {
+  documentNames,
+  type Order,
+  type OrderItem,
+  printFilesOf,
+  routes,
+} from '@printmarket/contract'
 import { planPress, type PressJob, type SheetName, sheetNames } from '@printmarket/domain'
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left'
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right'
@@ -69,10 +75,12 @@ export function PressSheet({
   const part = Math.min(chosenPart, parts)
   const { sheets = plan.sheets, serials } = plan.parts[part - 1] ?? {}
   const fitsSomeSheet = sheetNames.some((name) => planPress(job, name).sheet)
+  const [front, back] = printFilesOf(item)
+  const hasBack = back !== undefined || front?.check?.adjustments.pages.length !== 1
   const advice = [
     !plan.sheet && t('documents.kit.fullSize'),
     serials && t('documents.kit.cutAndStack', serials),
-    job.sides === 2 && t('documents.kit.bothSides'),
+    job.sides === 2 && hasBack && t('documents.kit.bothSides'),
   ].filter(Boolean)
   return (
     <Column>

@@ -1,13 +1,8 @@
-import {
-  type Attachment,
-  type Order,
-  type OrderItem,
-  pressJobOf,
-  printFilesOf,
-} from '@printmarket/contract'
+import { type Attachment, type Order, type OrderItem, pressJobOf } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Badge } from '@/ui/badge'
 import { Card, Divider } from '@/ui/card'
 import { Column, Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
@@ -20,12 +15,22 @@ import { PressKit } from '../documents/press-kit'
 import { SendProofButton } from '../proofs/send-proof'
 import { factsOf } from './item-facts'
 
-type FileProps = { item: OrderItem; artwork: Attachment; side: string }
+type FileProps = {
+  item: OrderItem
+  artwork: Attachment
+  part: 'approvedProof' | 'file' | 'front' | 'back'
+}
 
-/** Findings matter only on a file that will print. */
-function JobFile({ item, artwork, side }: FileProps): ReactNode {
+/** Findings matter only on a file that will print, and one that won't is marked so. */
+function JobFile({ item, artwork, part }: FileProps): ReactNode {
   const { t } = useTranslation()
-  const format = artwork.format.toUpperCase()
+  const isReplaced = item.proof !== null && part !== 'approvedProof'
+  const notToPrint = artwork.sample ? 'sample' : isReplaced && 'replaced'
+  const facts = [
+    !notToPrint && t(`orders.job.${part}`),
+    t(`artworks.formats.${artwork.format}`),
+    artwork.pages > 1 && t('artworks.pages', { count: artwork.pages }),
+  ]
   return (
     <Column gap="sm">
       <Inline gap="md">
@@ -36,31 +41,26 @@ function JobFile({ item, artwork, side }: FileProps): ReactNode {
               {artwork.fileName}
             </Text>
             <Text size="caption" color="muted">
-              {t('orders.job.pages', { side, format, count: artwork.pages })}
+              {facts.filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <DownloadButton artwork={artwork} />
+          {notToPrint && <Badge tone="amber" label={t(`orders.job.${notToPrint}`)} />}
+          <DownloadButton
+            artwork={artwork}
+            label={isReplaced ? t('orders.job.downloadOld') : undefined}
+          />
         </Column>
       </Inline>
-      {printFilesOf(item).includes(artwork) && <Findings brief attachment={artwork} />}
+      {!notToPrint && <Findings brief attachment={artwork} />}
     </Column>
   )
-}
-
-function frontRole({
-  proof,
-  artwork,
-  backArtwork,
-}: OrderItem): 'sample' | 'replaced' | 'front' | 'file' {
-  if (artwork?.sample) return 'sample'
-  if (proof) return 'replaced'
-  return backArtwork ? 'front' : 'file'
 }
 
 /** One item as the press needs it: how many, of what, on what, from which files. */
 export function JobCard({ order, item }: { order: Order; item: OrderItem }): ReactNode {
   const { t } = useTranslation()
   const { artwork, backArtwork, proof, piece, qty, productName } = item
+  const facts = factsOf(t, item)
   const unsaid = (
     piece
       ? [
@@ -82,24 +82,18 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
         </Inline>
         {unsaid.length > 0 && <Text size="label">{unsaid.join(' · ')}</Text>}
       </Column>
-      <Column gap="sm">
-        {factsOf(t, item).map(({ group, label }) => (
-          <Fact key={group} name={group} value={label} />
-        ))}
-      </Column>
+      {facts.length > 0 && (
+        <Column gap="sm">
+          {facts.map(({ group, label }) => (
+            <Fact key={group} name={group} value={label} />
+          ))}
+        </Column>
+      )}
       {item.notes ? <Notice title={t('orders.job.notes')} text={item.notes} /> : null}
       <Divider />
-      {proof && <JobFile item={item} artwork={proof.file} side={t('orders.job.approvedProof')} />}
-      {artwork && (
-        <JobFile item={item} artwork={artwork} side={t(`orders.job.${frontRole(item)}`)} />
-      )}
-      {backArtwork && (
-        <JobFile
-          item={item}
-          artwork={backArtwork}
-          side={t(proof ? 'orders.job.replaced' : 'orders.job.back')}
-        />
-      )}
+      {proof && <JobFile item={item} artwork={proof.file} part="approvedProof" />}
+      {artwork && <JobFile item={item} artwork={artwork} part={backArtwork ? 'front' : 'file'} />}
+      {backArtwork && <JobFile item={item} artwork={backArtwork} part="back" />}
       {!proof && !artwork && !backArtwork && (
         <Text size="label" color="muted">
           {t('orders.job.noFile')}

@@ -74,10 +74,15 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
         </Inline>
       </Touch>
       {as === 'seller' && (isActive(order.status) || nextStepOf(order)) && (
-        <Inline align="flex-end" style={styles.step}>
+        <Inline align={order.proofWaitsOn ? 'center' : 'flex-end'} style={styles.step}>
           <Column grow>
             {/* A list reuses its cards, and one order's request must not show on another. */}
             <NextStep key={order.id} order={order} small />
+            {order.proofWaitsOn && (
+              <Text size="label" color="muted">
+                {t(`proofs.holds.${order.proofWaitsOn}`)}
+              </Text>
+            )}
           </Column>
           {order.customerPhone ? (
             <CallButton name={otherParty} phone={order.customerPhone} />

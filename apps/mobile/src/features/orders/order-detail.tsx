@@ -70,12 +70,12 @@ function StepBar({ order }: { order: Order }): ReactNode {
   return (
     <>
       {order.expiresAt && <TimeLeft until={order.expiresAt} to="toAnswer" />}
-      <Inline align="flex-start">
+      <Inline gap="md" align={order.proofWaitsOn ? 'center' : 'flex-start'}>
         <RejectButton order={order} />
         <Column grow>
           {order.proofWaitsOn ? (
             <Text size="label" color="muted">
-              {t('proofs.holdsPrinting')}
+              {t(`proofs.holds.${order.proofWaitsOn}`)}
             </Text>
           ) : (
             <NextStep order={order} />

@@ -155,8 +155,7 @@ export const orders = {
     sample: 'Sample to recreate',
     approvedProof: 'Approved proof',
     replaced: 'Replaced by the proof',
-    pages_one: '{{side}} · {{format}} · 1 page',
-    pages_other: '{{side}} · {{format}} · {{count}} pages',
+    downloadOld: 'Download old file',
     noFile: 'This item has no artwork attached.',
   },
   delivery: {

@@ -37,7 +37,7 @@ function AnswerButton({
     confirmLabel: answer === 'approve' ? t('proofs.approve.confirm') : label,
   }
   return (
-    <Column gap="sm" grow>
+    <Column gap="sm" grow={answer === 'approve'}>
       <Button
         kind={answer === 'approve' ? 'primary' : 'quiet'}
         small
@@ -112,21 +112,17 @@ function OpenProof({
             text={t('proofs.quoted', { words: proof.changes })}
           />
         )}
-        <Inline align="flex-start">
-          {order.viewer === 'seller' ? (
-            <>
-              <AnswerButton proof={proof} answer="withdraw" />
-              <Column grow>
-                <SendProof order={order} item={item} />
-              </Column>
-            </>
-          ) : (
-            <>
-              <AskForChanges proof={proof} />
-              {proof.status === 'sent' && <AnswerButton proof={proof} answer="approve" />}
-            </>
-          )}
-        </Inline>
+        {order.viewer === 'seller' ? (
+          <Column gap="xs">
+            <SendProof order={order} item={item} />
+            <AnswerButton proof={proof} answer="withdraw" />
+          </Column>
+        ) : (
+          <Inline align="flex-start">
+            <AskForChanges proof={proof} />
+            {proof.status === 'sent' && <AnswerButton proof={proof} answer="approve" />}
+          </Inline>
+        )}
       </Card>
     </Section>
   )

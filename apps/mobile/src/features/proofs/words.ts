@@ -1,7 +1,10 @@
 export const proofs = {
   title: 'Proof {{version}}',
   quoted: '“{{words}}”',
-  holdsPrinting: 'Printing can start once the customer approves the proof.',
+  holds: {
+    customer: 'Printing can start once the customer approves the proof.',
+    seller: 'Send a new proof. Printing can start once it is approved.',
+  },
   waitsOn: {
     customer: 'Proof to approve',
     customer_seller: 'Proof sent',

@@ -11,6 +11,7 @@ import {
   newSeller,
   pay,
   placeOrder,
+  sendProof,
   upload,
 } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
@@ -51,7 +52,7 @@ test('the press gets the customer’s artwork, then nothing while a proof is ope
   const order = await placeOrder(customer, seller, 'offline', 500, {
     artworkId: await plainCard(customer, 'red'),
   })
-  const sendProof = async (colour) =>
+  const proofIn = async (colour) =>
     seller.call(routes.sendProof, {
       id: order.id,
       idempotencyKey: randomUUID(),
@@ -61,10 +62,10 @@ test('the press gets the customer’s artwork, then nothing while a proof is ope
   expect(await printed(order)).toEqual([[RED], [RED]])
 
   await customer.call(routes.requestProofChanges, {
-    ...(await sendProof('lime')),
+    ...(await proofIn('lime')),
     body: { changes: 'Blue' },
   })
-  const second = await sendProof('blue')
+  const second = await proofIn('blue')
   expect(await printed(order)).toEqual(['proof_open', 'proof_open'])
   expect(await textOf(seller, routes.getTicket, order)).toContain('Do not print yet')
 
@@ -88,6 +89,31 @@ test('a front and a back that came as two files are printed as one', async () =>
   ])
   const [back] = await download(seller, routes.getPrintFile, order, { side: 'back' })
   expect(back.colourAt(50, 45)).toBe(GREEN)
+})
+
+test('a photo with orientation 6 is upright as a proof, and on the sheet made from it', async () => {
+  const flat = (width, background) => ({ create: { width, height: 1200, channels: 3, background } })
+  // The stored picture's left edge is the top of what the camera saw.
+  const bytes = await sharp(flat(1600, 'blue'))
+    .composite([{ input: flat(400, 'red'), left: 0, top: 0 }])
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer()
+  const printer = await newSeller(origin, { listing: { productId: 'flyer' } })
+  const order = await move(printer, await placeOrder(customer, printer, 'offline'), 'accepted')
+  const proof = await sendProof(printer, order, { bytes })
+  const preview = await (await customer.send(routes.getProofPreview, proof)).bytes()
+  const quarters = await sharp(preview).removeAlpha().resize(2, 4, { fit: 'fill' }).raw().toBuffer()
+  const isRed = (place) => quarters[place * 3] > quarters[place * 3 + 2]
+  expect([0, 1, 6, 7].map(isRed)).toEqual([true, true, false, false])
+
+  await customer.call(routes.approveProof, proof)
+  const [sheet] = await download(printer, routes.getPressSheet, order)
+  expect([sheet.colourAt(90, 40), sheet.colourAt(215, 40), sheet.colourAt(90, 200)]).toEqual([
+    RED,
+    RED,
+    BLUE,
+  ])
 })
 
 test('a sample is pictured on the ticket and never printed', async () => {

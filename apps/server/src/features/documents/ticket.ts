@@ -35,14 +35,13 @@ function factsOf({ order, item, shop }: Job): Ticket['facts'] {
   const { piece, serials, choices } = item
   const job = pressJobOf(item)
   const plan = job && planPress(job, shop.sheetSize)
-  const make = piece && [
-    sayTrim(job ?? piece),
-    `${piece.gsm} gsm`,
-    piece.sides === 2 ? 'both sides' : 'one side',
-  ]
   return present([
     ...choices.map(({ group, label }) => ({ label: group, value: label })),
-    make && { label: 'Finished piece', value: make.join(', ') },
+    piece && { label: 'Trim', value: sayTrim(job ?? piece) },
+    piece && {
+      label: 'Print',
+      value: `${piece.sides === 2 ? 'Both sides' : 'One side'}, on ${piece.gsm} gsm`,
+    },
     piece?.book && { label: 'Each book', value: `${piece.book.sets} sets of ${piece.book.copies}` },
     piece?.book && {
       label: 'Numbers',
