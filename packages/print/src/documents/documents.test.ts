@@ -90,7 +90,7 @@ test('no text fails a ticket', async () => {
   const unit = fc.oneof(
     nearIndia,
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
-    fc.constantFrom(...'\u200c\u200d\ud800 ()\\]^-a\u0301ﷺ'),
+    fc.constantFrom(...'\u200c\u200d\ud800 ()\\]^-a\u0301ﷺ'.split('')),
   )
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, minLength: 60, maxLength: 120 }), async (notes) => {
