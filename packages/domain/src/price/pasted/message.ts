@@ -30,7 +30,8 @@ const isPrice = (text: string): boolean => [isFigure, isBlank].some((is) => is({
 function pairIn(part: string): RegExpExecArray | null {
   const pair = PAIR.exec(part.replace(/ +/g, ' '))
   const [, label, qty = '', total = ''] = pair ?? []
-  const isProse = label && !MONEY.test(part) && !(isPrice(qty) && isPrice(total))
+  const isWords = (text: string): boolean => /[a-z]/i.test(text) && !isPrice(text)
+  const isProse = label && !MONEY.test(part) && [qty, total].some(isWords)
   return isProse ? null : pair
 }
 

@@ -63,6 +63,10 @@ test.each([
     '[11/01, 10:15 am] Ramesh: *Card rates 2026-27*\n\n_One side_\n• 100 cards - ₹180\n• 1,000 cards – Rs. 900/-\n\n*Both sides:*\n100 = 240\n1000 pcs ₹1,500\nCall 98765-43210',
   ],
   ['a line for each choice', 'One side: 100 - 180, 1000 - 900\nBoth sides 100-240; 1k for 1,500'],
+  [
+    'a numbered list, among dates and opening hours',
+    'From 1 Jan 2027\nPh 080-25531234\nOpen 10 - 8\nOne side\n1. 100 - 180\n2. 1000 - 900\nBoth sides\n1) 100 - 240\n2) 1000 - 1500\nDelivery in 2-3 days',
+  ],
   ['a dash between totals', 'Sides 100 500 1000\nOne side 180 - 900\nBoth sides 240 - 1500'],
   [
     'spaces for tabs',
@@ -135,6 +139,7 @@ test.each([
   ['Sides 100 200 500\nOne side 180 260 500\nBoth sides 380 800', 'grid_uneven', '3'],
   ['100 pcs 180\n200 pcs 260\n500 - 500 800', 'grid_line', '3'],
   ['Matte - 180\nGloss - 260', 'grid_no_prices', undefined],
+  ['Matte 100 - 180\nMatte 200 - 260\nMatte 500 - 9,00', 'grid_total', 'C3'],
   ['Ask at the counter', 'grid_no_prices', undefined],
 ])('%j is refused as %s at %s', (text, ...problem) => {
   expect(read(text)).toEqual(problem)
