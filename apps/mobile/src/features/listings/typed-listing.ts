@@ -24,7 +24,7 @@ export type TypedGroup = Omit<Group, 'choices'> & {
   onCard: boolean
   choices: TypedChoice[]
 }
-export type TypedQuantity = { key: string; qty: string }
+type TypedQuantity = { key: string; qty: string }
 
 /**
  * A listing as the form holds it: the text of every kind of price, so that trying another kind loses
@@ -88,7 +88,7 @@ export function groupAsTyped(group: Group): TypedGroup {
   return { ...group, key: newKey(), onCard: false, choices: choices.map(choiceAsTyped) }
 }
 
-export function quantityAsTyped(qty: number): TypedQuantity {
+function quantityAsTyped(qty: number): TypedQuantity {
   return { key: newKey(), qty: formatCount(qty) }
 }
 

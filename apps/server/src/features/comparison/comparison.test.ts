@@ -10,7 +10,7 @@ const { origin, ctx } = await startServer()
 
 test('every shop in range is priced, nearest first, and only the same job can be cheapest or fastest', async () => {
   const here = { lat: 26.9, lng: 75.8 }
-  const finish = (...labels) => [
+  const finish = (labels) => [
     { name: 'Finish', choices: labels.map((label) => ({ label, priceDelta: 0 })) },
   ]
   for (const [shopName, km, basePrice, turnaroundDays, deliveryMethods, labels] of [
@@ -22,7 +22,7 @@ test('every shop in range is priced, nearest first, and only the same job can be
   ])
     await newSeller(origin, {
       shop: { shopName, ...kmNorthOf(here, km), deliveryMethods },
-      listing: { basePrice, turnaroundDays, optionGroups: finish(...labels) },
+      listing: { basePrice, turnaroundDays, optionGroups: finish(labels) },
     })
   const customer = await newCustomer(origin)
   const { piece } = await customer.call(routes.getProduct, { id: 'visiting-card' })

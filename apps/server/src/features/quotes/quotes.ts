@@ -41,8 +41,8 @@ function selectQuotes(db: Db): SelectQueryBuilder<Tables, 'quotes', QuoteRow> {
       'expiresAt',
       'withdrawn',
     ])
-    .select(({ selectFrom }) =>
-      selectFrom('orders')
+    .select((quote) =>
+      quote.selectFrom('orders')
         .select('orders.id')
         .whereRef('orders.id', '=', 'quotes.orderId')
         .where((eb) => eb.or({ shopSees: true, status: 'placed' }))

@@ -42,12 +42,12 @@ export function isBlank({ text }: Cell): boolean {
   return NOT_OFFERED.test(plainDigits(text))
 }
 
-export function amountIn({ text }: Cell): Paise | null {
+function amountIn({ text }: Cell): Paise | null {
   return text.length > LONGEST_FIGURE ? null : parseRupees(text)
 }
 
 /** "1,000", "500 pcs", "5 books" or "2k". "2 copies" is a bill book's choice, and no quantity. */
-export function quantityIn({ text }: Cell): number | null {
+function quantityIn({ text }: Cell): number | null {
   if (text.length > LONGEST_FIGURE || factsOf('', { label: text }).copies) return null
   return parseCount(text.replace(COUNTED, '').replace(/^(\d+) ?k$/i, '$1000'))
 }
