@@ -2,6 +2,8 @@ import type { KnipConfig } from 'knip'
 import manifest from './package.json' with { type: 'json' }
 
 export default {
+  // Debian programs, which the system tests check for before they start.
+  ignoreBinaries: ['pdftoppm', 'zbarimg'],
   workspaces: {
     '.': {
       entry: ['scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts'],

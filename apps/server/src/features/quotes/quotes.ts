@@ -42,7 +42,8 @@ function selectQuotes(db: Db): SelectQueryBuilder<Tables, 'quotes', QuoteRow> {
       'withdrawn',
     ])
     .select((quote) =>
-      quote.selectFrom('orders')
+      quote
+        .selectFrom('orders')
         .select('orders.id')
         .whereRef('orders.id', '=', 'quotes.orderId')
         .where((eb) => eb.or({ shopSees: true, status: 'placed' }))

@@ -1,4 +1,4 @@
-import type { Listing, ListingDetail, Shop } from '@printmarket/contract'
+import type { Listing, ListingDetail } from '@printmarket/contract'
 import { fromPrice } from '@printmarket/domain'
 import type { Context } from '../../../context.ts'
 import type { Caller } from '../../../platform/caller.ts'
@@ -58,13 +58,4 @@ export async function getListing(
     shop,
     product: productCard(findProduct(catalogue, row.productId)),
   }
-}
-
-export async function getSeller(
-  { db, catalogue }: Context,
-  id: string,
-): Promise<Shop & { listings: Listing[] }> {
-  const shop = await findShop(db, id)
-  const listings = shop.paused ? [] : await listListings(db, catalogue, id)
-  return { ...shop, listings: listings.filter((listing) => listing.active) }
 }
