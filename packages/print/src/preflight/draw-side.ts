@@ -15,20 +15,43 @@ function onto({ width, height }: Raster, { x, y, w, h }: Box): Matrix {
   return [width / w, 0, 0, height / h, (-x * width) / w, (-y * height) / h]
 }
 
-/** Visits each pixel whose centre is in the box, with its place in `pixels`. */
-function eachPixel(
-  { raster: { width, height, channels }, toPixels }: Drawing,
+/** The pixels whose centres are in the box. */
+function pixelsIn(
+  { raster: { width, height }, toPixels }: Drawing,
   within: Box,
-  visit: (offset: number, x: number, y: number) => void,
-): void {
-  const { x: left, y: top, w, h } = boxThrough(within, toPixels)
-  const [right, bottom] = [
-    Math.min(width, Math.round(left + w)),
-    Math.min(height, Math.round(top + h)),
-  ]
-  for (let y = Math.max(0, Math.round(top)); y < bottom; y++)
-    for (let x = Math.max(0, Math.round(left)); x < right; x++)
-      visit((y * width + x) * channels, x, y)
+): { left: number; top: number; right: number; bottom: number } {
+  const { x, y, w, h } = boxThrough(within, toPixels)
+  return {
+    left: clamp(Math.round(x), 0, width),
+    top: clamp(Math.round(y), 0, height),
+    right: clamp(Math.round(x + w), 0, width),
+    bottom: clamp(Math.round(y + h), 0, height),
+  }
+}
+
+function copyRow(from: Uint8Array, start: number, steps: Int32Array, to: Uint8Array): void {
+  for (let x = 0; x < steps.length; x++) {
+    const at = start + (steps[x] ?? 0)
+    to[3 * x] = from[at] ?? 255
+    to[3 * x + 1] = from[at + 1] ?? 255
+    to[3 * x + 2] = from[at + 2] ?? 255
+  }
+}
+
+/** Tiles only turn by quarters, so a pixel's place in the source is one offset for its row plus one for its column. */
+function copyTile(drawing: Drawing, clip: Box, source: Raster, [a, b, c, d, e, f]: Matrix): void {
+  const { width, height, channels } = source
+  const across = (x: number): number => clamp(x | 0, 0, width - 1) * channels
+  const down = (y: number): number => clamp(y | 0, 0, height - 1) * width * channels
+  const isTurned = Math.abs(b) > Math.abs(a)
+  const { left, top, right, bottom } = pixelsIn(drawing, clip)
+  const steps = Int32Array.from({ length: right - left }, (_, index) =>
+    isTurned ? down(b * (left + index) + f) : across(a * (left + index) + e),
+  )
+  for (let y = top; y < bottom; y++) {
+    const row = drawing.raster.pixels.subarray(3 * (y * drawing.raster.width + left))
+    copyRow(source.pixels, isTurned ? across(c * y + e) : down(d * y + f), steps, row)
+  }
 }
 
 /** Draws the same tiles that the print file holds. A coarse picture is not smoothed. */
@@ -47,18 +70,10 @@ export async function drawSide(
   const pixels = new Uint8Array(width * height * 3).fill(255)
   const raster: Raster = { width, height, channels: 3, pixels }
   const drawing = { raster, toPixels: onto(raster, bleed) }
-  const { width: columns, height: rows, channels, pixels: colours } = source
   for (const tile of tiles) {
     const toPage = inverse(inTurn(tile.toPiece, drawing.toPixels))
-    const [a, b, c, d, e, f] = inTurn([1, 0, 0, 1, 0.5, 0.5], toPage, onto(source, page.whole))
-    eachPixel(drawing, tile.clip, (to, x, y) => {
-      const column = clamp((a * x + c * y + e) | 0, 0, columns - 1)
-      const row = clamp((b * x + d * y + f) | 0, 0, rows - 1)
-      const from = (row * columns + column) * channels
-      pixels[to] = colours[from] ?? 255
-      pixels[to + 1] = colours[from + 1] ?? 255
-      pixels[to + 2] = colours[from + 2] ?? 255
-    })
+    const toSource = inTurn([1, 0, 0, 1, 0.5, 0.5], toPage, onto(source, page.whole))
+    copyTile(drawing, tile.clip, source, toSource)
   }
   return drawing
 }
@@ -66,13 +81,15 @@ export async function drawSide(
 /** Lighter than this in every channel, a pixel is bare paper. */
 const PAPER = 247
 
-/** The share of a box that has ink on it. */
-export function inkedShare(drawing: Drawing, within: Box): number {
-  const { pixels } = drawing.raster
-  let [inked, all] = [0, 0]
-  eachPixel(drawing, within, (at) => {
-    all++
-    if (Math.min(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0) < PAPER) inked++
-  })
-  return all && inked / all
+/** Whether ink covers more than this share of a box. */
+export function isInked(drawing: Drawing, within: Box, share = 0): boolean {
+  const { pixels, width } = drawing.raster
+  const { left, top, right, bottom } = pixelsIn(drawing, within)
+  let allowed = share * (right - left) * (bottom - top)
+  for (let y = top; y < bottom; y++)
+    for (let at = 3 * (y * width + left), end = 3 * (y * width + right); at < end; at += 3) {
+      const darkest = Math.min(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0)
+      if (darkest < PAPER && --allowed < 0) return true
+    }
+  return false
 }

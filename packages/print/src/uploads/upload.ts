@@ -15,7 +15,7 @@ export const PREVIEW_PX = 1600
 export const THUMBNAIL_PX = 400
 
 /** What one file may take to decode, which keeps a worker within 512 MB. */
-export const DECODING_BYTES = 280 * 1024 * 1024
+export const DECODING_BYTES = 240 * 1024 * 1024
 
 export class Unreadable extends Error {
   readonly problem: UploadProblem

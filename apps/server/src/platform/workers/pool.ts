@@ -10,6 +10,8 @@ const MAX_WAITING = 64
 const IDLE_MS = 10 * MINUTE_MS
 /** 512 MB each for the JavaScript heap and for WebAssembly, which the heap's limit doesn't bound. */
 const MEMORY_CAPS = ['--max-old-space-size=512', '--wasm-max-mem-pages=8192']
+/** Left alone, glibc raises this threshold after each large picture, and then keeps what is freed. */
+const RETURN_MEMORY = { MALLOC_MMAP_THRESHOLD_: String(2 ** 20) }
 
 export type Workers = AsyncDisposable & {
   /**
@@ -49,7 +51,11 @@ export function createWorkers(idleMs = IDLE_MS): Workers {
     workerpool.pool(fileURLToPath(new URL('worker.ts', import.meta.url)), {
       workerType: 'process',
       maxWorkers,
-      forkOpts: { execArgv: MEMORY_CAPS, serialization: 'advanced' },
+      forkOpts: {
+        execArgv: [...MEMORY_CAPS, '--expose-gc'],
+        env: { ...RETURN_MEMORY, ...process.env },
+        serialization: 'advanced',
+      },
     })
   let pool = newPool()
   let running = 0

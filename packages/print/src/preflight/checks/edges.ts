@@ -1,7 +1,7 @@
 import { printAreaOf, type PrintTarget } from '@printmarket/domain'
 import { box, type Box, cornersOf, overlap } from '../../scene/geometry.ts'
 import type { Word } from '../../uploads/upload.ts'
-import { inkedShare } from '../draw-side.ts'
+import { isInked } from '../draw-side.ts'
 import { margins, TOLERANCE_MM, trimOf } from '../piece.ts'
 import { type Check, quote, type Side } from './check.ts'
 
@@ -32,7 +32,7 @@ function hasBareEdge(side: Side, trim: Box): boolean {
   return edges.some((edge, index) => {
     const bleedMm = bleedsMm[index] ?? 0
     const stopsAtCut = bleedMm > -TOLERANCE_MM && bleedMm < ENOUGH_BLEED_MM
-    return stopsAtCut && inkedShare(side, edge) > LEAST_INKED_EDGE
+    return stopsAtCut && isInked(side, edge, LEAST_INKED_EDGE)
   })
 }
 

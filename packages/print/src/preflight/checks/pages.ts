@@ -1,4 +1,4 @@
-import { inkedShare } from '../draw-side.ts'
+import { isInked } from '../draw-side.ts'
 import { trimOf } from '../piece.ts'
 import type { Check } from './check.ts'
 
@@ -11,6 +11,6 @@ export const pageCount: Check = ({ upload: { pages }, target, adjustments }) => 
 }
 
 export const blankPage: Check = ({ sides, target }) => {
-  const blank = sides.find((side) => inkedShare(side, trimOf(target)) === 0)
+  const blank = sides.find((side) => !isInked(side, trimOf(target)))
   return blank && { severity: blank.isBack ? 'warning' : 'serious', facts: { page: blank.number } }
 }
