@@ -52,11 +52,12 @@ test('a job is compared, moved to the cheapest shop with its choices and artwork
     /Thrifty Press.*6\.0 km.*₹585\.00.*Cheapest$/,
   ])
 
-  await button(page, /Thrifty Press/).click()
+  await page.getByRole('radio', { name: 'I will collect' }).click()
+  await button(page, /Thrifty Press.*You collect it/).click()
   await expect(page.getByRole('status', { name: 'Item total' })).toContainText('₹500.00')
   await button(page, 'Add to cart').click()
   await button(page, 'Check out').click()
-  await page.getByRole('radio', { name: /Collect/ }).click()
+  await expect(page.getByRole('radio', { name: /Collect/ })).toBeChecked()
   await page.getByRole('radio', { name: /Offline/ }).click()
   await button(page, 'Place order').click()
   await page.waitForURL(/\/orders\/.+/)

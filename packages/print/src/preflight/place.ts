@@ -10,7 +10,7 @@ const SAME_SHAPE = 1.015
 const SEAM_MM = 0.15
 
 /** One copy of the page on the piece. */
-export type Tile = { toPiece: Matrix; clip: Box }
+type Tile = { toPiece: Matrix; clip: Box }
 
 /** Where a page lies on the piece. The checks, the preview and the print file all follow it. */
 export type Placement = {

@@ -63,6 +63,23 @@ export function FileCheckPanel({ value, onChange, format, asksForTick }: Props):
   // What was just asked for shows at once, but only the check knows how many sides there are.
   const pages = check.adjustments.pages.map((page, side) => use.adjustments?.pages?.[side] ?? page)
   const isReady = check.findings.every(({ severity }) => severity === 'note')
+  const serious = check.findings.filter((finding) => needsTick([finding]))
+  function notice(finding: Finding): ReactNode {
+    const remedy = remedyFor(finding)
+    return (
+      <FindingNotice key={finding.code} finding={finding}>
+        {remedy && (
+          <Button
+            kind="secondary"
+            small
+            label={t(`artworks.remedies.${remedy}`)}
+            busy={isOld}
+            onPress={() => adjust(remedies[remedy])}
+          />
+        )}
+      </FindingNotice>
+    )
+  }
   return (
     <>
       <Column style={isOld && styles.old}>
@@ -78,33 +95,19 @@ export function FileCheckPanel({ value, onChange, format, asksForTick }: Props):
       )}
       <Column gap="sm" aria-live="polite" aria-busy={isOld}>
         {isReady && <Notice tone="green" text={t(`artworks.check.ready.${artwork.source}`)} />}
-        {check.findings.map((finding) => {
-          const remedy = remedyFor(finding)
-          return (
-            <FindingNotice key={finding.code} finding={finding}>
-              {remedy && (
-                <Button
-                  kind="secondary"
-                  small
-                  label={t(`artworks.remedies.${remedy}`)}
-                  busy={isOld}
-                  onPress={() => adjust(remedies[remedy])}
-                />
-              )}
-            </FindingNotice>
-          )
-        })}
+        {serious.map(notice)}
+        {asksForTick && serious.length > 0 && (
+          <Card flush>
+            <CheckRow
+              title={t('artworks.check.tick')}
+              detail={t('artworks.check.tickDetail')}
+              checked={isTicked(value, check)}
+              onChange={(accepted) => onChange(withTick(value, check, accepted))}
+            />
+          </Card>
+        )}
+        {check.findings.filter((finding) => !serious.includes(finding)).map(notice)}
       </Column>
-      {asksForTick && needsTick(check.findings) && (
-        <Card flush>
-          <CheckRow
-            title={t('artworks.check.tick')}
-            detail={t('artworks.check.tickDetail')}
-            checked={isTicked(value, check)}
-            onChange={(accepted) => onChange(withTick(value, check, accepted))}
-          />
-        </Card>
-      )}
     </>
   )
 }

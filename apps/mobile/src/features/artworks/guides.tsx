@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
-import { lightColors, space } from '@/ui/tokens'
+import { lightColors } from '@/ui/tokens'
 
 // Guides lie on paper, which is white in the dark theme too.
 const { card: PAPER, ink: TRIM, cyan: SAFE } = lightColors
@@ -72,7 +72,7 @@ export function Guides({ format, bleedMm, isBack, pointsPerMm }: Props): ReactNo
 export function GuidesKey(): ReactNode {
   const { t } = useTranslation()
   return (
-    <Inline wrap gap="xs" style={styles.key}>
+    <Inline wrap gap="lg" style={styles.key}>
       {(['trim', 'safe'] as const).map((kind) => (
         <Inline key={kind}>
           <Svg aria-hidden width={23} height={6}>
@@ -87,4 +87,4 @@ export function GuidesKey(): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ key: { justifyContent: 'center', columnGap: space.lg } })
+const styles = StyleSheet.create({ key: { justifyContent: 'center' } })

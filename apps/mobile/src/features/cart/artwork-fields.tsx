@@ -87,7 +87,10 @@ export function ArtworkFields({
     price.piece.sides === 2 ? 'cart.customise.twoSidedHint' : 'cart.customise.artworkHint',
   )
   return (
-    <Section title={t('cart.customise.artwork')} hint={keepProof ? undefined : hint}>
+    <Section
+      title={t('cart.customise.artwork')}
+      hint={keepProof || (front && !takesBack) ? undefined : hint}
+    >
       {proof && (
         <Card>
           <Inline gap="md">

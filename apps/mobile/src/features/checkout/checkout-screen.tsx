@@ -18,13 +18,14 @@ import { Empty, Loaded } from '@/ui/states'
 import { PriceBar } from '../cart/price-bar'
 import { TopUpSheet } from '../ledger/top-up-sheet'
 import { useLocation, useLocationChoice } from '../location/use-location'
-import { type Picks, planCheckout } from './checkout-plan'
+import { planCheckout } from './checkout-plan'
 import {
   AddressSection,
   DeliverySection,
   PaymentSection,
   SummarySection,
 } from './checkout-sections'
+import { useDeliveryMethods } from './use-delivery-methods'
 
 function CheckoutForm({
   groups,
@@ -38,12 +39,12 @@ function CheckoutForm({
   const { addressId } = useLocation()
   const [, chooseLocation] = useLocationChoice()
   const [usualMethod, setUsualMethod] = usePreference<PaymentMethod>('payment-method')
-  const [methods, setMethods] = usePreference<Picks['methods']>('delivery-methods')
+  const [methods, chooseMethod] = useDeliveryMethods()
   const [topUp, setTopUp] = useState<number>()
   const plan = planCheckout(
     groups,
     addresses,
-    { addressId, methods: methods ?? {}, paymentMethod: usualMethod ?? undefined },
+    { addressId, methods, paymentMethod: usualMethod ?? undefined },
     config?.onlinePayments ?? true,
   )
 
@@ -115,7 +116,7 @@ function CheckoutForm({
           key={shipment.group.sellerId}
           shipment={shipment}
           named={groups.length > 1}
-          onChange={(method) => setMethods({ ...methods, [shipment.group.sellerId]: method })}
+          onChange={(method) => chooseMethod(shipment.group.sellerId, method)}
         />
       ))}
       {plan.sent.length > 0 && (

@@ -10,6 +10,7 @@ import { ChoiceChips } from '@/ui/chip'
 import { Column } from '@/ui/layout'
 import { ErrorNotice } from '@/ui/notice'
 import { Empty, Loaded } from '@/ui/states'
+import { useDeliveryMethods } from '../checkout/use-delivery-methods'
 import { useLocation } from '../location/use-location'
 import { BidCard } from './bid-card'
 
@@ -35,6 +36,7 @@ function Bids({
   const { t } = useTranslation()
   const [sort, setSort] = useState<(typeof SORTS)[number]>('nearest')
   const [delivery, setDelivery] = useState<(typeof DELIVERIES)[number]>('courier')
+  const [, chooseMethod] = useDeliveryMethods()
   const bids = usePagedApi(routes.compareShops, {
     query: { sort },
     body: { productId, job: { ...job, choices: [...job.choices] }, delivery, ...point },
@@ -61,7 +63,11 @@ function Bids({
               key={bid.id}
               bid={bid}
               selected={bid.id === sellerId}
-              onPress={() => onChoose(bid.listingId)}
+              onPress={() => {
+                // Checkout then opens at the total that was compared.
+                chooseMethod(bid.id, bid.delivery.method)
+                onChoose(bid.listingId)
+              }}
             />
           ))
         }

@@ -129,9 +129,9 @@ test(
   'a file that exhausts its worker is refused, while other people’s are read',
   { timeout: 90_000 },
   async () => {
-    const [other, pdf] = [await newCustomer(origin), await cardPdf()]
+    const [other, pdf, nested] = [await newCustomer(origin), await cardPdf(), await nestedPdf(9)]
     const [heavy, ...ordinary] = await Promise.allSettled([
-      upload(other, await nestedPdf(9)),
+      upload(other, nested),
       upload(customer, pdf),
       upload(customer, pdf),
     ])

@@ -6,7 +6,7 @@ import type { FittedSide } from '../fit.ts'
 export type Side = FittedSide & Marks & Drawing
 
 /** A file as it lies on the piece. */
-export type Job = { upload: Upload; target: PrintTarget; adjustments: Adjustments; sides: Side[] }
+type Job = { upload: Upload; target: PrintTarget; adjustments: Adjustments; sides: Side[] }
 
 type Found = Omit<Finding, 'code'> | undefined
 
