@@ -28,28 +28,14 @@ export async function writeSidePictures(
   return { files, columns: { thumbnailId, previewId, backThumbnailId, backPreviewId } }
 }
 
-const kinds = {
-  thumbnail: ['thumbnailId', 'backThumbnailId'],
-  preview: ['previewId', 'backPreviewId'],
-} as const
-
-async function picturesOf(
-  ctx: Context,
-  { id, check }: Attachment,
-  kind: keyof typeof kinds,
-): Promise<Uint8Array[]> {
-  const row = await ctx.db
+async function previewsOf(ctx: Context, { id, check }: Attachment): Promise<Uint8Array[]> {
+  const { userId, previewId, backPreviewId } = await ctx.db
     .selectFrom('artworks')
-    .select(['userId', ...kinds[kind]])
+    .select(['userId', 'previewId', 'backPreviewId'])
     .where('id', '=', check?.id ?? id)
     .executeTakeFirstOrThrow()
-  const fileIds = kinds[kind].flatMap((column) => row[column] ?? [])
-  return Promise.all(fileIds.map((fileId) => readFile(ctx, { id: fileId, ownerId: row.userId })))
-}
-
-/** A small WebP of each side as it will be printed and trimmed. */
-export function thumbnailsOf(ctx: Context, attachment: Attachment): Promise<Uint8Array[]> {
-  return picturesOf(ctx, attachment, 'thumbnail')
+  const fileIds = [previewId, backPreviewId].filter((fileId) => fileId !== null)
+  return Promise.all(fileIds.map((fileId) => readFile(ctx, { id: fileId, ownerId: userId })))
 }
 
 /** Writes, without recording, a picture of each side as trimmed under a PROOF watermark. */
@@ -62,7 +48,7 @@ export async function watermarkedPreviews(
   const shareOf = (side: 'widthMm' | 'heightMm'): number =>
     check ? check.previewBleedMm / (check.size[side] + 2 * check.previewBleedMm) : 0
   const bleed = { across: shareOf('widthMm'), down: shareOf('heightMm') }
-  const previews = await picturesOf(ctx, attachment, 'preview')
+  const previews = await previewsOf(ctx, attachment)
   const marked = await Promise.all(
     previews.map((preview) => ctx.workers.run('watermark', [preview, bleed], TIMEOUT_MS)),
   )
