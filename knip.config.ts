@@ -15,6 +15,8 @@ export default {
         new RegExp(`^(${Object.keys(manifest.dependencies).join('|')})$`),
       ],
     },
+    // A browser test starts this by its path.
+    'apps/server': { entry: ['src/testing/gateway-demo.ts'] },
     'packages/print': {
       entry: ['scripts/*.ts'],
       // Fonts are resolved by name at run time, and PDFium's types refer to Emscripten's.

@@ -311,8 +311,9 @@ test('nothing that a person typed or uploaded outlives their account, and the ot
     status: 404,
   })
 
-  // That one file is the other shop's own upload. It has left their library, and goes with the next sweep that is due.
+  // That one file is the other shop's own upload. One hourly sweep takes its check, and the next the file.
   wait(31 * DAY_MS)
+  await runJobs()
   await runJobs()
   expect(await placesHolding(planted)).toEqual([])
 })

@@ -8,7 +8,7 @@ import type { Attempt } from '../idempotency.ts'
 
 export type Upload = { name: string; bytes: Buffer }
 
-export type RawRequest = { body: Buffer; headers: IncomingHttpHeaders }
+type RawRequest = { body: Buffer; headers: IncomingHttpHeaders }
 
 export type FileReply = {
   mediaType: string
