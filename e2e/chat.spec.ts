@@ -59,9 +59,9 @@ test('check 10: a message appears on the other device', async ({ page, browser }
   await expect(messagesOn(page).getByRole('img', { name: 'Read' })).toBeVisible()
 
   await say(shop, 'Yes, by noon.')
-  await expect(messagesOn(page)).toContainText(['Yes, by noon.', 'Can you deliver by Friday?'])
+  await expect(messagesOn(page)).toContainText(['Can you deliver by Friday?', 'Yes, by noon.'])
   await say(page, 'Thank you')
-  await expect(messagesOn(shop).first()).toContainText('Thank you')
+  await expect(messagesOn(shop).last()).toContainText('Thank you')
 })
 
 test('a message whose reply is lost is sent once, and the same words typed again twice', async ({
@@ -108,7 +108,7 @@ test('what happened while the socket was down appears once, in order, unrefreshe
   await move(seller, order, 'accepted')
   line.mend()
 
-  await expect(messagesOn(page)).toHaveText([/^Three/, /^Two/, /^One/, /^Before/], {
+  await expect(messagesOn(page)).toHaveText([/^Before/, /^One/, /^Two/, /^Three/], {
     timeout: 30_000,
   })
   await expect(page.getByRole('link', { name: order.number })).toContainText('Accepted')

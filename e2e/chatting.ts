@@ -4,7 +4,7 @@ export function messageBox(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Message' })
 }
 
-/** The bubbles of the open conversation, newest first. */
+/** The bubbles of the open conversation, oldest first. */
 export function messagesOn(page: Page): Locator {
   return page.getByRole('log').getByRole('article')
 }

@@ -48,7 +48,7 @@ test('an agent reads the order, cancels it, credits the wallet and closes the th
 
   await openFromInbox(desk, new RegExp(`Meban Lyngdoh.*Order ${order.number}`))
   await say(desk, 'Sorry about that. I will cancel it.')
-  await expect(messagesOn(page).first()).toContainText('I will cancel it.')
+  await expect(messagesOn(page).last()).toContainText('I will cancel it.')
   await desk.getByRole('radio', { name: 'Shop chat' }).click()
   await expect(messagesOn(desk)).toContainText(['Our press is down this week.'])
   await expect(desk.getByRole('textbox')).toBeHidden()

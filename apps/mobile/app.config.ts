@@ -62,7 +62,8 @@ export default {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { reactCompiler: true },
+  // By default, code that any two screens share is sent with the first.
+  experiments: { reactCompiler: true, chunking: { mode: 'granular' } },
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   plugins: [
     'expo-router',

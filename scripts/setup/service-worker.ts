@@ -21,6 +21,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
         options: { cacheName: 'product-pictures' },
       },
     ],
+    importScripts: ['notification-click.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

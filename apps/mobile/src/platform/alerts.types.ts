@@ -3,7 +3,8 @@ import type { PushTarget } from '@printmarket/contract'
 /** `unavailable` is a build with no push project, or a browser with no notifications. */
 export type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable'
 
-export type Alert = { title: string; body: string; target: PushTarget }
+/** `path` is where `target` leads, for a tap that comes after the tab has closed. */
+export type Alert = { title: string; body: string; target: PushTarget; path: string }
 
 /** How a device gets its owner's attention: a phone by the server's pushes, and a browser by itself. */
 export type Alerts = {

@@ -22,9 +22,9 @@ function chime(): void {
   }
 }
 
-async function notify({ title, body, target }: Alert): Promise<void> {
+async function notify({ title, body, target, path }: Alert): Promise<void> {
   // Under one tag, several tabs raise one notification.
-  const options = { body, tag: target.id }
+  const options = { body, tag: target.id, data: { target, path } }
   try {
     const shown = new Notification(title, options)
     shown.addEventListener('click', () => {
@@ -33,7 +33,7 @@ async function notify({ title, body, target }: Alert): Promise<void> {
       openTarget?.(target)
     })
   } catch {
-    // Phones' browsers let only a service worker raise one.
+    // Phones' browsers let only a service worker raise one. It hears the tap in notification-click.js.
     await (await navigator.serviceWorker.getRegistration())?.showNotification(title, options)
   }
 }
@@ -50,7 +50,14 @@ export const alerts: Alerts = {
   pushToken: async () => null,
   onOpened(open) {
     openTarget = open
-    return () => (openTarget = undefined)
+    const hear = ({ data }: MessageEvent): unknown =>
+      data?.type === 'notification-click' && open(data.target)
+    const worker = 'serviceWorker' in navigator ? navigator.serviceWorker : undefined
+    worker?.addEventListener('message', hear)
+    return () => {
+      openTarget = undefined
+      worker?.removeEventListener('message', hear)
+    }
   },
   show(alert) {
     chime()

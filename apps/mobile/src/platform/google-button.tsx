@@ -16,7 +16,9 @@ async function askGoogle(google: GoogleButtonProps['google']): Promise<string | 
   try {
     GoogleOneTapSignIn.configure(google)
     await GoogleOneTapSignIn.checkPlayServices()
-    const { data } = await GoogleOneTapSignIn.presentExplicitSignIn()
+    const { type, data } = await GoogleOneTapSignIn.presentExplicitSignIn()
+    // Android answers so when the phone has no Google account, and shows nothing itself.
+    if (type === 'noSavedCredentialFound') throw new Error('Google found no account to offer')
     // Google's library would keep the account on the device, past our own sign-out.
     if (data) await GoogleOneTapSignIn.signOut()
     return data?.idToken

@@ -1,3 +1,3 @@
 // A browser makes room for its own keyboard.
 export { Fragment as KeyboardProvider } from 'react'
-export { KeyboardAvoidingView } from 'react-native'
+export { View as AboveKeyboard } from 'react-native'

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
+import { cacheFile } from './cache-file'
 
 export type PickedFile = { blob: Blob; name: string }
 export type PhotoOptions = {
@@ -14,7 +15,7 @@ const PRINTABLE_PHOTOS = ['image/png', 'image/jpeg']
 
 /** A phone's form sends a file under its name on disk, and the pickers' copies have random ones. */
 async function named(uri: string, name: string): Promise<PickedFile> {
-  const blob = new File(Paths.cache, name.replaceAll('/', ' '))
+  const blob = cacheFile(name)
   await new File(uri).move(blob, { overwrite: true })
   return { blob, name }
 }

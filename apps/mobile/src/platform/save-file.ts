@@ -1,11 +1,12 @@
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { cacheFile } from './cache-file'
 
 export type RemoteFile = { url: string; headers: Record<string, string>; name: string }
 
 /** Fetches a file and opens the share sheet, from which it can be saved, printed or sent on. */
 export async function saveFile({ url, headers, name }: RemoteFile): Promise<void> {
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), {
+  const file = await File.downloadFileAsync(url, cacheFile(name), {
     headers,
     idempotent: true,
   })

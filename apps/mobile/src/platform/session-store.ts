@@ -3,7 +3,8 @@ import * as SecureStore from 'expo-secure-store'
 const KEY = 'session'
 
 export const sessionStore = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
+  /** It throws if the phone has lost the key to it, and signing in again is then the only way on. */
+  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY).catch(() => null),
   /** `perTab` matters only in a browser. */
   write: (session: string, _perTab: boolean): Promise<void> =>
     SecureStore.setItemAsync(KEY, session),

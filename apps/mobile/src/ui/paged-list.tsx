@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { LongList } from '@/platform/long-list'
 import { Button } from './button'
 import { Column } from './layout'
 import { Awaiting, type Loading, Skeleton } from './states'
@@ -38,37 +38,32 @@ export function PagedList<Item extends { id: string }>({
     <Skeleton rows={1} />
   )
   return (
-    <FlashList
-      data={query.data}
-      keyExtractor={(item) => item.id}
-      numColumns={columns}
-      renderItem={({ item }) => (
+    <LongList
+      items={query.data}
+      columns={columns}
+      renderItem={(item) => (
         <View style={[styles.item, columns > 1 && styles.tile]}>{renderItem(item)}</View>
       )}
-      ListHeaderComponent={
+      header={
         header ? (
           <Column gap="lg" style={styles.header}>
             {header}
           </Column>
-        ) : null
+        ) : undefined
       }
-      ListEmptyComponent={
+      empty={
         <View style={columns > 1 && styles.tile}>
           {query.data ? empty : <Awaiting query={query} />}
         </View>
       }
-      ListFooterComponent={query.hasNextPage ? more : null}
+      footer={query.hasNextPage ? more : undefined}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-      onEndReachedThreshold={1}
       refreshing={refreshing}
       onRefresh={() => {
         setRefreshing(true)
         void Promise.resolve(query.refetch()).finally(() => setRefreshing(false))
       }}
-      // New things arrive at the top, and should be seen there.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={columns > 1 ? styles.tiles : styles.content}
+      contentStyle={columns > 1 ? styles.tiles : styles.content}
     />
   )
 }

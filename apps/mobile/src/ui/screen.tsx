@@ -4,7 +4,7 @@ import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { KeyboardAvoidingView } from '@/platform/keyboard'
+import { AboveKeyboard } from '@/platform/keyboard'
 import { goBack } from './go-back'
 import { IconButton } from './icon-button'
 import { Column, Inline } from './layout'
@@ -51,11 +51,7 @@ export function Screen({
   // Under a tab's screen, it is the tab bar that clears the home bar.
   const clearance = { paddingBottom: back ? insets.bottom : 0 }
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
-      style={styles.screen}
-    >
+    <AboveKeyboard style={styles.screen}>
       <Inline gap="xs" style={[column, styles.header, back !== undefined && styles.headerWithBack]}>
         {back && (
           <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={() => goBack(back)} />
@@ -93,7 +89,7 @@ export function Screen({
           </Column>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { KeyboardAvoidingView } from '@/platform/keyboard'
+import { AboveKeyboard } from '@/platform/keyboard'
 import { Button } from './button'
 import { IconButton } from './icon-button'
 import { Column, Inline } from './layout'
@@ -62,7 +62,7 @@ export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props):
       aria-label={title}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
@@ -91,7 +91,7 @@ export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props):
             </Column>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   )
 }

@@ -3,9 +3,10 @@ import ArrowDownIcon from 'lucide-react-native/icons/arrow-down'
 import MessageSquareIcon from 'lucide-react-native/icons/message-square'
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View } from 'react-native'
+import { View } from 'react-native'
 import { useEarlierMessages, useMessages } from '@/data/messages'
 import { useMe } from '@/data/use-me'
+import { MessageLog, type MessageLogHandle } from '@/platform/message-log'
 import { Button } from '@/ui/button'
 import { IconButton } from '@/ui/icon-button'
 import { Awaiting, Empty, Skeleton } from '@/ui/states'
@@ -17,7 +18,6 @@ import { useMarkRead } from './use-mark-read'
 
 /** Nearer the end than this, the list follows new messages. */
 const FOLLOWS_WITHIN = 160
-const keepPlace = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOWS_WITHIN }
 
 type Props = { thread: Thread; onReport?: (messageId: string) => void }
 
@@ -27,7 +27,7 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
   const me = useMe()
   const query = useMessages(thread.id)
   const earlier = useEarlierMessages()
-  const list = useRef<FlatList<Message>>(null)
+  const list = useRef<MessageLogHandle>(null)
   const [lookingBack, setLookingBack] = useState(false)
   const newestFirst = [...(query.data ?? [])].reverse()
   const [newest, oldest] = [newestFirst[0], newestFirst.at(-1)]
@@ -35,7 +35,7 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
 
   const justSent = newest?.senderId === me.id ? newest.id : undefined
   useEffect(() => {
-    if (justSent) list.current?.scrollToOffset({ offset: 0, animated: false })
+    if (justSent) list.current?.showNewest()
   }, [justSent])
 
   if (!oldest)
@@ -87,22 +87,16 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
   )
   return (
     <View style={styles.fill}>
-      <FlatList
+      <MessageLog
         ref={list}
-        inverted
-        role="log"
-        tabIndex={0}
-        aria-label={t('chat.messages.label')}
-        data={newestFirst}
+        label={t('chat.messages.label')}
+        newestFirst={newestFirst}
         renderItem={renderItem}
-        initialNumToRender={15}
-        ListFooterComponent={hasEarlier ? top : undefined}
-        onEndReached={() => hasEarlier && !earlier.isPending && earlier.mutate(oldest)}
-        onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setLookingBack(nativeEvent.contentOffset.y > FOLLOWS_WITHIN)}
-        maintainVisibleContentPosition={keepPlace}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        top={hasEarlier ? top : undefined}
+        onTopReached={() => hasEarlier && (earlier.isIdle || earlier.isSuccess) && earlier.mutate(oldest)}
+        followsWithin={FOLLOWS_WITHIN}
+        onLookingBack={setLookingBack}
+        contentStyle={styles.content}
       />
       {lookingBack && (
         <View style={styles.jump}>
@@ -114,7 +108,7 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
                 : latest
             }
             count={thread.unread}
-            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+            onPress={() => list.current?.showNewest()}
           />
         </View>
       )}

@@ -10,7 +10,7 @@ import { alerts } from '@/platform/alerts'
 import { useChosenSide } from '../navigation/sides'
 import { usePermission } from './use-permission'
 
-function pathTo({ screen, id, as }: PushTarget, onlySells: boolean): string {
+export function pathTo({ screen, id, as }: PushTarget, onlySells = false): string {
   if (screen === 'wallet') return '/wallet'
   if (screen === 'earnings') return '/seller/earnings'
   // Support's replies name the customer's side, which somebody who only sells has never seen.

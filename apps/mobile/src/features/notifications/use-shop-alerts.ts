@@ -8,8 +8,9 @@ import { alerts } from '@/platform/alerts'
 import type { Alert } from '@/platform/alerts.types'
 import { gistOf, titleOf } from '../chat/naming'
 import { useUnread } from '../chat/use-unread'
+import { pathTo } from './use-pushes'
 
-async function alertFor(event: LiveEvent, { shopId }: User): Promise<Alert | null> {
+async function alertFor(event: LiveEvent, { shopId }: User): Promise<Omit<Alert, 'path'> | null> {
   if (event.type === 'order_status' && event.status === 'placed' && event.sellerId === shopId) {
     const order = await api(routes.getOrder, { id: event.orderId })
     return {
@@ -44,7 +45,7 @@ export function useShopAlerts(): void {
     if (!enabled) return
     // If the details cannot be read, the count in the title still rises once they can.
     alertFor(event, me).then(
-      (alert) => alert && alerts.show(alert),
+      (alert) => alert && alerts.show({ ...alert, path: pathTo(alert.target) }),
       () => {},
     )
   })
