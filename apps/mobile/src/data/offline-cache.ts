@@ -8,12 +8,13 @@ import {
 } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
 import { offlineStore } from '@/platform/offline-store'
+import { shapeStamp } from './shape-stamp'
 
 /** The catalogue is cached by place, so offline the app browses from where the device last was. */
 export const DEVICE_KEY = ['device-location']
 
 /** These are stored first, however old, since the app's first screens cannot do without them. */
-const ESSENTIAL: unknown[] = [
+const ESSENTIAL_ROUTES = [
   routes.getProfile,
   routes.getConfig,
   routes.getSubscription,
@@ -22,11 +23,9 @@ const ESSENTIAL: unknown[] = [
   routes.listCategories,
   routes.listProducts,
 ]
-  .map(({ path }): string => path)
-  .concat(DEVICE_KEY)
 
 /** Payments, searches and the support inbox are left out: they mean nothing offline, or are other people's. */
-const KEPT: unknown[] = [
+const OTHER_ROUTES = [
   routes.getProduct,
   routes.listCategoryProducts,
   routes.listSellers,
@@ -47,7 +46,16 @@ const KEPT: unknown[] = [
   routes.getOwnShop,
   routes.listOwnListings,
   routes.getDashboard,
-].map(({ path }) => path)
+]
+
+const ESSENTIAL: unknown[] = [...ESSENTIAL_ROUTES.map(({ path }) => path), ...DEVICE_KEY]
+const KEPT: unknown[] = OTHER_ROUTES.map(({ path }) => path)
+
+/** A cache is dropped by an app that expects answers of another shape, or is another version. */
+const buster = [
+  Constants.expoConfig?.version,
+  shapeStamp([...ESSENTIAL_ROUTES, ...OTHER_ROUTES].map(({ reply }) => reply)),
+].join(' ')
 
 /** Android cannot read back a value over 2 MB, and a character of an Indian script takes three bytes. */
 const BUDGET_CHARACTERS = 650_000
@@ -94,8 +102,7 @@ export async function keepOffline(queryClient: QueryClient, key: string): Promis
   })
   for (const path of [...ESSENTIAL, ...KEPT])
     queryClient.setQueryDefaults([path], { gcTime: Infinity })
-  // Another version of the app may expect answers of another shape.
-  const options = { queryClient, persister, buster: Constants.expoConfig?.version }
+  const options = { queryClient, persister, buster }
   // A damaged cache is thrown away, and the app starts without one.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {})
   const unsubscribe = persistQueryClientSubscribe({

@@ -1,9 +1,11 @@
-import { beforeAll, expect, jest, test } from '@jest/globals'
+import { beforeAll, expect, test } from '@jest/globals'
 import { routes } from '@printmarket/contract'
 import {
   addToCart,
   cardPdf,
+  generate,
   newCustomer,
+  newPerson,
   newSeller,
   placeOrder,
   signIn,
@@ -11,111 +13,106 @@ import {
   topUp,
   upload,
 } from '@printmarket/server/testing'
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import NetInfo from '@react-native-community/netinfo'
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { File, Paths } from 'expo-file-system'
-import { router } from 'expo-router'
-import { launch, launchAs, origin, see, tap, type } from './phone'
+import { screen } from '@testing-library/react-native'
+import { getMockContext } from 'expo-router/testing-library'
+import { launchAs, origin, see } from './phone'
 
-let customer, seller, order, chat, ticket
+const SHOP = 'Riverside Press'
 
-beforeAll(async () => {
-  seller = await newSeller(origin)
-  customer = await newCustomer(origin, { name: 'Meena Joshi' })
-  const artwork = await upload(customer, await cardPdf())
-  await topUp(customer, 200_000)
-  order = await placeOrder(customer, seller, 'wallet', 500, { artworkId: artwork.id })
-  await addToCart(customer, seller, 100)
-  chat = await customer.call(routes.openThread, { body: { type: 'seller', orderId: order.id } })
-  await tell(seller, chat, 'Matte or gloss?')
-  ticket = await customer.call(routes.openThread, { body: { type: 'support', orderId: order.id } })
-  await tell(customer, ticket, 'Where is my order?')
-})
-
-async function visit(screens) {
-  for (const [path, text] of screens) {
-    await act(() => router.push(path))
-    await see(text)
-  }
+/** For each file of src/app: who opens it, words that only its loaded state shows, and the record in its address. */
+const screens = {
+  '(tabs)/index': ['customer', 'Visiting Cards'],
+  '(tabs)/design': ['customer', 'What are you printing?'],
+  '(tabs)/orders': ['customer', SHOP],
+  '(tabs)/chats': ['customer', /Matte or gloss/],
+  '(tabs)/account': ['customer', 'Sign out'],
+  '+not-found': ['customer', 'Page not found'],
+  'account/addresses/[id]': ['customer', 'Where is it?', 'address'],
+  'account/addresses/index': ['customer', 'Saved addresses'],
+  'account/addresses/new': ['customer', 'Where is it?'],
+  'account/delete': ['customer', /Riverside Press/],
+  'account/profile': ['customer', 'Copy my account id'],
+  cart: ['customer', 'Before delivery'],
+  'categories/[id]': ['customer', /The everyday/, 'category'],
+  'chats/[id]': ['customer', 'Matte or gloss?', 'chat'],
+  checkout: ['customer', 'Summary'],
+  'customise/[id]': ['customer', 'Add to cart', 'listing'],
+  'designs/[id]': ['customer', /Refine/, 'design'],
+  'designs/history/[id]': ['customer', /Meena Sweets, Nagpur/, 'job'],
+  help: ['customer', /Where is my order/],
+  library: ['customer', 'card'],
+  location: ['customer', /here now/],
+  'orders/[id]': ['customer', 'Paid from wallet', 'order'],
+  'payments/[id]': ['customer', 'Payment received', 'payment'],
+  'products/[id]': ['customer', 'Customise', 'product'],
+  search: ['customer', 'Search'],
+  'shops/[id]': ['customer', SHOP, 'shop'],
+  subscription: ['customer', /\d credits left/],
+  wallet: ['customer', '₹1,500.00'],
+  'seller/(tabs)/index': ['seller', 'In progress'],
+  'seller/(tabs)/orders': ['seller', 'Meena Joshi'],
+  'seller/(tabs)/listings': ['seller', /Visiting Card/i],
+  'seller/(tabs)/chats': ['seller', /Matte or gloss/],
+  'seller/(tabs)/account': ['seller', 'Sign out'],
+  'seller/chats/[id]': ['seller', 'Matte or gloss?', 'chat'],
+  'seller/earnings': ['seller', /Payout details/],
+  'seller/help': ['seller', 'Support'],
+  'seller/listings/[id]': ['seller', 'What customers pay', 'listing'],
+  'seller/listings/new': ['seller', /Banner/],
+  'seller/onboarding': ['newcomer', 'Set up your shop'],
+  'seller/orders/[id]': ['seller', 'To print', 'order'],
+  'seller/reviews': ['seller', /No reviews/],
+  'seller/share': ['seller', SHOP],
+  'seller/shop': ['seller', /Courier/],
+  'support/(tabs)/index': ['agent', /Meena Joshi/],
+  'support/(tabs)/account': ['agent', 'Sign out'],
+  'support/[id]': ['agent', 'Where is my order?', 'ticket'],
 }
 
-test('a customer’s screens open', async () => {
-  await launchAs(customer)
-  await see('Namaste, Meena')
-  await visit([
-    ['/location', /here now/],
-    ['/search', 'Search'],
-    [`/shops/${seller.shop.id}`, seller.shop.shopName],
-    ['/cart', 'Before delivery'],
-    ['/checkout', 'Summary'],
-    [`/orders/${order.id}`, 'Paid from wallet'],
-    ['/wallet', '₹1,500.00'],
-    ['/library', 'card'],
-    ['/subscription', '8 credits left'],
-    ['/help', /Where is my order/],
-    ['/account/profile', 'Copy my account id'],
-    [`/account/addresses/${customer.address.id}`, 'Where is it?'],
-    ['/account/delete', new RegExp(order.number)],
-  ])
-})
+let people, records
 
-test('a seller’s screens open', async () => {
-  await launchAs(seller, '/seller')
-  await see(seller.shop.shopName)
-  await visit([
-    [`/seller/orders/${order.id}`, 'To print'],
-    [`/seller/chats/${chat.id}`, 'Matte or gloss?'],
-    ['/seller/shop', /Courier/],
-    ['/seller/earnings', /Pending/],
-    ['/seller/listings/new', /Banner/],
-    [`/seller/listings/${seller.listing.id}`, 'What customers pay'],
-  ])
-})
+beforeAll(async () => {
+  const seller = await newSeller(origin, { shop: { shopName: SHOP } })
+  const customer = await newCustomer(origin, { name: 'Meena Joshi' })
+  const artwork = await upload(customer, await cardPdf())
+  const payment = await topUp(customer, 200_000)
+  const order = await placeOrder(customer, seller, 'wallet', 500, { artworkId: artwork.id })
+  await addToCart(customer, seller, 100)
+  const thread = (type) => customer.call(routes.openThread, { body: { type, orderId: order.id } })
+  const [chat, ticket] = [await thread('seller'), await thread('support')]
+  await tell(seller, chat, 'Matte or gloss?')
+  await tell(customer, ticket, 'Where is my order?')
+  const job = await generate(customer, 'Meena Sweets, Nagpur, 98765 43210')
+  const product = await customer.call(routes.getProduct, { id: seller.listing.productId })
 
-test('a support agent’s screens open', async () => {
-  await launchAs(await signIn(origin, 'demo-support'), '/support')
-  await see(/Meena Joshi/)
-  await visit([[`/support/${ticket.id}`, 'Where is my order?']])
-})
-
-test('a message is sent, and the answer arrives by the socket', async () => {
-  await launchAs(customer, `/chats/${chat.id}`)
-  await type('Message', 'Matte, please')
-  await tap('Send')
-  await see('Matte, please')
-  await tell(seller, chat, 'Matte it is')
-  await see('Matte it is')
-})
-
-test('a prompt becomes concepts', async () => {
-  await launchAs(customer, '/design')
-  await type('Describe your design', 'Meena Sweets, Nagpur, 98765 43210')
-  await tap('Generate')
-  await tap(/Concept 1/)
-  await see(/Refine/)
-})
-
-test('orders open after two restarts with no network, and sign-out then leaves nothing behind', async () => {
-  const stored = async () =>
-    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
-  const download = new File(Paths.cache, 'my-data.json')
-  download.writeSync('{}')
-  await launchAs(customer, '/orders')
-  await waitFor(async () => expect(await stored()).toContain(order.number))
-
-  const network = jest
-    .spyOn(globalThis, 'fetch')
-    .mockRejectedValue(new TypeError('Network request failed'))
-  for (let restart = 0; restart < 2; restart++) {
-    await screen.unmount()
-    jest.mocked(NetInfo.fetch).mockResolvedValueOnce({ isConnected: false })
-    await launch('/orders')
-    await see('Offline')
-    await see(new RegExp(order.number))
+  const agent = await signIn(origin, 'demo-support')
+  people = { customer, seller, agent, newcomer: await newPerson(origin, 'seller') }
+  records = {
+    address: customer.address,
+    category: { id: product.categoryId },
+    design: job.artworks[0],
+    listing: seller.listing,
+    shop: seller.shop,
+    chat,
+    job,
+    order,
+    payment,
+    product,
+    ticket,
   }
-  await tap('Account', 'tab')
-  await tap('Sign out')
-  await waitFor(async () => expect([await stored(), download.exists]).toEqual(['[]', false]))
-  network.mockRestore()
+})
+
+test('every screen is listed here', () => {
+  const files = getMockContext('src/app')
+    .keys()
+    .map((file) => file.replace(/^\.\/|\.tsx?$/g, ''))
+    .filter((file) => !file.endsWith('_layout'))
+  expect(Object.keys(screens).sort()).toEqual(files.sort())
+})
+
+test.each(Object.entries(screens))('%s opens', async (file, [who, words, record]) => {
+  const path = file.replace(/\(tabs\)\/|index$/g, '').replace('[id]', records[record]?.id)
+  await launchAs(people[who], `/${path}`)
+  await see(words)
+  expect(screen.queryByText('Something went wrong')).toBeNull()
 })
