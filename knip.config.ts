@@ -23,7 +23,7 @@ export default {
       ignoreDependencies: ['^@expo-google-fonts/', '@types/emscripten'],
     },
     'apps/mobile': {
-      entry: ['jest/*.js'],
+      entry: ['jest/*.js', 'public/*.js'],
       // burnt's web toasts and Expo's React Compiler setting load these.
       ignoreDependencies: ['sonner', 'babel-plugin-react-compiler'],
     },

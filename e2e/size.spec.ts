@@ -11,7 +11,10 @@ test.use({ serviceWorkers: 'block' })
 const firstScreens = {
   'sign-in': [(page) => page.goto('/'), 'Continue with Google'],
   Home: [async (page) => openAs(page, await newCustomer(origin)), 'Visiting Cards'],
-  'the dashboard': [async (page) => openAs(page, await newSeller(origin), '/seller'), 'In progress'],
+  'the dashboard': [
+    async (page) => openAs(page, await newSeller(origin), '/seller'),
+    'In progress',
+  ],
 }
 
 for (const [name, [open, text]] of Object.entries(firstScreens))

@@ -15,6 +15,7 @@ const TRANSFORMED = [
 ]
 
 const phone = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testEnvironment: './jest/environment.js',
   setupFilesAfterEnv: ['./jest/hermes.js', './jest/native-modules.js', './jest/network.js'],

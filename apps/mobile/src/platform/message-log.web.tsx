@@ -44,7 +44,14 @@ export function MessageLog<Item extends { id: string }>({
     <Fragment key={item.id}>{props.renderItem({ item, index })}</Fragment>
   ))
   return (
-    <div ref={log} role="log" tabIndex={0} aria-label={props.label} onScroll={notePlace} style={scroller}>
+    <div
+      ref={log}
+      role="log"
+      tabIndex={0}
+      aria-label={props.label}
+      onScroll={notePlace}
+      style={scroller}
+    >
       <View style={props.contentStyle}>
         {props.top}
         {rows.reverse()}

@@ -1,7 +1,7 @@
-import { Image, type ImageProps } from 'expo-image'
 import type { ReactNode } from 'react'
+import { Picture, type PictureProps } from './picture'
 
-export type PrivateImageProps = Omit<ImageProps, 'source'> & {
+export type PrivateImageProps = Omit<PictureProps, 'uri'> & {
   url: string
   headers: Record<string, string>
   /** Where a browser keeps it. On a phone, expo-image has a disk cache of its own. */
@@ -15,5 +15,5 @@ export function PrivateImage({
   storedAs: _storedAs,
   ...props
 }: PrivateImageProps): ReactNode {
-  return <Image source={{ uri: url, headers }} cachePolicy="memory-disk" {...props} />
+  return <Picture uri={url} headers={headers} {...props} />
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
-import { Image } from 'expo-image'
 import { get, set } from 'idb-keyval'
 import type { ReactNode } from 'react'
+import { Picture } from './picture'
 import type { PrivateImageProps } from './private-image'
 
 type Source = Pick<PrivateImageProps, 'url' | 'headers' | 'storedAs'>
@@ -40,5 +40,5 @@ export function PrivateImage({ url, headers, storedAs, ...props }: PrivateImageP
     staleTime: Infinity,
     networkMode: 'offlineFirst',
   })
-  return <Image source={uri} {...props} />
+  return <Picture uri={uri} {...props} />
 }

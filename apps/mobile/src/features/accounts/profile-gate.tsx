@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useApi } from '@/data/queries'
 import { MeContext } from '@/data/use-me'
 import { Awaiting } from '@/ui/states'
-import { WelcomeScreen } from './welcome-screen'
+import { WelcomeScreen } from '../navigation/entrances'
 
 /** Lets a signed-in person through once they have a profile. */
 export function ProfileGate({ children }: { children: ReactNode }): ReactNode {

@@ -93,7 +93,9 @@ export function MessageList({ thread, onReport }: Props): ReactNode {
         newestFirst={newestFirst}
         renderItem={renderItem}
         top={hasEarlier ? top : undefined}
-        onTopReached={() => hasEarlier && (earlier.isIdle || earlier.isSuccess) && earlier.mutate(oldest)}
+        onTopReached={() =>
+          hasEarlier && (earlier.isIdle || earlier.isSuccess) && earlier.mutate(oldest)
+        }
         followsWithin={FOLLOWS_WITHIN}
         onLookingBack={setLookingBack}
         contentStyle={styles.content}

@@ -1,0 +1,2 @@
+import './src/platform/first-screen'
+import 'expo-router/entry'

@@ -1,0 +1,2 @@
+// A phone's code is all in one file already.
+export {}
