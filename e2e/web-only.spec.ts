@@ -35,7 +35,10 @@ test('a tap on a phone browser’s notification opens its order', async ({ page,
   const data = await (await page.waitForFunction(() => window.raised)).jsonValue()
 
   await context.serviceWorkers()[0].evaluate((carried) => {
-    const tap = { notification: { data: carried, close() {} }, waitUntil: (work) => work.catch(() => {}) }
+    const tap = {
+      notification: { data: carried, close() {} },
+      waitUntil: (work) => work.catch(() => {}),
+    }
     self.dispatchEvent(Object.assign(new Event('notificationclick'), tap))
   }, data)
   await expect(page).toHaveURL(`/seller/orders/${order.id}`)

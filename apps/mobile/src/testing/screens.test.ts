@@ -22,7 +22,7 @@ const SHOP = 'Riverside Press'
 /** For each file of src/app: who opens it, words that only its loaded state shows, and the record in its address. */
 const screens = {
   '(tabs)/index': ['customer', 'Visiting Cards'],
-  '(tabs)/design': ['customer', 'What are you printing?'],
+  '(tabs)/design': ['customer', 'For four concepts'],
   '(tabs)/orders': ['customer', SHOP],
   '(tabs)/chats': ['customer', /Matte or gloss/],
   '(tabs)/account': ['customer', 'Sign out'],
@@ -62,7 +62,7 @@ const screens = {
   'seller/onboarding': ['newcomer', 'Set up your shop'],
   'seller/orders/[id]': ['seller', 'To print', 'order'],
   'seller/reviews': ['seller', /No reviews/],
-  'seller/share': ['seller', SHOP],
+  'seller/share': ['seller', 'Public page'],
   'seller/shop': ['seller', /Courier/],
   'support/(tabs)/index': ['agent', /Meena Joshi/],
   'support/(tabs)/account': ['agent', 'Sign out'],
