@@ -18,7 +18,7 @@ const NOBODY = 65_534
 /** PostgreSQL refuses to run as root. */
 const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   await using probe = createServer().listen(0, '127.0.0.1')
   await once(probe, 'listening')
   const address = probe.address()

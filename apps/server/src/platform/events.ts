@@ -1,9 +1,7 @@
 import { EventEmitter } from 'node:events'
 import type { LiveEvent } from '@printmarket/contract'
-import { sql } from 'kysely'
-import type { Database, Db } from './database/index.ts'
+import { CHANNEL, type Database, type Db, notifyAll } from './database/index.ts'
 
-const CHANNEL = 'events'
 const RETRY_MS = 500
 
 /** User ids, `shop:ID` for whoever owns a shop, and `support` for every agent. */
@@ -25,9 +23,10 @@ export type Notice =
   | { kind: 'catalogue' }
 
 /** Reaches every process when the transaction commits, and none if it rolls back. */
-export async function publish(db: Db, ...notices: Notice[]): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, notice) from unnest(${notices.map((notice) => JSON.stringify(notice))}::text[]) as notice`.execute(
+export function publish(db: Db, ...notices: Notice[]): Promise<void> {
+  return notifyAll(
     db,
+    notices.map((notice) => JSON.stringify(notice)),
   )
 }
 

@@ -8,13 +8,12 @@ import {
   refusal,
 } from '@printmarket/contract'
 import { limits, type Paise } from '@printmarket/domain'
-import type { InsertObject } from 'kysely'
+import { type InsertObject, sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
-import { inTransaction, json, type Tables, type Trx } from '../../platform/database/index.ts'
+import { json, type Tables, type Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
-import { lockAccount } from '../accounts/index.ts'
 import { findQuote } from '../quotes/index.ts'
 import { fittedPiece, type Prepared, prepareLine, type Request } from './prepare-line.ts'
 import { type Line, loadTerms } from './price-line.ts'
@@ -42,19 +41,25 @@ function toRow(
 
 async function addLine(ctx: Context, caller: Caller, request: Request): Promise<Saved> {
   const line = await prepareLine(ctx, caller, request)
-  return inTransaction(ctx.db, async (trx) => {
-    await lockAccount(trx, caller.id)
-    const inCart = await trx
+  const row = toRow(caller.id, line)
+  const added = await ctx.db
+    .insertInto('cartItems')
+    .columns(Object.keys(row) as (keyof typeof row)[])
+    .expression(
+      sql`select ${sql.join(Object.values(row))} where lock_cart(${caller.id}) < ${limits.cartLines}`,
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  // A quote is in the cart once, however often it is added.
+  const { id } =
+    added ??
+    (await ctx.db
       .selectFrom('cartItems')
-      .select(['id', 'quoteId'])
-      .where('userId', '=', caller.id)
-      .execute()
-    const already = inCart.find(({ quoteId }) => quoteId !== null && quoteId === line.quoteId)
-    if (already) return { id: already.id, total: line.total }
-    if (inCart.length >= limits.cartLines) throw refusal('cart_full', { limit: limits.cartLines })
-    await trx.insertInto('cartItems').values(toRow(caller.id, line)).execute()
-    return { id: line.id, total: line.total }
-  })
+      .select('id')
+      .where('quoteId', '=', line.quoteId ?? '')
+      .executeTakeFirstOrThrow(() => refusal('cart_full', { limit: limits.cartLines })))
+  return { id, total: line.total }
 }
 
 export function addCartItem(ctx: Context, caller: Caller, input: CartItemInput): Promise<Saved> {

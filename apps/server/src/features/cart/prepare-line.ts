@@ -61,15 +61,10 @@ export async function prepareLine(
   const terms = (await loadTerms(ctx.db, [request]))(request)
   const { shopId } = terms
   if (shopId === caller.shopId) throw refusal('own_shop')
-  const shop = await ctx.db
-    .selectFrom('shops')
-    .select('paused')
-    .where('id', '=', shopId)
-    .executeTakeFirstOrThrow()
 
   const productId = request.productId ?? ('productId' in terms ? terms.productId : null)
   const bare = { productId, options, qty, size, firstSerial, notes, ...NO_FILES }
-  const { item, problem } = priceLine(ctx, { id, listingId, quoteId, job: bare }, terms, shop)
+  const { item, problem } = priceLine(ctx, { id, listingId, quoteId, job: bare }, terms)
   if (problem) throw problem
 
   const job: Job = {

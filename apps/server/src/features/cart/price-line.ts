@@ -27,7 +27,7 @@ export type Line = Pick<Row<'cartItems'>, 'id' | 'listingId' | 'quoteId' | 'job'
 type Source = Pick<Line, 'listingId' | 'quoteId'>
 
 /** What a line is priced by. */
-export type Terms = Row<'listings'> | QuoteRow
+export type Terms = (Row<'listings'> & { shopPaused: boolean }) | QuoteRow
 
 export type PricedLine = {
   item: OrderItem
@@ -38,10 +38,14 @@ export type PricedLine = {
 /** Loads what these lines are priced by, and gives the function that finds each one's. */
 export async function loadTerms(db: Db, lines: Source[]): Promise<(line: Source) => Terms> {
   const listingIds = lines.flatMap((line) => line.listingId ?? [])
+  const listings = db
+    .selectFrom('listings')
+    .innerJoin('shops', 'shops.id', 'shopId')
+    .selectAll('listings')
+    .select('paused as shopPaused')
+    .where('listings.id', '=', anyOf(listingIds))
   const all = [
-    ...(listingIds.length > 0
-      ? await db.selectFrom('listings').selectAll().where('id', '=', anyOf(listingIds)).execute()
-      : []),
+    ...(listingIds.length > 0 ? await listings.execute() : []),
     ...(await readQuotes(
       db,
       lines.flatMap((line) => line.quoteId ?? []),
@@ -113,12 +117,11 @@ export function priceLine(
   ctx: Context,
   { id, listingId, quoteId, job }: Line,
   terms: Terms,
-  shop: { paused: boolean },
 ): PricedLine {
   const { firstSerial: _first, fittedTo: _piece, ...chosen } = job
   const { problem: found, ...priced } =
     'productId' in terms ? byListing(ctx, job, terms) : byQuote(ctx, terms)
-  const problem = shop.paused ? refusal('unavailable') : found
+  const problem = terms.shopPaused ? refusal('unavailable') : found
   return {
     item: { id, listingId, quoteId, ...chosen, ...priced, total: problem ? 0 : priced.total },
     problem,

@@ -23,7 +23,6 @@ const shopColumns = [
   'radiusKm',
   'acceptsOffline',
   'deliveryMethods',
-  'paused',
 ] as const
 const columns = ['cartItems.id', 'shopId', 'listingId', 'quoteId', 'job', ...shopColumns] as const
 
@@ -40,7 +39,7 @@ function groupByShop(
     ({ shopId, shopName, lat, lng, radiusKm, acceptsOffline, deliveryMethods }) => {
       const lines = rows
         .filter((row) => row.shopId === shopId)
-        .map((line) => ({ line, ...priceLine(ctx, line, termsOf(line), line) }))
+        .map((line) => ({ line, ...priceLine(ctx, line, termsOf(line)) }))
       const items = lines.filter((line) => !line.problem).map((line) => line.item)
       // Nothing says what a quoted item weighs.
       const grams = weightG(items.flatMap(({ piece, qty }) => (piece ? { piece, qty } : [])))

@@ -49,11 +49,6 @@ export async function recordCheckout(
     paymentId,
     expiresAt: later(now, PAY_WITHIN_MS),
   }
-  await trx
-    .insertInto('checkouts')
-    .values({ ...checkout, status: open ? 'open' : 'completed' })
-    .execute()
-
   const shared = {
     checkoutId: checkout.id,
     customerId: customer.id,
@@ -66,19 +61,13 @@ export async function recordCheckout(
     expiresAt: open ? checkout.expiresAt : answerBy(ctx),
     createdAt: now,
   } as const
-  const orders = await trx
-    .insertInto('orders')
-    .values(
-      drafts.map((draft) => ({
-        id: newId(),
-        ...shared,
-        ...draft,
-        items: json(draft.items),
-        dueAt: endOfDayAfter(now, Math.max(...draft.items.map((item) => item.turnaroundDays))),
-      })),
-    )
-    .returningAll()
-    .execute()
+  const rows = drafts.map((draft) => ({
+    id: newId(),
+    ...shared,
+    ...draft,
+    items: json(draft.items),
+    dueAt: endOfDayAfter(now, Math.max(...draft.items.map((item) => item.turnaroundDays))),
+  }))
   const placed = {
     status: 'placed',
     actor: 'customer',
@@ -86,9 +75,16 @@ export async function recordCheckout(
     note: '',
     at: now,
   } as const
-  await trx
-    .insertInto('orderEvents')
-    .values(orders.map(({ id }) => ({ orderId: id, ...placed })))
+  const orders = await trx
+    .with('checkout', (db) =>
+      db.insertInto('checkouts').values({ ...checkout, status: open ? 'open' : 'completed' }),
+    )
+    .with('events', (db) =>
+      db.insertInto('orderEvents').values(rows.map(({ id }) => ({ orderId: id, ...placed }))),
+    )
+    .insertInto('orders')
+    .values(rows)
+    .returningAll()
     .execute()
   await linkFiles(
     trx,

@@ -1,6 +1,6 @@
 import { type QuoteInput, refusal, type ShopQuote } from '@printmarket/contract'
 import { endOfDayAfter } from '@printmarket/domain'
-import type { SelectQueryBuilder } from 'kysely'
+import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import {
@@ -15,7 +15,7 @@ import { publish } from '../../platform/events.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
 
-export type QuoteRow = Row<'quotes'>
+export type QuoteRow = Row<'quotes'> & { shopPaused: boolean }
 
 export function statusOf(
   { orderId, withdrawn, expiresAt }: QuoteRow,
@@ -49,6 +49,7 @@ function selectQuotes(db: Db): SelectQueryBuilder<Tables, 'quotes', QuoteRow> {
         .where((eb) => eb.or({ shopSees: true, status: 'placed' }))
         .as('orderId'),
     )
+    .select(sql<boolean>`(select paused from shops where id = shop_id)`.as('shopPaused'))
 }
 
 export async function readQuotes(db: Db, ids: string[]): Promise<QuoteRow[]> {

@@ -1,13 +1,8 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPool,
-  type PostgresPoolClient,
-} from 'kysely'
+import { Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely'
 import pg from 'pg'
 import type { Job } from '../jobs.ts'
 import { Outage } from '../outage.ts'
+import { dialectOn } from './dialect.ts'
 import type { Db } from './sql.ts'
 
 export type Database = AsyncDisposable & {
@@ -91,10 +86,7 @@ export function connect(
   // A dropped connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
-  const db: Db = new Kysely({
-    dialect: new PostgresDialect({ pool: preparing(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  })
+  const db: Db = new Kysely(dialectOn(preparing(pool)))
   return { db, pool, engine, upkeep: [], listen, [Symbol.asyncDispose]: () => pool.end() }
 }
 

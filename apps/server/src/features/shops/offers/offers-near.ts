@@ -1,7 +1,7 @@
 import type { Near } from '@printmarket/contract'
 import { EARTH_RADIUS_M, limits } from '@printmarket/domain'
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely'
-import type { Row } from '../../../platform/database/index.ts'
+import { anyOf, type Row } from '../../../platform/database/index.ts'
 import { arc, cellsAround, minCos, reaches, unitVector, type Vector } from './geometry.ts'
 import type { Scope } from './scope.ts'
 
@@ -105,7 +105,7 @@ export function offersOf(shopIds: string[], scope: Scope, near: Near): RawBuilde
   return sql`(
     select ${columns}, ${place ? distanceM : sql`null::int`} as distance_m from (
       select *, ${place ? cosTo(place) : sql`1`} as cos from offers
-      where shop_id = any(${shopIds}) and scope = ${scope}
+      where shop_id = ${anyOf(shopIds)} and scope = ${scope}
     ) as offer
     where cos >= greatest(min_cos, ${minCos(near.withinKm ?? limits.radiusKm)})
   )`
@@ -122,7 +122,7 @@ export function cheapestNear(
   if (!place) return cheapest(sql`true`)
   const { withinKm = limits.radiusKm } = near
   return sql`(
-    select offer.* from unnest(${cellsAround(place, withinKm)}::int[]) as probed,
+    select offer.* from unnest((select ${cellsAround(place, withinKm)}::int[])) as probed,
     lateral ${cheapest(sql`cell = probed and ${cosTo(place)} >= greatest(min_cos, ${minCos(withinKm)})`)} as offer
     order by from_price limit 1
   )`

@@ -1,7 +1,7 @@
 import type { Near, ProductOffer } from '@printmarket/contract'
 import type { Product } from '@printmarket/domain'
 import { sql } from 'kysely'
-import type { Db } from '../../../platform/database/index.ts'
+import { type Db, texts } from '../../../platform/database/index.ts'
 import { productCard } from '../../catalogue/index.ts'
 import { cheapestNear, offersNear } from './offers-near.ts'
 
@@ -14,7 +14,7 @@ export async function withOffers(db: Db, products: Product[], near: Near): Promi
   const scope = sql<string>`'product:' || product_id`
   const { rows } = await sql<Found>`
     select product_id, cheapest.*, distance_m, id, shop_name, lat, lng, rating
-    from unnest(${products.map((product) => product.id)}::text[]) as product_id,
+    from unnest(${texts(products.map((product) => product.id))}) as product_id,
     lateral ${cheapestNear(scope, near)} as cheapest,
     lateral ${offersNear(scope, near, { limit: 1 })} as nearest
     join shops on shops.id = nearest.shop_id

@@ -124,3 +124,10 @@ create index on cart_items (user_id);
 create unique index on cart_items (quote_id) where quote_id is not null;
 create index on cart_items (artwork_id) where artwork_id is not null;
 create index on cart_items (back_artwork_id) where back_artwork_id is not null;
+
+-- Counts after taking the cart's lock, which a plain statement cannot, so that a limit on the count holds.
+create function lock_cart(owner text) returns int8 language plpgsql as $$
+begin
+  perform pg_advisory_xact_lock(hashtext('cart'), hashtext(owner));
+  return (select count(*) from cart_items where user_id = owner collate "C");
+end $$;
