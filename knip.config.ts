@@ -6,7 +6,10 @@ export default {
   ignoreBinaries: ['pdftoppm', 'zbarimg'],
   workspaces: {
     '.': {
-      entry: ['scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts'],
+      entry: [
+        'scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts',
+        'bench/{main,file-check,web}.ts',
+      ],
       vitest: { config: ['vitest.config.ts', 'scripts/vitest.config.ts'] },
       playwright: { config: ['e2e/playwright.config.ts'] },
       // The scripts start oxfmt by name. The rest are the server's, listed again for the installed package.
