@@ -63,6 +63,11 @@ export async function eraseKeys(trx: Trx, { id, shopId }: Subject): Promise<void
   if (shopId)
     await trx
       .deleteFrom('idempotencyKeys')
+      .where(
+        'userId',
+        'in',
+        trx.selectFrom('orders').select('customerId').where('shopId', '=', shopId),
+      )
       .where(sql`result::text`, 'like', containing(shopId))
       .execute()
 }

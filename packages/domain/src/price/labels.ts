@@ -3,13 +3,25 @@ import { priceLimits } from './list.ts'
 import type { ChoiceFacts } from './piece.ts'
 import { type LengthUnit, sizeInMm } from './size.ts'
 
+const MOST_REMEMBERED = 5000
+
+/** Shops use the same few labels, and a comparison reads each many times over. */
+function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
+  const known = new Map<string, Result>()
+  return (text) => {
+    if (known.size > MOST_REMEMBERED) known.clear()
+    if (!known.has(text)) known.set(text, read(text))
+    return known.get(text) as Result
+  }
+}
+
 /** A name as it is compared: "6 × 3 FT" and "6x3 ft" are one, and so are "Star-flex" and "star flex". */
-export function plainName(name: string): string {
-  return plainDigits(name)
+export const plainName: (name: string) => string = remembering((name) =>
+  plainDigits(name)
     .toLowerCase()
     .replace(/[×*]/g, 'x')
-    .replace(/[\s,:()_-]|\.(?!\d)/g, '')
-}
+    .replace(/[\s,:()_-]|\.(?!\d)/g, ''),
+)
 
 const A_SERIES_MM = [1189, 841, 594, 420, 297, 210, 148, 105, 74]
 const A_SIZE = /\ba([0-7])\b/
@@ -54,30 +66,38 @@ function readBook(label: string): ChoiceFacts {
 const topics = {
   size: {
     names: /^(?:(?!envelope|logo|box)\w+ )?(?:sizes?|dimensions?|format)\b/i,
-    read: readSize,
+    read: labelReader(readSize),
   },
   sides: {
     names: /^(?:print(?:ing|ed)?|(?:print(?:ing|ed)? )?sides?)$/i,
-    read: (label: string): ChoiceFacts => ({
+    read: labelReader((label) => ({
       sides: TWO_SIDES.test(label) ? 2 : ONE_SIDE.test(label) ? 1 : undefined,
-    }),
+    })),
   },
   paper: {
     names: /^(?:paper|material|media|card|stock|gsm|thickness|weight)\b/i,
-    read: (label: string): ChoiceFacts => ({ gsm: Number(GSM.exec(label)?.[1]) || undefined }),
+    read: labelReader((label) => ({ gsm: Number(GSM.exec(label)?.[1]) || undefined })),
   },
 }
 type Topic = keyof typeof topics
 
-export function topicOf(groupName: string): Topic | undefined {
-  return (['size', 'sides', 'paper'] as const).find((topic) => topics[topic].names.test(groupName))
+export const topicOf: (groupName: string) => Topic | undefined = remembering((groupName) =>
+  (['size', 'sides', 'paper'] as const).find((topic) => topics[topic].names.test(groupName)),
+)
+
+function labelReader(read?: (label: string) => ChoiceFacts): (label: string) => ChoiceFacts {
+  return remembering((typed) => {
+    const label = plainDigits(typed).toLowerCase()
+    return { ...readBook(label), ...read?.(label) }
+  })
 }
+
+const readAny = labelReader()
 
 /** The facts that the seller set on a choice, and where they set none, those that its label states. */
 export function factsOf(groupName: string, choice: ChoiceFacts & { label: string }): ChoiceFacts {
-  const label = plainDigits(choice.label).toLowerCase()
   const topic = topicOf(groupName)
-  const read = { ...readBook(label), ...(topic && topics[topic].read(label)) }
+  const read = (topic ? topics[topic].read : readAny)(choice.label)
   const { size = read.size, gsm = read.gsm, sides = read.sides, sheets } = choice
   const { sets = read.sets, copies = read.copies } = choice
   return { size, gsm, sides, sheets, sets, copies }
@@ -87,8 +107,8 @@ const FILLER =
   /\b(?:art|paper|card|size|round|standard|regular|normal|thick|thin|small|medium|large|pages|sheets|[cm]m|\d+)\b/g
 
 /** What a label says beyond its facts: "kraft" in "Kraft card, 300 gsm". */
-export function qualityIn(label: string): string {
+export const qualityIn: (label: string) => string = remembering((label) => {
   const stated = [A_SIZE, MEASURED, GSM, SETS, COPIES, TWO_SIDES, ONE_SIDE, FILLER]
   const text = plainDigits(label).toLowerCase()
   return plainName(stated.reduce((rest, pattern) => rest.replace(pattern, ''), text))
-}
+})

@@ -1,14 +1,24 @@
-import type { PersonalData } from '../../platform/personal-data.ts'
+import { anyOf } from '../../platform/database/index.ts'
+import { inBatches, type PersonalData } from '../../platform/personal-data.ts'
 
 /** The other side of a shop's chat keeps their own words. A support thread is about its opener, and goes whole. */
 export const chatData: PersonalData = {
   export: async (db, { id }) => ({
-    messages: await db
-      .selectFrom('messages')
-      .select(['id', 'threadId', 'text', 'imageId', 'at'])
-      .where('senderId', '=', id)
-      .orderBy('id')
-      .execute(),
+    messages: inBatches(
+      await db
+        .selectFrom('messages')
+        .select('id')
+        .where('senderId', '=', id)
+        .orderBy('id')
+        .execute(),
+      (ids) =>
+        db
+          .selectFrom('messages')
+          .select(['id', 'threadId', 'text', 'imageId', 'at'])
+          .where('id', '=', anyOf(ids))
+          .orderBy('id')
+          .execute(),
+    ),
   }),
   async erase(trx, { id }) {
     const cases = trx

@@ -33,6 +33,8 @@ function listed(from: Orders, caller: Caller, { as, stage, sort, cursor }: Order
   let orders =
     as === 'seller' ? from.where(ofShop(caller.shopId)) : from.where('customerId', '=', caller.id)
   if (stage) orders = orders.where('status', '=', anyOf(orderStages[stage]))
+  // Said twice, so that the planner sees that an index of unfinished orders will do.
+  if (stage && stage !== 'past') orders = orders.where(isUnfinished)
   if (sort === 'newest')
     return orders.where('serial', '<', serialBefore(cursor)).orderBy('serial', 'desc')
   const after = readMoment(cursor)

@@ -1,10 +1,10 @@
 import type { OrderItem } from '@printmarket/contract'
-import { activeStatuses, type Paise, sum } from '@printmarket/domain'
+import { type Paise, sum } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Expression, ExpressionBuilder, RawBuilder, SqlBool } from 'kysely'
 import { anyOf, type Db, json, type Tables } from '../../platform/database/index.ts'
-import type { PersonalData, Subject } from '../../platform/personal-data.ts'
-import { ofShop, refundDueFromShop } from './access.ts'
+import { inBatches, type PersonalData, type Subject } from '../../platform/personal-data.ts'
+import { isUnfinished, ofShop, refundDueFromShop } from './access.ts'
 
 const NO_ADDRESS = { label: '', line: '', city: '', postcode: '', lat: 0, lng: 0 }
 
@@ -30,10 +30,10 @@ export async function activeOrderNumbers(db: Db, person: Subject): Promise<strin
   const orders = await db
     .selectFrom('orders')
     .select('number')
-    .where(ofEitherSide(person))
     .where((eb) =>
       eb.or([
-        eb('status', '=', anyOf(activeStatuses)),
+        eb.and([eb('customerId', '=', person.id), isUnfinished]),
+        eb.and([ofShop(person.shopId)(eb), isUnfinished]),
         eb.and([ofShop(person.shopId)(eb), refundDueFromShop]),
       ]),
     )
@@ -56,12 +56,21 @@ export async function dueFromShops(db: Db, customerId: string): Promise<Paise> {
 /** Orders stay, for the other side's accounts, with their products and amounts and nothing of the person. */
 export const orderData: PersonalData = {
   export: async (db, person) => ({
-    orders: await db
-      .selectFrom('orders')
-      .selectAll()
-      .where(ofEitherSide(person))
-      .orderBy('serial')
-      .execute(),
+    orders: inBatches(
+      await db
+        .selectFrom('orders')
+        .select('id')
+        .where(ofEitherSide(person))
+        .orderBy('serial')
+        .execute(),
+      (ids) =>
+        db
+          .selectFrom('orders')
+          .selectAll()
+          .where('id', '=', anyOf(ids))
+          .orderBy('serial')
+          .execute(),
+    ),
   }),
   async erase(trx, { id, shopId }) {
     const placed = trx.selectFrom('orders').select('id').where('customerId', '=', id)

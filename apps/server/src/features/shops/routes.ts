@@ -36,8 +36,11 @@ export const shopEndpoints = [
     if (products.length === 0) throw notFound()
     return onePage(await withOffers(db, products, query))
   }),
-  endpoint(routes.search, async ({ db, catalogue }, { query }) => ({
-    products: await withOffers(db, catalogue.search(query.q), query),
-    shops: await searchSellers(db, query.q, query),
-  })),
+  endpoint(routes.search, async ({ db, catalogue }, { query }) => {
+    const products = catalogue.search(query.q)
+    return {
+      products: await withOffers(db, products, query),
+      shops: await searchSellers(db, query.q, query, { forgiving: products.length === 0 }),
+    }
+  }),
 ]

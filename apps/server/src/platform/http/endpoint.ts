@@ -12,7 +12,8 @@ type RawRequest = { body: Buffer; headers: IncomingHttpHeaders }
 
 export type FileReply = {
   mediaType: string
-  bytes: number
+  /** Left out for content that is made as it is sent. */
+  bytes?: number
   content: Readable | Uint8Array
   /** Given, the file is saved under this name instead of shown. */
   downloadAs?: string

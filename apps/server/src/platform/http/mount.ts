@@ -23,7 +23,8 @@ function sendFile(reply: FastifyReply, route: Route, file: FileReply): FastifyRe
   if (file.downloadAs) void reply.header('content-disposition', contentDisposition(file.downloadAs))
   // A browser's own cache would outlive sign-out, so it may keep only what is public.
   if (route.access === 'public') void reply.header('cache-control', 'public, max-age=86400')
-  return reply.type(file.mediaType).header('content-length', file.bytes).send(file.content)
+  if (file.bytes !== undefined) void reply.header('content-length', file.bytes)
+  return reply.type(file.mediaType).send(file.content)
 }
 
 function makeRoomForBody(

@@ -39,10 +39,14 @@ create table orders (
 create index on orders (checkout_id);
 create index on orders (customer_id, serial);
 create index on orders (shop_id, serial);
-create index on orders (shop_id, status, serial) where shop_sees;
+create index on orders (customer_id, serial) where status not in ('delivered', 'rejected', 'cancelled');
+create index on orders (shop_id, serial)
+  where shop_sees and status not in ('delivered', 'rejected', 'cancelled');
 create index on orders (shop_id, due_at, serial)
   where shop_sees and status not in ('delivered', 'rejected', 'cancelled');
 create index on orders (shop_id, serial)
+  where status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid';
+create index on orders (customer_id)
   where status in ('cancelled', 'rejected') and payment_method = 'offline' and payment_status = 'paid';
 create index on orders (expires_at) where expires_at is not null;
 

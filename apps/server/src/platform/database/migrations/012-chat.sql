@@ -16,6 +16,7 @@ create table threads (
 );
 create index on threads (opener_id, last_message_at, id);
 create index on threads (shop_id, last_message_at, id);
+create index on threads (opener_id) where opener_read_seq < last_seq;
 create index on threads (shop_id) where responder_read_seq < last_seq;
 create index on threads (order_id);
 create index on threads (opened_at, id) where type = 'support' and status = 'open' and last_seq > 0;
