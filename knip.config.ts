@@ -8,7 +8,7 @@ export default {
     '.': {
       entry: [
         'scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts',
-        'bench/{main,file-check,web}.ts',
+        'bench/{main,file-check,press,web}.ts',
       ],
       vitest: { config: ['vitest.config.ts', 'scripts/vitest.config.ts'] },
       playwright: { config: ['e2e/playwright.config.ts'] },
