@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
 
+export { toast as showToast } from 'burnt'
+
 /** Phones draw their own toasts. */
 export function Toaster(): ReactNode {
   return null

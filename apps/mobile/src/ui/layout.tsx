@@ -1,16 +1,17 @@
 import { Children, type ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
+import { styleEach } from './theme'
 import { space } from './tokens'
 
 type Props = ViewProps & {
   gap?: keyof typeof space
-  align?: 'flex-start' | 'center' | 'flex-end' | 'stretch' | 'baseline'
+  align?: keyof typeof aligned
   grow?: boolean
 }
 
 export function Column({ gap = 'md', align, grow, style, ...props }: Props): ReactNode {
   return (
-    <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...props} />
+    <View style={[gaps[gap], align && aligned[align], grow && styles.grow, style]} {...props} />
   )
 }
 
@@ -27,7 +28,8 @@ export function Inline({
     <View
       style={[
         styles.inline,
-        { gap: space[gap], alignItems: align },
+        gaps[gap],
+        align && aligned[align],
         grow && styles.grow,
         wrap && styles.wrap,
         between && styles.between,
@@ -50,6 +52,15 @@ export function Grid({ columns, children }: { columns: number; children: ReactNo
     </View>
   )
 }
+
+const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })))
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+})
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native'
-import { useColors } from './theme'
+import { makeStyles, styleEach } from './theme'
 import { type Colors, textSizes } from './tokens'
 
 type Props = TextProps & {
@@ -23,14 +23,14 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors()
+  const inks = useInks()
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles.base,
-        textSizes[size],
-        { color: colors[color] },
+        sizes[size],
+        inks[color],
         strong && styles.strong,
         center && styles.center,
         grow && styles.grow,
@@ -40,6 +40,9 @@ export function Text({
     />
   )
 }
+
+const sizes = StyleSheet.create(textSizes)
+const useInks = makeStyles((colors) => styleEach(colors, (color) => ({ color })))
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },

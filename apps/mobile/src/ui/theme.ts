@@ -19,6 +19,15 @@ export function useIsDark(): boolean {
   return useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark')
 }
 
+/** For a style sheet, which the web turns into classes once. It converts an inline style at every render. */
+export function styleEach<Name extends string, Value, Style extends ViewStyle | TextStyle>(
+  tokens: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+): Record<string, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, styleOf(value)])
+  return Object.fromEntries(entries)
+}
+
 export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors
 }

@@ -1,0 +1,11 @@
+import { toast } from 'burnt'
+import { Toaster } from 'burnt/web'
+import { type ReactNode, useEffect } from 'react'
+
+/** Above a screen's bottom bar and the tabs under it. */
+const clear = { bottom: 144 }
+
+export function WebToasts({ onReady }: { onReady: (show: typeof toast) => void }): ReactNode {
+  useEffect(() => onReady(toast), [onReady])
+  return <Toaster position="bottom-center" theme="system" offset={clear} mobileOffset={clear} />
+}
