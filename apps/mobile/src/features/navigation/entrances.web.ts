@@ -1,9 +1,6 @@
 // These are not routes, so nothing else keeps them, and the form library, out of every visit's first file.
 import { lazy } from 'react'
 
-export const SignInScreen = lazy(async () => ({
-  default: (await import('../accounts/sign-in-screen')).SignInScreen,
-}))
 export const WelcomeScreen = lazy(async () => ({
   default: (await import('../accounts/welcome-screen')).WelcomeScreen,
 }))
