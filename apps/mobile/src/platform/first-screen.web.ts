@@ -1,7 +1,10 @@
-// Every visit needs these. Left to load as routes, they would come as seventy files in three rounds.
+// A visit starts at one of these. Left to load as routes, they would come as seventy files in three rounds.
 import '@/app/_layout'
 import '@/app/(tabs)/_layout'
 import '@/app/(tabs)/index'
+import '@/app/seller/_layout'
+import '@/app/seller/(tabs)/_layout'
+import '@/app/seller/(tabs)/index'
 
 const AFTER_MS = 1500
 
