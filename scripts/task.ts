@@ -6,6 +6,7 @@ import { countTests } from './tasks/count-tests.ts'
 import { dev } from './tasks/dev.ts'
 import { exportNative } from './tasks/export-native.ts'
 import { format } from './tasks/format.ts'
+import { screenshots } from './tasks/screenshots.ts'
 import { start } from './tasks/start.ts'
 import { testSystem } from './tasks/test-system.ts'
 import { test } from './tasks/test.ts'
@@ -17,6 +18,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   format,
   build,
   bench,
+  screenshots,
   test,
   'test:system': testSystem,
   'export:native': exportNative,
