@@ -102,6 +102,12 @@ export const attachment = artworkCard.extend({
 })
 export type Attachment = z.infer<typeof attachment>
 
+/** As much of an attachment as its picture needs. */
+export const pictured = attachment.pick({ id: true, aspect: true }).extend({
+  check: fileCheck.pick({ id: true, size: true, round: true, previewBleedMm: true }).nullable(),
+})
+export type Pictured = z.infer<typeof pictured>
+
 /** The artwork whose file goes to the press. A sample has none. */
 export function printIdOf(file: Attachment): string | null {
   return file.sample ? null : (file.check?.id ?? file.id)

@@ -2,7 +2,7 @@ import { limits } from '@printmarket/domain'
 import { z } from 'zod'
 import { distinctBy, id, paise } from '../fields.ts'
 import type { Route } from '../route.ts'
-import { orderSummary, paymentMethod } from './orders.ts'
+import { paymentMethod, placedOrder } from './orders.ts'
 import { deliveryMethod } from './shops.ts'
 
 export const checkoutInput = z.object({
@@ -28,6 +28,6 @@ export const checkoutRoutes = {
     access: 'account',
     idempotent: true,
     body: checkoutInput,
-    reply: z.object({ orders: z.array(orderSummary), payment: z.object({ id }).nullable() }),
+    reply: z.object({ orders: z.array(placedOrder), payment: z.object({ id }).nullable() }),
   },
 } as const satisfies Record<string, Route>

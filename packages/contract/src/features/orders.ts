@@ -4,7 +4,7 @@ import { freeText, id, instant, paise } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
 import { address } from './accounts.ts'
-import type { Attachment } from './artworks.ts'
+import { type Attachment, pictured } from './artworks.ts'
 import { line } from './cart.ts'
 import { proof } from './proofs.ts'
 import { deliveryMethod, ownShop } from './shops.ts'
@@ -21,6 +21,13 @@ export function printFilesOf(item: OrderItem): Attachment[] {
   return item.artwork && !sent.some((file) => file.sample) ? sent : []
 }
 
+/** As much of an item as a list shows. */
+const itemOutline = line.pick({ id: true, productId: true, productName: true, qty: true }).extend({
+  artwork: pictured.nullable(),
+  proof: z.object({ id, file: pictured }).nullable(),
+})
+export type ItemOutline = z.infer<typeof itemOutline>
+
 export const orderSummary = z.object({
   id,
   number: z.string(),
@@ -32,7 +39,7 @@ export const orderSummary = z.object({
   paymentMethod,
   paymentStatus: z.enum(paymentStatuses),
   deliveryMethod,
-  items: z.array(line),
+  items: z.array(itemOutline),
   subtotal: paise,
   deliveryFee: paise,
   total: paise,
@@ -53,7 +60,9 @@ const orderEvent = z.object({
   at: instant,
 })
 
-export const order = orderSummary.extend({
+export const placedOrder = orderSummary.extend({ items: z.array(line) })
+
+export const order = placedOrder.extend({
   /** What the caller is to this order. */
   viewer: z.enum(['customer', 'seller', 'support']),
   /** The shop's number, once it has the order. */

@@ -1,4 +1,4 @@
-import { type ArtworkCard, type FileCheck, routes } from '@printmarket/contract'
+import { type ArtworkCard, type FileCheck, type Pictured, routes } from '@printmarket/contract'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { ApiImage } from '@/data/api-image'
@@ -16,7 +16,7 @@ type Printed = { check?: FileCheck | null; proofId?: string }
 export type ShownArtwork = ArtworkCard & Printed
 
 type Props = {
-  artwork: Pick<ArtworkCard, 'id' | 'aspect'> & Printed
+  artwork: Pick<Pictured, 'id' | 'aspect'> & Partial<Pictured> & Pick<Printed, 'proofId'>
   side?: Side
   /** Empty where the words beside it say what it is. */
   label?: string

@@ -8,7 +8,7 @@ import { Column } from '@/ui/layout'
 import { Text } from '@/ui/text'
 import { MIN_TARGET, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
-import { ItemPicture } from '../orders/item-picture'
+import { ItemCover } from '../orders/item-picture'
 import { ordersPaths } from '../orders/standing'
 import { StatusBadge } from '../orders/status-badge'
 import type { ChatSide } from './use-open-thread'
@@ -21,14 +21,14 @@ export function OrderLink({ order, side }: Props): ReactNode {
   const [first] = items
   return (
     <Card style={styles.card}>
-      {first && (
-        <ItemPicture item={items.find((item) => item.artwork) ?? first} size={MIN_TARGET} />
-      )}
       <Touch
         role="link"
         style={styles.link}
         onPress={() => router.push(`${ordersPaths[side]}/${id}`)}
       >
+        {first && (
+          <ItemCover item={items.find((item) => item.artwork) ?? first} size={MIN_TARGET} />
+        )}
         <Column gap="none" grow>
           <Text size="label" strong numberOfLines={1}>
             {t('chat.order', { number })}

@@ -1,4 +1,4 @@
-import type { ArtworkCard, OrderItem } from '@printmarket/contract'
+import type { ItemOutline, OrderItem } from '@printmarket/contract'
 import FileTextIcon from 'lucide-react-native/icons/file-text'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -10,17 +10,20 @@ import { ArtworkThumb } from '../artworks/artwork-thumb'
 import { ProductPicture } from '../catalogue/product-picture'
 import { watermarked } from '../proofs/watermarked'
 
-type Props = {
-  item: OrderItem
-  size: number
-  /** Inside something else that is pressed. */ inert?: boolean
+/** What will be printed, which opens when pressed, or else the product. */
+export function ItemPicture({ item, size }: { item: OrderItem; size: number }): ReactNode {
+  const artwork = item.proof ? watermarked(item.proof) : item.artwork
+  return artwork ? (
+    <ArtworkThumb artwork={artwork} size={size} />
+  ) : (
+    <ItemCover item={item} size={size} />
+  )
 }
 
-/** What will be printed, or else the product. */
-export function ItemPicture({ item, size, inert }: Props): ReactNode {
+/** The same picture, inside something else that is pressed. */
+export function ItemCover({ item, size }: { item: ItemOutline; size: number }): ReactNode {
   const styles = useStyles()
-  const artwork: ArtworkCard | null = item.proof ? watermarked(item.proof) : item.artwork
-  if (artwork && !inert) return <ArtworkThumb artwork={artwork} size={size} />
+  const artwork = item.proof ? watermarked(item.proof) : item.artwork
   if (artwork)
     return (
       <View style={[styles.artwork, { width: size }]}>

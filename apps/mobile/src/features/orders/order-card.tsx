@@ -13,7 +13,7 @@ import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { DueDate } from './due-date'
-import { ItemPicture } from './item-picture'
+import { ItemCover } from './item-picture'
 import { NextStep } from './next-step'
 import { nextStepOf, ordersPaths, paymentStateOf, type Side, voiceFor } from './standing'
 import { PaymentBadge, StatusBadge } from './status-badge'
@@ -45,7 +45,7 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
         style={styles.summary}
       >
         <Inline align="flex-start" gap="md">
-          {first && <ItemPicture inert item={first} size={PICTURE} />}
+          {first && <ItemCover item={first} size={PICTURE} />}
           <Column gap="none" grow>
             <Text strong numberOfLines={2}>
               {otherParty}

@@ -5,6 +5,7 @@ import type { Identity } from '../../platform/caller.ts'
 import { inTransaction } from '../../platform/database/index.ts'
 import { publish } from '../../platform/events.ts'
 import { DAY_MS, later } from '../../platform/time.ts'
+import { findSession } from './find-session.ts'
 import { findCaller } from './profile.ts'
 
 const PREFIX = 'pm_'
@@ -13,23 +14,7 @@ const LIFE_MS = 30 * DAY_MS
 async function identifySession(ctx: Context, token: string): Promise<Identity> {
   const now = ctx.now()
   const tokenHash = hash('sha256', token)
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .leftJoin('users', 'users.googleSub', 'sessions.googleSub')
-    .leftJoin('shops', 'shops.userId', 'users.id')
-    .select([
-      'sessions.googleSub',
-      'expiresAt',
-      'users.id',
-      'name',
-      'users.phone',
-      'users.gstin',
-      'roles',
-      'users.suspended',
-      'shops.id as shopId',
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst()
+  const session = await findSession(ctx.db, tokenHash)
   if (!session || session.expiresAt <= now || session.suspended) throw refusal('signed_out')
 
   // The 30 days slide, at the cost of one write a day.

@@ -31,7 +31,7 @@ export async function describeThreads(
       'paymentMethod',
       'paymentStatus',
       'deliveryMethod',
-      'items',
+      'outline as items',
       'total',
     ])
     .where('id', '=', anyOf(threads.flatMap((thread) => thread.orderId ?? [])))

@@ -49,6 +49,6 @@ export function placeOrders(
       paymentId: payment?.id ?? null,
     })
     await markQuotesOrdered(trx, orders)
-    return { orders: orders.map(summaryOf), payment }
+    return { orders: orders.map((order) => ({ ...summaryOf(order), items: order.items })), payment }
   })
 }

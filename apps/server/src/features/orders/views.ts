@@ -20,7 +20,7 @@ export const summaryColumns = [
   'paymentMethod',
   'paymentStatus',
   'deliveryMethod',
-  'items',
+  'outline',
   'subtotal',
   'deliveryFee',
   'total',
@@ -42,7 +42,7 @@ export function summaryOf(order: Pick<OrderRow, (typeof summaryColumns)[number]>
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
     deliveryMethod: order.deliveryMethod,
-    items: order.items,
+    items: order.outline,
     subtotal: order.subtotal,
     deliveryFee: order.deliveryFee,
     total: order.total,
@@ -105,6 +105,7 @@ export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise
     .executeTakeFirstOrThrow()
   return {
     ...summaryOf(order),
+    items: order.items,
     viewer,
     shopPhone: (order.shopSees && phone) || null,
     shopUpiId: (awaitsOfflinePayment(order) && upiId) || null,

@@ -8,6 +8,26 @@ create table checkouts (
 );
 create index on checkouts (expires_at) where status = 'open';
 
+create function picture_of(file jsonb) returns jsonb language sql immutable
+  return case when file <> 'null' then jsonb_build_object(
+    'id', file -> 'id', 'aspect', file -> 'aspect', 'check', nullif(file -> 'check', 'null') - '{pages,adjustments,findings}'::text[]
+  ) end;
+
+-- What a list shows of each item, which is a fifth of it.
+create function outline_of(items jsonb) returns json language plpgsql immutable
+  set search_path from current as $$
+begin
+  return (
+    select jsonb_agg(jsonb_build_object(
+      'id', item -> 'id', 'productId', item -> 'productId', 'productName', item -> 'productName', 'qty', item -> 'qty',
+      'artwork', picture_of(item -> 'artwork'),
+      'proof', case when item -> 'proof' <> 'null' then
+        jsonb_build_object('id', item #> '{proof,id}', 'file', picture_of(item #> '{proof,file}')) end
+    ) order by place)
+    from jsonb_array_elements(items) with ordinality as line (item, place)
+  );
+end $$;
+
 create table orders (
   id id primary key,
   serial int8 not null unique generated always as identity (start with 10001),
@@ -30,6 +50,7 @@ create table orders (
   address jsonb check ((address is null) = (delivery_method = 'collect')),
   delivery_method text not null,
   items jsonb not null,
+  outline json not null generated always as (outline_of(items)) stored,
   subtotal int8 not null check (subtotal > 0),
   delivery_fee int8 not null check (delivery_fee >= 0),
   total int8 not null check (total = subtotal + delivery_fee),

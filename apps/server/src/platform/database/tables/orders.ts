@@ -1,4 +1,4 @@
-import type { Address, OrderItem, Proof } from '@printmarket/contract'
+import type { Address, ItemOutline, OrderItem, Proof } from '@printmarket/contract'
 import type { Actor, MovableOrder, OrderStatus, Paise } from '@printmarket/domain'
 import type { Generated, GeneratedAlways } from 'kysely'
 
@@ -25,6 +25,7 @@ export type OrderTables = {
     customerPhone: string
     address: Omit<Address, 'id'> | null
     items: OrderItem[]
+    outline: GeneratedAlways<ItemOutline[]>
     subtotal: Paise
     deliveryFee: Paise
     total: Paise
