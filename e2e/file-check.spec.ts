@@ -40,7 +40,8 @@ test('a small square picture is turned, filled and ticked, and is ordered just s
   await page.getByRole('radio', { name: /Offline/ }).click()
   await button(page, 'Place order').click()
   await page.waitForURL(/\/orders\/.+/)
-  const [order] = (await customer.call(routes.listOrders)).items
+  const [{ id }] = (await customer.call(routes.listOrders)).items
+  const order = await customer.call(routes.getOrder, { id })
   expect(order.items[0].artwork).toMatchObject({
     accepted: true,
     check: { adjustments: { rotation: 90, scaling: 'fill', extendBleed: true } },
