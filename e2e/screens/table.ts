@@ -40,6 +40,8 @@ const rows: Record<State['who'], Row[]> = {
     ['customer-addresses-empty', '/account/addresses'],
     ['customer-address-new', '/account/addresses/new'],
     ['customer-delete', '/account/delete'],
+    ['customer-areas', '/location', { press: ['Choose an area'] }],
+    ['customer-plans', '/subscription', { press: ['Upgrade'] }],
     ['customer-not-found', '/+not-found'],
   ],
   customer: [
@@ -76,6 +78,52 @@ const rows: Record<State['who'], Row[]> = {
     ['customer-addresses', '/account/addresses'],
     ['customer-address', '/account/addresses/[id]', { of: (cast) => cast.address }],
     ['customer-delete-blocked', '/account/delete'],
+    [
+      'customer-compare',
+      '/customise/[id]',
+      { of: (cast) => cast.listings.cards, press: ['Compare shops'] },
+    ],
+    [
+      'customer-pick-artwork',
+      '/customise/[id]',
+      { of: (cast) => cast.listings.cards, press: ['From library'] },
+    ],
+    [
+      'customer-file-check',
+      '/customise/[id]',
+      { of: (cast) => cast.listings.cards, press: ['From library', /^card/] },
+    ],
+    ['customer-cart-preview', '/cart', { press: [/^Preview/] }],
+    ['customer-cart-remove', '/cart', { press: ['Remove Bill Book'] }],
+    [
+      'customer-order-cancel',
+      '/orders/[id]',
+      { of: (cast) => cast.orders.placed, press: ['Cancel order'] },
+    ],
+    [
+      'customer-proof-changes',
+      '/orders/[id]',
+      { of: (cast) => cast.orders.proofed, press: ['Ask for changes'] },
+    ],
+    ['customer-top-up', '/wallet', { press: ['Top up'] }],
+    ['customer-design-product', '/design', { press: [/Change$/] }],
+    [
+      'customer-concept-words',
+      '/designs/[id]',
+      { of: (cast) => cast.designs.concept, press: [/^Correct the words/] },
+    ],
+    [
+      'customer-concept-picture',
+      '/designs/[id]',
+      { of: (cast) => cast.designs.concept, press: [/^Your logo or photo/] },
+    ],
+    [
+      'customer-concept-match',
+      '/designs/[id]',
+      { of: (cast) => cast.designs.concept, press: [/^Make a matching/] },
+    ],
+    ['customer-library-item', '/library', { press: [/^Options for/] }],
+    ['customer-plan-manage', '/subscription', { press: ['Manage plan'] }],
   ],
   shopless: [['seller-onboarding', '/seller/onboarding']],
   newSeller: [

@@ -30,7 +30,16 @@ export function offsetPoint(from: Point, northM: number, eastM: number): Point {
   }
 }
 
+function inLink({ lat, lng }: Point): string {
+  return `${lat.toFixed(6)}%2C${lng.toFixed(6)}`
+}
+
 /** Opens the way to a place in the phone's maps app, or on the web where there is none. */
-export function directionsLink({ lat, lng }: Point): string {
-  return `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(6)}%2C${lng.toFixed(6)}`
+export function directionsLink(place: Point): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${inLink(place)}`
+}
+
+/** Shows a place there, under a pin. */
+export function mapLink(place: Point): string {
+  return `https://www.google.com/maps/search/?api=1&query=${inLink(place)}`
 }

@@ -15,6 +15,8 @@ type ChipProps = {
   icon?: IconType
   role?: 'button' | 'radio' | 'checkbox'
   selected?: boolean
+  /** With the detail under the label, sharing a line equally with its neighbours. */
+  stacked?: boolean
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   onPress,
   role = 'button',
   selected = false,
+  stacked,
 }: ChipProps): ReactNode {
   const styles = useStyles()
   const ink = selected ? 'accent' : 'ink'
@@ -32,14 +35,14 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, stacked && styles.stacked, selected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={ink} />}
-      <Text size="label" strong color={ink}>
+      <Text size={stacked ? 'body' : 'label'} strong color={ink}>
         {label}
       </Text>
       {detail ? (
-        <Text size="label" color={selected ? 'accent' : 'muted'}>
+        <Text size={stacked ? 'caption' : 'label'} color={selected ? 'accent' : 'muted'}>
           {detail}
         </Text>
       ) : null}
@@ -54,7 +57,7 @@ type ChoiceChipsProps<Value> = {
   onChange: (value: Value) => void
   /** In one line that scrolls, instead of wrapping. */
   scroll?: boolean
-}
+} & Pick<ChipProps, 'stacked'>
 
 /** One of a few short choices. */
 export function ChoiceChips<Value>({
@@ -63,6 +66,7 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   scroll,
+  stacked,
 }: ChoiceChipsProps<Value>): ReactNode {
   return (
     <ChipStrip role="radiogroup" label={label} scroll={scroll}>
@@ -72,6 +76,7 @@ export function ChoiceChips<Value>({
           role="radio"
           label={choice.label}
           detail={choice.detail}
+          stacked={stacked}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}
         />
@@ -126,6 +131,15 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
+  },
+  stacked: {
+    flexDirection: 'column',
+    flexGrow: 1,
+    minWidth: 72,
+    maxWidth: 160,
+    gap: 0,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.sm,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   // Runs to the screen's edges, past its gutters.

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useColors } from './theme'
+import type { Colors } from './tokens'
 
 const ARM = 12
 const GAP = 5
@@ -11,10 +12,12 @@ const REACH = ARM + GAP
 export function CropMarks({
   width,
   height,
+  fill = 'sunken',
   children,
 }: {
   width: number
   height: number
+  fill?: keyof Colors
   children: ReactNode
 }): ReactNode {
   const [right, bottom] = [REACH + width, REACH + height]
@@ -26,7 +29,7 @@ export function CropMarks({
       <Svg width={right + REACH} height={bottom + REACH} style={styles.marks}>
         <Path d={[...across, ...down].join('')} stroke={colors.outline} />
       </Svg>
-      <View style={[styles.sheet, { width, height, backgroundColor: colors.sunken }]}>
+      <View style={[styles.sheet, { width, height, backgroundColor: colors[fill] }]}>
         {children}
       </View>
     </View>

@@ -104,11 +104,14 @@ export function Split({
   placeholder?: ReactNode
 }): ReactNode {
   const styles = useStyles()
-  if (!useIsWide()) return detail ?? list
+  const wide = useIsWide()
+  // Each pane keeps its place in the tree at every width, so that an open sheet survives a resize.
   return (
     <View style={styles.split}>
-      <View style={styles.list}>{list}</View>
-      <View style={[styles.fill, styles.detail]}>{detail ?? placeholder}</View>
+      {(wide || !detail) && <View style={wide ? styles.list : styles.fill}>{list}</View>}
+      {wide || detail ? (
+        <View style={[styles.fill, styles.detail]}>{detail ?? placeholder}</View>
+      ) : null}
     </View>
   )
 }

@@ -9,7 +9,7 @@ import { Icon, type IconType } from './icon'
 import { Column } from './layout'
 import { Text } from './text'
 import { useColors } from './theme'
-import { radius, space } from './tokens'
+import { radius, space, type Tone, toneColors } from './tokens'
 import { useIsOffline } from './use-is-offline'
 
 export function Skeleton({ rows = 3, height = 88 }: { rows?: number; height?: number }): ReactNode {
@@ -27,19 +27,22 @@ export function Skeleton({ rows = 3, height = 88 }: { rows?: number; height?: nu
 /** Nothing here yet. The children are the next step. */
 export function Empty({
   icon,
+  tone = 'neutral',
   title,
   text,
   children,
 }: {
   icon: IconType
+  tone?: Tone
   title: string
   text?: string
   children?: ReactNode
 }): ReactNode {
+  const { ink, wash } = toneColors(tone)
   return (
     <Column align="center" gap="lg" style={styles.empty}>
-      <CropMarks width={112} height={64}>
-        <Icon icon={icon} size={28} color="muted" />
+      <CropMarks width={112} height={64} fill={wash}>
+        <Icon icon={icon} size={28} color={ink} />
       </CropMarks>
       <Column align="center" gap="xs">
         <Text size="title" center>

@@ -74,9 +74,12 @@ const design = artwork.extend({
 })
 export type DesignDetail = z.input<typeof design>
 
-const usage = job
-  .pick({ id: true, action: true, prompt: true, productId: true })
-  .extend({ credits: z.int(), at: instant })
+const usage = job.pick({ id: true, action: true, prompt: true, productId: true }).extend({
+  credits: z.int(),
+  at: instant,
+  /** The first design that it made, unless that has since been removed. */
+  cover: artwork.pick({ id: true, aspect: true }).nullable(),
+})
 export type AiUsage = z.input<typeof usage>
 
 const started = z.object({ id })

@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import CircleUserRoundIcon from 'lucide-react-native/icons/circle-user-round'
 import CoinsIcon from 'lucide-react-native/icons/coins'
 import HeadsetIcon from 'lucide-react-native/icons/headset'
+import ImagesIcon from 'lucide-react-native/icons/images'
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy'
 import LogOutIcon from 'lucide-react-native/icons/log-out'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
@@ -70,6 +71,13 @@ function AccountScreen({ side }: { side: Role }): ReactNode {
               icon={MapPinIcon}
               title={t('accounts.addresses.title')}
               onPress={() => router.push('/account/addresses')}
+            />
+          )}
+          {side === 'customer' && (
+            <Row
+              icon={ImagesIcon}
+              title={t('designs.library.title')}
+              onPress={() => router.push('/library')}
             />
           )}
           <Row

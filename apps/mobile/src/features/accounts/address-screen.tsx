@@ -24,13 +24,18 @@ import { useLocationChoice } from '../location/use-location'
 const LIST = '/account/addresses'
 const refreshes = [routes.listAddresses]
 
-function AddressForm({ address }: { address?: Address }): ReactNode {
+function AddressForm({ address, isFirst }: { address?: Address; isFirst?: boolean }): ReactNode {
   const { t } = useTranslation()
   const confirm = useConfirm()
   const [, chooseLocation] = useLocationChoice()
   const form = useForm({
     resolver: zodResolver(addressInput),
-    defaultValues: address ?? { label: '', line: '', city: '', postcode: '' },
+    defaultValues: address ?? {
+      label: isFirst ? t('accounts.addresses.firstLabel') : '',
+      line: '',
+      city: '',
+      postcode: '',
+    },
   })
   const {
     control,
@@ -141,7 +146,9 @@ function AddressForm({ address }: { address?: Address }): ReactNode {
   )
 }
 
-export const NewAddressScreen = (): ReactNode => <AddressForm />
+export function NewAddressScreen(): ReactNode {
+  return <AddressForm isFirst={!useApi(routes.listAddresses).data?.items.length} />
+}
 
 export function AddressScreen(): ReactNode {
   const { t } = useTranslation()

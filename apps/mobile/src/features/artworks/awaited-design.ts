@@ -18,6 +18,11 @@ export function useAwaitDesign(): (wish: Wish) => void {
   return (wish) => setAwaiting({ ...wish, href })
 }
 
+/** Where the waiting form is, if there is one. */
+export function waitingForm(): Href | undefined {
+  return awaiting?.href
+}
+
 /** Takes a design back to the form that is waiting for one like it. Says whether there was such a form. */
 export function handBack(artwork: Artwork): boolean {
   if (!awaiting?.suits(artwork)) return false

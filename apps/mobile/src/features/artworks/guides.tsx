@@ -36,8 +36,8 @@ function Guide({
   }
   return (
     <>
-      <Path {...line} stroke={PAPER} strokeWidth={3 * point} strokeOpacity={0.85} />
-      <Path {...line} stroke={kind === 'safe' ? SAFE : TRIM} strokeWidth={1.25 * point} />
+      <Path {...line} stroke={PAPER} strokeWidth={2 * point} strokeOpacity={0.7} />
+      <Path {...line} stroke={kind === 'safe' ? SAFE : TRIM} strokeWidth={point} />
     </>
   )
 }

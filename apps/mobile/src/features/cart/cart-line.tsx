@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useAction } from '@/data/use-action'
 import { pickDocument } from '@/platform/pick-file'
+import { Button } from '@/ui/button'
 import { useConfirm } from '@/ui/confirm'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
@@ -67,6 +68,12 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
 
   const upload = useUpload((artwork) => update.mutate({ id, body: { artworkId: artwork.id } }))
 
+  const edit = (): void =>
+    router.push({ pathname: '/customise/[id]', params: { id: listingId, lineId: id } })
+  const attach = (): void => upload.start(pickDocument)
+  const isStepped = item.available && listingId !== null
+  const lacksArtwork = item.available && !item.artwork && !item.proof
+
   async function askToRemove(): Promise<void> {
     const question = {
       title: t('cart.removeTitle', { name }),
@@ -79,9 +86,24 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
 
   return (
     <Column>
-      <LineSummary line={item} />
+      <LineSummary line={item} withoutQty={isStepped} />
       {[item.artwork, item.backArtwork].map(
         (file, side) => file && <Findings key={side} brief attachment={file} />,
+      )}
+      {lacksArtwork && (
+        <Inline>
+          <Text grow size="label" color="muted">
+            {t('cart.noArtwork')}
+          </Text>
+          <Button
+            small
+            kind="quiet"
+            icon={PaperclipIcon}
+            label={t('cart.addArtwork')}
+            spokenLabel={t('cart.addArtworkTo', { name })}
+            onPress={listingId ? edit : attach}
+          />
+        </Inline>
       )}
       {!item.available && (
         <Notice tone="red" text={t(listingId ? 'cart.unavailable' : 'cart.quoteClosed')} />
@@ -90,28 +112,23 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
       <UploadStatus upload={upload} />
       <ErrorNotice error={update.error ?? remove.error} />
       <Inline between>
-        {item.available && listingId ? (
-          <Stepper item={item} busy={update.isPending} onChange={setQty} />
-        ) : (
-          <View />
-        )}
+        {isStepped ? <Stepper item={item} busy={update.isPending} onChange={setQty} /> : <View />}
         <Inline gap="none">
           {listingId ? (
             <IconButton
               icon={PencilIcon}
               color="muted"
               label={t('cart.editItem', { name })}
-              onPress={() =>
-                router.push({ pathname: '/customise/[id]', params: { id: listingId, lineId: id } })
-              }
+              onPress={edit}
             />
           ) : (
-            item.available && (
+            item.available &&
+            !lacksArtwork && (
               <IconButton
                 icon={PaperclipIcon}
                 color="muted"
                 label={t('cart.attach')}
-                onPress={() => upload.start(pickDocument)}
+                onPress={attach}
               />
             )
           )}

@@ -1,6 +1,7 @@
 import { type CartGroup, routes } from '@printmarket/contract'
 import { formatRupees, sum } from '@printmarket/domain'
 import { router } from 'expo-router'
+import PlusIcon from 'lucide-react-native/icons/plus'
 import ShoppingCartIcon from 'lucide-react-native/icons/shopping-cart'
 import StoreIcon from 'lucide-react-native/icons/store'
 import { Fragment, type ReactNode } from 'react'
@@ -90,6 +91,14 @@ export function CartScreen(): ReactNode {
               ))
         }
       </Loaded>
+      {groups.length > 0 && (
+        <Button
+          kind="quiet"
+          icon={PlusIcon}
+          label={t('cart.addMore')}
+          onPress={() => router.dismissTo('/')}
+        />
+      )}
     </Screen>
   )
 }

@@ -16,9 +16,11 @@ import { Column, Inline } from '@/ui/layout'
 import { ErrorNotice, Notice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Text } from '@/ui/text'
+import { TwoPanes } from '@/ui/two-panes'
 import { useNow } from '@/ui/use-now'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
 import { ProductPicture } from '../catalogue/product-picture'
+import { ShopLink } from '../catalogue/shop-link'
 import { CompareButton } from '../comparison/compare-button'
 import { ArtworkFields, useJobFiles } from './artwork-fields'
 import { OptionFields, QuantityField, SerialField, SizeFields } from './job-fields'
@@ -98,7 +100,9 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
         note={
           total === null
             ? t(size ? 'cart.customise.noPriceBySize' : 'cart.customise.noPrice')
-            : t('cart.customise.each', { each: Math.round(total / price.job.qty) })
+            : price.job.qty > 1
+              ? t('cart.customise.each', { each: Math.round(total / price.job.qty) })
+              : t('cart.beforeDelivery')
         }
       >
         <Button
@@ -116,18 +120,17 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
       </PriceBar>
     </>
   )
-  return (
-    <Screen title={t('cart.customise.title')} back={`/products/${listing.productId}`} bar={bar}>
+  const choices = (
+    <>
       <Inline gap="md">
         <ProductPicture productId={listing.productId} width={96} />
         <Column gap="none" grow>
           <Text strong>{listing.productName}</Text>
-          <Text size="label" color="muted">
-            {listing.shop.shopName}
-          </Text>
-          <Text size="label" color="muted">
-            {t('orders.due.later', { day: readyBy })}
-          </Text>
+          <ShopLink
+            id={listing.sellerId}
+            name={listing.shop.shopName}
+            detail={t('orders.due.later', { day: readyBy })}
+          />
         </Column>
       </Inline>
       {opening.differs.length > 0 && (
@@ -148,21 +151,32 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
           onChoose={(listingId) => onSwitch(listingId, wanted, form.getValues())}
         />
       )}
-      <ArtworkFields {...fields} files={files} hadProof={Boolean(earlier?.item.proof)} />
-      <FormField
-        multiline
-        control={control}
-        name="notes"
-        label={t('cart.customise.notes')}
-        placeholder={t('cart.customise.notesExample')}
-        hint={
-          notes
-            ? t('cart.customise.notesLeft', {
-                count: Math.max(0, limits.notesLength - notes.length),
-              })
-            : undefined
-        }
-      />
+    </>
+  )
+  return (
+    <Screen
+      title={t('cart.customise.title')}
+      back={`/products/${listing.productId}`}
+      width="wide"
+      bar={bar}
+    >
+      <TwoPanes gap="xl" stage={choices}>
+        <ArtworkFields {...fields} files={files} hadProof={Boolean(earlier?.item.proof)} />
+        <FormField
+          multiline
+          control={control}
+          name="notes"
+          label={t('cart.customise.notes')}
+          placeholder={t('cart.customise.notesExample')}
+          hint={
+            notes
+              ? t('cart.customise.notesLeft', {
+                  count: Math.max(0, limits.notesLength - notes.length),
+                })
+              : undefined
+          }
+        />
+      </TwoPanes>
     </Screen>
   )
 }

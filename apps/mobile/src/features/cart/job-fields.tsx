@@ -119,6 +119,7 @@ export function QuantityField({ listing, price: { job, total }, form }: FieldPro
       {(fixed || offered.length > 1) && (
         <ChoiceChips
           label={fixed ? label : t('cart.customise.usualQuantities')}
+          stacked
           choices={offered}
           value={total === null ? undefined : job.qty}
           onChange={set}

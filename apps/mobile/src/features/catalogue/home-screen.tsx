@@ -23,6 +23,7 @@ import { useLocation } from '../location/use-location'
 import { DemoBadge } from '../navigation/brand'
 import { tabsOf, useChosenSide } from '../navigation/sides'
 import { CategoryGrid } from './category-grid'
+import { OrderAgain, OrderUnderWay } from './own-orders'
 import { ShopCard } from './shop-card'
 
 const SHOPS_SHOWN = 6
@@ -102,6 +103,7 @@ function CustomerHome(): ReactNode {
           </Touch>
         </Column>
         <ReachNotice />
+        <OrderUnderWay />
         <Grid columns={2}>
           <Shortcut
             icon={SparklesIcon}
@@ -117,6 +119,7 @@ function CustomerHome(): ReactNode {
           />
         </Grid>
       </Column>
+      <OrderAgain />
       <Section title={t('catalogue.categories')}>
         <CategoryGrid />
       </Section>

@@ -15,6 +15,7 @@ import { ReachNotice } from '../location/reach-notice'
 import { DistanceFilter, NoShopsInRange, useNear } from './distance-filter'
 import { ProductPicture } from './product-picture'
 import { ShopChoice } from './shop-card'
+import { ShopLink } from './shop-link'
 
 export function ProductScreen(): ReactNode {
   const { t } = useTranslation()
@@ -36,15 +37,10 @@ export function ProductScreen(): ReactNode {
   const header = (
     <>
       <Loaded query={product} skeleton={<Skeleton rows={1} height={120} />}>
-        {({ blurb, starter }) => (
+        {({ blurb }) => (
           <Inline gap="lg">
-            <ProductPicture productId={id} width={160} />
-            <Column gap="xs" grow>
-              <Text>{blurb}</Text>
-              <Text size="caption" color="muted">
-                {starter.optionGroups.map((group) => group.name).join(' · ')}
-              </Text>
-            </Column>
+            <ProductPicture productId={id} width={140} />
+            <Text grow>{blurb}</Text>
           </Inline>
         )}
       </Loaded>
@@ -58,12 +54,11 @@ export function ProductScreen(): ReactNode {
   const bar = shop && (
     <Inline gap="lg">
       <Column gap="none" grow>
-        <Text strong numberOfLines={1}>
-          {shop.shopName}
-        </Text>
-        <Text size="label" color="muted">
-          {t('catalogue.from', { total: shop.fromPrice, count: shop.fromQty })}
-        </Text>
+        <ShopLink
+          id={shop.id}
+          name={shop.shopName}
+          detail={t('catalogue.from', { total: shop.fromPrice, count: shop.fromQty })}
+        />
       </Column>
       <Button
         grow

@@ -2,7 +2,6 @@ import type { ShopCard as Shop } from '@printmarket/contract'
 import { router } from 'expo-router'
 import CircleIcon from 'lucide-react-native/icons/circle'
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check'
-import StoreIcon from 'lucide-react-native/icons/store'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -53,12 +52,20 @@ function ShopSummary({ shop }: { shop: Shop }): ReactNode {
   )
 }
 
+/** Stands in for a signboard, so that a list of shops is not one icon repeated. */
+function initialsOf(name: string): string {
+  const letters = name.split(' ').flatMap((word) => /\p{L}/u.exec(word) ?? [])
+  return letters.slice(0, 2).join('').toUpperCase()
+}
+
 export function ShopCard({ shop }: { shop: Shop }): ReactNode {
   const styles = useStyles()
   return (
     <Card onPress={() => router.push(`/shops/${shop.id}`)} style={styles.card}>
-      <View style={styles.sign}>
-        <Icon icon={StoreIcon} color="muted" />
+      <View aria-hidden style={styles.sign}>
+        <Text size="title" allowFontScaling={false}>
+          {initialsOf(shop.shopName)}
+        </Text>
       </View>
       <ShopSummary shop={shop} />
     </Card>

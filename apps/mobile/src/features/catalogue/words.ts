@@ -6,7 +6,7 @@ export const catalogue = {
   designShortcut: 'AI Design',
   designShortcutDetail: 'Four designs from one sentence',
   ordersShortcut: 'Your orders',
-  ordersShortcutDetail: 'Track or look back',
+  ordersShortcutDetail: 'Track them, or find a receipt',
   products: 'Products',
   shops: 'Shops',
   nearbyShops: 'Print shops near you',

@@ -15,6 +15,8 @@ import { goBack } from '@/ui/go-back'
 import { ErrorNotice } from '@/ui/notice'
 import { Screen } from '@/ui/screen'
 import { Empty, Loaded } from '@/ui/states'
+import { toast } from '@/ui/toast'
+import { TwoPanes } from '@/ui/two-panes'
 import { PriceBar } from '../cart/price-bar'
 import { TopUpSheet } from '../ledger/top-up-sheet'
 import { useLocation, useLocationChoice } from '../location/use-location'
@@ -39,7 +41,7 @@ function CheckoutForm({
   const { addressId } = useLocation()
   const [, chooseLocation] = useLocationChoice()
   const [usualMethod, setUsualMethod] = usePreference<PaymentMethod>('payment-method')
-  const [methods, chooseMethod] = useDeliveryMethods()
+  const [methods, chooseMethods] = useDeliveryMethods()
   const [topUp, setTopUp] = useState<number>()
   const plan = planCheckout(
     groups,
@@ -51,10 +53,12 @@ function CheckoutForm({
   const place = useAction(routes.placeOrders, {
     refreshes: [routes.getCart, routes.listOrders, routes.getWallet],
     about: groups.flatMap((group) => group.items.map((item) => item.id)),
-    onSuccess({ orders: [first, second], payment }) {
+    onSuccess({ orders, payment }) {
       router.dismissTo('/orders')
-      if (payment) router.push(`/payments/${payment.id}`)
-      else if (first && !second) router.push(`/orders/${first.id}`)
+      if (payment) return router.push(`/payments/${payment.id}`)
+      toast.done(t('checkout.placed', { count: orders.length }))
+      const [first, second] = orders
+      if (first && !second) router.push(`/orders/${first.id}`)
     },
   })
   function submit(): void {
@@ -71,6 +75,15 @@ function CheckoutForm({
       },
     })
   }
+
+  function addAddress(): void {
+    // A first address changes what is usual, and must not add a fee to what is shown as collected.
+    chooseMethods(
+      Object.fromEntries(plan.shipments.map(({ group, method }) => [group.sellerId, method])),
+    )
+    router.push('/account/addresses/new')
+  }
+  const lacksAddress = plan.sent.length > 0 && !plan.address
 
   const shortfall = isRefusal(place.error, 'insufficient_balance')
     ? place.error.facts.shortfall
@@ -94,36 +107,37 @@ function CheckoutForm({
         amount={formatRupees(plan.total)}
         note={t('checkout.taxIncluded')}
       >
-        <Button
-          grow
-          needsNetwork
-          label={t('checkout.place')}
-          busy={place.isPending}
-          disabledBecause={
-            plan.sent.length > 0 &&
-            !plan.address &&
-            t(addresses.length > 0 ? 'checkout.needsReach' : 'checkout.needsAddress')
-          }
-          onPress={submit}
-        />
+        {lacksAddress && addresses.length === 0 ? (
+          <Button grow needsNetwork label={t('accounts.addresses.add')} onPress={addAddress} />
+        ) : (
+          <Button
+            grow
+            needsNetwork
+            label={t('checkout.place')}
+            busy={place.isPending}
+            disabledBecause={lacksAddress && t('checkout.needsReach')}
+            onPress={submit}
+          />
+        )}
       </PriceBar>
     </>
   )
-  return (
-    <Screen title={t('checkout.title')} back="/cart" bar={bar}>
+  const choices = (
+    <>
       {plan.shipments.map((shipment) => (
         <DeliverySection
           key={shipment.group.sellerId}
           shipment={shipment}
           named={groups.length > 1}
-          onChange={(method) => chooseMethod(shipment.group.sellerId, method)}
+          onChange={(method) => chooseMethods({ [shipment.group.sellerId]: method })}
         />
       ))}
-      {plan.sent.length > 0 && (
+      {plan.sent.length > 0 && addresses.length > 0 && (
         <AddressSection
           groups={plan.sent}
           addresses={addresses}
           value={plan.address?.id}
+          onAdd={addAddress}
           onChange={(id) => chooseLocation({ addressId: id })}
         />
       )}
@@ -135,7 +149,13 @@ function CheckoutForm({
           if (!place.isPending) place.reset()
         }}
       />
-      <SummarySection plan={plan} />
+    </>
+  )
+  return (
+    <Screen title={t('checkout.title')} back="/cart" width="wide" bar={bar}>
+      <TwoPanes gap="xl" stage={choices}>
+        <SummarySection plan={plan} />
+      </TwoPanes>
       {topUp !== undefined && (
         <TopUpSheet open suggested={topUp} onClose={() => setTopUp(undefined)} />
       )}

@@ -1,6 +1,5 @@
 import { type Address, type CartGroup, routes } from '@printmarket/contract'
 import { type DeliveryMethod, formatRupees, type PaymentMethod } from '@printmarket/domain'
-import { router } from 'expo-router'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +11,7 @@ import { ChoiceList } from '@/ui/choice-list'
 import { Column } from '@/ui/layout'
 import { Fact } from '@/ui/row'
 import { Text } from '@/ui/text'
+import { useDistanceTo } from '../catalogue/shop-facts'
 import { type Plan, type Shipment, shopOutOfReach, shopWithoutOffline } from './checkout-plan'
 import { sayFee } from './delivery-fee'
 
@@ -20,8 +20,9 @@ type Chosen<Value> = { value: Value | undefined; onChange: (value: Value) => voi
 export function AddressSection({
   groups,
   addresses,
+  onAdd,
   ...chosen
-}: { groups: CartGroup[]; addresses: Address[] } & Chosen<string>): ReactNode {
+}: { groups: CartGroup[]; addresses: Address[]; onAdd: () => void } & Chosen<string>): ReactNode {
   const { t } = useTranslation()
   const choices = addresses.map((address) => {
     const tooFar = shopOutOfReach(groups, address)
@@ -39,15 +40,13 @@ export function AddressSection({
   })
   return (
     <Section title={t('checkout.address')}>
-      {choices.length > 0 && (
-        <ChoiceList label={t('checkout.address')} choices={choices} {...chosen} />
-      )}
+      <ChoiceList label={t('checkout.address')} choices={choices} {...chosen} />
       <Button
         small
         kind={chosen.value ? 'quiet' : 'secondary'}
         icon={PlusIcon}
         label={t('accounts.addresses.add')}
-        onPress={() => router.push('/account/addresses/new')}
+        onPress={onAdd}
       />
     </Section>
   )
@@ -64,10 +63,15 @@ export function DeliverySection({
 }): ReactNode {
   const { t } = useTranslation()
   const title = named ? t('checkout.deliveryFrom', { replace: group.shop }) : t('checkout.delivery')
+  const distance = useDistanceTo(group.shop)
   const choices = group.deliveries.map((delivery) => ({
     value: delivery.method,
     title: t(`checkout.${delivery.method}`),
-    detail: t(`checkout.${delivery.method}Detail`, { kg: Math.ceil(group.weightG / 100) / 10 }),
+    detail: t(`checkout.${delivery.method}Detail`, {
+      kg: Math.ceil(group.weightG / 100) / 10,
+      distance,
+      context: distance ? 'away' : undefined,
+    }),
     trailing: delivery.method === 'transport' ? null : <Text strong>{sayFee(t, delivery)}</Text>,
   }))
   return (

@@ -36,7 +36,7 @@ function Bids({
   const { t } = useTranslation()
   const [sort, setSort] = useState<(typeof SORTS)[number]>('nearest')
   const [delivery, setDelivery] = useState<(typeof DELIVERIES)[number]>('courier')
-  const [, chooseMethod] = useDeliveryMethods()
+  const [, chooseMethods] = useDeliveryMethods()
   const bids = usePagedApi(routes.compareShops, {
     query: { sort },
     body: { productId, job: { ...job, choices: [...job.choices] }, delivery, ...point },
@@ -65,7 +65,7 @@ function Bids({
               selected={bid.id === sellerId}
               onPress={() => {
                 // Checkout then opens at the total that was compared.
-                chooseMethod(bid.id, bid.delivery.method)
+                chooseMethods({ [bid.id]: bid.delivery.method })
                 onChoose(bid.listingId)
               }}
             />

@@ -27,6 +27,8 @@ export function ConceptBar({
     refreshes: showingArtworks,
     onSuccess: () => toast.done(t('designs.concept.saved')),
   })
+  // What is printed once is wanted again, so ordering a design also keeps it.
+  const keep = useAction(routes.saveArtwork, { refreshes: showingArtworks })
   return (
     <>
       <ErrorNotice error={save.error} />
@@ -44,7 +46,10 @@ export function ConceptBar({
           <Button
             grow={grow}
             label={t('designs.concept.order')}
-            onPress={() => orderArtwork(design, productId)}
+            onPress={() => {
+              if (!inLibrary) keep.mutate({ id })
+              orderArtwork(design, productId)
+            }}
           />
         )}
       </Inline>

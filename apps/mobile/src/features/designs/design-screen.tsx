@@ -18,12 +18,13 @@ import { Screen } from '@/ui/screen'
 import { Awaiting, Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useIsWide } from '@/ui/theme'
+import { TwoPanes } from '@/ui/two-panes'
+import { waitingForm } from '../artworks/awaited-design'
 import { CartButton } from '../cart/cart-button'
 import { CreditsChip } from '../subscriptions/credits-chip'
 import { useSubscription } from '../subscriptions/use-subscription'
 import { BriefFields } from './brief-fields'
 import { JobResult } from './job-result'
-import { TwoPanes } from './two-panes'
 import { type Asked, useBrief } from './use-brief'
 import { useDesignJob, usePaidWork } from './use-design-job'
 
@@ -34,6 +35,7 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
   const job = useDesignJob(jobId)
   const form = useBrief(products, asked, job.data)
   const isDemo = useConfig()?.mode === 'demo'
+  const [back] = useState(waitingForm)
   const [failNext, setFailNext] = useState(false)
   const canAfford = (useSubscription().data?.creditsLeft ?? 0) >= creditCosts.generate
   const sabotage = useAction(routes.failNextGeneration, { refreshes: [] })
@@ -69,6 +71,7 @@ function Studio({ products }: { products: ProductCard[] }): ReactNode {
   return (
     <Screen
       title={t('designs.title')}
+      back={back}
       actions={<CartButton />}
       width="wide"
       scrollKey={jobId}

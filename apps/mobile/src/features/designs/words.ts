@@ -142,7 +142,7 @@ export const designs = {
     },
   },
   match: {
-    title: 'Make a matching …',
+    title: 'Make a matching product',
     detail: 'The same words and look on another product, for {{count}} credit',
     button: 'Make a matching {{name}}',
   },

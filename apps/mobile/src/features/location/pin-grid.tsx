@@ -1,12 +1,14 @@
-import { offsetPoint, type Point } from '@printmarket/domain'
+import { mapLink, offsetPoint, type Point } from '@printmarket/domain'
 import ArrowDownIcon from 'lucide-react-native/icons/arrow-down'
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right'
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up'
+import MapIcon from 'lucide-react-native/icons/map'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type GestureResponderEvent, View } from 'react-native'
+import { type GestureResponderEvent, Linking, View } from 'react-native'
+import { Button } from '@/ui/button'
 import { Card } from '@/ui/card'
 import { Icon } from '@/ui/icon'
 import { IconButton } from '@/ui/icon-button'
@@ -120,6 +122,13 @@ export function PinGrid({
             />
           ))}
         </Inline>
+        <Button
+          small
+          kind="quiet"
+          icon={MapIcon}
+          label={t('location.picker.onMap')}
+          onPress={() => Linking.openURL(mapLink(value))}
+        />
       </Inline>
     </Card>
   )

@@ -33,7 +33,7 @@ export function ReachNotice(): ReactNode {
   )
   return (
     <Notice
-      tone="amber"
+      tone={point ? 'amber' : 'neutral'}
       icon={MapPinnedIcon}
       title={t(`location.${words}.title`)}
       text={t(`location.${words}.text`)}

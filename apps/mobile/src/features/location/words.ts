@@ -26,6 +26,7 @@ export const location = {
     required: 'Set the location first: use where you are, a maps link or an area.',
     grid: 'Drag the pin to adjust it. Each square is {{metres}} m.',
     north: 'Move the pin north',
+    onMap: 'See on map',
     south: 'Move the pin south',
     east: 'Move the pin east',
     west: 'Move the pin west',

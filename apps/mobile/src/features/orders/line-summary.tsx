@@ -12,10 +12,14 @@ import { ItemPicture } from './item-picture'
 
 const PICTURE = 72
 
-type Props = { line: OrderItem; trailing?: ReactNode }
+type Props = {
+  line: OrderItem
+  trailing?: ReactNode
+  /** Where a stepper shows it. */ withoutQty?: boolean
+}
 
 /** One job, the same in the cart and in the order. An unavailable line has no total to show. */
-export function LineSummary({ line, trailing }: Props): ReactNode {
+export function LineSummary({ line, trailing, withoutQty }: Props): ReactNode {
   const { t } = useTranslation()
   const { artwork, backArtwork, proof, notes, qty, total } = line
   return (
@@ -43,9 +47,11 @@ export function LineSummary({ line, trailing }: Props): ReactNode {
         )}
         {notes ? <Text size="label">{t('orders.line.notes', { notes })}</Text> : null}
         <Inline between wrap>
-          <Text size="label" color="muted">
-            {t('orders.line.qty', { qty })}
-          </Text>
+          {!withoutQty && (
+            <Text size="label" color="muted">
+              {t('orders.line.qty', { qty })}
+            </Text>
+          )}
           {total > 0 && <Text strong>{formatRupees(total)}</Text>}
         </Inline>
       </Column>

@@ -38,6 +38,7 @@ function Ended({ payment, ending }: { payment: Payment; ending: Ending }): React
     <Screen title={t('payments.title')} back={homes[payment.purpose]}>
       <Empty
         icon={endingIcons[ending]}
+        tone={ending === 'paid' ? 'green' : 'neutral'}
         title={t(`payments.over.${ending}.title`)}
         text={t(`payments.over.${ending}.text`, {
           amount,

@@ -13,6 +13,9 @@ export const payments = {
   close: 'Close without paying',
   failed: 'The payment failed',
   failedHint: 'Nothing was charged. You can try again.',
+  unanswered: 'The connection dropped while you were paying',
+  unansweredHint:
+    'Once it is back, this screen shows whether the payment went through. You cannot be charged twice.',
   gateway: {
     secure: 'You will pay by UPI, card or net banking on a secure page, and then come back here.',
     waiting: 'Waiting for your payment',

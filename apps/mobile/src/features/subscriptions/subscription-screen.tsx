@@ -12,17 +12,26 @@ import { PagedList } from '@/ui/paged-list'
 import { Screen } from '@/ui/screen'
 import { Empty, Loaded, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { ArtworkPicture } from '../artworks/artwork-picture'
 import { ProductPicture } from '../catalogue/product-picture'
 import { useAccountPath } from '../navigation/sides'
 import { PlanCard } from './plan-card'
 import { useSubscription } from './use-subscription'
 
-function UsageEntry({ id, action, prompt, productId, credits, at }: AiUsage): ReactNode {
+const PICTURE = 64
+
+function UsageEntry({ id, action, prompt, productId, credits, at, cover }: AiUsage): ReactNode {
   const { t } = useTranslation()
   return (
     <Card onPress={() => router.push(`/designs/history/${id}`)}>
       <Inline gap="md">
-        <ProductPicture productId={productId} width={64} />
+        <Column align="center" style={{ width: PICTURE }}>
+          {cover ? (
+            <ArtworkPicture artwork={cover} box={{ width: PICTURE, height: PICTURE }} />
+          ) : (
+            <ProductPicture productId={productId} width={PICTURE} />
+          )}
+        </Column>
         <Column gap="none" grow>
           <Inline between>
             <Text strong>{t(`subscriptions.usage.actions.${prompt ? action : 'match'}`)}</Text>

@@ -60,7 +60,7 @@ test('one sentence gives four concepts with both sides, for 4 credits, once howe
   expect(front).not.toEqual(back)
   expect([await creditsOf(person), (await person.call(routes.listAiUsage)).items]).toMatchObject([
     4,
-    [{ action: 'generate', credits: 4 }],
+    [{ action: 'generate', credits: 4, cover: { id: artworks[0].id } }],
   ])
 })
 

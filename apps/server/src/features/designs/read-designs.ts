@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { readCursor, toPage } from '../../platform/paging.ts'
 import type { PersonalData } from '../../platform/personal-data.ts'
-import { findArtwork, findDesign } from '../artworks/index.ts'
+import { findArtwork, findArtworks, findDesign } from '../artworks/index.ts'
 
 const MOST_VERSIONS = 50
 
@@ -40,19 +40,25 @@ export async function listUsage(
 ): Promise<Output<typeof routes.listAiUsage>> {
   let query = db
     .selectFrom('designJobs')
-    .select(usageColumns)
+    .select([...usageColumns, 'artworkIds'])
     .where('userId', '=', caller.id)
     .where('status', '=', 'succeeded')
   const before = readCursor(anId, cursor)
   if (before) query = query.where('id', '<', before)
+  const rows = await query
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute()
+  const made = await findArtworks(
+    db,
+    caller,
+    rows.flatMap((row) => row.artworkIds),
+  )
   return toPage(
-    await query
-      .orderBy('id', 'desc')
-      .limit(limit + 1)
-      .execute(),
+    rows,
     limit,
     (row) => row.id,
-    (row) => row,
+    (row) => ({ ...row, cover: made.find(({ id }) => row.artworkIds.includes(id)) ?? null }),
   )
 }
 
