@@ -15,6 +15,9 @@ import { startServer } from '../../testing/server.ts'
 
 const { origin, ctx, runJobs } = await startServer()
 
+const storedFor = async ({ user }) =>
+  Array.from((await ctx.disk.listAll(user.id, { recursive: true })).objects, (file) => file.key)
+
 async function acceptedOrder({ items = 1 } = {}) {
   const [customer, seller] = [await newCustomer(origin), await newSeller(origin)]
   const { id: artworkId } = await upload(customer, await cardPdf())
@@ -102,16 +105,52 @@ test('a customer gets the watermarked picture, and nothing else of the shop’s 
       expect((await customer.send(route, { id })).status).toBe(404)
 })
 
-test('ordering again reprints the approved proof at its own shop, and at no other', async () => {
-  const { customer, seller, order } = await acceptedOrder()
+async function approvedOrder() {
+  const world = await acceptedOrder()
+  const { customer, seller, order } = world
   const proof = await sendProof(seller, order)
   await customer.call(routes.approveProof, proof)
   const repeatOf = { orderId: order.id, itemId: order.items[0].id, keepProof: true }
+  return { ...world, proof, repeatOf }
+}
+
+test('ordering again reprints the approved proof at its own shop, and at no other', async () => {
+  const { customer, seller, order, proof, repeatOf } = await approvedOrder()
+  await move(seller, order, 'printing')
   const again = await placeOrder(customer, seller, 'offline', 200, { repeatOf })
   expect(printFilesOf(again.items[0])).toMatchObject([{ id: proof.artworkId }])
   await expect(addToCart(customer, await newSeller(origin), 200, { repeatOf })).rejects.toThrow(
     /same shop/,
   )
+})
+
+test('a shop’s design cannot be ordered again from an order that can be, or was, refunded', async () => {
+  const { customer, seller, order, repeatOf } = await approvedOrder()
+  const repeat = () => addToCart(customer, seller, 200, { repeatOf })
+  await expect(repeat()).rejects.toMatchObject({ status: 400 })
+  await move(customer, order, 'cancelled')
+  await expect(repeat()).rejects.toMatchObject({ status: 400 })
+  expect(
+    await customer.call(routes.getRepeat, { id: order.id, query: { itemId: repeatOf.itemId } }),
+  ).toMatchObject({ item: { proof: null } })
+})
+
+test('a new file on a repeated line is printed instead of last time’s proof', async () => {
+  const { customer, seller, order, repeatOf } = await approvedOrder()
+  await move(seller, order, 'printing')
+  const { id } = await addToCart(customer, seller, 200, { repeatOf })
+  const { id: artworkId } = await upload(customer, await cardPdf())
+  await customer.call(routes.updateCartItem, { id, body: { artworkId } })
+  const { groups } = await customer.call(routes.getCart)
+  expect(printFilesOf(groups[0].items[0])).toMatchObject([{ id: artworkId }])
+})
+
+test('a proof that is refused leaves no picture in the customer’s files', async () => {
+  const { customer, seller, order } = await acceptedOrder()
+  await move(seller, order, 'printing')
+  const before = await storedFor(customer)
+  await expect(sendProof(seller, order)).rejects.toMatchObject({ code: 'proof_too_late' })
+  expect(await storedFor(customer)).toEqual(before)
 })
 
 test.each(['customer', 'seller'])('a proof is erased with its %s', async (side) => {
@@ -136,4 +175,14 @@ test.each(['customer', 'seller'])('a proof is erased with its %s', async (side) 
       .where('inLibrary', '=', true)
       .execute(),
   ).toEqual([])
+})
+
+test('a shop that leaves takes the pictures of its proofs with it', async () => {
+  const { customer, seller, order } = await acceptedOrder()
+  const before = await storedFor(customer)
+  await sendProof(seller, order)
+  await move(customer, order, 'cancelled')
+  await seller.call(routes.deleteAccount, { body: { confirmation: 'DELETE' } })
+  await runJobs()
+  expect(await storedFor(customer)).toEqual(before)
 })

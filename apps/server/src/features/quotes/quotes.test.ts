@@ -6,6 +6,7 @@ import {
   cardPdf,
   checkOut,
   checkoutOf,
+  generate,
   move,
   newCustomer,
   newSeller,
@@ -97,4 +98,12 @@ test('a customer cannot quote themselves a price, and a quote cannot outlive its
     ).rejects.toMatchObject({ code: 'not_your_quote' })
   }
   await expect(sendQuote(seller, customer, { validForDays: 6 })).rejects.toThrow(/ready date/)
+})
+
+test('a design that still lacks its business’s name cannot go on a quoted item', async () => {
+  const { customer, line } = await quoteInCart()
+  const [{ id: artworkId }] = (await generate(customer, 'a nice card for my sweet shop')).artworks
+  await expect(
+    customer.call(routes.updateCartItem, { id: line.id, body: { artworkId } }),
+  ).rejects.toThrow(/name/)
 })
