@@ -148,3 +148,8 @@ export function isRefundDueFromShop(order: OrderState): boolean {
   const fellThrough = order.status === 'cancelled' || order.status === 'rejected'
   return order.paymentMethod === 'offline' && order.paymentStatus === 'paid' && fellThrough
 }
+
+/** From here on neither side can back out, and no proof can change. */
+export function hasGoneToPress(status: OrderStatus): boolean {
+  return orderSteps.findIndex((step) => step === status) >= orderSteps.indexOf('printing')
+}

@@ -6,8 +6,11 @@ export type Subject = { id: string; shopId: string | null }
 export type PersonalData = {
   /** Named sections of the person's download. One that can be large is given `inBatches`. */
   export(db: Db, person: Subject): Promise<Record<string, unknown>>
-  /** Safe to run again. Whatever other people's records need of a row stays, without the person in it. */
-  erase(trx: Trx, person: Subject): Promise<void>
+  /**
+   * Safe to run again. Whatever other people's records need of a row stays, without the person in it.
+   * The person's own files go by themselves. It gives the ids of any others that must go too.
+   */
+  erase(trx: Trx, person: Subject): Promise<string[] | void>
 }
 
 const BATCH = 500

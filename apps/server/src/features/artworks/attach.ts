@@ -3,6 +3,7 @@ import {
   type Attachment,
   type FileCheck,
   type FileUse,
+  invalidField,
   type routes,
 } from '@printmarket/contract'
 import { type Piece, printAreaOf, type PrintFormat, type Product } from '@printmarket/domain'
@@ -85,6 +86,7 @@ export async function attach(
 ): Promise<Attachment> {
   const [original, asked] = await findOriginal(ctx.db, caller, artworkId, adjustments)
   if (sample) return { ...artworkCard.parse(original), sample, accepted: false, check: null }
+  if (original.needsName) throw invalidField('artworkId', 'needs_name')
   const format = product && piece && formatOf(product, piece)
   const check =
     format && !isDesign(original)

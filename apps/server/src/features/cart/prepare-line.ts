@@ -38,11 +38,15 @@ async function attachArtwork(
 async function carryOver(
   ctx: Context,
   caller: Caller,
-  { keepProof, ...ordered }: NonNullable<Request['repeatOf']>,
+  { repeatOf, artworkId }: Request,
   shopId: string,
   { piece }: OrderItem,
-): Promise<Pick<Job, 'repeatOf' | 'proof'>> {
+): Promise<Partial<Pick<Job, 'repeatOf' | 'proof'>>> {
+  if (!repeatOf) return {}
+  const { keepProof: wantsProof, ...ordered } = repeatOf
   const { sellerId, item, seriesId } = await findOrdered(ctx.db, caller, ordered)
+  // A proof would print instead of the file, so one that is new since that order takes its place.
+  const keepProof = wantsProof && (!artworkId || artworkId === item.artwork?.id)
   const suits = sellerId === shopId && piece && item.piece && printsAlike(piece, item.piece)
   if (keepProof && !(item.proof && suits)) throw invalidField('repeatOf', 'proof_does_not_suit')
   return { repeatOf: { ...ordered, seriesId }, proof: keepProof ? item.proof : null }
@@ -69,7 +73,7 @@ export async function prepareLine(
 
   const job: Job = {
     ...bare,
-    ...(request.repeatOf && (await carryOver(ctx, caller, request.repeatOf, shopId, item))),
+    ...(await carryOver(ctx, caller, request, shopId, item)),
     ...(await attachArtwork(ctx, caller, request, item)),
   }
   return {

@@ -4,7 +4,7 @@ import { eraseKeys } from '../../platform/idempotency.ts'
 import type { Subject } from '../../platform/personal-data.ts'
 import { forEachDue } from '../../platform/sweep.ts'
 import { DAY_MS, HOUR_MS, later } from '../../platform/time.ts'
-import { eraseFiles } from '../files/index.ts'
+import { deleteFiles, eraseFiles } from '../files/index.ts'
 import { holdings } from './holdings.ts'
 
 export const ERASE_ACCOUNTS = 'erase-accounts'
@@ -19,10 +19,13 @@ async function erase(
   ctx: Context,
   { requestedAt, ...person }: Subject & { requestedAt: Date },
 ): Promise<void> {
+  const othersFileIds: string[] = []
   await inTransaction(ctx.db, async (trx) => {
-    for (const holding of holdings) await holding.erase(trx, person)
+    for (const holding of holdings)
+      othersFileIds.push(...((await holding.erase(trx, person)) ?? []))
     await eraseKeys(trx, person)
   })
+  await deleteFiles(ctx, othersFileIds)
   await eraseFiles(ctx, person.id)
   const secondPass = later(requestedAt, SECOND_PASS_MS)
   await ctx.db

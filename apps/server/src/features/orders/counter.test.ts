@@ -100,3 +100,12 @@ test('bill books carry on from the last number of their series, at any shop', as
     (await placeOrder(customer, seller, 'offline', 1, { firstSerial: null })).items[0].serials,
   ).toBeNull()
 })
+
+test('a customer is given the shop’s own number, and its owner’s only if it has none', async () => {
+  const [customer, seller] = [await newCustomer(origin), await newSeller(origin)]
+  const order = await placeOrder(customer, seller, 'offline')
+  const numberGiven = async () => (await customer.call(routes.getOrder, order)).shopPhone
+  expect(await numberGiven()).toBe(seller.user.phone)
+  await seller.call(routes.updateShop, { body: { shopPhone: '080 2553 1234' } })
+  expect(await numberGiven()).toBe('+918025531234')
+})

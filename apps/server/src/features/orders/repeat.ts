@@ -1,4 +1,5 @@
 import type { OrderItem, routes } from '@printmarket/contract'
+import { hasGoneToPress } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db } from '../../platform/database/index.ts'
@@ -8,7 +9,7 @@ import { findOrder } from './access.ts'
 
 type Ordered = { orderId: string; itemId: string }
 
-/** An item that the caller has ordered. */
+/** An item that the caller has ordered. Its proof is the shop's work, which an order that can be refunded has not bought. */
 export async function findOrdered(
   db: Db,
   caller: Caller,
@@ -17,7 +18,11 @@ export async function findOrdered(
   const order = await findOrder(db, caller, orderId)
   const item = order.items.find(({ id }) => id === itemId)
   if (!item || order.customerId !== caller.id) throw notFound()
-  return { sellerId: order.shopId, item, seriesId: item.repeatOf?.seriesId ?? item.id }
+  return {
+    sellerId: order.shopId,
+    item: hasGoneToPress(order.status) ? item : { ...item, proof: null },
+    seriesId: item.repeatOf?.seriesId ?? item.id,
+  }
 }
 
 /** Whichever order of a series is repeated, no number is printed twice. Orders that fell through used none. */

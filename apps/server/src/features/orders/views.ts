@@ -100,7 +100,8 @@ export async function detailOf(db: Db, caller: Caller, order: OrderRow): Promise
   const { phone, upiId, ...place } = await db
     .selectFrom('shops')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['phone', 'upiId', 'address', 'locality', 'city', 'lat', 'lng', 'hours'])
+    .select(sql<string>`coalesce(shop_phone, phone)`.as('phone'))
+    .select(['upiId', 'address', 'locality', 'city', 'lat', 'lng', 'hours'])
     .where('shops.id', '=', order.shopId)
     .executeTakeFirstOrThrow()
   return {

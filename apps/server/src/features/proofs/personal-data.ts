@@ -28,11 +28,12 @@ export const proofData: PersonalData = {
     const erased = await trx
       .deleteFrom('proofs')
       .where('orderId', 'in', ordersOf(trx, person))
-      .returning('file')
+      .returning(['file', 'previewIds'])
       .execute()
     await takeOutOfLibrary(
       trx,
       erased.map(({ file }) => file.id),
     )
+    return erased.flatMap(({ previewIds }) => previewIds)
   },
 }

@@ -1,4 +1,4 @@
-import { type proofInput, refusal } from '@printmarket/contract'
+import { type proofInput, Refusal, refusal } from '@printmarket/contract'
 import { limits } from '@printmarket/domain'
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
@@ -62,6 +62,10 @@ export async function sendProof(
       .execute()
     await settleProofs(ctx, trx, order, 'sent', 'seller')
     return { id }
+  }).catch(async (error: unknown) => {
+    // After any other failure the commit may have gone through, and the pictures must stay.
+    if (error instanceof Refusal) await discardFiles(ctx, previews)
+    throw error
   })
   if (sent.id !== id) await discardFiles(ctx, previews)
   return sent

@@ -28,7 +28,7 @@ export const shopData: PersonalData = {
     await trx.deleteFrom('offers').where('shopId', '=', shopId).execute()
     await trx
       .updateTable('listings')
-      .set({ optionGroups: json([]), active: false, deleted: true })
+      .set({ optionGroups: json([]), rateCard: json([]), active: false, deleted: true })
       .where('shopId', '=', shopId)
       .execute()
   },

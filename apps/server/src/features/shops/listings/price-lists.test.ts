@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { newSeller } from '../../../testing/index.ts'
 import { startServer } from '../../../testing/server.ts'
 
-const { origin } = await startServer()
+const { origin, ctx, runJobs } = await startServer()
 const seller = await newSeller(origin)
 const post = (body) => seller.call(routes.createListing, { body })
 const patch = ({ id }, body) => seller.call(routes.updateListing, { id, body })
@@ -114,4 +114,12 @@ test.each([
   ['minSize.height', { ...flex, minSize: ft(4, 0) }],
 ])('a price list is refused for its %s: %#', async (field, body) => {
   await expect(post(body)).rejects.toMatchObject(refusedAt(field))
+})
+
+test('the words of a rate card are erased with its shop', async () => {
+  const leaver = await newSeller(origin, { listing: cards })
+  await leaver.call(routes.deleteAccount, { body: { confirmation: 'DELETE' } })
+  await runJobs()
+  const kept = ctx.db.selectFrom('listings').selectAll().where('shopId', '=', leaver.shop.id)
+  expect(JSON.stringify(await kept.execute())).not.toContain('Both')
 })
