@@ -3,14 +3,16 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { routes } from '@printmarket/contract'
 import { expect, test, vi } from 'vitest'
+import { connectPostgres } from '../platform/database/index.ts'
 import { runCommand, startDemo } from '../testing/command.ts'
 import { earn } from '../testing/earning.ts'
 import { newCustomer, newSeller, topUp } from '../testing/index.ts'
 import { newPostgresUrl } from '../testing/server.ts'
 
-test('beside a running server, the operator pays a shop and repays a deleted account', async () => {
+test('beside a running server, the operator pays a shop, repays a deleted account and bears a dispute', async () => {
   await using folder = await mkdtempDisposable(join(tmpdir(), 'printmarket-'))
-  const store = ['--data', folder.path, '--database-url', await newPostgresUrl()]
+  const url = await newPostgresUrl()
+  const store = ['--data', folder.path, '--database-url', url]
   vi.stubEnv('PAYABLE_AFTER_DAYS', '0')
   const { origin } = await startDemo(store)
   async function run(...args) {
@@ -22,7 +24,7 @@ test('beside a running server, the operator pays a shop and repays a deleted acc
   await seller.call(routes.setPayoutDetails, {
     body: { method: 'upi', holderName: 'Asha Rao', upiId: 'asha@oksbi' },
   })
-  await topUp(customer, 12_345)
+  const { id: paymentId } = await topUp(customer, 12_345)
   await customer.call(routes.deleteAccount, { body: { confirmation: 'DELETE' } })
 
   const payOut = (amount, reference) =>
@@ -40,5 +42,16 @@ test('beside a running server, the operator pays a shop and repays a deleted acc
   expect(
     await run('owed', 'settle', customer.user.id, '--amount', '123.45', '--reference', 'rfnd_1'),
   ).toMatch(/^0 .* ₹0.00 is still payable/)
+
+  await using database = connectPostgres(url)
+  const lost = { kind: 'dispute', status: 'taken', amount: 700, at: new Date() }
+  await database.db
+    .insertInto('reversals')
+    .values({ ...lost, ref: 'disp_1', captureRef: `simulated_${paymentId}` })
+    .execute()
+  expect(await run('reversals', 'list')).toMatch(/disp_1 .*dispute, taken +₹7\.00 .* topup/)
+  expect(await run('reversals', 'settle', 'disp_1', '--from', 'operator')).toMatch(
+    /^0 .*₹7.00 at your own cost/,
+  )
   expect(await run('audit')).toMatch(/^0 /)
 }, 120_000)

@@ -5,6 +5,7 @@ import { localGenerator } from '../adapters/image-generator.ts'
 import { buildApp } from '../app.ts'
 import type { Context } from '../context.ts'
 import { loadCatalogue } from '../features/catalogue/index.ts'
+import { refuseOtherKeys } from '../features/payments/index.ts'
 import type { ServeSettings } from './serve-settings.ts'
 
 type Parts = Pick<Context, 'db' | 'events' | 'disk' | 'workers'>
@@ -15,6 +16,7 @@ export async function buildProductionApp(
   { server, shared, tls, paymentGateway }: ServeSettings,
   webFolder: string | undefined,
 ): Promise<{ app: FastifyInstance; ctx: Context }> {
+  if (paymentGateway) await refuseOtherKeys(parts.db, paymentGateway)
   const now = (): Date => new Date()
   const ctx: Context = {
     ...parts,

@@ -35,6 +35,8 @@ export type FakeRazorpay = AsyncDisposable & {
   linkAt(url: string): Link
   /** Pays a link, or else makes or changes the attempt described. Gives the webhooks, unsent. */
   pay(url: string, attempt?: Partial<Attempt>): Hook[]
+  /** The webhook for a refund (`rfnd_…`) or a dispute (`disp_…`) of a link's last attempt, unsent. */
+  reverse(url: string, entity: { id: string; status: string; amount?: number }): Hook
   /** Sends webhooks in turn, and gives the status of each answer. */
   deliver(origin: string, ...hooks: Hook[]): Promise<number[]>
   /** The signed address to which a link sends its payer back. */
@@ -52,6 +54,15 @@ export function signedHook(body: string, secret: string = keys.RAZORPAY_WEBHOOK_
     'x-razorpay-signature': sign(body, secret),
   }
   return { body, headers }
+}
+
+function hookOf(event: string, entities: Record<string, object>, created_at: number): Hook {
+  const contains = Object.keys(entities)
+  const payload = Object.fromEntries(contains.map((name) => [name, { entity: entities[name] }]))
+  // Indented, so that a signature checked over anything but the bytes sent is wrong.
+  return signedHook(
+    JSON.stringify({ entity: 'event', event, contains, payload, created_at }, null, 1),
+  )
 }
 
 function refuse(statusCode: number, field?: string): never {
@@ -92,15 +103,16 @@ export async function startFakeRazorpay(now = () => new Date()): Promise<FakeRaz
         link.paidBy.push(attempt)
         link.status = attempt.amount < link.amount ? 'partially_paid' : 'paid'
       }
-      return eventsOf(link, attempt).map(([event, entities]) => {
-        const contains = Object.keys(entities)
-        const payload = Object.fromEntries(
-          contains.map((name) => [name, { entity: entities[name] }]),
-        )
-        const body = { entity: 'event', event, contains, payload, created_at: nowS() }
-        // Indented, so that a signature checked over anything but the bytes sent is wrong.
-        return signedHook(JSON.stringify(body, null, 1))
-      })
+      return eventsOf(link, attempt).map(([event, entities]) => hookOf(event, entities, nowS()))
+    },
+    reverse(url, entity) {
+      const link = fake.linkAt(url)
+      const attempt = link.attempts.at(-1) ?? refuse(400)
+      const reversal = { payment_id: attempt.id, amount: attempt.amount, ...entity }
+      const payment = paymentEntity(link, attempt)
+      return entity.id.startsWith('rfnd_')
+        ? hookOf(`refund.${entity.status}`, { refund: reversal, payment }, nowS())
+        : hookOf(`payment.dispute.${entity.status}`, { payment, dispute: reversal }, nowS())
     },
     async deliver(origin, ...hooks) {
       const statuses = []

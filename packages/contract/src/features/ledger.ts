@@ -7,8 +7,11 @@ export const walletEntry = z.object({
   id,
   /** Negative where money left the wallet. */
   amount: paise,
-  /** With no order, a `payment` is for a design plan and a `refund` is money that came late, twice or in the wrong amount. */
-  kind: z.enum(['topup', 'payment', 'refund', 'credit']),
+  /**
+   * With no order, a `payment` is for a design plan and a `refund` is money that came late, twice or in the wrong amount.
+   * A `payout` went back to the card or bank that it came from.
+   */
+  kind: z.enum(['topup', 'payment', 'refund', 'credit', 'payout']),
   order: z.object({ id, number: z.string() }).nullable(),
   /** Why support gave a credit. */
   reason: z.string().nullable(),

@@ -15,6 +15,7 @@ const kindIcons = {
   payment: ReceiptTextIcon,
   refund: Undo2Icon,
   credit: HeadsetIcon,
+  payout: Undo2Icon,
 }
 
 type Props = { entry: WalletEntry; onOpenOrder?: (id: string) => void }

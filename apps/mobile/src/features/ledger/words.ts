@@ -13,6 +13,7 @@ export const ledger = {
     payment_order: 'Order {{number}}',
     refund: 'Payment returned to the wallet',
     refund_order: 'Refund for {{number}}',
+    payout: 'Returned to your card or bank',
     credit: 'Credit from support',
     credit_order: 'Credit from support for {{number}}',
   },

@@ -1,15 +1,8 @@
 import { refusal } from '@printmarket/contract'
-import { z } from 'zod'
 import { MINUTE_MS } from '../../platform/time.ts'
 import type { Gateway, KnownPayment, PaymentRequest, Report } from '../payment-provider.ts'
-import {
-  ifDeclined,
-  type Link,
-  orderEntity,
-  type PaymentEntity,
-  paymentEntity,
-  razorpayClient,
-} from './client.ts'
+import { ifDeclined, type Link, type PaymentEntity, razorpayClient } from './client.ts'
+import { readEvent, reportOf, reversalOf } from './events.ts'
 import type { RazorpaySettings } from './settings.ts'
 import { isSignedReturn, isSignedWebhook } from './signatures.ts'
 
@@ -17,17 +10,6 @@ import { isSignedReturn, isSignedWebhook } from './signatures.ts'
 const SHORTEST_LINK_MS = 17 * MINUTE_MS
 
 const descriptions = { order: 'Print order', topup: 'Wallet top-up', plan: 'Design plan' }
-
-const event = z.object({
-  payload: z
-    .object({
-      payment: z.object({ entity: paymentEntity }),
-      order: z.object({ entity: orderEntity }),
-      payment_link: z.object({ entity: z.object({ reference_id: z.string().nullish() }) }),
-    })
-    .partial()
-    .default({}),
-})
 
 function linkFor({ id, amount, purpose, now, expiresAt, returnUrl }: PaymentRequest): object {
   return {
@@ -42,12 +24,6 @@ function linkFor({ id, amount, purpose, now, expiresAt, returnUrl }: PaymentRequ
     callback_url: returnUrl,
     callback_method: 'get',
   }
-}
-
-/** Money that is only authorised is not ours yet: Razorpay goes on to capture it or to refund it. */
-function reportOf({ id, amount, currency, status }: PaymentEntity): Report | undefined {
-  if (status === 'captured' && currency === 'INR') return { outcome: 'succeeded', ref: id, amount }
-  return status === 'failed' ? { outcome: 'failed' } : undefined
 }
 
 /** Razorpay, through Payment Links. A link's reference is our payment's id. */
@@ -74,6 +50,7 @@ export function razorpay(settings: RazorpaySettings): Gateway {
 
   return {
     kind: 'gateway',
+    isLive: !settings.keyId.startsWith('rzp_test_'),
     minimum: 100,
 
     async createPayment(request) {
@@ -97,7 +74,9 @@ export function razorpay(settings: RazorpaySettings): Gateway {
     async readWebhook(webhook) {
       if (!isSignedWebhook(webhook, settings.webhookSecrets))
         throw refusal('bad_request', { detail: 'Its signature is wrong.' })
-      const { payload } = event.parse(JSON.parse(webhook.body.toString()))
+      const { payload } = readEvent(webhook.body)
+      const reversal = reversalOf(payload)
+      if (reversal) return reversal
       const attempt = payload.payment?.entity
       const report = attempt && reportOf(attempt)
       if (!report) return null

@@ -1,4 +1,4 @@
-import type { Command } from 'commander'
+import { type Command, Option } from 'commander'
 import { storeCommand } from './options.ts'
 
 function withTransfer(command: Command): Command {
@@ -39,4 +39,23 @@ export function declareMoneyCommands(program: Command): void {
     .description('record money that you have returned to the owner of a deleted account')
     .argument('<account-id>', 'as listed by `owed list`')
     .action(async (id, options) => (await import('../payouts.ts')).recordRepayment(id, options))
+
+  const reversals = program
+    .command('reversals')
+    .description('see refunds and disputes made at the gateway, and enter them in the ledger')
+  storeCommand(reversals, 'list')
+    .description('list each one that is open or not yet settled, with what it paid for')
+    .option('--json', 'print JSON, with amounts in paise')
+    .action(async (options) => (await import('../reversals.ts')).printReversals(options))
+  storeCommand(reversals, 'settle')
+    .description('record who bears the money that the gateway has taken back')
+    .argument('<id>', 'as listed by `reversals list`')
+    .addOption(
+      new Option('--from <whom>', 'the payer’s wallet as far as it goes, or you')
+        .choices(['wallet', 'operator'])
+        .makeOptionMandatory(),
+    )
+    .action(async (id, options) =>
+      (await import('../reversals.ts')).recordReversalLoss(id, options),
+    )
 }

@@ -4,10 +4,17 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { logAction } from '../../platform/audit-log.ts'
 import { type Db, inTransaction, type Trx } from '../../platform/database/index.ts'
 import { forgetKeptPhone, lockAccount } from '../accounts/index.ts'
-import { lockWallet, transfer, walletBalance } from '../ledger/index.ts'
+import { walletBalance } from '../ledger/index.ts'
 import { awaitsMoney } from '../payments/index.ts'
 import { balancesOf, shopBalances } from './balances.ts'
-import { claimReference, drawOnEarnings, type Recorded, type Sent, tooMuch } from './payouts.ts'
+import {
+  claimReference,
+  drawOnEarnings,
+  drawOnWallet,
+  type Recorded,
+  type Sent,
+  tooMuch,
+} from './payouts.ts'
 
 type Owed = {
   accountId: string
@@ -59,16 +66,7 @@ async function repay(
   sent: Sent,
 ): Promise<void> {
   const { amount, at } = sent
-  const fromWallet = Math.min(amount, await lockWallet(trx, userId))
-  await transfer(trx, {
-    reference: `repayment:${payoutId}`,
-    kind: 'payout',
-    from: `wallet:${userId}`,
-    to: 'bank',
-    amount: fromWallet,
-    payoutId,
-    at,
-  })
+  const fromWallet = await drawOnWallet(trx, userId, payoutId, sent)
   const rest = { ...sent, amount: amount - fromWallet }
   const taken = fromWallet + (shopId ? await drawOnEarnings(trx, shopId, payoutId, rest) : 0)
   if (taken < amount) throw tooMuch(sent, taken)

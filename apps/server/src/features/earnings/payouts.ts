@@ -2,7 +2,7 @@ import { formatRupees, type Paise } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Trx } from '../../platform/database/index.ts'
 import { newId } from '../../platform/ids.ts'
-import { indiaClock, markPaidOut, transfer } from '../ledger/index.ts'
+import { indiaClock, lockWallet, markPaidOut, transfer } from '../ledger/index.ts'
 import { isPayable } from './balances.ts'
 
 /** Money that the operator has sent by hand. If it is `early`, pending earnings may cover it. */
@@ -39,6 +39,26 @@ export function tooMuch({ amount, early }: Sent, most: Paise): Error {
       ? `${more} that is payable or pending. Nothing was recorded.`
       : `${more} that is payable now. Nothing was recorded. If it is already sent and earnings are pending, add --early.`,
   )
+}
+
+/** Takes up to `amount` from the wallet of a person who is locked. Gives how much it took. */
+export async function drawOnWallet(
+  trx: Trx,
+  userId: string,
+  payoutId: string,
+  { amount, at }: Sent,
+): Promise<Paise> {
+  const taken = Math.min(amount, await lockWallet(trx, userId))
+  await transfer(trx, {
+    reference: `repayment:${payoutId}`,
+    kind: 'payout',
+    from: `wallet:${userId}`,
+    to: 'bank',
+    amount: taken,
+    payoutId,
+    at,
+  })
+  return taken
 }
 
 /** Takes up to `amount` from what is payable to a shop whose owner is locked. Gives how much it took. */

@@ -7,8 +7,8 @@ import { updateEarnings } from './earnings.ts'
 /**
  * Money comes in from the `gateway`, and rests in a person's `wallet` or is held for an `order`
  * until it goes back or becomes a shop's `earnings` and the operator's `commission`.
- * The operator takes in what is paid for `plans`, and pays support's credits out of `goodwill`.
- * What the operator pays out leaves by the `bank`.
+ * The operator takes in what is paid for `plans`, and bears support's credits and other losses out of `goodwill`.
+ * What the operator pays out, or the gateway takes back, leaves by the `bank`.
  */
 type Account =
   | 'gateway'

@@ -1,4 +1,4 @@
-import type { PageQuery, routes } from '@printmarket/contract'
+import type { PageQuery, routes, WalletEntry } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { Db, Trx } from '../../platform/database/index.ts'
@@ -39,7 +39,7 @@ export async function readWallet(
       'orders.number',
       'reason',
     ])
-    .$narrowType<{ kind: 'topup' | 'payment' | 'refund' | 'credit' }>()
+    .$narrowType<Pick<WalletEntry, 'kind'>>()
     .where('account', '=', `wallet:${userId}`)
     .where('transferId', '<', serialBefore(cursor))
     .orderBy('transferId', 'desc')

@@ -16,3 +16,5 @@ export {
   closePaymentsOf,
   stopCheckingIfOver,
 } from './watch.ts'
+export { recordReversal } from './reversals.ts'
+export { refuseOtherKeys } from './test-keys.ts'

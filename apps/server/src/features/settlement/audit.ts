@@ -63,6 +63,9 @@ const rules: Record<string, RawBuilder<unknown>> = {
       select payout_id as id, sum(amount) as sent from ${entries} where account = 'bank' group by payout_id
     ) as ledger using (id)
     where amount is distinct from sent`,
+  'Every refund and lost dispute at the gateway has been settled': sql`
+    select reversals.ref from reversals join captures on captures.ref = capture_ref
+    where status = 'taken' and not exists (select from payouts where reference = upper(reversals.ref))`,
   'Every subtotal is the sum of its items': sql`
     select number from orders
     where subtotal is distinct from (select sum((item ->> 'total')::int8) from jsonb_array_elements(items) as item)`,

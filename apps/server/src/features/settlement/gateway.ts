@@ -5,7 +5,14 @@ import type { Caller } from '../../platform/caller.ts'
 import { inTransaction } from '../../platform/database/index.ts'
 import { notFound } from '../../platform/validation.ts'
 import { lockCheckout } from '../orders/index.ts'
-import { findPayment, gatewayOf, pageOf, paymentNamed, providerOf } from '../payments/index.ts'
+import {
+  findPayment,
+  gatewayOf,
+  pageOf,
+  paymentNamed,
+  providerOf,
+  recordReversal,
+} from '../payments/index.ts'
 import { stillOpen } from './expire-checkouts.ts'
 import { readPayment } from './pay.ts'
 import { settlePayment } from './settle-payment.ts'
@@ -49,6 +56,7 @@ export async function returnPayer(
 
 export async function receiveWebhook(ctx: Context, webhook: Webhook): Promise<void> {
   const news = await gatewayOf(ctx).readWebhook(webhook)
+  if (news && 'captureRef' in news) return recordReversal(ctx, news)
   const payment = news && (await paymentNamed(ctx.db, news.paymentId))
   if (payment) await settlePayment(ctx, payment, [news.report])
 }

@@ -27,3 +27,13 @@ create table captures (
   at timestamptz not null
 );
 create index on captures (payment_id);
+
+-- Refunds and disputes at the gateway. Word of one can come before word of its capture.
+create table reversals (
+  ref text primary key,
+  kind text not null,
+  capture_ref text not null,
+  amount int8 not null check (amount > 0),
+  status text not null,
+  at timestamptz not null
+);

@@ -12,6 +12,7 @@ export type AuditLogTables = {
       | 'revoke_support'
       | 'record_payout'
       | 'settle_owed'
+      | 'settle_reversal'
       | 'strike_review'
       | `${'suspend' | 'reinstate'}_${'shop' | 'account'}`
       | `${'add' | 'archive' | 'restore'}_${'category' | 'product'}`

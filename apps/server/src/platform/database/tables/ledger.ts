@@ -6,7 +6,7 @@ export type LedgerTables = {
   ledgerTransfers: {
     id: GeneratedAlways<number>
     reference: string
-    kind: WalletEntry['kind'] | 'earning' | 'commission' | 'payout'
+    kind: WalletEntry['kind'] | 'earning' | 'commission'
     orderId: string | null
     paymentId: string | null
     payoutId: string | null

@@ -1,5 +1,6 @@
 import type { Payment, ReturnTo } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
+import type { Reversal } from '../../../adapters/payment-provider.ts'
 
 export type PaymentTables = {
   payments: Pick<Payment, 'id' | 'purpose' | 'amount' | 'status'> & {
@@ -13,4 +14,5 @@ export type PaymentTables = {
     checkAt: Date | null
   }
   captures: { ref: string; paymentId: string; amount: Paise; at: Date }
+  reversals: Reversal & { at: Date }
 }
