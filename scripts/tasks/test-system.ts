@@ -2,6 +2,7 @@ import { run } from '../run.ts'
 import { ensureWebApp } from '../setup/web-app.ts'
 import { startPostgres } from '../system/postgres.ts'
 import { pathOf, type Program, requirePrograms } from '../system/programs.ts'
+import { bench } from './bench.ts'
 import { chooseSteps, reportFile, runSteps, vitestArgs } from './steps.ts'
 import { testPackage } from './test-package.ts'
 
@@ -40,6 +41,12 @@ const steps: Record<string, { needs: Program[]; work: () => Promise<void> }> = {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile('browser') },
       })
     },
+  },
+  // Only that every part still runs and every reply is right. No figure is judged.
+  bench: {
+    needs: ['initdb', 'pg_ctl', 'pg_dump'],
+    work: () =>
+      bench('load sockets routes jobs commands --size=small --seconds=0.5 --repeats=1'.split(' ')),
   },
   package: { needs: [], work: testPackage },
 }
