@@ -5,7 +5,7 @@ import { expect, test as base } from '@playwright/test'
 import { appFolder } from '../scripts/folders.ts'
 import { origin } from './people.ts'
 import { type Cast, newCast } from './screens/cast.ts'
-import { pathOf, states } from './screens/table.ts'
+import { pathOf, type State, states } from './screens/table.ts'
 import { visit } from './screens/visit.ts'
 
 const test = base.extend<object, { cast: Cast }>({
@@ -27,6 +27,10 @@ test('the table of screens has every route of the app', () => {
     .map((file) => `/${file.replace(/\(\w+\)\/|\.tsx$/g, '').replace(/\/?index$/, '')}`)
   expect(new Set(states.map(({ route }) => route))).toEqual(new Set(routes))
 })
+
+/** The API answers 401 until a profile exists, and Chromium logs every such answer by itself. */
+const expectedErrors = ({ who }: State) =>
+  who === 'stranger' ? [expect.stringMatching(/401.*\/api\/v1\/me$/)] : []
 
 // One look at each state keeps this quick. Neighbours differ, so both themes and layouts are covered.
 for (const [index, state] of states.entries()) {
@@ -53,6 +57,11 @@ for (const [index, state] of states.entries()) {
       violations: violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`),
       overflows: await page.evaluate(() => document.documentElement.scrollWidth > innerWidth),
       errors,
-    }).toEqual({ path: pathOf(state, cast), violations: [], overflows: false, errors: [] })
+    }).toEqual({
+      path: pathOf(state, cast),
+      violations: [],
+      overflows: false,
+      errors: expectedErrors(state),
+    })
   })
 }

@@ -5,7 +5,19 @@ import { type ReactNode, useEffect } from 'react'
 /** Above a screen's bottom bar and the tabs under it. */
 const clear = { bottom: 144 }
 
+/** It lies over a list's buttons, and the next one must not have to wait for it. */
+const letsPressesThrough = { pointerEvents: 'none' } as const
+
 export function WebToasts({ onReady }: { onReady: (show: typeof toast) => void }): ReactNode {
   useEffect(() => onReady(toast), [onReady])
-  return <Toaster position="bottom-center" theme="system" offset={clear} mobileOffset={clear} />
+  return (
+    <Toaster
+      position="bottom-center"
+      theme="system"
+      invert
+      toastOptions={{ style: letsPressesThrough }}
+      offset={clear}
+      mobileOffset={clear}
+    />
+  )
 }

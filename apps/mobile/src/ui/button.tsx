@@ -12,8 +12,8 @@ import { useIsOffline } from './use-is-offline'
 type Props = {
   label: string
   onPress: () => void
-  /** A screen has one `primary`. */
-  kind?: 'primary' | 'secondary' | 'quiet' | 'danger'
+  /** A screen has one `primary`. A card's own main action is `tinted`. */
+  kind?: 'primary' | 'tinted' | 'secondary' | 'quiet' | 'danger'
   icon?: IconType
   busy?: boolean
   /** The only way to disable a button is to say why. */
@@ -25,7 +25,13 @@ type Props = {
   spokenLabel?: string
 }
 
-const inks = { primary: 'onAccent', secondary: 'ink', quiet: 'accent', danger: 'red' } as const
+const inks = {
+  primary: 'onAccent',
+  tinted: 'accent',
+  secondary: 'ink',
+  quiet: 'accent',
+  danger: 'red',
+} as const
 
 export function Button({
   label,
@@ -93,6 +99,7 @@ const useStyles = makeStyles((colors) => ({
   },
   small: { minHeight: MIN_TARGET, paddingHorizontal: space.md },
   primary: { backgroundColor: colors.accent },
+  tinted: { backgroundColor: colors.accentWash },
   secondary: { backgroundColor: colors.card, borderColor: colors.outline },
   quiet: {},
   danger: { backgroundColor: colors.card, borderColor: colors.red },

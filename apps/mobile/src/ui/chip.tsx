@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react'
-import { ScrollView } from 'react-native'
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react'
+import { ScrollView, type ViewProps } from 'react-native'
 import { Icon, type IconType } from './icon'
 import { Inline } from './layout'
 import { Text } from './text'
 import { makeStyles } from './theme'
 import { MIN_TARGET, radius, space } from './tokens'
 import { Touch } from './touch'
+
+/** A chosen chip keeps this much of the line in sight to its left. */
+const LEFT_IN_SIGHT = 160
 
 type ChipProps = {
   label: string
@@ -15,6 +18,7 @@ type ChipProps = {
   icon?: IconType
   role?: 'button' | 'radio' | 'checkbox'
   selected?: boolean
+  onLayout?: ViewProps['onLayout']
   /** With the detail under the label, sharing a line equally with its neighbours. */
   stacked?: boolean
 }
@@ -26,6 +30,7 @@ export function Chip({
   onPress,
   role = 'button',
   selected = false,
+  onLayout,
   stacked,
 }: ChipProps): ReactNode {
   const styles = useStyles()
@@ -35,6 +40,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.chip, stacked && styles.stacked, selected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={ink} />}
@@ -68,9 +74,11 @@ export function ChoiceChips<Value>({
   scroll,
   stacked,
 }: ChoiceChipsProps<Value>): ReactNode {
+  const [lefts, setLefts] = useState<Record<number, number>>({})
+  const chosenLeft = lefts[choices.findIndex((choice) => choice.value === value)]
   return (
-    <ChipStrip role="radiogroup" label={label} scroll={scroll}>
-      {choices.map((choice) => (
+    <ChipStrip role="radiogroup" label={label} scroll={scroll} revealLeft={chosenLeft}>
+      {choices.map((choice, at) => (
         <Chip
           key={choice.label}
           role="radio"
@@ -79,6 +87,11 @@ export function ChoiceChips<Value>({
           stacked={stacked}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}
+          onLayout={
+            scroll
+              ? ({ nativeEvent: { layout } }) => setLefts((known) => ({ ...known, [at]: layout.x }))
+              : undefined
+          }
         />
       ))}
     </ChipStrip>
@@ -90,14 +103,21 @@ export function ChipStrip({
   role,
   label,
   scroll,
+  revealLeft = 0,
   children,
 }: {
   role: 'radiogroup' | 'group'
   label: string
   scroll?: boolean
+  /** Where the chip begins that must be in sight. */
+  revealLeft?: number
   children: ReactNode
 }): ReactNode {
   const styles = useStyles()
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, revealLeft - LEFT_IN_SIGHT) })
+  }, [revealLeft])
   const chips = (
     <Inline wrap={!scroll} role={role} aria-label={label}>
       {children}
@@ -106,6 +126,7 @@ export function ChipStrip({
   if (!scroll) return chips
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

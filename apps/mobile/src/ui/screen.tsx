@@ -43,6 +43,7 @@ export function Screen({
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const wide = useIsWide()
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
   useEffect(() => {
     if (scrollKey) scroller.current?.scrollTo({ y: 0 })
@@ -52,7 +53,15 @@ export function Screen({
   const clearance = { paddingBottom: back ? insets.bottom : 0 }
   return (
     <AboveKeyboard style={styles.screen}>
-      <Inline gap="xs" style={[column, styles.header, back !== undefined && styles.headerWithBack]}>
+      <Inline
+        gap="xs"
+        style={[
+          column,
+          styles.header,
+          wide && styles.wideHeader,
+          back !== undefined && styles.headerWithBack,
+        ]}
+      >
         {back && (
           <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={() => goBack(back)} />
         )}
@@ -122,6 +131,8 @@ const useStyles = makeStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center' },
   tallTitle: { paddingVertical: space.xs },
   header: { minHeight: 56, paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  // Level with the brand in the rail.
+  wideHeader: { minHeight: 72, paddingBottom: space.xs, paddingTop: space.md },
   headerWithBack: { paddingLeft: space.xs },
   content: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },

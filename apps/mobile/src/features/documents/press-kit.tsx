@@ -27,8 +27,11 @@ function holdOf({ order, item }: Props): 'sent' | 'changes' | 'sample' | 'noFile
   return item.artwork?.sample || item.backArtwork?.sample ? 'sample' : 'noFile'
 }
 
-/** What a shop takes to the press for one item, or why there is nothing to take yet. */
-export function PressKit({ order, item }: Props): ReactNode {
+/**
+ * What a shop takes to the press for one item, or why there is nothing to take yet. The children
+ * send a proof, which comes first when it is the only way to a file.
+ */
+export function PressKit({ order, item, children }: Props & { children: ReactNode }): ReactNode {
   const { t } = useTranslation()
   if (order.status === 'cancelled' || order.status === 'rejected') return null
   const [hold, job] = [holdOf({ order, item }), pressJobOf(item)]
@@ -37,17 +40,20 @@ export function PressKit({ order, item }: Props): ReactNode {
   const source = item.proof
     ? t('documents.kit.fromProof', { version: item.proof.version })
     : t(job ? 'documents.kit.fromArtwork' : 'documents.kit.quoted')
+  const isPastProofs = order.status !== 'placed' && order.status !== 'accepted'
+  const reason = hold && (isPastProofs ? 'noProof' : hold)
   return (
     <Column>
       <Divider />
       <Column gap="none">
         <Text size="label" strong>
-          {t('documents.kit.title')}
+          {t(hold === 'noFile' ? 'orders.job.noArtwork' : 'documents.kit.title')}
         </Text>
         <Text size="label" color="muted">
-          {hold ? t(`documents.kit.held.${hold}`) : source}
+          {reason ? t(`documents.kit.held.${reason}`) : source}
         </Text>
       </Column>
+      {hold && children}
       {!hold && job && <PressSheet order={order} item={item} job={job} />}
       <Inline align="flex-start">
         {!hold &&
@@ -75,6 +81,7 @@ export function PressKit({ order, item }: Props): ReactNode {
           })}
         />
       </Inline>
+      {!hold && children}
     </Column>
   )
 }

@@ -30,7 +30,8 @@ export const documents = {
       sample:
         'The customer sent a sample to recreate. The proof that they approve becomes the file to print.',
       noFile:
-        'There is nothing to print yet. The proof that the customer approves becomes the file to print.',
+        'Design it and send a proof. The one that the customer approves becomes the file to print.',
+      noProof: 'This went to print without a file or a proof, so it has no press sheet.',
     },
   },
 }

@@ -32,7 +32,7 @@ export function Balances({ earnings }: { earnings: Earnings }): ReactNode {
         {held > 0 && <Notice tone="amber" text={t('earnings.held', { amount: held })} />}
         <Column gap="none">
           <Text size="caption" color="muted">
-            {t('earnings.wait', { count: payableAfterDays })}
+            {t('earnings.wait', { count: payableAfterDays })} {t('earnings.offline')}
           </Text>
           {commissionBasisPoints > 0 && (
             <Text size="caption" color="muted">

@@ -8,12 +8,12 @@ export const earnings = {
   wait_zero: 'Online and wallet orders are payable once they are delivered.',
   wait_one: 'Online and wallet orders are payable a day after delivery.',
   wait_other: 'Online and wallet orders are payable {{count}} days after delivery.',
+  offline: 'Offline payments go straight to you, and are not counted here.',
   commission: 'A commission of {{percent}}% is taken from each.',
   held: '{{amount, rupees}} of what is pending is on hold while support looks into it.',
   history: 'History',
   none: 'No earnings yet',
-  noneHint:
-    'Deliver an order that was paid online or from a wallet, and it is listed here. Offline payments go straight to you.',
+  noneHint: 'Deliver an order that was paid online or from a wallet, and it is listed here.',
   entry: {
     earning: 'Order {{number}}',
     commission: 'Commission on {{number}}',

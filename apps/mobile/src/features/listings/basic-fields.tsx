@@ -2,10 +2,12 @@ import type { PricingUnit } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Card, Divider, Rows, Section } from '@/ui/card'
 import { ChoiceList, SwitchRow } from '@/ui/choice-list'
 import { FormField } from '@/ui/form-field'
-import { Inline } from '@/ui/layout'
+import { Column, Inline } from '@/ui/layout'
+import { space } from '@/ui/tokens'
 import { ProductPicture } from '../catalogue/product-picture'
 import { SizeFields } from './size-fields'
 import { type ListingControl, priceKinds } from './typed-listing'
@@ -70,6 +72,16 @@ export function BasicFields({ control, productId, isNew }: Props): ReactNode {
           checked={active}
           onChange={onChange}
         />
+        <Column style={styles.turnaround}>
+          <FormField
+            control={control}
+            name="turnaroundDays"
+            label={t('listings.basics.turnaround')}
+            hint={t('listings.basics.turnaroundHint')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </Column>
       </Rows>
       <Section
         title={t('listings.basics.title')}
@@ -100,18 +112,4 @@ export function BasicFields({ control, productId, isNew }: Props): ReactNode {
   )
 }
 
-export function TurnaroundField({ control }: { control: ListingControl }): ReactNode {
-  const { t } = useTranslation()
-  return (
-    <Card>
-      <FormField
-        control={control}
-        name="turnaroundDays"
-        label={t('listings.basics.turnaround')}
-        hint={t('listings.basics.turnaroundHint')}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
-    </Card>
-  )
-}
+const styles = StyleSheet.create({ turnaround: { padding: space.lg } })

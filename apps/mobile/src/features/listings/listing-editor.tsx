@@ -17,7 +17,7 @@ import { toast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
 import { useFollowSaved } from '@/ui/use-follow-saved'
 import { useUnsavedGuard } from '@/ui/use-unsaved-guard'
-import { BasicFields, TurnaroundField } from './basic-fields'
+import { BasicFields } from './basic-fields'
 import { listingForm } from './listing-form'
 import { OptionFields } from './option-fields'
 import { FromPriceBar, PriceTable } from './price-table'
@@ -83,11 +83,9 @@ export function ListingEditor({
   const fields = (
     <>
       <BasicFields control={control} productId={product.id} isNew={!listing} />
-      {kind === 'card' && <RateCardFields form={form} />}
+      {kind === 'card' ? <RateCardFields form={form} /> : <TierFields control={control} />}
       <OptionFields form={form} standard={product.starter.optionGroups} />
-      {kind !== 'card' && <TierFields control={control} />}
       {!wide && <PriceTable control={control} usual={product.piece} />}
-      <TurnaroundField control={control} />
       {listing && (
         <Button
           kind="danger"

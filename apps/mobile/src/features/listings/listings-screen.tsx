@@ -19,6 +19,7 @@ import { toast } from '@/ui/toast'
 import { space } from '@/ui/tokens'
 import { ProductPicture } from '../catalogue/product-picture'
 import { PausedNotice } from '../shops/pause'
+import { fromPriceOf } from './from-price'
 import { showingListings } from './showing-listings'
 
 function ListingRow({ listing }: { listing: Listing }): ReactNode {
@@ -38,9 +39,7 @@ function ListingRow({ listing }: { listing: Listing }): ReactNode {
           trailing={null}
           onPress={() => router.push(`/seller/listings/${id}`)}
         >
-          <Text size="label">
-            {t('catalogue.from', { total: listing.fromPrice, count: listing.fromQty })}
-          </Text>
+          <Text size="label">{fromPriceOf(t, listing)}</Text>
           <Text size="caption" color={active ? 'muted' : 'amber'}>
             {active ? t('catalogue.ready', { count: listing.turnaroundDays }) : t('listings.off')}
           </Text>

@@ -1,6 +1,6 @@
 import { limits, type StandardGroup } from '@printmarket/domain'
 import PlusIcon from 'lucide-react-native/icons/plus'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Section } from '@/ui/card'
@@ -19,6 +19,7 @@ export function OptionFields({ form, standard }: Props): ReactNode {
   const { fields, append, remove } = useFieldArray({ control, name: 'optionGroups' })
   const groups = useWatch({ control, name: 'optionGroups' })
   const kind = useWatch({ control, name: 'kind' })
+  const [firstKeys] = useState(() => groups.map(({ key }) => key))
 
   function removeGroup(index: number): void {
     const group = getValues(`optionGroups.${index}`)
@@ -36,6 +37,7 @@ export function OptionFields({ form, standard }: Props): ReactNode {
           index={index}
           group={groups[index] ?? field}
           standard={standard}
+          isNew={!firstKeys.includes(field.key)}
           onRemove={() => removeGroup(index)}
         />
       ))}

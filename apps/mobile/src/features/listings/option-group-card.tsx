@@ -1,8 +1,9 @@
 import { factsOf, limits, type StandardChoice, type StandardGroup } from '@printmarket/domain'
+import ChevronUpIcon from 'lucide-react-native/icons/chevron-up'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import TrashIcon from 'lucide-react-native/icons/trash'
-import type { ReactNode } from 'react'
-import { useFieldArray } from 'react-hook-form'
+import { type ReactNode, useState } from 'react'
+import { useFieldArray, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/ui/card'
 import { Chip } from '@/ui/chip'
@@ -15,6 +16,7 @@ import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
 import { factKindsOf } from './choice-facts'
 import { ChoiceRow } from './choice-row'
+import { FoldedGroup } from './folded-group'
 import { PriceHeadings } from './price-rows'
 import { isAmong, standardChoicesOf } from './standard-choices'
 import { choiceAsTyped, type ListingForm, type PriceKind, type TypedGroup } from './typed-listing'
@@ -25,6 +27,8 @@ type Props = {
   index: number
   group: TypedGroup
   standard: StandardGroup[]
+  /** It was added just now, so its fields are wanted. */
+  isNew: boolean
   onRemove: () => void
 }
 
@@ -34,6 +38,7 @@ export function OptionGroupCard({
   index,
   group,
   standard,
+  isNew,
   onRemove,
 }: Props): ReactNode {
   const { t } = useTranslation()
@@ -46,6 +51,9 @@ export function OptionGroupCard({
   const factKinds = factKindsOf([...usual, ...group.choices].map((one) => factsOf(groupName, one)))
   const hasExtras = kind !== 'card' || !group.onCard
   const perJob = group.choices.every((choice) => choice.perJob)
+  const [open, setOpen] = useState(isNew)
+  const { errors } = useFormState({ control, name: path })
+  if (!open && errors.optionGroups?.[index]) setOpen(true)
 
   function setPerJob(checked: boolean): void {
     for (const at of group.choices.keys())
@@ -55,6 +63,15 @@ export function OptionGroupCard({
     append(choiceAsTyped({ ...choice, perJob }), { shouldFocus: !choice.label })
   }
 
+  if (!open)
+    return (
+      <FoldedGroup
+        name={groupName}
+        choices={group.choices}
+        hasExtras={hasExtras}
+        onOpen={() => setOpen(true)}
+      />
+    )
   return (
     <Card>
       <Inline align="flex-start" gap="none" style={styles.heading}>
@@ -72,6 +89,12 @@ export function OptionGroupCard({
           color="muted"
           label={t('listings.options.remove', { name: groupName })}
           onPress={onRemove}
+        />
+        <IconButton
+          icon={ChevronUpIcon}
+          color="muted"
+          label={t('listings.options.fold', { name: groupName })}
+          onPress={() => setOpen(false)}
         />
       </Inline>
       <Column gap="sm">

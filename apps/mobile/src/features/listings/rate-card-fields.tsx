@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react'
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TablePasteArea } from '@/platform/table-paste-area'
-import { Button } from '@/ui/button'
 import { Section } from '@/ui/card'
 import { Chip, ChipStrip } from '@/ui/chip'
 import { Column, Inline } from '@/ui/layout'
@@ -41,13 +40,6 @@ export function RateCardFields({ form }: { form: ListingForm }): ReactNode {
 
   return (
     <Section title={t('listings.card.title')} hint={t('listings.card.hint')}>
-      <Button
-        small
-        kind="secondary"
-        icon={ClipboardPasteIcon}
-        label={t('listings.paste.open')}
-        onPress={() => setPasted('')}
-      />
       {groups.length > 0 && (
         <Column gap="xs">
           <Text size="caption" color="muted" strong aria-hidden>
@@ -82,6 +74,11 @@ export function RateCardFields({ form }: { form: ListingForm }): ReactNode {
             onPress={() => append({ key: newKey(), qty: '' })}
           />
         )}
+        <Chip
+          icon={ClipboardPasteIcon}
+          label={t('listings.paste.open')}
+          onPress={() => setPasted('')}
+        />
       </Inline>
       {pasted !== null && (
         <PasteSheet

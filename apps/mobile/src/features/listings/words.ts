@@ -62,7 +62,7 @@ export const listings = {
   card: {
     title: 'Rate card',
     hint: 'Type each total in rupees, with tax. Leave a cell empty if you do not offer it.',
-    rows: 'A row for each',
+    rows: 'Your totals differ by',
     quantity: 'Quantity',
     total: 'Total',
     quantityOf: 'Quantity {{number}}',
@@ -115,6 +115,7 @@ export const listings = {
     choiceOf: 'Choice {{number}} of {{group}}',
     extraFor: 'Extra for {{name}}',
     remove: 'Remove {{name}}',
+    fold: 'Fold away {{name}}',
     newChoice: 'New choice',
     newGroup: 'New option',
   },

@@ -1,4 +1,4 @@
-import type { OrderItem } from '@printmarket/contract'
+import type { ItemOutline, OrderItem } from '@printmarket/contract'
 import type { TFunction } from 'i18next'
 
 /** What was chosen or typed for an item, as names and values. */
@@ -12,4 +12,10 @@ export function factsOf(t: TFunction, { choices, size, serials }: OrderItem): Or
       ? [{ group: t('orders.line.numbers'), label: t('orders.line.serials', serials) }]
       : []),
   ]
+}
+
+/** An order's items in a line: the first, and how many more. */
+export function jobOf(t: TFunction, [first, ...others]: ItemOutline[]): string {
+  const job = first ? t('orders.line.job', { qty: first.qty, productName: first.productName }) : ''
+  return others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job
 }

@@ -64,7 +64,12 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
   const unsaid = (
     piece
       ? [
-          t(pressJobOf(item)?.round ? 'orders.job.roundMm' : 'orders.job.sizeMm', piece.size),
+          // A size that the customer typed is shown in their own unit.
+          ...(item.size
+            ? []
+            : [
+                t(pressJobOf(item)?.round ? 'orders.job.roundMm' : 'orders.job.sizeMm', piece.size),
+              ]),
           t('orders.job.gsm', { gsm: piece.gsm }),
           t('orders.job.sides', { count: piece.sides }),
           ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
@@ -90,17 +95,13 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
         </Column>
       )}
       {item.notes ? <Notice title={t('orders.job.notes')} text={item.notes} /> : null}
-      <Divider />
+      {(proof ?? artwork ?? backArtwork) && <Divider />}
       {proof && <JobFile item={item} artwork={proof.file} part="approvedProof" />}
       {artwork && <JobFile item={item} artwork={artwork} part={backArtwork ? 'front' : 'file'} />}
       {backArtwork && <JobFile item={item} artwork={backArtwork} part="back" />}
-      {!proof && !artwork && !backArtwork && (
-        <Text size="label" color="muted">
-          {t('orders.job.noFile')}
-        </Text>
-      )}
-      <SendProofButton order={order} item={item} />
-      <PressKit order={order} item={item} />
+      <PressKit order={order} item={item}>
+        <SendProofButton order={order} item={item} />
+      </PressKit>
     </Card>
   )
 }

@@ -51,7 +51,7 @@ export function OfflinePaymentButton({
     <Column gap="sm">
       <ErrorNotice error={mark.error} />
       <Button
-        kind={small ? 'secondary' : 'primary'}
+        kind={small ? 'tinted' : 'primary'}
         small={small}
         label={t(`orders.offline.${was}.button`)}
         needsNetwork
@@ -76,7 +76,7 @@ function AdvanceButton({ order, small, to }: Props & { to: OrderStatus }): React
     <Column gap="sm">
       <ErrorNotice error={advance.error} />
       <Button
-        kind={small ? 'secondary' : 'primary'}
+        kind={small ? 'tinted' : 'primary'}
         small={small}
         label={step}
         spokenLabel={small ? t('orders.step.spoken', { step, number }) : undefined}

@@ -13,9 +13,17 @@ import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { DueDate } from './due-date'
+import { jobOf } from './item-facts'
 import { ItemCover } from './item-picture'
 import { NextStep } from './next-step'
-import { nextStepOf, ordersPaths, paymentStateOf, type Side, voiceFor } from './standing'
+import {
+  lacksArtwork,
+  nextStepOf,
+  ordersPaths,
+  paymentStateOf,
+  type Side,
+  voiceFor,
+} from './standing'
 import { PaymentBadge, StatusBadge } from './status-badge'
 import { TimeLeft } from './time-left'
 import { useOtherParty } from './use-other-party'
@@ -33,8 +41,8 @@ type Props = {
 export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const otherParty = useOtherParty(order, as)
-  const [first, ...others] = order.items
-  const job = first && t('orders.line.job', { qty: first.qty, productName: first.productName })
+  const [first] = order.items
+  const isInQueue = as === 'seller' && isActive(order.status)
   const unpaid = awaitsOnlinePayment(order)
   const tellsOfMoney = as === 'seller' || paymentStateOf(order) === 'refundDue'
   return (
@@ -51,10 +59,15 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
               {otherParty}
             </Text>
             <Text size="label" numberOfLines={2}>
-              {others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job}
+              {jobOf(t, order.items)}
             </Text>
             <Text size="caption" color="muted">
-              {t('orders.placed', { number: order.number, at: formatMoment(order.createdAt) })}
+              {t('orders.placed', {
+                number: order.number,
+                at: isInQueue
+                  ? t(`orders.delivery.short.${order.deliveryMethod}`)
+                  : formatMoment(order.createdAt),
+              })}
             </Text>
             <DueDate order={order} as={as} />
           </Column>
@@ -65,15 +78,16 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
             {order.proofWaitsOn && (
               <Badge tone="amber" label={t(`proofs.waitsOn.${order.proofWaitsOn}`, voiceFor(as))} />
             )}
+            {isInQueue && lacksArtwork(order) && <Badge label={t('orders.job.noArtwork')} />}
             {tellsOfMoney && <PaymentBadge order={order} as={as} />}
             {order.expiresAt && (unpaid || as === 'seller') && (
-              <TimeLeft until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
+              <TimeLeft lastDayOnly until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
             )}
           </Inline>
           <Text strong>{formatRupees(order.total)}</Text>
         </Inline>
       </Touch>
-      {as === 'seller' && (isActive(order.status) || nextStepOf(order)) && (
+      {(isInQueue || (as === 'seller' && nextStepOf(order))) && (
         <Inline align={order.proofWaitsOn ? 'center' : 'flex-end'} style={styles.step}>
           <Column grow>
             {/* A list reuses its cards, and one order's request must not show on another. */}
@@ -94,6 +108,6 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.lg, gap: space.md },
-  step: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  summary: { padding: space.md, gap: space.sm },
+  step: { paddingHorizontal: space.md, paddingBottom: space.md },
 })

@@ -92,6 +92,11 @@ function barOf(order: Order): ReactNode {
   return order.viewer === 'customer' && awaitsOnlinePayment(order) && <PayBar order={order} />
 }
 
+/** An ending and an open proof are told at the top, which may be out of sight. */
+function headlineOf({ status, proofWaitsOn }: Order): string | undefined {
+  return isActive(status) ? (proofWaitsOn ?? undefined) : status
+}
+
 function ForCustomer({ order }: { order: Order }): ReactNode {
   return (
     <>
@@ -119,7 +124,12 @@ function ForSeller({ order }: { order: Order }): ReactNode {
           <JobCard key={item.id} order={order} item={item} />
         ))}
       </Section>
-      <Delivery order={order} tracking={isActive(order.status) && <TrackingRow order={order} />} />
+      <Delivery
+        order={order}
+        tracking={
+          isActive(order.status) && order.status !== 'placed' && <TrackingRow order={order} />
+        }
+      />
       <Bill order={order}>
         {awaitsOfflinePayment(order) && nextStepOf(order) !== 'received' && (
           <OfflinePaymentButton order={order} was="received" small />
@@ -145,6 +155,7 @@ export function OrderDetail({ id, side }: { id: string; side: Side }): ReactNode
       title={data ? t('orders.numbered', { number: data.number }) : t('orders.order')}
       back={wide ? undefined : ordersPaths[side]}
       bar={data && barOf(data)}
+      scrollKey={data && headlineOf(data)}
     >
       <Loaded query={query} skeleton={<Skeleton height={160} />}>
         {(order) => {

@@ -1,15 +1,19 @@
 import type { Order } from '@printmarket/contract'
 import { formatPhone } from '@printmarket/domain'
 import { router } from 'expo-router'
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/ui/button'
 import { CallButton } from '@/ui/call-button'
 import { Card } from '@/ui/card'
 import { formatMoment } from '@/ui/dates'
+import { Icon } from '@/ui/icon'
 import { Column, Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Text } from '@/ui/text'
+import { Touch } from '@/ui/touch'
 import { ChatButton } from '../chat/chat-button'
 import { DueDate } from './due-date'
 import { type News, newsOf } from './news'
@@ -40,6 +44,15 @@ function NewsNotice({ order, news }: { order: Order; news: News }): ReactNode {
   )
 }
 
+function ShopLink({ id, name }: { id: string; name: string }): ReactNode {
+  return (
+    <Touch role="link" style={styles.link} onPress={() => router.push(`/shops/${id}`)}>
+      <Text strong>{name}</Text>
+      <Icon icon={ChevronRightIcon} size={18} color="muted" />
+    </Touch>
+  )
+}
+
 /** The top of an order's screen: who is on the other side, how to reach them, and any news. */
 export function OrderHead({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation()
@@ -51,7 +64,11 @@ export function OrderHead({ order }: { order: Order }): ReactNode {
       <Card>
         <Inline align="flex-start">
           <Column gap="none" grow>
-            <Text strong>{name}</Text>
+            {order.viewer === 'customer' && order.shopName ? (
+              <ShopLink id={order.sellerId} name={name} />
+            ) : (
+              <Text strong>{name}</Text>
+            )}
             {phone ? (
               <Text size="label" color="muted" selectable>
                 {formatPhone(phone)}
@@ -79,3 +96,8 @@ export function OrderHead({ order }: { order: Order }): ReactNode {
     </Column>
   )
 }
+
+const styles = StyleSheet.create({
+  // A thumb's height, of which only the line of text takes up room.
+  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: 11, marginVertical: -11 },
+})

@@ -1,11 +1,12 @@
 import { routes } from '@printmarket/contract'
+import { formatCount } from '@printmarket/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import PackageIcon from 'lucide-react-native/icons/package'
 import SearchIcon from 'lucide-react-native/icons/search'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { usePagedApi } from '@/data/queries'
+import { useApi, usePagedApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { ChoiceChips } from '@/ui/chip'
 import { Column } from '@/ui/layout'
@@ -65,6 +66,11 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
       q: sought || undefined,
     },
   })
+  const counts: Partial<Record<Stage, number>> | undefined = useApi(
+    routes.getDashboard,
+    undefined,
+    { enabled: side === 'seller' },
+  ).data
   function search(text: string): void {
     // Whoever is on the phone about an order does not know what stage it has reached.
     if (!typed) router.setParams({ stage: 'all' })
@@ -82,8 +88,13 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
           />
         )}
         <ChoiceChips
+          scroll={!wide}
           label={t('orders.list.show')}
-          choices={stages.map((value) => ({ value, label: t(`orders.list.stages.${value}`) }))}
+          choices={stages.map((value) => ({
+            value,
+            label: t(`orders.list.stages.${value}`),
+            detail: side === 'seller' && counts?.[value] ? formatCount(counts[value]) : undefined,
+          }))}
           value={stage}
           onChange={(chosen) => router.setParams({ stage: chosen })}
         />

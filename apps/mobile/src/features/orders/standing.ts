@@ -1,4 +1,4 @@
-import type { Order } from '@printmarket/contract'
+import type { Order, OrderSummary } from '@printmarket/contract'
 import {
   type Actor,
   awaitsOfflinePayment,
@@ -65,4 +65,10 @@ export function paymentStateOf(order: OrderState & Partial<Pick<Order, 'payment'
   if (order.paymentStatus === 'refunded')
     return order.paymentMethod === 'offline' ? 'returned' : 'refunded'
   return order.paymentStatus === 'paid' ? order.paymentMethod : 'notCharged'
+}
+
+/** Printing has not begun, and an item has neither a file nor a proof on its way. */
+export function lacksArtwork({ status, items, proofWaitsOn }: OrderSummary): boolean {
+  const isEarly = status === 'placed' || status === 'accepted'
+  return isEarly && !proofWaitsOn && items.some((item) => !item.artwork && !item.proof)
 }

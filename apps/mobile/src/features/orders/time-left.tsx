@@ -16,11 +16,19 @@ function spanOf(ms: number): { days: number; hours: number; minutes: number } {
   return { days: Math.floor(hours / 24), hours: hours % 24, minutes: minutes % 60 }
 }
 
+type Props = {
+  until: string
+  to: 'toPay' | 'toAnswer'
+  /** In a list, a warning on every row would be a warning on none. */
+  lastDayOnly?: boolean
+}
+
 /** Counts down by the device's clock. It disables nothing, since only the server's clock decides. */
-export function TimeLeft({ until, to }: { until: string; to: 'toPay' | 'toAnswer' }): ReactNode {
+export function TimeLeft({ until, to, lastDayOnly }: Props): ReactNode {
   const { t } = useTranslation()
   const leftMs = Date.parse(until) - useNow(TICK_MS).getTime()
   const span = spanOf(leftMs)
+  if (lastDayOnly && span.days > 0) return null
   const unit = span.days ? 'days' : span.hours ? 'hours' : 'minutes'
   const time = t(`orders.timeLeft.${unit}`, span)
   return (

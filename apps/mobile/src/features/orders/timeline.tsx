@@ -39,11 +39,7 @@ export function Timeline({ order }: { order: Order }): ReactNode {
                       {title}
                     </Text>
                     <Text size="label" color="muted">
-                      {at
-                        ? formatMoment(at)
-                        : t(
-                            place === latest + 1 ? 'orders.timeline.next' : 'orders.timeline.later',
-                          )}
+                      {at ? formatMoment(at) : place === latest + 1 && t('orders.timeline.next')}
                     </Text>
                   </Inline>
                   {details.map((detail) => (

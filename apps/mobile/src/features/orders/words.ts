@@ -101,7 +101,6 @@ export const orders = {
   timeline: {
     title: 'Timeline',
     next: 'Next',
-    later: 'To come',
     by: {
       customer: 'By the customer',
       seller: 'By the shop',
@@ -156,16 +155,17 @@ export const orders = {
     approvedProof: 'Approved proof',
     replaced: 'Replaced by the proof',
     downloadOld: 'Download old file',
-    noFile: 'This item has no artwork attached.',
+    noArtwork: 'No artwork',
   },
   delivery: {
     courier: 'Courier',
     transport: 'Transport',
     collect: 'Collection from the shop',
+    short: { courier: 'By courier', transport: 'By transport', collect: 'Customer collects' },
     free: 'Free',
     directions: 'Directions',
     agreed: 'Agreed with the shop in chat',
-    agreed_seller: 'Agreed with the customer in chat',
+    agreed_seller: 'Agreed in chat',
     by: {
       courier: 'Delivery by courier',
       transport: 'Delivery by transport',

@@ -114,7 +114,11 @@ function OpenProof({
         )}
         {order.viewer === 'seller' ? (
           <Column gap="xs">
-            <SendProof order={order} item={item} />
+            <SendProof
+              order={order}
+              item={item}
+              kind={proof.status === 'sent' ? 'secondary' : 'tinted'}
+            />
             <AnswerButton proof={proof} answer="withdraw" />
           </Column>
         ) : (

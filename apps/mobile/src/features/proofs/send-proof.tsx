@@ -15,7 +15,11 @@ import { useOrderAction } from '../orders/use-order-action'
 
 type Props = { order: Order; item: OrderItem }
 
-export function SendProof({ order, item }: Props): ReactNode {
+export function SendProof({
+  order,
+  item,
+  kind = 'secondary',
+}: Props & { kind?: 'tinted' | 'secondary' | 'quiet' }): ReactNode {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
   const [file, setFile] = useState<ChosenArtwork | null>(null)
@@ -61,7 +65,7 @@ export function SendProof({ order, item }: Props): ReactNode {
   )
   return (
     <>
-      <Button small kind="secondary" icon={StampIcon} label={title} onPress={() => setOpen(true)} />
+      <Button small kind={kind} icon={StampIcon} label={title} onPress={() => setOpen(true)} />
       <Sheet open={open} title={title} onClose={() => setOpen(false)} bar={bar}>
         <Text size="label" color="muted">
           {t('proofs.send.hint')}
@@ -88,10 +92,13 @@ export function SendProof({ order, item }: Props): ReactNode {
 /** On an item's card. While a proof is open, the way to send another is beside that proof. */
 export function SendProofButton({ order, item }: Props): ReactNode {
   const { t } = useTranslation()
-  if (order.status === 'placed' && printFilesOf(item).length === 0)
+  const isNeeded = printFilesOf(item).length === 0
+  if (order.status === 'placed' && isNeeded)
     return <Text size="label">{t('proofs.send.afterAccepting')}</Text>
   return (
     order.status === 'accepted' &&
-    !openProofOf(order.proofs, item.id) && <SendProof order={order} item={item} />
+    !openProofOf(order.proofs, item.id) && (
+      <SendProof order={order} item={item} kind={isNeeded ? 'tinted' : 'quiet'} />
+    )
   )
 }

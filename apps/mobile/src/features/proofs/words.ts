@@ -48,7 +48,7 @@ export const proofs = {
   send: {
     first: 'Send a proof',
     again: 'Send a new proof',
-    afterAccepting: 'Accept the order, then send your design as a proof.',
+    afterAccepting: 'Accept the order first.',
     hint: 'The customer sees it under a watermark. Once approved, it is the file to print.',
     file: 'Proof file',
     note: 'Note for the customer',

@@ -76,7 +76,7 @@ function OrderCards({ orders }: { orders: OrderSummary[] }): ReactNode {
 function NewOrders(): ReactNode {
   const { t } = useTranslation()
   const orders = useApi(routes.listOrders, {
-    query: { as: 'seller', stage: 'new', limit: NEW_ORDERS_SHOWN },
+    query: { as: 'seller', stage: 'new', sort: 'due', limit: NEW_ORDERS_SHOWN },
   })
   const seeAll = orders.data?.nextCursor && (
     <Button
@@ -92,7 +92,13 @@ function NewOrders(): ReactNode {
         icon={InboxIcon}
         title={t('shops.dashboard.noOrders')}
         text={t('shops.dashboard.noOrdersText')}
-      />
+      >
+        <Button
+          kind="secondary"
+          label={t('shops.dashboard.invite')}
+          onPress={() => router.push('/seller/share')}
+        />
+      </Empty>
     )
   return (
     <Section title={t('shops.dashboard.newOrders')} action={seeAll}>

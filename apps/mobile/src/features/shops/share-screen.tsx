@@ -2,6 +2,7 @@ import { type OwnShop, routes } from '@printmarket/contract'
 import { router } from 'expo-router'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import EyeIcon from 'lucide-react-native/icons/eye'
+import QrCodeIcon from 'lucide-react-native/icons/qr-code'
 import SettingsIcon from 'lucide-react-native/icons/settings'
 import Share2Icon from 'lucide-react-native/icons/share-2'
 import type { ReactNode } from 'react'
@@ -17,7 +18,7 @@ import { Column, Inline } from '@/ui/layout'
 import { QrCode } from '@/ui/qr-code'
 import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
-import { Loaded } from '@/ui/states'
+import { Empty, Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { toast } from '@/ui/toast'
 import { PosterButton } from '../documents/poster-button'
@@ -88,7 +89,15 @@ export function ShareShopScreen(): ReactNode {
             <Rows>
               <PublicSwitch shop={shop} />
             </Rows>
-            {shop.isPublic && <Sharing shop={shop} />}
+            {shop.isPublic ? (
+              <Sharing shop={shop} />
+            ) : (
+              <Empty
+                icon={QrCodeIcon}
+                title={t('shops.share.offTitle')}
+                text={t('shops.share.offText')}
+              />
+            )}
             <Rows>
               <Row
                 icon={EyeIcon}

@@ -21,6 +21,7 @@ import { Text } from '@/ui/text'
 import { useIsWide } from '@/ui/theme'
 import { ProductGrid, ProductTile } from '../catalogue/product-card'
 import { Rating } from '../catalogue/shop-facts'
+import { fromPriceOf } from '../listings/from-price'
 import { Hours } from './opening-hours'
 
 /** What somebody sets out to do from a shop's page. */
@@ -147,13 +148,7 @@ export function ShopFront({ children, ...props }: Props): ReactNode {
                 onPress={() => onErrand({ listingId: listing.id })}
               >
                 <Text strong>{listing.productName}</Text>
-                <Text size="label">
-                  {t(listing.pricedBy === 'sqft' ? 'shops.page.bySquareFoot' : 'catalogue.from', {
-                    total: listing.fromPrice,
-                    count: listing.fromQty,
-                    rate: listing.basePrice,
-                  })}
-                </Text>
+                <Text size="label">{fromPriceOf(t, listing)}</Text>
                 <Text size="label" color="muted">
                   {t('catalogue.ready', { count: listing.turnaroundDays })}
                 </Text>

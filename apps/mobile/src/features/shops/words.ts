@@ -74,6 +74,9 @@ export const shops = {
     public: 'Public page',
     publicDetail:
       'Anyone with your link can see your address, phone, prices and reviews without signing in.',
+    offTitle: 'Bring your regulars here',
+    offText:
+      'Turn on your public page to get a link for WhatsApp, and a poster with a QR code for your counter.',
     link: 'Your link',
     linkHint: 'Let a customer scan it, send it to them, or add it to your WhatsApp profile.',
     code: 'QR code of your page',
@@ -130,6 +133,7 @@ export const shops = {
     seeAll: 'See all',
     noOrders: 'No new orders',
     noOrdersText: 'Each one shows here as soon as it is placed.',
+    invite: 'Invite your regulars',
     refunds: 'Refunds due',
     refundsHint: 'These customers paid you directly, and their orders did not go ahead.',
     nothingOnSale: 'You have nothing on sale',

@@ -8,12 +8,14 @@ import { ChoiceChips } from '@/ui/chip'
 import { Column } from '@/ui/layout'
 import { Screen } from '@/ui/screen'
 import { Awaiting, Loaded } from '@/ui/states'
+import { useIsWide } from '@/ui/theme'
 import { space } from '@/ui/tokens'
 import { Composer } from '../chat/composer'
 import { MessageList } from '../chat/message-list'
 import { nameOf } from '../chat/naming'
 import { CaseActions } from './case-actions'
 import { CaseDetails } from './case-details'
+import { CaseSummary } from './case-summary'
 
 const INBOX = '/support'
 
@@ -28,6 +30,7 @@ function ShopChat({ id }: { id: string }): ReactNode {
 function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
   const { t } = useTranslation()
   const { thread, order, shopThreadId, reports } = supportCase
+  const wide = useIsWide()
   const [view, setView] = useState(thread.id)
   const reportedIds = [...new Set(reports.flatMap(({ threadId }) => threadId ?? []))]
   const views = [
@@ -44,7 +47,7 @@ function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
       fixed
       title={nameOf(thread, 'opener')}
       subtitle={order ? t('support.case.about', order) : undefined}
-      back={INBOX}
+      back={wide ? undefined : INBOX}
       actions={thread.status === 'closed' && <Badge label={t('support.case.closed')} />}
       bar={
         <>
@@ -61,6 +64,9 @@ function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
           value={view}
           onChange={setView}
         />
+        {order && view === thread.id && (
+          <CaseSummary order={order} onPress={() => setView('details')} />
+        )}
       </Column>
       {view === 'details' ? (
         <ScrollView tabIndex={0} contentContainerStyle={styles.details}>

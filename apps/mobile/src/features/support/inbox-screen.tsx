@@ -46,7 +46,13 @@ export function InboxScreen(): ReactNode {
     <Split
       list={<Inbox openId={id} />}
       detail={id ? <CaseScreen key={id} id={id} /> : undefined}
-      placeholder={<Empty icon={InboxIcon} title={t('support.inbox.choose')} />}
+      placeholder={
+        <Empty
+          icon={InboxIcon}
+          title={t('support.inbox.choose')}
+          text={t('support.inbox.chooseHint')}
+        />
+      }
     />
   )
 }

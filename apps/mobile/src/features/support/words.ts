@@ -29,6 +29,7 @@ export const support = {
     emptyTitle: 'Nobody is waiting',
     emptyText: 'New threads appear here as they arrive.',
     choose: 'Choose a thread',
+    chooseHint: 'Its messages, order and payments open here.',
   },
   case: {
     title: 'Support thread',
@@ -46,7 +47,7 @@ export const support = {
     walletHistory: 'Latest in their wallet',
     noOrder:
       'No order is linked to this thread. To see or cancel one, ask them to open it and choose “Get help with this order”.',
-    payments: 'Payments',
+    payments: 'Where the money went',
     noPayments: 'No money has passed through the marketplace for this order.',
     reference: 'Gateway reference {{providerRef}}',
     kinds: {
