@@ -11,6 +11,7 @@ import { deletion } from './features/deletion/words'
 import { designs } from './features/designs/words'
 import { documents } from './features/documents/words'
 import { earnings } from './features/earnings/words'
+import { language } from './features/language/words'
 import { ledger } from './features/ledger/words'
 import { listings } from './features/listings/words'
 import { location } from './features/location/words'
@@ -39,6 +40,7 @@ const en = {
   designs,
   documents,
   earnings,
+  language,
   ledger,
   listings,
   location,
@@ -56,10 +58,12 @@ const en = {
   ui,
 }
 
+export type AppWords = typeof en
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'translation'
-    resources: { translation: typeof en; contract: ContractWords }
+    resources: { translation: AppWords; contract: ContractWords }
   }
 }
 

@@ -16,6 +16,7 @@ import { limitRates } from './platform/http/rate-limit.ts'
 import { readCertificate, requireTls, type Tls } from './platform/http/tls.ts'
 import { serveWebApp, setSecurityHeaders } from './platform/http/web-app.ts'
 import { keepFresh } from './platform/keep-fresh.ts'
+import { followLanguage } from './platform/language.ts'
 import { type LogLevel, logOptions, logRequests } from './platform/log.ts'
 import { serveRealtime } from './platform/realtime/index.ts'
 import { MINUTE_MS } from './platform/time.ts'
@@ -59,6 +60,7 @@ export async function buildApp(
   if (appOrigin)
     await app.register(cors, { origin: appOrigin, methods: ['GET', 'POST', 'PATCH', 'DELETE'] })
   await setUpParsing(app)
+  followLanguage(app)
   serveOpenApi(app)
   await serveWebApp(app, webFolder)
   serveHealth(app, ctx.db)

@@ -43,6 +43,7 @@ async function exchange(
   { token, onProgress }: Options,
 ): Promise<{ ok: boolean; reply: unknown }> {
   const { url, headers } = locate(route, target, token)
+  headers['accept-language'] = i18n.language
   if (idempotencyKey) headers['idempotency-key'] = idempotencyKey
   if (body !== undefined) headers['content-type'] = 'application/json'
   const abort = new AbortController()

@@ -1,3 +1,4 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import '@formatjs/intl-pluralrules/polyfill.js'
 import '@formatjs/intl-pluralrules/locale-data/en.js'
+import '@formatjs/intl-pluralrules/locale-data/hi.js'

@@ -1,16 +1,16 @@
-const dayFormat = new Intl.DateTimeFormat('en-IN', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-})
-const timeFormat = new Intl.DateTimeFormat('en-IN', { hour: 'numeric', minute: '2-digit' })
+import { i18n } from '@printmarket/contract'
 
-const dueFormat = new Intl.DateTimeFormat('en-IN', {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  timeZone: 'Asia/Kolkata',
-})
+/** Making a format is slow, so each is made once for a language. */
+export function dateFormat(options: Intl.DateTimeFormatOptions): { format: (at: Date) => string } {
+  const made: Record<string, Intl.DateTimeFormat> = {}
+  return {
+    format: (at) => (made[i18n.language] ??= new Intl.DateTimeFormat(`${i18n.language}-IN`, options)).format(at),
+  }
+}
+
+const dayFormat = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' })
+const timeFormat = dateFormat({ hour: 'numeric', minute: '2-digit' })
+const dueFormat = dateFormat({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'Asia/Kolkata' })
 
 /** Sat, 9 Jan: a day that a shop has promised, which is India's wherever the device is. */
 export function formatDue(at: string | Date): string {

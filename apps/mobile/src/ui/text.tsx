@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native'
 import { makeStyles, styleEach } from './theme'
-import { type Colors, textSizes } from './tokens'
+import { type Colors, devanagariSizes, textSizes } from './tokens'
 
 type Props = TextProps & {
   size?: keyof typeof textSizes
@@ -11,6 +11,14 @@ type Props = TextProps & {
   /** Takes the room that is left in a line. */
   grow?: boolean
   heading?: 1 | 2 | 3
+}
+
+const DEVANAGARI = /[\u0900-\u097F]/
+
+/** By the words and not by the app's language, since a shop's name can be in either script. */
+function sizesFor(words: ReactNode): typeof textSizes | typeof devanagariSizes {
+  const isDevanagari = [words].flat().some((part) => typeof part === 'string' && DEVANAGARI.test(part))
+  return isDevanagari ? devanagariSizes : textSizes
 }
 
 export function Text({

@@ -65,3 +65,11 @@ export const textSizes = {
   label: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
 }
+
+/** Anek Latin has no Devanagari, whose vowel signs also need more room above and below the line. */
+export const devanagariSizes = {
+  ...textSizes,
+  display: { fontSize: 26, lineHeight: 38, fontWeight: '700' },
+  title: { fontSize: 19, lineHeight: 28, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 18 },
+} as const

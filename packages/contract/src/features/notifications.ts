@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Route } from '../route.ts'
+import { languages } from '../words/index.ts'
 
 /** The Android channel that the app creates and every push names. */
 export const PUSH_CHANNEL = 'default'
@@ -18,6 +19,7 @@ export const notificationRoutes = {
     path: '/push-tokens',
     summary: 'Send pushes to this device until its session ends',
     access: 'account',
-    body: z.object({ token: z.string().regex(/^Expo(?:nent)?PushToken\[[\w-]{1,100}\]$/) }),
+    body: z.object({
+token: z.string().regex(/^Expo(?:nent)?PushToken\[[\w-]{1,100}\]$/), language: z.enum(languages).default('en') }),
   },
 } as const satisfies Record<string, Route>

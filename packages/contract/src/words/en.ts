@@ -186,4 +186,6 @@ const designWords = {
   qr: 'QR code',
 }
 
-export const en = { refusals, problems, findings, pushes, designWords }
+const units = { km: 'km', mm: 'mm', in: 'in', ft: 'ft' }
+
+export const en = { refusals, problems, findings, pushes, designWords, units }

@@ -23,6 +23,7 @@ import { Inline } from '@/ui/layout'
 import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
 import { useIsWide } from '@/ui/theme'
+import { LanguageSetting } from '../language/language-choice'
 import { DemoBadge } from '../navigation/brand'
 import { NotificationsSetting } from '../notifications/permission-prompts'
 import { ShopRows } from '../shops/shop-rows'
@@ -99,6 +100,7 @@ function AccountScreen({ side }: { side: Role }): ReactNode {
           />
         </Rows>
       )}
+      <LanguageSetting />
       {side !== 'support' && <NotificationsSetting side={side} />}
       <Rows>
         {otherSides.map((other) => (

@@ -13,6 +13,7 @@ import { Loaded, Skeleton } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { space } from '@/ui/tokens'
 import { ProductPicture } from '../catalogue/product-picture'
+import { LanguageChips } from '../language/language-choice'
 import { Brand, DemoBadge } from '../navigation/brand'
 import { DemoChooser } from './demo-chooser'
 import { GoogleSignIn } from './google-sign-in'
@@ -72,6 +73,7 @@ export function SignInScreen({ shopName, onBack }: Props): ReactNode {
             )
           }
         </Loaded>
+        <Column align="center"><LanguageChips /></Column>
       </Column>
       {choosing && <DemoChooser onClose={() => setChoosing(false)} />}
     </ScrollView>

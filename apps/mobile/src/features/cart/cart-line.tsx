@@ -1,4 +1,4 @@
-import { type CartItem, routes } from '@printmarket/contract'
+import { type CartItem, routes, term } from '@printmarket/contract'
 import { formatCount } from '@printmarket/domain'
 import { router } from 'expo-router'
 import MinusIcon from 'lucide-react-native/icons/minus'
@@ -63,7 +63,8 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
   const confirm = useConfirm()
   const update = useAction(routes.updateCartItem, { refreshes })
   const remove = useAction(routes.removeCartItem, { refreshes })
-  const { id, listingId, productName: name } = item
+  const { id, listingId } = item
+  const name = term(item.productName)
   const setQty = (qty: number): void => update.mutate({ id, body: { qty } })
 
   const upload = useUpload((artwork) => update.mutate({ id, body: { artworkId: artwork.id } }))

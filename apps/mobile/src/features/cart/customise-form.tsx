@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type ListingDetail, routes } from '@printmarket/contract'
+import { type ListingDetail, routes, term } from '@printmarket/contract'
 import { endOfDayAfter, formatRupees, limits, type WantedJob } from '@printmarket/domain'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
@@ -125,7 +125,7 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
       <Inline gap="md">
         <ProductPicture productId={listing.productId} width={96} />
         <Column gap="none" grow>
-          <Text strong>{listing.productName}</Text>
+          <Text strong>{term(listing.productName)}</Text>
           <ShopLink
             id={listing.sellerId}
             name={listing.shop.shopName}
@@ -136,7 +136,7 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
       {opening.differs.length > 0 && (
         <Notice
           tone="amber"
-          text={t('cart.again.differs', { names: opening.differs.join(', ') })}
+          text={t('cart.again.differs', { names: opening.differs.map((name) => term(name)).join(', ') })}
         />
       )}
       <SizeFields {...fields} />

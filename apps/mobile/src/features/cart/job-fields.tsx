@@ -1,4 +1,4 @@
-import type { ListingDetail } from '@printmarket/contract'
+import { type ListingDetail, term } from '@printmarket/contract'
 import {
   type Choice,
   formatCount,
@@ -66,12 +66,12 @@ export function OptionFields({ listing, price: { job }, form }: FieldProps): Rea
     <Column gap="lg">
       {groups.map((group) => (
         <Column key={group.id} gap="sm">
-          <Heading>{group.name}</Heading>
+          <Heading>{term(group.name)}</Heading>
           <ChoiceChips
-            label={group.name}
+            label={term(group.name)}
             choices={group.choices.map((choice) => ({
               value: choice.id,
-              label: choice.label,
+              label: term(choice.label),
               detail: priceChange(choice),
             }))}
             value={job.options[group.id]}

@@ -1,4 +1,4 @@
-import { routes } from '@printmarket/contract'
+import { routes, term } from '@printmarket/contract'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -27,7 +27,7 @@ export function CategoryGrid(): ReactNode {
             >
               <ProductPicture productId={coverProductId} />
               <Text strong style={styles.name}>
-                {name}
+                {term(name)}
               </Text>
             </Card>
           ))}

@@ -1,4 +1,4 @@
-import { routes } from '@printmarket/contract'
+import { routes, term } from '@printmarket/contract'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -48,7 +48,7 @@ export function CategoryScreen(): ReactNode {
     <Screen
       fixed
       width="wide"
-      title={category?.name ?? t('catalogue.products')}
+      title={category ? term(category.name) : t('catalogue.products')}
       subtitle={point ? label : undefined}
       back="/"
       actions={<CartButton />}

@@ -1,4 +1,4 @@
-import type { ProductOffer } from '@printmarket/contract'
+import { type ProductOffer, term } from '@printmarket/contract'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -53,9 +53,9 @@ export function ProductCard({
         router.push({ pathname: '/products/[id]', params: { id, ...(withinKm && { withinKm }) } })
       }
     >
-      <Text strong>{name}</Text>
+      <Text strong>{term(name)}</Text>
       <Text size="caption" color="muted" numberOfLines={2}>
-        {blurb}
+        {term(blurb)}
       </Text>
       {nearest ? (
         <>

@@ -1,4 +1,4 @@
-import { routes } from '@printmarket/contract'
+import { routes, term } from '@printmarket/contract'
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -40,7 +40,7 @@ export function ProductScreen(): ReactNode {
         {({ blurb }) => (
           <Inline gap="lg">
             <ProductPicture productId={id} width={140} />
-            <Text grow>{blurb}</Text>
+            <Text grow>{term(blurb)}</Text>
           </Inline>
         )}
       </Loaded>
@@ -76,7 +76,7 @@ export function ProductScreen(): ReactNode {
   return (
     <Screen
       fixed
-      title={product.data?.name ?? t('catalogue.products')}
+      title={product.data ? term(product.data.name) : t('catalogue.products')}
       back="/"
       actions={<CartButton />}
       bar={bar}

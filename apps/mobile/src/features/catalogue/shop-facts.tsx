@@ -1,4 +1,5 @@
-import { distanceM, formatDistance, type Point } from '@printmarket/domain'
+import { sayDistance } from '@printmarket/contract'
+import { distanceM, type Point } from '@printmarket/domain'
 import StarIcon from 'lucide-react-native/icons/star'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +12,7 @@ import { useLocation } from '../location/use-location'
 /** How far a shop is from the customer, measured on the device. Null with no location. */
 export function useDistanceTo(shop: Point | null): string | null {
   const { point } = useLocation()
-  return point && shop && formatDistance(distanceM(point, shop))
+  return point && shop && sayDistance(distanceM(point, shop))
 }
 
 export function Rating({ rating, count }: { rating: number | null; count?: number }): ReactNode {

@@ -1,4 +1,4 @@
-import type { Thread } from '@printmarket/contract'
+import { term, type Thread } from '@printmarket/contract'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -34,7 +34,7 @@ export function OrderLink({ order, side }: Props): ReactNode {
             {t('chat.order', { number })}
           </Text>
           <Text size="caption" color="muted" numberOfLines={1}>
-            {t('chat.items', { count: items.length, name: first?.productName, total })}
+            {t('chat.items', { count: items.length, name: first && term(first.productName), total })}
           </Text>
         </Column>
         <StatusBadge order={order} as={side} />

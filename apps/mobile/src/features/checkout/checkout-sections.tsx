@@ -1,4 +1,4 @@
-import { type Address, type CartGroup, routes } from '@printmarket/contract'
+import { type Address, type CartGroup, routes, term } from '@printmarket/contract'
 import { type DeliveryMethod, formatRupees, type PaymentMethod } from '@printmarket/domain'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
@@ -130,7 +130,7 @@ export function SummarySection({ plan: { shipments, total } }: { plan: Plan }): 
             {group.items.map(({ id, qty, productName, total: itemTotal }) => (
               <Fact
                 key={id}
-                name={t('checkout.item', { qty, productName })}
+                name={t('checkout.item', { qty, productName: term(productName) })}
                 value={formatRupees(itemTotal)}
               />
             ))}

@@ -1,4 +1,4 @@
-import type { Bid } from '@printmarket/contract'
+import { type Bid, term } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -59,7 +59,7 @@ export function BidCard({
               tone="amber"
               label={t(
                 difference.offered ? 'comparison.instead' : 'comparison.lacking',
-                difference,
+                { name: term(difference.name), offered: term(difference.offered ?? '') },
               )}
             />
           ))}

@@ -1,4 +1,4 @@
-import type { ProductCard, promptInput } from '@printmarket/contract'
+import { type ProductCard, type promptInput, term } from '@printmarket/contract'
 import { type ReactNode, useState } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -46,7 +46,7 @@ export function BriefFields({
         <Rows>
           <Row
             leading={<ProductPicture productId={product.id} width={88} />}
-            title={product.name}
+            title={term(product.name)}
             trailing={
               <Text size="label" strong color="accent">
                 {t('designs.product.change')}

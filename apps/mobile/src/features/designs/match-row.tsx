@@ -1,4 +1,4 @@
-import { type ProductCard, routes } from '@printmarket/contract'
+import { type ProductCard, routes, term } from '@printmarket/contract'
 import { creditCosts, type SizeMm } from '@printmarket/domain'
 import { useIsFocused } from 'expo-router'
 import LayersIcon from 'lucide-react-native/icons/layers'
@@ -42,7 +42,7 @@ function MatchSheet({ id, onMatched, onClose }: Props & { onClose: () => void })
             />
             <ErrorNotice error={work.refusal ?? work.failure} />
             <Button
-              label={t('designs.match.button', target.product)}
+              label={t('designs.match.button', { name: term(target.product.name) })}
               needsNetwork
               disabledBecause={target.size === UNREADABLE_SIZE && t('designs.product.checkSize')}
               busy={work.busy}

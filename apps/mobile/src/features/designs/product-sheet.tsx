@@ -1,4 +1,4 @@
-import { type ProductCard, routes } from '@printmarket/contract'
+import { type ProductCard, routes, term } from '@printmarket/contract'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useApi } from '@/data/queries'
@@ -42,7 +42,7 @@ export function ProductSheet({ chosenId, onChoose, ...sheet }: Props): ReactNode
                   color={product.id === chosenId ? 'accent' : 'ink'}
                   style={styles.name}
                 >
-                  {product.name}
+                  {term(product.name)}
                 </Text>
               </Card>
             ))}

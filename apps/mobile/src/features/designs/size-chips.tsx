@@ -1,4 +1,4 @@
-import { type ProductCard, routes } from '@printmarket/contract'
+import { type ProductCard, routes, term } from '@printmarket/contract'
 import { sizeAsTyped, sizeInMm, type SizeMm, usualBannerSizes } from '@printmarket/domain'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -26,7 +26,7 @@ export function SizeChips({ product, size = product.piece.size, onChange }: Prop
   }
   const named = (starter?.optionGroups ?? [])
     .flatMap((group) => group.choices)
-    .flatMap(({ label, size: value }) => (value ? [{ label, value }] : []))
+    .flatMap(({ label, size: value }) => (value ? [{ label: term(label), value }] : []))
   const usual = takesAnySize ? usualBannerSizes.map(sizeInMm) : [product.piece.size]
   const standard = named.length > 0 ? named : usual.map(unnamed)
   const match = standard.find(

@@ -1,3 +1,4 @@
+import { dateFormat } from '@/ui/dates'
 import { routes } from '@printmarket/contract'
 import { useMutation } from '@tanstack/react-query'
 import DownloadIcon from 'lucide-react-native/icons/download'
@@ -10,7 +11,7 @@ import { Column } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Sheet } from '@/ui/sheet'
 
-const monthFormat = new Intl.DateTimeFormat('en-IN', {
+const monthFormat = dateFormat({
   month: 'long',
   year: 'numeric',
   timeZone: 'UTC',

@@ -1,3 +1,4 @@
+import { sayMeasure } from '@printmarket/contract'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type ChoiceFacts, formatSize, sizeAsTyped } from '@printmarket/domain'
 import RulerIcon from 'lucide-react-native/icons/ruler'
@@ -80,7 +81,7 @@ export function FactsButton(props: Props): ReactNode {
   const [open, setOpen] = useState(false)
   const { size, gsm, sheets, sets, copies, sides } = props.facts
   const facts = [
-    size && formatSize(sizeAsTyped(size)),
+    size && sayMeasure(formatSize(sizeAsTyped(size))),
     gsm && t('listings.facts.gsm', { gsm }),
     sheets && t('listings.facts.sheets', { count: sheets }),
     sets && t('listings.facts.sets', { count: sets }),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type Listing, type ProductDetail, routes } from '@printmarket/contract'
+import { type Listing, type ProductDetail, routes, term } from '@printmarket/contract'
 import TrashIcon from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { useForm, useFormState, useWatch } from 'react-hook-form'
@@ -40,7 +40,7 @@ export function ListingEditor({
   const { t } = useTranslation()
   const wide = useIsWide()
   const confirm = useConfirm()
-  const { name } = product
+  const name = term(product.name)
   const [defaultValues] = useState(() => listingAsTyped(listing ?? starterListing(product)))
   const form = useForm({ resolver: zodResolver(listingForm), defaultValues })
   const { control, reset, handleSubmit } = form

@@ -1,4 +1,4 @@
-import { type Listing, routes } from '@printmarket/contract'
+import { type Listing, routes, term } from '@printmarket/contract'
 import { router } from 'expo-router'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import TagsIcon from 'lucide-react-native/icons/tags'
@@ -24,7 +24,8 @@ import { showingListings } from './showing-listings'
 
 function ListingRow({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation()
-  const { id, productId, productName } = listing
+  const { id, productId } = listing
+  const productName = term(listing.productName)
   const update = useAction(routes.updateListing, {
     refreshes: showingListings,
     onError: (error) => toast.error(error.message),

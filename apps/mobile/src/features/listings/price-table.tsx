@@ -1,4 +1,4 @@
-import { sayProblem } from '@printmarket/contract'
+import { sayProblem, term } from '@printmarket/contract'
 import {
   firstJob,
   formatCount,
@@ -116,11 +116,11 @@ export function PriceTable({ control, usual }: Props): ReactNode {
       {list.optionGroups.map((group) => (
         <Column key={group.id} gap="xs">
           <Text size="caption" color="muted" strong aria-hidden>
-            {group.name}
+            {term(group.name)}
           </Text>
           <ChoiceChips
-            label={group.name}
-            choices={offeredChoices(list, group).map(({ id, label }) => ({ value: id, label }))}
+            label={term(group.name)}
+            choices={offeredChoices(list, group).map(({ id, label }) => ({ value: id, label: term(label) }))}
             value={job.options[group.id]}
             onChange={(choiceId) => pick(group.id, choiceId)}
           />

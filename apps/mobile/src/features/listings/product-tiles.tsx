@@ -1,4 +1,4 @@
-import { type ProductCard, routes } from '@printmarket/contract'
+import { type ProductCard, routes, term } from '@printmarket/contract'
 import CheckIcon from 'lucide-react-native/icons/check'
 import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -34,7 +34,7 @@ export function ProductTile({ product, note, checked, onPress }: TileProps): Rea
       <ProductPicture productId={product.id} />
       <Column gap="none" style={styles.words}>
         <Text size="label" strong>
-          {product.name}
+          {term(product.name)}
         </Text>
         {note ? (
           <Text size="caption" color="muted">
@@ -64,7 +64,7 @@ export function ProductShelves({ tile }: { tile: (product: ProductCard) => React
     )
   const all = products.data.items
   return categories.data.items.map((category) => (
-    <Section key={category.id} title={category.name}>
+    <Section key={category.id} title={term(category.name)}>
       <Grid columns={3}>
         {all
           .filter((product) => product.categoryId === category.id)

@@ -17,6 +17,7 @@ import { ConfirmProvider } from '@/ui/confirm'
 import { useColors, useIsDark } from '@/ui/theme'
 import { i18n } from '@/words'
 import { ProfileGate } from '../accounts/profile-gate'
+import { restoreLanguage, useLanguage } from '../language/current-language'
 import { Banners } from '../offline/banners'
 import { SignedInApp } from './signed-in-app'
 import { SignedOut } from './signed-out'
@@ -50,7 +51,10 @@ export function RootLayout(): ReactNode {
   const theme = useIsDark() ? DarkTheme : DefaultTheme
   const { top, left, right } = useSafeAreaInsets()
   const fontsReady = useFontsReady(fonts)
+  const language = useLanguage()
+  const [wordsReady, setWordsReady] = useState(false)
   useEffect(() => {
+    void restoreLanguage().then(() => setWordsReady(true))
     void watchConnection().then(restoreSession)
     const watching = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
@@ -75,8 +79,9 @@ export function RootLayout(): ReactNode {
             }}
           >
             <StatusBar style="auto" />
-            <Banners />
-            {fontsReady && <Gate />}
+            {wordsReady && <Banners />}
+            {/* Dates and catalogue names are worded outside hooks, so a new language draws the screens afresh. */}
+            {fontsReady && wordsReady && <Gate key={language} />}
           </View>
           <Toaster />
         </KeyboardProvider>

@@ -1,4 +1,4 @@
-import { type PushTarget, routes } from '@printmarket/contract'
+import { type Language, type PushTarget, routes } from '@printmarket/contract'
 import { useQuery } from '@tanstack/react-query'
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
@@ -7,6 +7,7 @@ import { useLiveEvents } from '@/data/live'
 import { useMe } from '@/data/use-me'
 import { usePreference } from '@/data/use-preference'
 import { alerts } from '@/platform/alerts'
+import { useLanguage } from '../language/current-language'
 import { useChosenSide } from '../navigation/sides'
 import { usePermission } from './use-permission'
 
@@ -18,24 +19,26 @@ export function pathTo({ screen, id, as }: PushTarget, onlySells = false): strin
   return `${selling ? '/seller' : ''}/${screen === 'order' ? 'orders' : 'chats'}/${id}`
 }
 
-async function registerDevice(): Promise<boolean> {
+async function registerDevice(language: Language): Promise<boolean> {
   const token = await alerts.pushToken()
-  if (token) await api(routes.registerPushToken, { body: { token } })
+  if (token) await api(routes.registerPushToken, { body: { token, language } })
   return token !== null
 }
 
 /** Registers this device for the session's pushes, and opens whatever a tapped alert is about. */
 export function usePushes(): void {
   const me = useMe()
+  const language = useLanguage()
   const [permission, ask] = usePermission()
   const [asked, setAsked] = usePreference<boolean>('notifications-asked')
 
-  // As a query it runs once for each start and sign-in, and after a failure again when the network is back.
+  // As a query it runs once for each start, sign-in and change of language, and after a failure again when the network is back.
   useQuery({
-    queryKey: ['push-token'],
-    queryFn: registerDevice,
+    queryKey: ['push-token', language],
+    queryFn: () => registerDevice(language),
     enabled: permission === 'granted',
     staleTime: Infinity,
+    gcTime: 0,
   })
 
   const open = useEffectEvent((target: PushTarget) =>

@@ -1,4 +1,4 @@
-import type { ItemOutline, OrderItem } from '@printmarket/contract'
+import { type ItemOutline, type OrderItem, term } from '@printmarket/contract'
 import type { TFunction } from 'i18next'
 
 /** What was chosen or typed for an item, as names and values. */
@@ -7,7 +7,7 @@ export function factsOf(t: TFunction, { choices, size, serials }: OrderItem): Or
     ...(size
       ? [{ group: t('orders.line.size'), label: t(`orders.line.sizeIn.${size.unit}`, size) }]
       : []),
-    ...choices,
+    ...choices.map(({ group, label }) => ({ group: term(group), label: term(label) })),
     ...(serials
       ? [{ group: t('orders.line.numbers'), label: t('orders.line.serials', serials) }]
       : []),
@@ -16,6 +16,6 @@ export function factsOf(t: TFunction, { choices, size, serials }: OrderItem): Or
 
 /** An order's items in a line: the first, and how many more. */
 export function jobOf(t: TFunction, [first, ...others]: ItemOutline[]): string {
-  const job = first ? t('orders.line.job', { qty: first.qty, productName: first.productName }) : ''
+  const job = first ? t('orders.line.job', { qty: first.qty, productName: term(first.productName) }) : ''
   return others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job
 }

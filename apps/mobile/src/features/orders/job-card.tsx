@@ -1,4 +1,4 @@
-import { type Attachment, type Order, type OrderItem, pressJobOf } from '@printmarket/contract'
+import { type Attachment, type Order, type OrderItem, pressJobOf, term } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -75,13 +75,13 @@ export function JobCard({ order, item }: { order: Order; item: OrderItem }): Rea
           ...(piece.sheets > 1 ? [t('orders.job.sheets', { sheets: piece.sheets })] : []),
         ]
       : []
-  ).filter((fact) => !item.choices.some((choice) => choice.label.includes(fact)))
+  ).filter((fact) => !item.choices.some((choice) => term(choice.label).includes(fact)))
   return (
     <Card>
       <Column gap="none">
         <Inline between align="flex-start">
           <Text strong grow heading={3}>
-            {t('orders.line.job', { qty, productName })}
+            {t('orders.line.job', { qty, productName: term(productName) })}
           </Text>
           <Text strong>{formatRupees(item.total)}</Text>
         </Inline>

@@ -1,4 +1,4 @@
-import type { OrderItem } from '@printmarket/contract'
+import { type OrderItem, term } from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -31,7 +31,7 @@ export function LineSummary({ line, trailing, withoutQty }: Props): ReactNode {
       <Column gap="xs" grow>
         <Inline align="flex-start">
           <Column gap="none" grow>
-            <Text strong>{line.productName}</Text>
+            <Text strong>{term(line.productName)}</Text>
             <Inline wrap gap="none">
               {factsOf(t, line).map(({ group, label }) => (
                 <Text key={group} size="label" color="muted" style={styles.choice}>

@@ -1,4 +1,4 @@
-import type { Order, OrderItem } from '@printmarket/contract'
+import { type Order, type OrderItem, term } from '@printmarket/contract'
 import { isActive } from '@printmarket/domain'
 import { router } from 'expo-router'
 import RepeatIcon from 'lucide-react-native/icons/repeat'
@@ -22,7 +22,7 @@ export function OrderAgainButton({ order, item }: { order: Order; item: OrderIte
       kind="secondary"
       icon={RepeatIcon}
       label={t('orders.again.label')}
-      spokenLabel={t('orders.again.spoken', { name: item.productName })}
+      spokenLabel={t('orders.again.spoken', { name: term(item.productName) })}
       onPress={() => router.push({ pathname: '/customise/[id]', params })}
     />
   )

@@ -1,4 +1,4 @@
-import type { Order, Proof } from '@printmarket/contract'
+import { type Order, type Proof, term } from '@printmarket/contract'
 import { isActive, stepsFor } from '@printmarket/domain'
 import type { TFunction } from 'i18next'
 import { stepName } from './standing'
@@ -26,7 +26,7 @@ function stepsOfProof(
   { items }: Order,
   { status, version, ...proof }: Proof,
 ): Taken[] {
-  const which = items.length > 1 ? items.find(({ id }) => id === proof.itemId)?.productName : ''
+  const which = items.length > 1 ? term(items.find(({ id }) => id === proof.itemId)?.productName ?? '') : ''
   const step = (title: string, at: string, words: string): Taken => ({
     title,
     at,

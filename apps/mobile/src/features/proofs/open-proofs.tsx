@@ -1,4 +1,4 @@
-import { type Order, type OrderItem, type Proof, routes } from '@printmarket/contract'
+import { type Order, type OrderItem, type Proof, routes, term } from '@printmarket/contract'
 import { openProofOf } from '@printmarket/domain'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -96,7 +96,7 @@ function OpenProof({
   return (
     <Section
       title={t('proofs.title', { version: proof.version })}
-      hint={t('orders.line.job', { qty: item.qty, productName: item.productName })}
+      hint={t('orders.line.job', { qty: item.qty, productName: term(item.productName) })}
     >
       <Card>
         <Sides proof={proof} />

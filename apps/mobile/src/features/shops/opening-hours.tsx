@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import {
   dayRuns,
   formatTimeOfDay,
@@ -15,6 +16,14 @@ import { useNow } from '@/ui/use-now'
 
 const TICK_MS = 30_000
 
+/** Hindi names the part of the day where English says am or pm. Each is given with its first hour. */
+const dayParts = [['night', 20], ['evening', 16], ['afternoon', 12], ['morning', 4]] as const
+
+function sayTime(t: TFunction, time: string): string {
+  const [part = 'early'] = dayParts.find(([, from]) => Number.parseInt(time, 10) >= from) ?? []
+  return t(`shops.hours.clock.${part}`, { time: formatTimeOfDay(time).split(' ')[0] })
+}
+
 function OpenNow({ hours }: { hours: OpeningHours }): ReactNode {
   const { t } = useTranslation()
   const state = openState(hours, useNow(TICK_MS))
@@ -30,7 +39,7 @@ function OpenNow({ hours }: { hours: OpeningHours }): ReactNode {
       {next && when && (
         <Text size="label">
           {t(`shops.hours.${open ? 'closes' : 'opens'}.${when}`, {
-            time: formatTimeOfDay(next.time),
+            time: sayTime(t, next.time),
             day: t(`shops.hours.days.${next.day}`),
           })}
         </Text>
@@ -59,7 +68,7 @@ export function Hours({ hours }: { hours: OpeningHours }): ReactNode {
               .map(({ opens, closes }) =>
                 opens === closes
                   ? t('shops.hours.allDay')
-                  : range(formatTimeOfDay(opens), formatTimeOfDay(closes)),
+                  : range(sayTime(t, opens), sayTime(t, closes)),
               )
               .join('\n') || t('shops.hours.closed')
           }

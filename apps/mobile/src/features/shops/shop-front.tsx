@@ -1,4 +1,4 @@
-import type { ShopPage } from '@printmarket/contract'
+import { type ShopPage, term } from '@printmarket/contract'
 import { directionsLink, formatPhone } from '@printmarket/domain'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import MessageSquareIcon from 'lucide-react-native/icons/message-square'
@@ -147,7 +147,7 @@ export function ShopFront({ children, ...props }: Props): ReactNode {
                 productId={listing.productId}
                 onPress={() => onErrand({ listingId: listing.id })}
               >
-                <Text strong>{listing.productName}</Text>
+                <Text strong>{term(listing.productName)}</Text>
                 <Text size="label">{fromPriceOf(t, listing)}</Text>
                 <Text size="label" color="muted">
                   {t('catalogue.ready', { count: listing.turnaroundDays })}

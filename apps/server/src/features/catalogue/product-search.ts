@@ -1,13 +1,23 @@
+import { hi } from '@printmarket/contract/hi'
 import type { Category, Product } from '@printmarket/domain'
 import MiniSearch, { type Query } from 'minisearch'
 
 const MOST_RESULTS = 12
 const MOST_WORDS = 8
 const FILLER = new Set(
-  'a an the for of and my me i in near nearby need want print prints printing printer printers printed shop ka ki ke wala'.split(
+  'a an the for of and my me i in near nearby need want print prints printing printer printers printed shop ka ki ke wala का की के वाला वाली और लिए मुझे चाहिए छपाई छपवाना प्रिंट प्रिंटिंग दुकान'.split(
     ' ',
   ),
 )
+
+/** Hindi is typed with and without the dot under a letter, and with either mark for a nasal. */
+function plain(text: string): string {
+  return text.toLowerCase().normalize('NFD').replaceAll('\u093C', '').replaceAll('\u0901', '\u0902')
+}
+
+function withHindi(name = ''): string {
+  return Object.hasOwn(hi.terms, name) ? `${name} ${hi.terms[name]}` : name
+}
 
 /** A word as typed and, since "crad" is as near to "card" as any slip, with each pair of letters swapped. */
 function spellings(word: string): Query {
@@ -27,21 +37,21 @@ export function createProductSearch(
   categories: Category[],
   products: Product[],
 ): (text: string) => Product[] {
-  const index = new MiniSearch({ fields: ['name', 'keywords', 'category'] })
+  const index = new MiniSearch({ fields: ['name', 'keywords', 'category'], processTerm: plain })
   index.addAll(
     products.map(({ name, keywords, categoryId }, id) => {
       const category = categories.find((candidate) => candidate.id === categoryId)
       return {
         id,
-        name,
+        name: withHindi(name),
         keywords: keywords.join(' '),
-        category: [category?.name, category?.keywords].flat().join(' '),
+        category: [withHindi(category?.name), category?.keywords].flat().join(' '),
       }
     }),
   )
 
   return (text) => {
-    const words = (text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).filter(
+    const words = (plain(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).filter(
       (word) => !FILLER.has(word),
     )
     const queries = words.slice(0, MOST_WORDS).map(spellings)

@@ -1,4 +1,4 @@
-import { type messageInput, refusal, say, type Side } from '@printmarket/contract'
+import { type messageInput, refusal, type Phrase, phrase, type Side } from '@printmarket/contract'
 import type { z } from 'zod'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
@@ -48,7 +48,7 @@ async function pushToOtherSide(
   sender: Caller,
   { id, shopId, openerId }: ThreadRow,
   side: Side,
-  body: string,
+  body: string | Phrase,
 ): Promise<void> {
   if (side === 'opener') {
     // Agents work from the inbox, and get no pushes.
@@ -69,7 +69,7 @@ async function pushToOtherSide(
     trx,
     { userId: openerId },
     {
-      title: shop?.shopName ?? say('pushes.support'),
+      title: shop?.shopName ?? phrase('pushes.support'),
       body,
       data: { screen: 'thread', id, as: 'customer' },
     },
@@ -125,8 +125,8 @@ export function sendMessage(
     await announce(trx, thread, { type: 'message', id: message.id })
     if (thread.shopId && thread.orderId) await tellSupport(trx, 'id', thread.orderId)
     const news = quote
-      ? say('pushes.quote', quote)
-      : text.slice(0, PUSHED_LENGTH).toWellFormed() || say('pushes.photo')
+      ? phrase('pushes.quote', quote)
+      : text.slice(0, PUSHED_LENGTH).toWellFormed() || phrase('pushes.photo')
     await pushToOtherSide(ctx, trx, caller, thread, side, news)
     return toMessage({ ...message, imageAspect })
   })

@@ -1,4 +1,4 @@
-import { type PayoutDetails, say } from '@printmarket/contract'
+import { type PayoutDetails, phrase } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
 import { logAction } from '../../platform/audit-log.ts'
 import { type Db, inTransaction } from '../../platform/database/index.ts'
@@ -48,7 +48,7 @@ export function recordPayout(db: Db, shopId: string, sent: Sent): Promise<Record
     if (payoutId) {
       const taken = await drawOnEarnings(trx, shopId, payoutId, sent)
       if (taken < sent.amount) throw tooMuch(sent, taken)
-      await tellShop(trx, shopId, say('pushes.payout', sent), sent.at)
+      await tellShop(trx, shopId, phrase('pushes.payout', sent), sent.at)
       await logAction(trx, {
         actorId: null,
         action: 'record_payout',

@@ -35,7 +35,7 @@ export const notificationData: PersonalData = {
   export: async (db, { id }) => ({
     pushTokens: await db
       .selectFrom('pushTokens')
-      .select('token')
+      .select(['token', 'language'])
       .where('userId', '=', id)
       .execute(),
   }),

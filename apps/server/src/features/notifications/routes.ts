@@ -4,6 +4,6 @@ import { registerDevice } from './devices.ts'
 
 export const notificationEndpoints = [
   endpoint(routes.registerPushToken, (ctx, { caller, identity, body }) =>
-    registerDevice(ctx, { token: body.token, userId: caller.id, sessionHash: identity.tokenHash }),
+    registerDevice(ctx, { ...body, userId: caller.id, sessionHash: identity.tokenHash }),
   ),
 ]

@@ -1,4 +1,4 @@
-import { say } from '@printmarket/contract'
+import { type Phrase, phrase } from '@printmarket/contract'
 import type { Actor } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Trx } from '../../platform/database/index.ts'
@@ -16,11 +16,11 @@ export function pushAbout(
   trx: Trx,
   order: OrderRow,
   as: 'customer' | 'seller',
-  body: string,
+  body: Phrase,
 ): Promise<void> {
   const to = as === 'seller' ? { shopId: order.shopId } : { userId: order.customerId }
   return notify(ctx, trx, to, {
-    title: say('pushes.order', order),
+    title: phrase('pushes.order', order),
     body,
     data: { screen: 'order', id: order.id, as },
   })
@@ -41,17 +41,18 @@ export async function announceStatus(
   })
   const isHandedOver =
     order.deliveryMethod === 'collect' && (status === 'ready' || status === 'delivered')
-  const news = (): string => say(`pushes.${isHandedOver ? 'collect' : 'status'}.${status}`, order)
-  if (by !== 'seller' && order.shopSees) await pushAbout(ctx, trx, order, 'seller', news())
+  const news = phrase(`pushes.${isHandedOver ? 'collect' : 'status'}.${status}`, order)
+  const refund = phrase('pushes.refund', { amount: order.total })
+  if (by !== 'seller' && order.shopSees) await pushAbout(ctx, trx, order, 'seller', news)
   if (order.paymentStatus === 'refunded')
     await pushAbout(
       ctx,
       trx,
       order,
       'customer',
-      `${news()} ${say('pushes.refund', { amount: order.total })}`,
+      (language) => `${news(language)} ${refund(language)}`,
     )
-  else if (by !== 'customer') await pushAbout(ctx, trx, order, 'customer', news())
+  else if (by !== 'customer') await pushAbout(ctx, trx, order, 'customer', news)
 }
 
 export async function announceUpdate(trx: Trx, order: OrderRow): Promise<void> {

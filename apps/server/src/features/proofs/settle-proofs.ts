@@ -1,4 +1,4 @@
-import { say } from '@printmarket/contract'
+import { phrase } from '@printmarket/contract'
 import { type ProofStatus, proofWaitsOn } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Trx } from '../../platform/database/index.ts'
@@ -26,6 +26,6 @@ export async function settleProofs(
     trx,
     order,
     by === 'seller' ? 'customer' : 'seller',
-    say(`pushes.proof.${news}`, order),
+    phrase(`pushes.proof.${news}`, order),
   )
 }

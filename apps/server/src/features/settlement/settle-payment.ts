@@ -1,4 +1,4 @@
-import { say } from '@printmarket/contract'
+import { phrase } from '@printmarket/contract'
 import type { Capture, Report } from '../../adapters/payment-provider.ts'
 import type { Context } from '../../context.ts'
 import { inTransaction, type Trx } from '../../platform/database/index.ts'
@@ -33,8 +33,8 @@ async function deposit(
     trx,
     { userId },
     {
-      title: say('pushes.wallet'),
-      body: say(`pushes.${why}`, { amount }),
+      title: phrase('pushes.wallet'),
+      body: phrase(`pushes.${why}`, { amount }),
       data: { screen: 'wallet', id, as: 'customer' },
     },
   )

@@ -1,4 +1,4 @@
-import { type creditInput, invalidField, refusal, say } from '@printmarket/contract'
+import { type creditInput, invalidField, refusal, phrase } from '@printmarket/contract'
 import type { Paise } from '@printmarket/domain'
 import { sql } from 'kysely'
 import type { z } from 'zod'
@@ -83,14 +83,14 @@ export function creditWallet(
       trx,
       { userId },
       {
-        title: say('pushes.wallet'),
-        body: say('pushes.credit', { amount }),
+        title: phrase('pushes.wallet'),
+        body: phrase('pushes.credit', { amount }),
         data: { screen: 'wallet', id, as: 'customer' },
       },
     )
     if (order) await tellSupport(trx, 'id', order.id)
     if (order && chargeShop)
-      await tellShop(trx, order.shopId, say('pushes.charged', { amount, number: order.number }), at)
+      await tellShop(trx, order.shopId, phrase('pushes.charged', { amount, number: order.number }), at)
     return { id }
   })
 }

@@ -1,5 +1,6 @@
-import { Refusal, refusal } from '@printmarket/contract'
+import { Refusal, refusal, say } from '@printmarket/contract'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { languageOf } from '../language.ts'
 import { isOutage } from '../outage.ts'
 
 const RETRY_AFTER_S = 2
@@ -7,9 +8,10 @@ const OUTAGE_LOGGED_EVERY_MS = 1000
 
 export function sendRefusal(
   reply: FastifyReply,
-  { code, message, facts, status }: Refusal,
+  { code, facts, status }: Refusal,
   httpStatus = status,
 ): FastifyReply {
+  const message = say(`refusals.${code}`, facts, languageOf(reply.request))
   if (code === 'try_again') void reply.header('retry-after', RETRY_AFTER_S)
   return reply
     .code(httpStatus)

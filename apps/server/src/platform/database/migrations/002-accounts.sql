@@ -46,6 +46,7 @@ create index on deletions (google_sub_hash);
 create table push_tokens (
   token text primary key,
   user_id id not null references users,
+  language text not null default 'en',
   session_hash text references sessions on delete cascade
 );
 create index on push_tokens (user_id);

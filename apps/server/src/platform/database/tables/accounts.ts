@@ -1,4 +1,4 @@
-import type { Address, Role } from '@printmarket/contract'
+import type { Language, Address, Role } from '@printmarket/contract'
 import type { Generated, GeneratedAlways } from 'kysely'
 import type { PushContent } from '../../../adapters/expo-push.ts'
 
@@ -22,7 +22,7 @@ export type AccountTables = {
     googleSubHash: string | null
     phone: string | null
   }
-  pushTokens: { token: string; userId: string; sessionHash: string | null }
+  pushTokens: { token: string; userId: string; language: Language; sessionHash: string | null }
   pushes: {
     id: GeneratedAlways<number>
     token: string
