@@ -15,10 +15,9 @@ type Props = TextProps & {
 
 const DEVANAGARI = /[\u0900-\u097F]/
 
-/** By the words and not by the app's language, since a shop's name can be in either script. */
-function sizesFor(words: ReactNode): typeof textSizes | typeof devanagariSizes {
-  const isDevanagari = [words].flat().some((part) => typeof part === 'string' && DEVANAGARI.test(part))
-  return isDevanagari ? devanagariSizes : textSizes
+/** The words decide, and not the app's language, since a shop's name can be in either script. */
+function hasDevanagari(words: ReactNode): boolean {
+  return typeof words === 'string' ? DEVANAGARI.test(words) : Array.isArray(words) && words.some(hasDevanagari)
 }
 
 export function Text({
@@ -37,7 +36,7 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles.base,
-        sizes[size],
+        (hasDevanagari(props.children) ? tallSizes : sizes)[size],
         inks[color],
         strong && styles.strong,
         center && styles.center,
@@ -50,6 +49,7 @@ export function Text({
 }
 
 const sizes = StyleSheet.create(textSizes)
+const tallSizes = StyleSheet.create(devanagariSizes)
 const useInks = makeStyles((colors) => styleEach(colors, (color) => ({ color })))
 
 const styles = StyleSheet.create({

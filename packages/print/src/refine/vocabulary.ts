@@ -27,10 +27,10 @@ export const partWords = {
   colours:
     'colour, color, palette, colour scheme, color scheme, theme, shade, combination, rang, रंग, कलर',
   font: 'font, typeface, typography, font style, likhawat, फॉन्ट',
-  layout: 'layout, design, template, style, arrangement, composition, look, डिजाइन',
-  ornament: 'ornament, ornamentation, decoration, pattern, border, detail, sajawat',
+  layout: 'layout, design, template, style, arrangement, composition, look, डिजाइन, लेआउट',
+  ornament: 'ornament, ornamentation, decoration, pattern, border, detail, sajawat, सजावट',
   logo: 'logo, icon, motif, symbol, picture, image, graphic, emblem, लोगो',
-  qr: 'qr, qr code, qrcode, scanner, scan code, barcode',
+  qr: 'qr, qr code, qrcode, scanner, scan code, barcode, qr कोड',
 }
 
 /** Words that are a change by themselves. */
@@ -49,10 +49,10 @@ export const wayWords = {
 }
 
 export const verbWords = {
-  add: 'add, include, put, insert, show, write, mention, also add, jodo, daalo, dalo, daal, dal, likho, likh, lagao, laga, जोड़ो, डालो, लिखो',
+  add: 'add, include, put, insert, show, write, mention, also add, jodo, daalo, dalo, daal, dal, likho, likh, lagao, laga, जोड़ो, जोड़ें, डालो, लिखो',
   remove: `remove, delete, drop, hide, erase, no, without, get rid of, take out, take off, dont want, dont need, do not want, dont show,
     hatao, hata, htao, nikalo, nikal, mitao, nahi chahiye, हटाओ, हटा`,
-  change: `change, replace, update, set, correct, fix, edit, swap, switch, another, different, other, new, something else, dont like, kuch aur, badlo, badal, badal ke, badal kar, badalkar, dusra, doosra, dusri, alag, naya, koi aur, बदलो, बदल, दूसरा`,
+  change: `change, replace, update, set, correct, fix, edit, swap, switch, another, different, other, new, something else, dont like, kuch aur, badlo, badal, badal ke, badal kar, badalkar, dusra, doosra, dusri, alag, naya, koi aur, बदलो, बदल, दूसरा, दूसरे, दूसरी`,
   more: 'more, increase, extra, zyada, jyada, badhao, badha, ज्यादा',
   less: 'less, fewer, reduce, decrease, kam, ghatao, कम',
 }

@@ -2,7 +2,7 @@ export const cart = {
 title: 'कार्ट', button_one: 'कार्ट, {{count}} आइटम', button_other: 'कार्ट, {{count}} आइटम',
 empty: {
 title: 'आपका कार्ट खाली है', text: 'प्रोडक्ट और दुकान चुनें, वह आपको यहीं मिलेगा।', browse: 'प्रोडक्ट देखें' },
-subtotal: 'सबटोटल', beforeDelivery: 'डिलीवरी अलग से', checkOut: 'चेकआउट करें', checkOutShop: 'सिर्फ़ इस दुकान का चेकआउट', unavailable: 'यह अब वैसा नहीं मिल रहा जैसा आपने चुना था।', quoteClosed: 'यह कोटेशन अब मान्य नहीं है। दुकान से नया माँगें।', attach: 'आर्टवर्क जोड़ें', removeFirst: 'जो आइटम नहीं मिल रहे, पहले उन्हें हटाएँ या बदलें।',
+subtotal: 'सबटोटल', beforeDelivery: 'डिलीवरी अलग से', checkOut: 'चेकआउट करें', checkOutShop: 'सिर्फ़ इस दुकान का चेकआउट', unavailable: 'यह अब वैसा नहीं मिल रहा जैसा आपने चुना था।', quoteClosed: 'यह कोटेशन अब मान्य नहीं है। दुकान से नया माँगें।', attach: 'आर्टवर्क बदलें', noArtwork: 'आर्टवर्क नहीं है। डिज़ाइन दुकान को बनाना होगा।', addArtwork: 'जोड़ें', addArtworkTo: '{{name}} में आर्टवर्क जोड़ें', addMore: 'और प्रोडक्ट जोड़ें', removeFirst: 'जो आइटम नहीं मिल रहे, पहले उन्हें हटाएँ या बदलें।',
 editItem: '{{name}} बदलें', removeItem: '{{name}} हटाएँ', removeTitle: '{{name}} हटाएँ?', removeText: 'आपका आर्टवर्क डिज़ाइन लाइब्रेरी में रहेगा।', fewer: 'कम', more: 'ज़्यादा', largerForLess: '{{qty, count}} लेना सस्ता पड़ेगा: {{total, rupees}}।', take: '{{qty, count}} कर दें',
 customise: {
 title: 'कस्टमाइज़ करें', quantity: 'मात्रा', usualQuantities: 'आम मात्राएँ', minimum: 'कम से कम {{qty, count}}', artwork: 'आर्टवर्क', artworkHint: 'ज़रूरी नहीं। न हो तो दुकान डिज़ाइन बनाकर प्रूफ़ भेज सकती है।', twoSidedHint: 'दोनों तरफ़ की एक PDF भेजें, या हर तरफ़ की अलग फ़ाइल।', front: 'आगे', back: 'पीछे', file: 'आपका डिज़ाइन',

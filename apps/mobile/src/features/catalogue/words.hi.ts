@@ -1,5 +1,5 @@
 export const catalogue = {
-hello: 'नमस्ते, {{name}}', categories: 'आपको क्या छपवाना है?', search: 'प्रोडक्ट और दुकानें खोजें', searchTitle: 'खोजें', designShortcut: 'AI डिज़ाइन', designShortcutDetail: 'एक वाक्य से चार डिज़ाइन', ordersShortcut: 'आपके ऑर्डर', ordersShortcutDetail: 'ट्रैक करें या पुराने देखें',
+hello: 'नमस्ते, {{name}}', categories: 'आपको क्या छपवाना है?', search: 'प्रोडक्ट और दुकानें खोजें', searchTitle: 'खोजें', designShortcut: 'AI डिज़ाइन', designShortcutDetail: 'एक वाक्य से चार डिज़ाइन', ordersShortcut: 'आपके ऑर्डर', ordersShortcutDetail: 'ट्रैक करें या रसीद पाएँ',
 products: 'प्रोडक्ट', shops: 'दुकानें', nearbyShops: 'आपके पास की प्रिंटिंग दुकानें', topShops: 'सबसे अच्छी रेटिंग वाली दुकानें', categoryShops: 'इन्हें छापने वाली दुकानें', chooseShop: 'दुकान चुनें', distance: 'दूरी', anyDistance: 'कोई भी दूरी', km: '{{km}} किमी',
 from_one: '{{total, shortRupees}} से शुरू', from_other: '{{count, count}} पीस {{total, shortRupees}} से', nearest: 'सबसे पास {{distance}}', notNearby: 'आसपास कोई दुकान यह नहीं छापती', unrated: 'नई', rated: '{{rating}} ({{count}})', ratingLabel: '5 में से {{rating}} रेटिंग', yourShop: 'आपकी दुकान',
 ready_zero: 'उसी दिन तैयार', ready_one: '{{count}} दिन में तैयार', ready_other: '{{count}} दिन में तैयार', customise: 'कस्टमाइज़ करें', ownShop: 'आप अपनी ही दुकान से ऑर्डर नहीं कर सकते।',

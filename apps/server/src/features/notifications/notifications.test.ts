@@ -7,9 +7,9 @@ import { startServer } from '../../testing/server.ts'
 
 const { origin, expo, wait, runJobs } = await startServer()
 
-async function withPhone(person) {
+async function withPhone(person, language?) {
   const token = `ExponentPushToken[${randomUUID()}]`
-  await person.call(routes.registerPushToken, { body: { token } })
+  await person.call(routes.registerPushToken, { body: { token, language } })
   return {
     ...person,
     pushToken: token,
@@ -59,6 +59,28 @@ test('a new order, a status change, a message and a refund are each pushed once,
     expect.stringContaining('accepted'),
     expect.stringContaining('₹500.00 has been refunded'),
   ])
+})
+
+test('each phone hears in its own language, and what a person typed stays as typed', async () => {
+  const { seller, customer, thread } = await chat()
+  const [hindiSeller, hindiCustomer] = [await withPhone(seller, 'hi'), await withPhone(customer, 'hi')]
+  const order = await placeOrder(customer, seller, 'online')
+  await pay(customer, order.paymentId)
+  await tell(customer, thread, 'Matte, please')
+  await runJobs()
+  expect(seller.pushes()[0].body).toBe('New order from Asha for ₹500.00.')
+  expect(hindiSeller.pushes()).toMatchObject([
+    { title: `ऑर्डर ${order.number}`, body: 'Asha से ₹500.00 का नया ऑर्डर आया है।' },
+    { title: 'Asha', body: 'Matte, please' },
+  ])
+
+  await customer.call(routes.registerPushToken, { body: { token: customer.pushToken, language: 'hi' } })
+  await move(customer, order, 'cancelled')
+  await runJobs()
+  for (const phone of [customer, hindiCustomer])
+    expect(phone.pushes().map((push) => push.body)).toEqual([
+      'यह ऑर्डर कैंसल हो गया है। ₹500.00 आपके वॉलेट में रिफ़ंड हो गए हैं।',
+    ])
 })
 
 test('pushes go 100 to a request, and are tried again later after an outage or a rate limit', async () => {
