@@ -44,11 +44,15 @@ test('every name in the standard catalogue has its Hindi, and what a shop typed 
     ...standardProducts.flatMap(({ name, blurb, starter }) => [
       name,
       blurb,
-      ...starter.optionGroups.flatMap((group) => [group.name, ...group.choices.map(({ label }) => label)]),
+      ...starter.optionGroups.flatMap((group) => [
+        group.name,
+        ...group.choices.map(({ label }) => label),
+      ]),
     ]),
   ]
   expect(names.filter((name) => needsHindi(name) && !isHindi(term(name, 'hi')))).toEqual([])
-  for (const typed of ['Gold foil', 'constructor', 'a.b: {{c}}']) expect(term(typed, 'hi')).toBe(typed)
+  for (const typed of ['Gold foil', 'constructor', 'a.b: {{c}}'])
+    expect(term(typed, 'hi')).toBe(typed)
 })
 
 test('a device gets the first of its languages that the app has', () => {

@@ -4,13 +4,19 @@ import { i18n } from '@printmarket/contract'
 export function dateFormat(options: Intl.DateTimeFormatOptions): { format: (at: Date) => string } {
   const made: Record<string, Intl.DateTimeFormat> = {}
   return {
-    format: (at) => (made[i18n.language] ??= new Intl.DateTimeFormat(`${i18n.language}-IN`, options)).format(at),
+    format: (at) =>
+      (made[i18n.language] ??= new Intl.DateTimeFormat(`${i18n.language}-IN`, options)).format(at),
   }
 }
 
 const dayFormat = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' })
 const timeFormat = dateFormat({ hour: 'numeric', minute: '2-digit' })
-const dueFormat = dateFormat({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'Asia/Kolkata' })
+const dueFormat = dateFormat({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'Asia/Kolkata',
+})
 
 /** Sat, 9 Jan: a day that a shop has promised, which is India's wherever the device is. */
 export function formatDue(at: string | Date): string {

@@ -17,7 +17,9 @@ const DEVANAGARI = /[\u0900-\u097F]/
 
 /** The words decide, and not the app's language, since a shop's name can be in either script. */
 function hasDevanagari(words: ReactNode): boolean {
-  return typeof words === 'string' ? DEVANAGARI.test(words) : Array.isArray(words) && words.some(hasDevanagari)
+  return typeof words === 'string'
+    ? DEVANAGARI.test(words)
+    : Array.isArray(words) && words.some(hasDevanagari)
 }
 
 export function Text({

@@ -1,5 +1,11 @@
 import { AsyncLocalStorage } from 'node:async_hooks'
-import { addWords, bestLanguage, type Language, type Phrase, wordProblemsIn } from '@printmarket/contract'
+import {
+  addWords,
+  bestLanguage,
+  type Language,
+  type Phrase,
+  wordProblemsIn,
+} from '@printmarket/contract'
 import { hi } from '@printmarket/contract/hi'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 

@@ -20,6 +20,8 @@ export const notificationRoutes = {
     summary: 'Send pushes to this device until its session ends',
     access: 'account',
     body: z.object({
-token: z.string().regex(/^Expo(?:nent)?PushToken\[[\w-]{1,100}\]$/), language: z.enum(languages).default('en') }),
+      token: z.string().regex(/^Expo(?:nent)?PushToken\[[\w-]{1,100}\]$/),
+      language: z.enum(languages).default('en'),
+    }),
   },
 } as const satisfies Record<string, Route>

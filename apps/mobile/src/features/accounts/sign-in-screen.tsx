@@ -73,7 +73,9 @@ export function SignInScreen({ shopName, onBack }: Props): ReactNode {
             )
           }
         </Loaded>
-        <Column align="center"><LanguageChips /></Column>
+        <Column align="center">
+          <LanguageChips />
+        </Column>
       </Column>
       {choosing && <DemoChooser onClose={() => setChoosing(false)} />}
     </ScrollView>

@@ -136,7 +136,9 @@ export function CustomiseForm({ listing, start, onSwitch }: Props): ReactNode {
       {opening.differs.length > 0 && (
         <Notice
           tone="amber"
-          text={t('cart.again.differs', { names: opening.differs.map((name) => term(name)).join(', ') })}
+          text={t('cart.again.differs', {
+            names: opening.differs.map((name) => term(name)).join(', '),
+          })}
         />
       )}
       <SizeFields {...fields} />

@@ -34,7 +34,11 @@ export function OrderLink({ order, side }: Props): ReactNode {
             {t('chat.order', { number })}
           </Text>
           <Text size="caption" color="muted" numberOfLines={1}>
-            {t('chat.items', { count: items.length, name: first && term(first.productName), total })}
+            {t('chat.items', {
+              count: items.length,
+              name: first && term(first.productName),
+              total,
+            })}
           </Text>
         </Column>
         <StatusBadge order={order} as={side} />

@@ -57,10 +57,10 @@ export function BidCard({
             <Badge
               key={difference.name}
               tone="amber"
-              label={t(
-                difference.offered ? 'comparison.instead' : 'comparison.lacking',
-                { name: term(difference.name), offered: term(difference.offered ?? '') },
-              )}
+              label={t(difference.offered ? 'comparison.instead' : 'comparison.lacking', {
+                name: term(difference.name),
+                offered: term(difference.offered ?? ''),
+              })}
             />
           ))}
         </Inline>

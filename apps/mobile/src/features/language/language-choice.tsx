@@ -17,7 +17,9 @@ export function LanguageChips(): ReactNode {
       label={t('language.title')}
       choices={languages.map((value) => ({ value, label: languageNames[value] }))}
       value={useLanguage()}
-      onChange={(chosen) => void chooseLanguage(chosen).catch(() => toast.error(t('language.failed')))}
+      onChange={(chosen) =>
+        void chooseLanguage(chosen).catch(() => toast.error(t('language.failed')))
+      }
     />
   )
 }

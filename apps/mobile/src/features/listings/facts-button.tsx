@@ -1,5 +1,5 @@
-import { sayMeasure } from '@printmarket/contract'
 import { zodResolver } from '@hookform/resolvers/zod'
+import { sayMeasure } from '@printmarket/contract'
 import { type ChoiceFacts, formatSize, sizeAsTyped } from '@printmarket/domain'
 import RulerIcon from 'lucide-react-native/icons/ruler'
 import { type ReactNode, useState } from 'react'

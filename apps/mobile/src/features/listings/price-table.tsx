@@ -120,7 +120,10 @@ export function PriceTable({ control, usual }: Props): ReactNode {
           </Text>
           <ChoiceChips
             label={term(group.name)}
-            choices={offeredChoices(list, group).map(({ id, label }) => ({ value: id, label: term(label) }))}
+            choices={offeredChoices(list, group).map(({ id, label }) => ({
+              value: id,
+              label: term(label),
+            }))}
             value={job.options[group.id]}
             onChange={(choiceId) => pick(group.id, choiceId)}
           />

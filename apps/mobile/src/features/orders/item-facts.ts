@@ -16,6 +16,8 @@ export function factsOf(t: TFunction, { choices, size, serials }: OrderItem): Or
 
 /** An order's items in a line: the first, and how many more. */
 export function jobOf(t: TFunction, [first, ...others]: ItemOutline[]): string {
-  const job = first ? t('orders.line.job', { qty: first.qty, productName: term(first.productName) }) : ''
+  const job = first
+    ? t('orders.line.job', { qty: first.qty, productName: term(first.productName) })
+    : ''
   return others.length > 0 ? t('orders.line.more', { job, count: others.length }) : job
 }

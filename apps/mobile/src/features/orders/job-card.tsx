@@ -1,4 +1,10 @@
-import { type Attachment, type Order, type OrderItem, pressJobOf, term } from '@printmarket/contract'
+import {
+  type Attachment,
+  type Order,
+  type OrderItem,
+  pressJobOf,
+  term,
+} from '@printmarket/contract'
 import { formatRupees } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

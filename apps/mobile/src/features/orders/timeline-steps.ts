@@ -26,7 +26,8 @@ function stepsOfProof(
   { items }: Order,
   { status, version, ...proof }: Proof,
 ): Taken[] {
-  const which = items.length > 1 ? term(items.find(({ id }) => id === proof.itemId)?.productName ?? '') : ''
+  const which =
+    items.length > 1 ? term(items.find(({ id }) => id === proof.itemId)?.productName ?? '') : ''
   const step = (title: string, at: string, words: string): Taken => ({
     title,
     at,

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next'
 import {
   dayRuns,
   formatTimeOfDay,
@@ -6,6 +5,7 @@ import {
   openState,
   weekAtAGlance,
 } from '@printmarket/domain'
+import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/ui/badge'
@@ -17,7 +17,12 @@ import { useNow } from '@/ui/use-now'
 const TICK_MS = 30_000
 
 /** Hindi names the part of the day where English says am or pm. Each is given with its first hour. */
-const dayParts = [['night', 20], ['evening', 16], ['afternoon', 12], ['morning', 4]] as const
+const dayParts = [
+  ['night', 20],
+  ['evening', 16],
+  ['afternoon', 12],
+  ['morning', 4],
+] as const
 
 function sayTime(t: TFunction, time: string): string {
   const [part = 'early'] = dayParts.find(([, from]) => Number.parseInt(time, 10) >= from) ?? []

@@ -37,7 +37,12 @@ export const shops = {
     days: { mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat', sun: 'Sun' },
     range: '{{from}} to {{to}}',
     clock: {
-early: '{{time}} am', morning: '{{time}} am', afternoon: '{{time}} pm', evening: '{{time}} pm', night: '{{time}} pm' },
+      early: '{{time}} am',
+      morning: '{{time}} am',
+      afternoon: '{{time}} pm',
+      evening: '{{time}} pm',
+      night: '{{time}} pm',
+    },
     allDay: 'Open 24 hours',
     closed: 'Closed',
     openNow: 'Open now',

@@ -10,6 +10,10 @@ export async function tellShop(trx: Trx, shopId: string, body: Phrase, at: Date)
     { now: () => at },
     trx,
     { shopId },
-    { title: phrase('pushes.earnings'), body, data: { screen: 'earnings', id: shopId, as: 'seller' } },
+    {
+      title: phrase('pushes.earnings'),
+      body,
+      data: { screen: 'earnings', id: shopId, as: 'seller' },
+    },
   )
 }

@@ -63,7 +63,10 @@ test('a new order, a status change, a message and a refund are each pushed once,
 
 test('each phone hears in its own language, and what a person typed stays as typed', async () => {
   const { seller, customer, thread } = await chat()
-  const [hindiSeller, hindiCustomer] = [await withPhone(seller, 'hi'), await withPhone(customer, 'hi')]
+  const [hindiSeller, hindiCustomer] = [
+    await withPhone(seller, 'hi'),
+    await withPhone(customer, 'hi'),
+  ]
   const order = await placeOrder(customer, seller, 'online')
   await pay(customer, order.paymentId)
   await tell(customer, thread, 'Matte, please')
@@ -74,7 +77,9 @@ test('each phone hears in its own language, and what a person typed stays as typ
     { title: 'Asha', body: 'Matte, please' },
   ])
 
-  await customer.call(routes.registerPushToken, { body: { token: customer.pushToken, language: 'hi' } })
+  await customer.call(routes.registerPushToken, {
+    body: { token: customer.pushToken, language: 'hi' },
+  })
   await move(customer, order, 'cancelled')
   await runJobs()
   for (const phone of [customer, hindiCustomer])

@@ -17,7 +17,12 @@ export async function notify(
   to: { userId: string } | { shopId: string },
   { title, body, data }: News,
 ): Promise<void> {
-  const byLanguage = Object.fromEntries(languages.map((language) => [language, { title: inLanguage(language, title), body: inLanguage(language, body), data }]))
+  const byLanguage = Object.fromEntries(
+    languages.map((language) => [
+      language,
+      { title: inLanguage(language, title), body: inLanguage(language, body), data },
+    ]),
+  )
   const content = sql<PushContent>`${json(byLanguage)}::jsonb -> language`
   const userId =
     'userId' in to

@@ -90,7 +90,12 @@ export function creditWallet(
     )
     if (order) await tellSupport(trx, 'id', order.id)
     if (order && chargeShop)
-      await tellShop(trx, order.shopId, phrase('pushes.charged', { amount, number: order.number }), at)
+      await tellShop(
+        trx,
+        order.shopId,
+        phrase('pushes.charged', { amount, number: order.number }),
+        at,
+      )
     return { id }
   })
 }
