@@ -1,4 +1,4 @@
-import { type CheckoutInput, refusal, type routes } from '@printmarket/contract'
+import { type Address, type CheckoutInput, refusal, type routes } from '@printmarket/contract'
 import { sum } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
@@ -12,6 +12,10 @@ import { openPayment } from '../payments/index.ts'
 import { markQuotesOrdered } from '../quotes/index.ts'
 import { draftOrder } from './draft-order.ts'
 
+function withoutId({ label, line, city, postcode, lat, lng }: Address): Omit<Address, 'id'> {
+  return { label, line, city, postcode, lat, lng }
+}
+
 /** Makes one order for each shop named, all or none, with one payment. */
 export function placeOrders(
   ctx: Context,
@@ -22,9 +26,7 @@ export function placeOrders(
   return once(ctx, attempt, async (trx) => {
     const shopIds = deliveries.map((delivery) => delivery.sellerId)
     if (!(await holdAccounts(trx, caller.id, shopIds))) throw refusal('signed_out')
-    const address = addressId
-      ? await findAddress(trx, caller, addressId).then(({ id: _, ...rest }) => rest)
-      : null
+    const address = addressId ? withoutId(await findAddress(trx, caller, addressId)) : null
     const groups = await takeFromCart(ctx, trx, caller, shopIds)
     const drafts = deliveries.map(({ sellerId, method }) => {
       const group = groups.find((candidate) => candidate.sellerId === sellerId)

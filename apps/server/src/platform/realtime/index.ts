@@ -1,10 +1,16 @@
 import websocket from '@fastify/websocket'
-import { closeCodes, type Message, REALTIME_PATH, refusal } from '@printmarket/contract'
+import {
+  closeCodes,
+  type LiveEvent,
+  type Message,
+  REALTIME_PATH,
+  refusal,
+} from '@printmarket/contract'
 import type { FastifyInstance } from 'fastify'
 import type { WebSocket } from 'ws'
 import type { Context } from '../../context.ts'
 import type { Identity } from '../caller.ts'
-import type { Notice } from '../events.ts'
+import type { LiveNotice } from '../events.ts'
 import type { Gate } from '../http/mount.ts'
 import { converse, turnAway } from './connection.ts'
 import { createHub, namesOf } from './hub.ts'
@@ -38,25 +44,35 @@ export async function serveRealtime(
     return isNew ? admit(socket, token) : identity
   }
 
-  async function handle(notice: Notice): Promise<void> {
-    if (notice.kind === 'recheck') {
-      for (const socket of hub.socketsOf([notice.tokenHash ?? notice.userId ?? ''])) {
-        await admit(socket, tokens.get(socket) ?? '').catch((error: unknown) =>
-          turnAway(socket, error),
-        )
-      }
-    } else if (notice.kind === 'live' && hub.socketsOf(notice.to).size > 0) {
-      const { event } = notice
-      if (event.type !== 'message') return hub.deliver(notice, event)
-      const message = await loadMessage(ctx, event.id)
-      hub.deliver(notice, { type: 'message', ...message, at: message.at.toISOString() })
-    }
+  async function recheck(name: string): Promise<void> {
+    for (const socket of hub.socketsOf([name]))
+      await admit(socket, tokens.get(socket) ?? '').catch((error: unknown) =>
+        turnAway(socket, error),
+      )
   }
 
-  // One at a time, so that sockets hear things in the order that they were committed.
-  let queue = Promise.resolve()
+  async function contentOf({ event }: LiveNotice): Promise<LiveEvent> {
+    if (event.type !== 'message') return event
+    const message = await loadMessage(ctx, event.id)
+    return { type: 'message', ...message, at: message.at.toISOString() }
+  }
+
+  let queue: Promise<unknown> = Promise.resolve()
+  /** What notices need is read side by side. They take effect one at a time, in the order of their commits. */
+  function inTurn<Needs>(reading: Needs | Promise<Needs>, act: (needs: Needs) => unknown): void {
+    queue = Promise.all([reading, queue])
+      .then(([needs]) => act(needs))
+      .catch(() => hub.closeAll())
+  }
+
   ctx.events.on('notice', (notice) => {
-    queue = queue.then(() => handle(notice)).catch(() => hub.closeAll())
+    if (notice.kind === 'recheck') inTurn(notice.tokenHash ?? notice.userId ?? '', recheck)
+    if (notice.kind !== 'live') return
+    // A recheck ahead in the queue may yet add a socket to the audience.
+    const content = hub.socketsOf(notice.to).size > 0 ? contentOf(notice) : undefined
+    inTurn(content, async (event) => {
+      if (hub.socketsOf(notice.to).size > 0) hub.deliver(notice, event ?? (await contentOf(notice)))
+    })
   })
   // Closing is how a client learns that it may have missed something.
   ctx.events.on('lost', () => hub.closeAll())
