@@ -27,6 +27,14 @@ export const downloadRoutes = {
     access: 'account',
     reply: 'file',
   },
+  getProofThumbnail: {
+    method: 'GET',
+    path: '/proofs/:id/thumbnail',
+    summary: 'A side of a proof, under a watermark, up to 400 px, for lists',
+    query: sideQuery,
+    access: 'account',
+    reply: 'file',
+  },
   getProofPreview: {
     method: 'GET',
     path: '/proofs/:id/preview',

@@ -15,17 +15,20 @@ export function withoutBleed(
   return { left, top, width: width - 2 * left, height: height - 2 * top }
 }
 
+export function thumbnailOf(picture: Sharp): Promise<Uint8Array> {
+  return picture
+    .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside', withoutEnlargement: true })
+    .webp({ effort: 2 })
+    .toBuffer()
+}
+
 export async function picturesOf(
   { pixels, ...raw }: Raster,
   bleed: BleedShare = { across: 0, down: 0 },
 ): Promise<Pictures> {
   const picture = (): Sharp => sharp(pixels, { raw }).removeAlpha()
   const [thumbnail, preview] = await Promise.all([
-    picture()
-      .extract(withoutBleed(raw, bleed))
-      .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside', withoutEnlargement: true })
-      .webp({ effort: 2 })
-      .toBuffer(),
+    thumbnailOf(picture().extract(withoutBleed(raw, bleed))),
     picture().webp({ quality: 85, effort: 0 }).toBuffer(),
   ])
   return { thumbnail, preview }

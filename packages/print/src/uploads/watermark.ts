@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { type BleedShare, withoutBleed } from './pictures.ts'
+import { type BleedShare, type Pictures, thumbnailOf, withoutBleed } from './pictures.ts'
 
 /** The word PROOF as strokes in a box of 124 × 28, so that it needs no font. */
 const PROOF =
@@ -16,12 +16,13 @@ function overlay(width: number, height: number): Buffer {
 </pattern><rect width="100%" height="100%" fill="url(#tile)" opacity="0.2"/></svg>`)
 }
 
-/** A preview as trimmed, under a tiled PROOF. */
-export async function watermark(preview: Uint8Array, bleed: BleedShare): Promise<Uint8Array> {
+/** A preview as trimmed, under a tiled PROOF, and the thumbnail of that. */
+export async function watermark(preview: Uint8Array, bleed: BleedShare): Promise<Pictures> {
   const trim = withoutBleed(await sharp(preview).metadata(), bleed)
-  return sharp(preview)
+  const marked = await sharp(preview)
     .extract(trim)
     .composite([{ input: overlay(trim.width, trim.height), blend: 'atop' }])
     .webp({ quality: 85, effort: 1 })
     .toBuffer()
+  return { thumbnail: await thumbnailOf(sharp(marked)), preview: marked }
 }

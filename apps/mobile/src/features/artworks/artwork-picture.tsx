@@ -11,6 +11,11 @@ export type Side = 'front' | 'back'
 /** The widest that a 400 px thumbnail still looks sharp on a phone. */
 const THUMBNAIL_POINTS = 200
 
+const pictureRoutes = {
+  artwork: { small: routes.getArtworkThumbnail, large: routes.getArtworkPreview },
+  proof: { small: routes.getProofThumbnail, large: routes.getProofPreview },
+}
+
 /** With a `check`, an artwork is pictured as it will be printed, and with a `proofId` under that proof's watermark. */
 type Printed = { check?: FileCheck | null; proofId?: string }
 export type ShownArtwork = ArtworkCard & Printed
@@ -47,11 +52,7 @@ export function ArtworkPicture({
   // At a fraction of a point, a line of the paper shows beside the picture.
   const [width, height] = [Math.ceil(fitted.width), Math.ceil(fitted.height)]
   const isSmall = !overlay && Math.max(width, height) <= THUMBNAIL_POINTS
-  const route = proofId
-    ? routes.getProofPreview
-    : isSmall
-      ? routes.getArtworkThumbnail
-      : routes.getArtworkPreview
+  const route = pictureRoutes[proofId ? 'proof' : 'artwork'][isSmall ? 'small' : 'large']
   const bleed =
     check && route === routes.getArtworkPreview
       ? (width * check.previewBleedMm) / check.size.widthMm

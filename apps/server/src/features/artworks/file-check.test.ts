@@ -49,8 +49,9 @@ test('a 4000 × 3000 JPEG with orientation 6 is upright in thumbnail, file check
     await looksOf(customer.send(routes.getArtworkThumbnail, artwork)),
     await looksOf(customer.send(routes.getArtworkThumbnail, checked)),
     await looksOf(customer.send(routes.getArtworkPreview, checked)),
+    await looksOf(customer.send(routes.getProofThumbnail, proof)),
     await looksOf(customer.send(routes.getProofPreview, proof)),
-  ]).toEqual(Array.from({ length: 4 }, () => 'tall red red blue blue'))
+  ]).toEqual(Array.from({ length: 5 }, () => 'tall red red blue blue'))
 })
 
 test('HEIC bytes named card.jpg are refused by name, with what to do', async () => {

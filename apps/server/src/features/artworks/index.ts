@@ -5,4 +5,4 @@ export { commissionOf, findDesign, type Origin, redraw, stageConcept } from './c
 export { forgetUnsavedConcepts } from './forget-concepts.ts'
 export { printFileOf } from './print-file.ts'
 export { attach } from './attach.ts'
-export { watermarkedPreviews } from './side-pictures.ts'
+export { watermarkedPictures } from './side-pictures.ts'

@@ -11,12 +11,14 @@ type PictureColumns = {
   backPreviewId?: string
 }
 
+type SidePictures = { files: StoredFile[]; columns: PictureColumns }
+
 /** Writes, without recording, the pictures of a front and any back. */
 export async function writeSidePictures(
   ctx: Context,
   ownerId: string,
   sides: { thumbnail: Uint8Array; preview: Uint8Array }[],
-): Promise<{ files: StoredFile[]; columns: PictureColumns }> {
+): Promise<SidePictures> {
   const files = await Promise.all(
     sides
       .flatMap(({ thumbnail, preview }) => [thumbnail, preview])
@@ -38,12 +40,12 @@ async function previewsOf(ctx: Context, { id, check }: Attachment): Promise<Uint
   return Promise.all(fileIds.map((fileId) => readFile(ctx, { id: fileId, ownerId: userId })))
 }
 
-/** Writes, without recording, a picture of each side as trimmed under a PROOF watermark. */
-export async function watermarkedPreviews(
+/** Writes, without recording, the pictures of each side as trimmed under a PROOF watermark. */
+export async function watermarkedPictures(
   ctx: Context,
   attachment: Attachment,
   ownerId: string,
-): Promise<StoredFile[]> {
+): Promise<SidePictures> {
   const { check } = attachment
   const shareOf = (side: 'widthMm' | 'heightMm'): number =>
     check ? check.previewBleedMm / (check.size[side] + 2 * check.previewBleedMm) : 0
@@ -52,5 +54,5 @@ export async function watermarkedPreviews(
   const marked = await Promise.all(
     previews.map((preview) => ctx.workers.run('watermark', [preview, bleed], TIMEOUT_MS)),
   )
-  return Promise.all(marked.map((picture) => writeFile(ctx, ownerId, 'image/webp', picture)))
+  return writeSidePictures(ctx, ownerId, marked)
 }

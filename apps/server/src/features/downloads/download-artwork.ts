@@ -8,6 +8,8 @@ import { printFileOf } from '../artworks/index.ts'
 import { openFile } from '../files/index.ts'
 import { visibleTo } from '../orders/index.ts'
 
+export type PictureColumn = 'thumbnailId' | 'previewId' | 'backThumbnailId' | 'backPreviewId'
+
 /** An artwork is for its owner, for whoever may see an order that uses it, and once reported for support. */
 function findReadable(db: Db, caller: Caller, id: string): Promise<Row<'artworks'>> {
   const orders = db
@@ -49,7 +51,7 @@ export async function pictureOfArtwork(
   ctx: Context,
   caller: Caller,
   id: string,
-  picture: 'thumbnailId' | 'previewId' | 'backThumbnailId' | 'backPreviewId',
+  picture: PictureColumn,
 ): Promise<FileReply> {
   const fileId = (await findReadable(ctx.db, caller, id))[picture]
   if (!fileId) throw notFound()

@@ -82,7 +82,7 @@ export function proofsOf(db: Db, orderId: string): Promise<OrderDetail['proofs']
       'sentAt',
       'answeredAt',
     ])
-    .select(sql<number>`cardinality(preview_ids)`.as('sides'))
+    .select(sql<number>`num_nonnulls(preview_id, back_preview_id)`.as('sides'))
     .where('orderId', '=', orderId)
     .orderBy('version')
     .orderBy('id')

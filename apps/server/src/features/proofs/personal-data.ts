@@ -28,12 +28,14 @@ export const proofData: PersonalData = {
     const erased = await trx
       .deleteFrom('proofs')
       .where('orderId', 'in', ordersOf(trx, person))
-      .returning(['file', 'previewIds'])
+      .returning(['file', 'thumbnailId', 'previewId', 'backThumbnailId', 'backPreviewId'])
       .execute()
     await takeOutOfLibrary(
       trx,
       erased.map(({ file }) => file.id),
     )
-    return erased.flatMap(({ previewIds }) => previewIds)
+    return erased.flatMap(({ file: _, ...pictures }) =>
+      Object.values(pictures).filter((id) => id !== null),
+    )
   },
 }

@@ -1,4 +1,6 @@
 import { printFilesOf, routes } from '@printmarket/contract'
+import { plain } from '@printmarket/print/testing'
+import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import {
   addToCart,
@@ -103,6 +105,17 @@ test('a customer gets the watermarked picture, and nothing else of the shop’s 
       routes.getArtworkThumbnail,
     ])
       expect((await customer.send(route, { id })).status).toBe(404)
+})
+
+test('a proof’s thumbnail is small, and under the watermark too', async () => {
+  const { customer, seller, order } = await acceptedOrder()
+  const bytes = await plain(2100, 1200, 'gray').png().toBuffer()
+  const proof = await sendProof(seller, order, { bytes })
+  const thumbnail = sharp(await (await customer.send(routes.getProofThumbnail, proof)).bytes())
+  expect((await thumbnail.metadata()).width).toBe(400)
+  // The file is of one shade, so any other is the watermark's.
+  const [{ min, max }] = (await thumbnail.stats()).channels
+  expect(max - min).toBeGreaterThan(20)
 })
 
 async function approvedOrder() {

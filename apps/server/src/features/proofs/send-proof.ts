@@ -7,7 +7,7 @@ import { json } from '../../platform/database/index.ts'
 import { type Attempt, once } from '../../platform/idempotency.ts'
 import { newId } from '../../platform/ids.ts'
 import { notFound } from '../../platform/validation.ts'
-import { attach, watermarkedPreviews } from '../artworks/index.ts'
+import { attach, watermarkedPictures } from '../artworks/index.ts'
 import { findProduct } from '../catalogue/index.ts'
 import { discardFiles, recordFiles } from '../files/index.ts'
 import { actorOf, findOrder, linkFiles, lockOrder, proofsOf } from '../orders/index.ts'
@@ -28,7 +28,7 @@ export async function sendProof(
   // The customer is shown the file as it will print, which takes too long to draw under a lock.
   const product = item.productId === null ? null : findProduct(ctx.catalogue, item.productId)
   const file = await attach(ctx, caller, artworkId, { adjustments }, product, item.piece)
-  const previews = await watermarkedPreviews(ctx, file, seen.customerId)
+  const pictures = await watermarkedPictures(ctx, file, seen.customerId)
   const id = newId()
 
   const sent = await once(ctx, attempt, async (trx) => {
@@ -44,7 +44,7 @@ export async function sendProof(
       .set({ status: 'replaced' })
       .where((eb) => eb.and({ orderId, itemId, status: 'sent' }))
       .execute()
-    await recordFiles(trx, previews)
+    await recordFiles(trx, pictures.files)
     await linkFiles(trx, [{ orderId, file, isProof: true }])
     await trx
       .insertInto('proofs')
@@ -55,7 +55,7 @@ export async function sendProof(
         version,
         status: 'sent',
         file: json(file),
-        previewIds: previews.map((preview) => preview.id),
+        ...pictures.columns,
         note,
         sentAt: ctx.now(),
       })
@@ -64,9 +64,9 @@ export async function sendProof(
     return { id }
   }).catch(async (error: unknown) => {
     // After any other failure the commit may have gone through, and the pictures must stay.
-    if (error instanceof Refusal) await discardFiles(ctx, previews)
+    if (error instanceof Refusal) await discardFiles(ctx, pictures.files)
     throw error
   })
-  if (sent.id !== id) await discardFiles(ctx, previews)
+  if (sent.id !== id) await discardFiles(ctx, pictures.files)
   return sent
 }

@@ -36,6 +36,7 @@ export const orders: AccessTable = {
       }
     },
   ],
+  getProofThumbnail: [bothSides, proof],
   getProofPreview: [bothSides, proof],
   approveProof: [customersMove, proof],
   requestProofChanges: [

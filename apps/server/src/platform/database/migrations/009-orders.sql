@@ -107,8 +107,11 @@ create table proofs (
   version int not null,
   status text not null,
   file jsonb not null,
-  -- The watermarked picture of each side. These are the customer's.
-  preview_ids text[] not null,
+  -- The watermarked pictures of each side. These are the customer's.
+  thumbnail_id id not null,
+  preview_id id not null,
+  back_thumbnail_id id,
+  back_preview_id id,
   note text not null,
   changes text not null default '',
   sent_at timestamptz not null,

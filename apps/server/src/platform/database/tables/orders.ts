@@ -44,7 +44,10 @@ export type OrderTables = {
   orderArtworks: { artworkId: string; orderId: string; isProof: Generated<boolean> }
   proofs: Omit<Proof, 'sides' | 'changes' | 'sentAt' | 'answeredAt'> & {
     orderId: string
-    previewIds: string[]
+    thumbnailId: string
+    previewId: string
+    backThumbnailId: string | null
+    backPreviewId: string | null
     changes: Generated<string>
     sentAt: Date
     answeredAt: Date | null
