@@ -20,7 +20,7 @@ import {
 import { button, downloadPdf, step } from './order-screens.ts'
 import { openAs, openOnAnotherDevice, origin, shown } from './people.ts'
 
-const TIME = /\d{1,2} \w+ \d{4}, \d{1,2}:\d\d\s[ap]m/
+const TIME = /\d{1,2} \w+( \d{4})?, \d{1,2}:\d\d\s[ap]m/
 
 const people = () => Promise.all([newCustomer(origin), newSeller(origin)])
 const cardOf = (page: Page, order: { number: string }) =>

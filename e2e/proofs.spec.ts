@@ -108,7 +108,7 @@ test('a shop designs for a customer who sent no artwork, on the sheet that it ru
   const [customer, seller] = await people()
   const order = await placeOrder(customer, seller, 'offline', 500, { notes: 'For Meera Tailors' })
   const counter = await openOnAnotherDevice(browser, seller, `/seller/orders/${order.id}`)
-  await expect(shown(counter, 'Design it and send a proof')).toBeVisible()
+  await expect(shown(counter, 'Design it, or get a file from the customer')).toBeVisible()
   await button(counter, 'Accept').click()
   await expect(button(counter, 'Press sheet')).toBeHidden()
   await sendCard(counter, 'Send a proof', 'Meera Tailors')

@@ -14,7 +14,11 @@ function watchLoading(page: Page): () => Promise<void> {
   const isDrawn = () =>
     page.evaluate(
       () =>
-        !document.querySelector('[role=progressbar]:not([aria-valuenow])') &&
+        // A long list ends in a skeleton that waits to be scrolled to.
+        [...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')].every(
+          (skeleton) =>
+            !skeleton.checkVisibility() || skeleton.getBoundingClientRect().top > innerHeight,
+        ) &&
         document.getAnimations().every(({ playState }) => playState !== 'running') &&
         [...document.images].every((image) => image.complete || image.loading === 'lazy'),
     )

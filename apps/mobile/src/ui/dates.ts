@@ -10,6 +10,7 @@ export function dateFormat(options: Intl.DateTimeFormatOptions): { format: (at: 
 }
 
 const dayFormat = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' })
+const dateOnlyFormat = dateFormat({ day: 'numeric', month: 'short' })
 const timeFormat = dateFormat({ hour: 'numeric', minute: '2-digit' })
 const dueFormat = dateFormat({
   weekday: 'short',
@@ -33,6 +34,8 @@ export function formatTime(at: string | Date): string {
   return timeFormat.format(new Date(at))
 }
 
+/** 6 Jan, 3:05 pm. Only another year is named. */
 export function formatMoment(at: string | Date): string {
-  return `${formatDay(at)}, ${formatTime(at)}`
+  const isThisYear = new Date(at).getFullYear() === new Date().getFullYear()
+  return `${(isThisYear ? dateOnlyFormat : dayFormat).format(new Date(at))}, ${formatTime(at)}`
 }

@@ -30,7 +30,7 @@ export const documents = {
       sample:
         'The customer sent a sample to recreate. The proof that they approve becomes the file to print.',
       noFile:
-        'Design it and send a proof. The one that the customer approves becomes the file to print.',
+        'Design it, or get a file from the customer, and send a proof. Once approved, that is the file to print.',
       noProof: 'This went to print without a file or a proof, so it has no press sheet.',
     },
   },

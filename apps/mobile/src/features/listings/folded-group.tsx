@@ -1,3 +1,4 @@
+import { term } from '@printmarket/contract'
 import { formatRupees, parseRupees } from '@printmarket/domain'
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
@@ -11,8 +12,8 @@ type Props = { name: string; choices: TypedChoice[]; hasExtras: boolean; onOpen:
 function withExtra({ label, priceDelta }: TypedChoice): string {
   const extra = parseRupees(priceDelta)
   return extra
-    ? `${label}\u00a0${extra > 0 ? '+' : ''}${formatRupees(extra, { short: true })}`
-    : label
+    ? `${term(label)}\u00a0${extra > 0 ? '+' : ''}${formatRupees(extra, { short: true })}`
+    : term(label)
 }
 
 /** An option that is not being edited: its choices and their extras, in a line. */
@@ -20,8 +21,10 @@ export function FoldedGroup({ name, choices, hasExtras, onOpen }: Props): ReactN
   return (
     <Card flush>
       <Row
-        title={name}
-        detail={choices.map((choice) => (hasExtras ? withExtra(choice) : choice.label)).join(' · ')}
+        title={term(name)}
+        detail={choices
+          .map((choice) => (hasExtras ? withExtra(choice) : term(choice.label)))
+          .join(' · ')}
         trailing={<Icon icon={ChevronDownIcon} color="muted" />}
         onPress={onOpen}
       />

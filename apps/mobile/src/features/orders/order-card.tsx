@@ -58,9 +58,14 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
             <Text strong numberOfLines={2}>
               {otherParty}
             </Text>
-            <Text size="label" numberOfLines={2}>
-              {jobOf(t, order.items)}
-            </Text>
+            <Inline align="flex-start">
+              <Text size="label" grow numberOfLines={2}>
+                {jobOf(t, order.items)}
+              </Text>
+              <Text size="label" strong>
+                {formatRupees(order.total)}
+              </Text>
+            </Inline>
             <Text size="caption" color="muted">
               {t('orders.placed', {
                 number: order.number,
@@ -72,19 +77,16 @@ export function OrderCard({ order, as, selected, onPress }: Props): ReactNode {
             <DueDate order={order} as={as} />
           </Column>
         </Inline>
-        <Inline align="flex-start">
-          <Inline wrap grow>
-            <StatusBadge order={order} as={as} />
-            {order.proofWaitsOn && (
-              <Badge tone="amber" label={t(`proofs.waitsOn.${order.proofWaitsOn}`, voiceFor(as))} />
-            )}
-            {isInQueue && lacksArtwork(order) && <Badge label={t('orders.job.noArtwork')} />}
-            {tellsOfMoney && <PaymentBadge order={order} as={as} />}
-            {order.expiresAt && (unpaid || as === 'seller') && (
-              <TimeLeft lastDayOnly until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
-            )}
-          </Inline>
-          <Text strong>{formatRupees(order.total)}</Text>
+        <Inline wrap gap="xs">
+          <StatusBadge order={order} as={as} />
+          {order.proofWaitsOn && (
+            <Badge tone="amber" label={t(`proofs.waitsOn.${order.proofWaitsOn}`, voiceFor(as))} />
+          )}
+          {isInQueue && lacksArtwork(order) && <Badge label={t('orders.job.noArtwork')} />}
+          {tellsOfMoney && <PaymentBadge order={order} as={as} />}
+          {order.expiresAt && (unpaid || as === 'seller') && (
+            <TimeLeft lastDayOnly until={order.expiresAt} to={unpaid ? 'toPay' : 'toAnswer'} />
+          )}
         </Inline>
       </Touch>
       {(isInQueue || (as === 'seller' && nextStepOf(order))) && (

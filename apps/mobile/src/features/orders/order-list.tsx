@@ -57,6 +57,7 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
   const stages: readonly Stage[] = stagesOf[side]
   const stage = stages.find((known) => known === params.stage) ?? 'active'
   const [typed, setTyped] = useState('')
+  const [stageBefore, setStageBefore] = useState(stage)
   const sought = useSettled(typed.trim())
   const orders = usePagedApi(routes.listOrders, {
     query: {
@@ -73,7 +74,10 @@ export function OrderList({ side, chosenId }: { side: Side; chosenId?: string })
   ).data
   function search(text: string): void {
     // Whoever is on the phone about an order does not know what stage it has reached.
-    if (!typed) router.setParams({ stage: 'all' })
+    if (!typed) {
+      setStageBefore(stage)
+      router.setParams({ stage: 'all' })
+    } else if (!text && stage === 'all') router.setParams({ stage: stageBefore })
     setTyped(text)
   }
   return (

@@ -99,18 +99,19 @@ function OpenProof({
       hint={t('orders.line.job', { qty: item.qty, productName: term(item.productName) })}
     >
       <Card>
-        <Sides proof={proof} />
-        {proof.note ? <Text>{t('proofs.quoted', { words: proof.note })}</Text> : null}
-        {proof.status === 'sent' ? (
-          <Text size="label" color="muted">
-            {t('proofs.state.sent', voice)}
-          </Text>
-        ) : (
+        {proof.status !== 'sent' && (
           <Notice
             tone="amber"
             title={t('proofs.state.changes', voice)}
             text={t('proofs.quoted', { words: proof.changes })}
           />
+        )}
+        <Sides proof={proof} />
+        {proof.note ? <Text>{t('proofs.quoted', { words: proof.note })}</Text> : null}
+        {proof.status === 'sent' && (
+          <Text size="label" color="muted">
+            {t('proofs.state.sent', voice)}
+          </Text>
         )}
         {order.viewer === 'seller' ? (
           <Column gap="xs">
