@@ -26,6 +26,10 @@ const changes: [string, object[] | null][] = [
   ["I don't like these colours", [{ kind: 'anotherPalette' }]],
   ['its too dark', [{ kind: 'tone', toward: 'lighter' }]],
   ['thoda dark karo', [{ kind: 'tone', toward: 'darker' }]],
+  // The app's suggestions, as it words them in Hindi.
+  ['दूसरा लेआउट, दूसरे रंग, दूसरा फ़ॉन्ट', [{ kind: 'anotherLayout' }, { kind: 'anotherPalette' }, { kind: 'font' }]],
+  ['नाम बड़ा, और गहरा', [bigger('business'), { kind: 'tone', toward: 'darker' }]],
+  ['कम सजावट, QR कोड जोड़ें', [{ kind: 'ornament', toward: 'less' }, { kind: 'qr', qr: 'best' }]],
   ['naam bada karo', [bigger('business')]],
   ['make the phone numbr biger', [bigger('phones')]],
   ['name and address smaller', [smaller('business'), smaller('address')]],

@@ -7,11 +7,11 @@ export const fieldWords: Record<keyof Words, string> = {
   title: 'title, designation, qualification, degree, job title',
   trade: 'trade, trade line, subtitle, subheading, category, occasion',
   tagline: 'tagline, tag line, slogan, punchline, motto',
-  offer: 'offer, discount, ऑफर',
+  offer: 'offer, discount, ऑफर, ऑफ़र',
   dates: 'date, time, timing, hours, tarikh, tareekh',
   goods: 'goods, item, product, service, menu, list',
   phones:
-    'phone, phone number, phone no, number, mobile, mobile number, mobile no, contact number, contact, whatsapp, whatsapp number, नंबर, फोन',
+    'phone, phone number, phone no, number, mobile, mobile number, mobile no, contact number, contact, whatsapp, whatsapp number, नंबर, फोन, फ़ोन',
   email: 'email, email id, email address, mail, mail id',
   site: 'website, site, web address, url, link, instagram',
   address: 'address, location, venue, pata, पता',
@@ -26,8 +26,8 @@ export const partWords = {
   accent: 'accent, highlight',
   colours:
     'colour, color, palette, colour scheme, color scheme, theme, shade, combination, rang, रंग, कलर',
-  font: 'font, typeface, typography, font style, likhawat, फॉन्ट',
-  layout: 'layout, design, template, style, arrangement, composition, look, डिजाइन, लेआउट',
+  font: 'font, typeface, typography, font style, likhawat, फॉन्ट, फ़ॉन्ट',
+  layout: 'layout, design, template, style, arrangement, composition, look, डिजाइन, डिज़ाइन, लेआउट',
   ornament: 'ornament, ornamentation, decoration, pattern, border, detail, sajawat, सजावट',
   logo: 'logo, icon, motif, symbol, picture, image, graphic, emblem, लोगो',
   qr: 'qr, qr code, qrcode, scanner, scan code, barcode, qr कोड',
@@ -53,7 +53,7 @@ export const verbWords = {
   remove: `remove, delete, drop, hide, erase, no, without, get rid of, take out, take off, dont want, dont need, do not want, dont show,
     hatao, hata, htao, nikalo, nikal, mitao, nahi chahiye, हटाओ, हटा`,
   change: `change, replace, update, set, correct, fix, edit, swap, switch, another, different, other, new, something else, dont like, kuch aur, badlo, badal, badal ke, badal kar, badalkar, dusra, doosra, dusri, alag, naya, koi aur, बदलो, बदल, दूसरा, दूसरे, दूसरी`,
-  more: 'more, increase, extra, zyada, jyada, badhao, badha, ज्यादा',
+  more: 'more, increase, extra, zyada, jyada, badhao, badha, ज्यादा, ज़्यादा',
   less: 'less, fewer, reduce, decrease, kam, ghatao, कम',
 }
 

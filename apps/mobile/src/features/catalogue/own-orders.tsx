@@ -1,4 +1,4 @@
-import { type ItemOutline, type OrderSummary, routes } from '@printmarket/contract'
+import { type ItemOutline, type OrderSummary, routes, term } from '@printmarket/contract'
 import { awaitsOnlinePayment } from '@printmarket/domain'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -29,7 +29,7 @@ function JobSummary({ order, item, children }: Job & { children?: ReactNode }): 
       <ItemCover item={item} size={PICTURE} />
       <Column gap="none" grow>
         <Text size="label" strong numberOfLines={1}>
-          {t('orders.line.job', { qty: item.qty, productName: item.productName })}
+          {t('orders.line.job', { qty: item.qty, productName: term(item.productName) })}
         </Text>
         <Text size="label" color="muted" numberOfLines={1}>
           {order.shopName}

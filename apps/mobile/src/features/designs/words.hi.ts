@@ -101,7 +101,7 @@ export const designs = {
       layout: 'दूसरा लेआउट',
       colours: 'दूसरे रंग',
       bigger: 'नाम बड़ा',
-      font: 'दूसरा फॉन्ट',
+      font: 'दूसरा फ़ॉन्ट',
       darker: 'और गहरा',
       lighter: 'और हल्का',
       plainer: 'कम सजावट',

@@ -14,3 +14,4 @@ export {
   markArchived,
   stockCatalogue,
 } from './edit-catalogue.ts'
+export { productsCalled } from './product-search.ts'

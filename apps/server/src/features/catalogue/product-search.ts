@@ -1,5 +1,5 @@
 import { hi } from '@printmarket/contract/hi'
-import type { Category, Product } from '@printmarket/domain'
+import { type Category, type Product, standardProducts } from '@printmarket/domain'
 import MiniSearch, { type Query } from 'minisearch'
 
 const MOST_RESULTS = 12
@@ -17,6 +17,13 @@ function plain(text: string): string {
 
 function withHindi(name = ''): string {
   return Object.hasOwn(hi.terms, name) ? `${name} ${hi.terms[name]}` : name
+}
+
+/** Orders hold their products' English names. These are the ones whose Hindi name has this text. */
+export function productsCalled(text: string): string[] {
+  if (!/\p{Script=Devanagari}/u.test(text)) return []
+  const names = standardProducts.map(({ name }) => name)
+  return names.filter((name) => plain(withHindi(name)).includes(plain(text)))
 }
 
 /** A word as typed and, since "crad" is as near to "card" as any slip, with each pair of letters swapped. */

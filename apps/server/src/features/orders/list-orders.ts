@@ -10,6 +10,7 @@ import {
   serialBefore,
   toPage,
 } from '../../platform/paging.ts'
+import { productsCalled } from '../catalogue/index.ts'
 import { isUnfinished, ofShop, type OrderRow } from './access.ts'
 import { type OrderSummary, summaryColumns, summaryOf } from './views.ts'
 
@@ -25,7 +26,9 @@ function matching(text: string): RawBuilder<SqlBool> {
     .map((word) => containing(word.replace(/^pm-?(?=\d)/i, 'PM-')))
   const words = sql`order_words(number, customer_name, customer_phone, items)`
   // The index serves a plain `ilike`, and not `ilike all`.
-  return sql`${words} ilike ${patterns[0]} and ${words} ilike ${patterns.at(-1)} and ${words} ilike all(${patterns})`
+  const asTyped = sql<SqlBool>`${words} ilike ${patterns[0]} and ${words} ilike ${patterns.at(-1)} and ${words} ilike all(${patterns})`
+  const products = productsCalled(text).map((name) => sql`${words} ilike ${containing(name)}`)
+  return products.length > 0 ? sql`(${sql.join([asTyped, ...products], sql` or `)})` : asTyped
 }
 
 /** Keeps the orders that the caller asked for, in their order, from the cursor on. */

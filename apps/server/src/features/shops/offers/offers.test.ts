@@ -172,6 +172,9 @@ test.each([
   ['dairy', 'diary'],
   ['menu', 'folded-menu'],
   ['broucher', 'brochure'],
+  ['गोल स्टिकर', 'sticker'],
+  ['कपडे का बैनर', 'cloth-banner'],
+  ['अख़बार', 'newspaper-insert'],
 ])('a search for "%s" finds %s first', async (q, productId) => {
   expect((await customer.call(routes.search, { query: { q } })).products[0]?.id).toBe(productId)
 })
