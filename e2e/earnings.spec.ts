@@ -25,6 +25,7 @@ test('a seller reads their earnings, says where to be paid, and downloads a stat
   await openAs(page, seller, '/seller/earnings')
   await expect(page.getByRole('group', { name: 'Pending' })).toContainText('₹1,200.00')
   await expect(page.getByRole('group', { name: 'Payable' })).toContainText('₹0.00')
+  await expect(page.getByRole('group', { name: 'Coming to you' })).toContainText('₹1,200.00')
   await expect(shown(page, /Payable from \d/)).toBeVisible()
   await expect(shown(page, `Support credited the customer for ${order.number}`)).toBeVisible()
   await expect(shown(page, 'Misprint')).toBeVisible()

@@ -77,6 +77,10 @@ test('an agent reads the order, cancels it, credits the wallet and closes the th
   await sheet.getByRole('button', { name: 'Credit ₹50.00' }).click()
   await expect(desk.getByText('For the delay')).toBeVisible()
   expect(await balanceOf(customer)).toBe(order.total + 5000)
+  await desk.getByRole('radio', { name: 'Thread' }).click()
+  await expect(desk.getByRole('button', { name: /Refunded to wallet/ })).toContainText(
+    '₹50.00 credited',
+  )
 
   await desk.getByRole('button', { name: 'Close thread' }).click()
   await expect(desk.getByRole('heading', { name: 'Inbox' })).toBeVisible()

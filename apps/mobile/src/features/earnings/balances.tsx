@@ -1,5 +1,5 @@
 import type { Earnings } from '@printmarket/contract'
-import { formatRupees } from '@printmarket/domain'
+import { formatRupees, sum } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider } from '@/ui/card'
@@ -10,21 +10,18 @@ import { Text } from '@/ui/text'
 
 export function Balances({ earnings }: { earnings: Earnings }): ReactNode {
   const { t } = useTranslation()
-  const { payable, held, payableAfterDays, commissionBasisPoints } = earnings
+  const { payable, pending, held, payableAfterDays, commissionBasisPoints } = earnings
   return (
     <Card>
       <Column>
-        <Column gap="xs" role="group" aria-label={t('earnings.payable')}>
+        <Column gap="xs" role="group" aria-label={t('earnings.owed')}>
           <Text size="label" color="muted">
-            {t('earnings.payable')}
+            {t('earnings.owed')}
           </Text>
-          <Text size="display">{formatRupees(payable)}</Text>
-          <Text size="label" color="muted">
-            {t(payable > 0 ? 'earnings.payableHint' : 'earnings.nonePayable')}
-          </Text>
+          <Text size="display">{formatRupees(sum([payable, pending]))}</Text>
         </Column>
         <Divider />
-        {(['pending', 'paid'] as const).map((name) => (
+        {(['payable', 'pending', 'paid'] as const).map((name) => (
           <Column key={name} role="group" aria-label={t(`earnings.${name}`)}>
             <Fact name={t(`earnings.${name}`)} value={formatRupees(earnings[name])} />
           </Column>

@@ -1,8 +1,7 @@
 export const earnings = {
   title: 'Earnings',
-  payable: 'Payable',
-  payableHint: 'Due to you in your next payout.',
-  nonePayable: 'Nothing is due to you now.',
+  payable: 'Payable now',
+  owed: 'Coming to you',
   pending: 'Pending',
   paid: 'Paid to you',
   wait_zero: 'Online and wallet orders are payable once they are delivered.',

@@ -16,6 +16,7 @@ import { nameOf } from '../chat/naming'
 import { CaseActions } from './case-actions'
 import { CaseDetails } from './case-details'
 import { CaseSummary } from './case-summary'
+import { creditedIn } from './credited'
 
 const INBOX = '/support'
 
@@ -65,7 +66,11 @@ function Case({ supportCase }: { supportCase: SupportCase }): ReactNode {
           onChange={setView}
         />
         {order && view === thread.id && (
-          <CaseSummary order={order} onPress={() => setView('details')} />
+          <CaseSummary
+            order={order}
+            credited={creditedIn(supportCase)}
+            onPress={() => setView('details')}
+          />
         )}
       </Column>
       {view === 'details' ? (

@@ -1,8 +1,9 @@
 import type { Order } from '@printmarket/contract'
-import { formatRupees } from '@printmarket/domain'
+import { formatRupees, type Paise } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { Badge } from '@/ui/badge'
 import { Card } from '@/ui/card'
 import { Column, Inline } from '@/ui/layout'
 import { Text } from '@/ui/text'
@@ -12,8 +13,10 @@ import { jobOf } from '../orders/item-facts'
 import { ItemCover } from '../orders/item-picture'
 import { PaymentBadge, StatusBadge } from '../orders/status-badge'
 
+type Props = { order: Order; credited: Paise; onPress: () => void }
+
 /** What an agent needs in sight while writing: the job, where it stands, and where its money is. */
-export function CaseSummary({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
+export function CaseSummary({ order, credited, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const [first] = order.items
   return (
@@ -33,6 +36,9 @@ export function CaseSummary({ order, onPress }: { order: Order; onPress: () => v
       <Inline wrap>
         <StatusBadge order={order} as="support" />
         <PaymentBadge order={order} as="support" />
+        {credited > 0 && (
+          <Badge tone="green" label={t('support.credit.done', { amount: credited })} />
+        )}
       </Inline>
     </Card>
   )

@@ -15,17 +15,17 @@ import { Button } from '@/ui/button'
 import { Rows } from '@/ui/card'
 import { CheckRow } from '@/ui/choice-list'
 import { FormField } from '@/ui/form-field'
-import { ErrorNotice } from '@/ui/notice'
+import { ErrorNotice, Notice } from '@/ui/notice'
 import { Sheet } from '@/ui/sheet'
 import { toast } from '@/ui/toast'
 import { nameOf } from '../chat/naming'
+import { creditedIn } from './credited'
 
 type Props = { supportCase: SupportCase; onClose: () => void }
 
-export function CreditSheet({
-  supportCase: { thread, creditCap, chargeableToShop },
-  onClose,
-}: Props): ReactNode {
+export function CreditSheet({ supportCase, onClose }: Props): ReactNode {
+  const { thread, creditCap, chargeableToShop } = supportCase
+  const credited = creditedIn(supportCase)
   const { t } = useTranslation()
   const typedAmount = typedRupees.pipe(amountBetween(1, creditCap))
   const form = useForm({
@@ -61,6 +61,9 @@ export function CreditSheet({
         </>
       }
     >
+      {credited > 0 && (
+        <Notice tone="amber" text={t('support.credit.already', { amount: credited })} />
+      )}
       <FormField
         control={control}
         name="amount"

@@ -80,6 +80,7 @@ export const support = {
     action: 'वॉलेट में जमा करें',
     title: '{{name}} के वॉलेट में जमा करें',
     amount: 'रकम',
+    already: 'इस बातचीत में {{amount, rupees}} पहले ही जमा किए जा चुके हैं।',
     amountHint: '{{cap, shortRupees}} तक। जमा की गई रकम वापस नहीं ली जा सकती।',
     reason: 'वजह',
     reasonHint: 'यह उनके वॉलेट के लेन-देन में दिखेगी।',

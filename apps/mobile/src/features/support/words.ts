@@ -79,7 +79,8 @@ export const support = {
   },
   credit: {
     action: 'Credit wallet',
-    title: 'Credit {{name}}’s wallet',
+    title: 'Wallet credit for {{name}}',
+    already: '{{amount, rupees}} has already been credited in this thread.',
     amount: 'Amount',
     amountHint: 'Up to {{cap, shortRupees}}. A credit cannot be taken back.',
     reason: 'Reason',
