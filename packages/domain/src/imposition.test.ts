@@ -44,8 +44,8 @@ test('a piece that fits exactly is imposed, and one a hair larger comes at full 
   expect(plan(288.9)).toMatchObject({ sheet: null, sheets: 500, slots: [{ w: 288.9, degrees: 0 }] })
 })
 
-test('pieces and their bleeds keep off the margin and each other, and just enough sheets are run', () => {
-  fc.assert(
+test('pieces and their bleeds keep off the margin and each other, and just enough sheets are run', async () => {
+  await fc.assert(
     fc.property(jobs, sheetName, (job, name) => {
       const { paper, slots, sheets } = planPress(job, name)
       const [edge, apart] = [5 + job.bleedMm - 1e-6, 2 * job.bleedMm - 1e-6]
@@ -62,8 +62,8 @@ test('pieces and their bleeds keep off the margin and each other, and just enoug
   )
 })
 
-test('the better rotation is chosen, and upright wins a tie', () => {
-  fc.assert(
+test('the better rotation is chosen, and upright wins a tie', async () => {
+  await fc.assert(
     fc.property(jobs, sheetName, (job, name) => {
       const fit = (paperMm, mm) => Math.floor((paperMm - 10) / (mm + 2 * job.bleedMm))
       const [{ widthMm, heightMm }, { size }] = [sheetSizes[name], job]
@@ -78,10 +78,10 @@ test('the better rotation is chosen, and upright wins a tie', () => {
   )
 })
 
-test('a pin through the top left corner of a front comes out at the top right corner of its back', () => {
+test('a pin through the top left corner of a front comes out at the top right corner of its back', async () => {
   const topLeft = ({ x, y, w, degrees }) => ({ 0: [x, y], 90: [x + w, y] })[degrees]
   const topRight = ({ x, y, w, degrees }) => ({ 0: [x + w, y], 270: [x, y] })[degrees]
-  fc.assert(
+  await fc.assert(
     fc.property(jobs, sheetName, (job, name) => {
       const { paper, slots } = planPress(job, name)
       for (const slot of slots) {
@@ -111,8 +111,8 @@ const books = (most) =>
     firstNumber: fc.nat(99_999),
   })
 
-test('cut and stacked, any books come out whole and in order', () => {
-  fc.assert(
+test('cut and stacked, any books come out whole and in order', async () => {
+  await fc.assert(
     fc.property(jobs, books(12), sheetName, (job, order, name) => {
       const { qty, book, firstNumber } = order
       const length = qty * book.sets * book.copies
@@ -126,8 +126,8 @@ test('cut and stacked, any books come out whole and in order', () => {
   )
 })
 
-test('a very long run comes in parts of whole books, which follow on and waste no sheet', () => {
-  fc.assert(
+test('a very long run comes in parts of whole books, which follow on and waste no sheet', async () => {
+  await fc.assert(
     fc.property(jobs, books(3000), sheetName, (job, order, name) => {
       const { sets, copies } = order.book
       const { parts, slots, sheets } = planPress({ ...job, ...order }, name)

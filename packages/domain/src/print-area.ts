@@ -1,3 +1,4 @@
+import { makingOf } from './catalogue/index.ts'
 import type { SizeMm } from './price.ts'
 
 export const BLEED_MM = 3
@@ -17,24 +18,19 @@ export type PrintArea = {
   round: boolean
 }
 
-/** Staples and a perforation, or a hinge, take the left edge of a book. */
-const BINDINGS_MM: Record<string, number> = { 'bill-books': 15, diaries: 12 }
-/** Hems and eyelets take the edge of a banner. */
-const BANNER_SAFE_MM = 50
-
 /** The margins by which a piece is designed, checked, previewed and imposed. */
 export function printAreaOf({
   categoryId,
   productId,
   size,
 }: Omit<PrintFormat, 'sides'>): PrintArea {
-  const shortSideMm = Math.min(size.widthMm, size.heightMm)
-  const safeMm = categoryId === 'banners' ? Math.min(BANNER_SAFE_MM, shortSideMm / 10) : SAFE_MM
+  const { noBleed, bindingMm, hemMm, round = [] } = makingOf(categoryId)
+  const safeMm = hemMm ? Math.min(hemMm, size.widthMm / 10, size.heightMm / 10) : SAFE_MM
   return {
-    bleedMm: categoryId === 'bill-books' ? 0 : BLEED_MM,
+    bleedMm: noBleed ? 0 : BLEED_MM,
     safeMm,
-    bindingMm: BINDINGS_MM[categoryId] ?? safeMm,
-    round: productId === 'sticker' && size.widthMm === size.heightMm,
+    bindingMm: bindingMm ?? safeMm,
+    round: round.includes(productId) && size.widthMm === size.heightMm,
   }
 }
 

@@ -1,11 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { changeInput, promptInput } from '@printmarket/contract'
-import { standardProducts } from '@printmarket/domain'
 import { renderPdf } from '@printmarket/print'
 import { orRefuse } from '../adapters/image-generator.ts'
 import { parseOrRefuse } from '../platform/validation.ts'
 import { type Concept, generateConcepts, refineConcept } from '../platform/workers/design-tasks.ts'
+import { productNamed } from './print-input.ts'
 
 type Options = { product: string; prompt: string; out: string; refine?: string }
 
@@ -26,24 +26,15 @@ async function write(
   console.log(`${path}.pdf`)
 }
 
-export async function design({
-  product: productId,
-  out,
-  refine,
-  ...options
-}: Options): Promise<void> {
-  const product = standardProducts.find(({ id }) => id === productId)
-  if (!product)
-    throw new Error(
-      `There is no product "${productId}". Choose from: ${standardProducts.map(({ id }) => id).join(', ')}.`,
-    )
+export async function design({ product, out, refine, ...options }: Options): Promise<void> {
+  const { id: productId, categoryId, piece } = productNamed(product)
   const { prompt } = parseOrRefuse(promptInput, { productId, prompt: options.prompt })
 
   const concepts = await orRefuse(
     generateConcepts(
       {
         prompt,
-        format: { categoryId: product.categoryId, productId, size: product.piece.size },
+        format: { categoryId, productId, size: piece.size },
         round: 0,
       },
       rendering,

@@ -1,4 +1,5 @@
 import { id, invalidField, type Page } from '@printmarket/contract'
+import { type RawBuilder, sql, type SqlBool } from 'kysely'
 import { z } from 'zod'
 
 /** Makes a page from rows that were fetched with a limit one above the page's. */
@@ -44,6 +45,11 @@ export function serialBefore(cursor: string | undefined): number {
   return readSerial(cursor) ?? Number.MAX_SAFE_INTEGER
 }
 
+/** For a list that runs down its ids, newest first: the id below which its page starts. */
+export function idBefore(cursor: string | undefined): string {
+  return readCursor(id, cursor) ?? '~'
+}
+
 const moment = z
   .string()
   .transform((cursor) => cursor.split('_'))
@@ -56,4 +62,15 @@ export function momentCursor(at: Date, rowId: string): string {
 
 export function readMoment(cursor: string | undefined): [at: Date, id: string] | undefined {
   return readCursor(moment, cursor)
+}
+
+/** Keeps the rows that come after a `momentCursor`, in a list that runs down (`<`) or up (`>`) these columns. */
+export function pastMoment(
+  columns: [at: string, id: string],
+  direction: '<' | '>',
+  cursor: string | undefined,
+): RawBuilder<SqlBool> {
+  const position = readMoment(cursor)
+  const row = sql.join(columns.map((column) => sql.ref(column)))
+  return position ? sql`(${row}) ${sql.raw(direction)} (${sql.join(position)})` : sql`true`
 }

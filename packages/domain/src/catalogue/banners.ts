@@ -7,15 +7,6 @@ const edges = group('Edges', ['Plain', 0], ['Eyelets', 100])
 
 const inFeet = (width: number, height: number): TypedSize => ({ width, height, unit: 'ft' })
 
-/** Banners are cut to any size. These are the ones most asked for. */
-export const usualBannerSizes = [
-  inFeet(6, 3),
-  inFeet(3, 2),
-  inFeet(4, 3),
-  inFeet(8, 4),
-  inFeet(10, 4),
-]
-
 /** The widest roll is 10 ft. */
 const bySquareFoot = {
   pricedBy: 'sqft',
@@ -30,6 +21,12 @@ export const banners: Shelf = {
     name: 'Banners',
     icon: 'flag',
     keywords: ['flex', 'hoarding', 'बैनर', 'फ्लेक्स'],
+  },
+  making: {
+    structure: 'banner',
+    hemMm: 50,
+    readFromAfar: true,
+    usualSizes: [inFeet(6, 3), inFeet(3, 2), inFeet(4, 3), inFeet(8, 4), inFeet(10, 4)],
   },
   products: [
     {

@@ -13,6 +13,7 @@ export const billBooks: Shelf = {
     icon: 'receipt-indian-rupee',
     keywords: ['billbook', 'bill pad', 'बिल बुक'],
   },
+  making: { structure: 'billBook', noBleed: true, bindingMm: 15 },
   products: [
     {
       id: 'bill-book',

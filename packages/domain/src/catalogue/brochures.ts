@@ -14,6 +14,7 @@ export const brochures: Shelf = {
     icon: 'book-open',
     keywords: ['catalogue', 'catalog', 'prospectus', 'broucher', 'ब्रोशर'],
   },
+  making: { structure: 'brochure' },
   products: [
     {
       id: 'brochure',

@@ -10,6 +10,7 @@ export const diaries: Shelf = {
     icon: 'notebook',
     keywords: ['dairy', 'journal', 'डायरी'],
   },
+  making: { structure: 'diary', bindingMm: 12 },
   products: [
     {
       id: 'diary',

@@ -21,6 +21,7 @@ export const flyers: Shelf = {
     icon: 'files',
     keywords: ['flier', 'pamphlet', 'leaflet', 'handbill', 'parcha', 'पर्चा', 'पैम्फलेट'],
   },
+  making: { structure: 'flyer' },
   products: [
     {
       id: 'flyer',

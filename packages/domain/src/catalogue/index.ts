@@ -4,11 +4,10 @@ import { brochures } from './brochures.ts'
 import { diaries } from './diaries.ts'
 import { flyers } from './flyers.ts'
 import { posters } from './posters.ts'
-import type { Category, Product } from './product.ts'
+import type { Category, Making, Product } from './product.ts'
 import { stickers } from './stickers.ts'
 import { visitingCards } from './visiting-cards.ts'
 
-export { usualBannerSizes } from './banners.ts'
 export type * from './product.ts'
 
 const shelves = [visitingCards, billBooks, flyers, banners, posters, stickers, brochures, diaries]
@@ -19,3 +18,8 @@ export const standardCategories: Category[] = shelves.map((shelf) => shelf.categ
 export const standardProducts: Product[] = shelves.flatMap(({ category, products }) =>
   products.map((product) => ({ ...product, categoryId: category.id })),
 )
+
+/** What the operator adds in a category of their own is made as flyers are. */
+export function makingOf(categoryId: string): Making {
+  return (shelves.find(({ category }) => category.id === categoryId) ?? flyers).making
+}

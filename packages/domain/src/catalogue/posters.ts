@@ -11,6 +11,7 @@ export const posters: Shelf = {
     icon: 'image',
     keywords: ['wall print', 'पोस्टर'],
   },
+  making: { structure: 'poster' },
   products: [
     {
       id: 'poster',

@@ -11,6 +11,7 @@ export const stickers: Shelf = {
     icon: 'sticker',
     keywords: ['decal', 'स्टिकर', 'स्टीकर'],
   },
+  making: { structure: 'sticker', round: ['sticker'] },
   products: [
     {
       id: 'sticker',

@@ -25,6 +25,7 @@ export const visitingCards: Shelf = {
     icon: 'id-card',
     keywords: ['business card', 'name card', 'vcard', 'विज़िटिंग कार्ड', 'विजिटिंग कार्ड'],
   },
+  making: { structure: 'card' },
   products: [
     {
       id: 'visiting-card',

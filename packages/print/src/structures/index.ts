@@ -1,3 +1,4 @@
+import { type Making, makingOf } from '@printmarket/domain'
 import { billBook } from './bill-book.ts'
 import { brochure } from './brochure.ts'
 import { card } from './card.ts'
@@ -6,17 +7,17 @@ import { banner, flyer, poster } from './sheets.ts'
 import { sticker } from './sticker.ts'
 import type { Structure } from './structure.ts'
 
-const byCategory = new Map([
-  ['visiting-cards', card],
-  ['bill-books', billBook],
-  ['flyers', flyer],
-  ['banners', banner],
-  ['posters', poster],
-  ['stickers', sticker],
-  ['brochures', brochure],
-  ['diaries', diary],
-])
+const structures: Record<Making['structure'], Structure> = {
+  card,
+  billBook,
+  flyer,
+  banner,
+  poster,
+  sticker,
+  brochure,
+  diary,
+}
 
 export function structureFor(categoryId: string): Structure {
-  return byCategory.get(categoryId) ?? flyer
+  return structures[makingOf(categoryId).structure]
 }

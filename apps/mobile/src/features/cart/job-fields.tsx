@@ -8,12 +8,12 @@ import {
   largerForLess,
   lengthUnits,
   nearestOffered,
+  makingOf,
   nearestSize,
   offeredChoices,
   offeredQuantities,
   type OptionGroup,
   serialsOf,
-  usualBannerSizes,
 } from '@printmarket/domain'
 import type { ReactNode } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
@@ -138,10 +138,8 @@ export function SizeFields({ listing, price: { job }, form }: FieldProps): React
   const size = useWatch({ control: form.control, name: 'size' })
   if (!size) return null
   const { basePrice, minCharge } = listing
-  const usual =
-    listing.product.categoryId === 'banners'
-      ? usualBannerSizes.filter((one) => nearestSize(one, listing) === one)
-      : []
+  const { usualSizes = [] } = makingOf(listing.product.categoryId)
+  const usual = usualSizes.filter((one) => nearestSize(one, listing) === one)
   const rate = t(minCharge ? 'cart.size.rateAndMinimum' : 'cart.size.rate', {
     basePrice,
     minCharge,

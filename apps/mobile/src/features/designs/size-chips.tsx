@@ -1,5 +1,5 @@
 import { type ProductCard, routes, term } from '@printmarket/contract'
-import { sizeAsTyped, sizeInMm, type SizeMm, usualBannerSizes } from '@printmarket/domain'
+import { makingOf, sizeAsTyped, sizeInMm, type SizeMm } from '@printmarket/domain'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
@@ -27,7 +27,8 @@ export function SizeChips({ product, size = product.piece.size, onChange }: Prop
   const named = (starter?.optionGroups ?? [])
     .flatMap((group) => group.choices)
     .flatMap(({ label, size: value }) => (value ? [{ label: term(label), value }] : []))
-  const usual = takesAnySize ? usualBannerSizes.map(sizeInMm) : [product.piece.size]
+  const { usualSizes } = makingOf(product.categoryId)
+  const usual = takesAnySize && usualSizes ? usualSizes.map(sizeInMm) : [product.piece.size]
   const standard = named.length > 0 ? named : usual.map(unnamed)
   const match = standard.find(
     ({ value }) => value.widthMm === size.widthMm && value.heightMm === size.heightMm,

@@ -1,8 +1,8 @@
-import { id as anId, type Page, type PageQuery, type routes } from '@printmarket/contract'
+import type { Page, PageQuery, routes } from '@printmarket/contract'
 import type { Caller } from '../../platform/caller.ts'
 import { anyOf, type Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { readCursor, toPage } from '../../platform/paging.ts'
+import { idBefore, toPage } from '../../platform/paging.ts'
 import { notFound } from '../../platform/validation.ts'
 
 export type Artwork = Output<typeof routes.getArtwork>
@@ -27,14 +27,12 @@ export async function listArtworks(
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Artwork>> {
-  let query = db
+  const rows = await db
     .selectFrom('artworks')
     .select(artworkColumns)
     .where('userId', '=', caller.id)
     .where('inLibrary', '=', true)
-  const before = readCursor(anId, cursor)
-  if (before) query = query.where('id', '<', before)
-  const rows = await query
+    .where('id', '<', idBefore(cursor))
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute()

@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@printmarket/contract'
-import { sql, type SqlBool } from 'kysely'
+import { sql } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db } from '../../platform/database/index.ts'
-import { momentCursor, readMoment, toPage } from '../../platform/paging.ts'
+import { momentCursor, pastMoment, toPage } from '../../platform/paging.ts'
 import { describeThreads, type Thread } from './views.ts'
 
 /** A person's support threads are in both of their lists. A thread with no message is in neither. */
@@ -11,15 +11,14 @@ export async function listThreads(
   caller: Caller,
   { as, cursor, limit }: PageQuery & { as?: 'customer' | 'seller' },
 ): Promise<Page<Thread>> {
-  let latest = db
+  const latest = db
     .selectFrom('threads')
     .selectAll()
     .where('lastSeq', '>', 0)
+    .where(pastMoment(['lastMessageAt', 'id'], '<', cursor))
     .orderBy('lastMessageAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
-  const before = readMoment(cursor)
-  if (before) latest = latest.where(sql<SqlBool>`(last_message_at, id) < (${sql.join(before)})`)
 
   // Two walks down two indexes stay short, however many threads a shop has.
   const opened = await latest

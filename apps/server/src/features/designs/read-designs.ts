@@ -1,9 +1,9 @@
-import { id as anId, type PageQuery, type routes } from '@printmarket/contract'
+import type { PageQuery, routes } from '@printmarket/contract'
 import { sql } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { readCursor, toPage } from '../../platform/paging.ts'
+import { idBefore, toPage } from '../../platform/paging.ts'
 import type { PersonalData } from '../../platform/personal-data.ts'
 import { findArtwork, findArtworks, findDesign } from '../artworks/index.ts'
 
@@ -38,14 +38,12 @@ export async function listUsage(
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Output<typeof routes.listAiUsage>> {
-  let query = db
+  const rows = await db
     .selectFrom('designJobs')
     .select([...usageColumns, 'artworkIds'])
     .where('userId', '=', caller.id)
     .where('status', '=', 'succeeded')
-  const before = readCursor(anId, cursor)
-  if (before) query = query.where('id', '<', before)
-  const rows = await query
+    .where('id', '<', idBefore(cursor))
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute()

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts'
 import { anyOf, type Db } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
 import { serialBefore, toPage } from '../../platform/paging.ts'
+import { shownEntry } from '../ledger/index.ts'
 import { isDisputed, isPayable } from './balances.ts'
 
 type Page = Output<typeof routes.listEarningEntries>
@@ -89,11 +90,9 @@ export async function listEntries(
     entries,
     limit,
     (entry) => entry.id,
-    ({ id, orderId, number, ...entry }) => ({
-      ...entry,
-      id: String(id),
-      order: orderId && number ? { id: orderId, number } : null,
-      standing: (entry.kind === 'earning' && orderId && standings.get(orderId)) || null,
+    (entry) => ({
+      ...shownEntry(entry),
+      standing: (entry.kind === 'earning' && entry.orderId && standings.get(entry.orderId)) || null,
     }),
   )
 }

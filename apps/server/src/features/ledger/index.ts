@@ -1,5 +1,6 @@
 export { unpaidEarnings, unpaidOnOrder, walletBalance } from './balances.ts'
 export { indiaClock, markPaidOut, monthOf } from './earnings.ts'
 export { ledgerEndpoints } from './routes.ts'
+export { shownEntry } from './shown-entry.ts'
 export { transfer } from './transfer.ts'
 export { ledgerData, lockWallet, readWallet } from './wallet.ts'

@@ -6,6 +6,7 @@ import type { Output } from '../../platform/http/endpoint.ts'
 import { serialBefore, toPage } from '../../platform/paging.ts'
 import type { PersonalData } from '../../platform/personal-data.ts'
 import { walletBalance } from './balances.ts'
+import { shownEntry } from './shown-entry.ts'
 
 /** The balance, which nothing else can spend until the transaction ends. */
 export async function lockWallet(trx: Trx, userId: string): Promise<Paise> {
@@ -46,16 +47,7 @@ export async function readWallet(
     .limit(limit + 1)
     .execute()
 
-  const page = toPage(
-    entries,
-    limit,
-    (entry) => entry.id,
-    ({ id, orderId, number, ...entry }) => ({
-      ...entry,
-      id: String(id),
-      order: orderId && number ? { id: orderId, number } : null,
-    }),
-  )
+  const page = toPage(entries, limit, (entry) => entry.id, shownEntry)
   return { balance: await walletBalance(db, userId), ...page }
 }
 

@@ -1,9 +1,8 @@
 import type { Page, PageQuery, routes } from '@printmarket/contract'
-import { sql, type SqlBool } from 'kysely'
 import type { Caller } from '../../platform/caller.ts'
 import type { Db, Row } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { momentCursor, readMoment, toPage } from '../../platform/paging.ts'
+import { momentCursor, pastMoment, toPage } from '../../platform/paging.ts'
 import { findOrder } from '../orders/index.ts'
 import { findShopFront } from '../shops/index.ts'
 
@@ -41,20 +40,20 @@ export async function listReviews(
   shopId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Output<typeof routes.listOwnShopReviews>> {
-  let newest = db
+  const rows = await db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.customerId')
     .innerJoin('orders', 'orders.id', 'orderId')
     .selectAll('reviews')
     .select(['users.name', 'orders.number'])
     .where('reviews.shopId', '=', shopId)
+    .where(pastMoment(['reviews.at', 'reviews.id'], '<', cursor))
     .orderBy('reviews.at', 'desc')
     .orderBy('reviews.id', 'desc')
     .limit(limit + 1)
-  const before = readMoment(cursor)
-  if (before) newest = newest.where(sql<SqlBool>`(reviews.at, reviews.id) < (${sql.join(before)})`)
+    .execute()
   return toPage(
-    await newest.execute(),
+    rows,
     limit,
     (row) => momentCursor(row.at, row.id),
     (row) => ({ ...toReview(row, row.name), orderId: row.orderId, orderNumber: row.number }),

@@ -5,7 +5,7 @@ import { logAction } from '../../platform/audit-log.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { type Db, inTransaction } from '../../platform/database/index.ts'
 import type { Output } from '../../platform/http/endpoint.ts'
-import { momentCursor, readMoment, toPage } from '../../platform/paging.ts'
+import { momentCursor, pastMoment, toPage } from '../../platform/paging.ts'
 import { notFound } from '../../platform/validation.ts'
 import {
   describeThreads,
@@ -32,15 +32,13 @@ export async function listInbox(
   agent: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Output<typeof routes.listInbox>> {
-  let query = db
+  const rows = await db
     .selectFrom('threads')
     .selectAll()
     .where(sql<SqlBool>`type = 'support' and status = 'open' and last_seq > 0`)
     .where('openerId', '<>', agent.id)
     .where(readableBy(agent))
-  const after = readMoment(cursor)
-  if (after) query = query.where(sql<SqlBool>`(opened_at, id) > (${sql.join(after)})`)
-  const rows = await query
+    .where(pastMoment(['openedAt', 'id'], '>', cursor))
     .orderBy('openedAt')
     .orderBy('id')
     .limit(limit + 1)

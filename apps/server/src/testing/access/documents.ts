@@ -18,6 +18,9 @@ export const documents: AccessTable = {
   getReceipt: [bothSides, (world) => world.order()],
   getPoster: [
     [401, 403, 409, 403, OK, 403],
-    async ({ seller }) => void (await seller.call(routes.updateShop, { body: { isPublic: true } })),
+    async ({ seller }) => {
+      await seller.call(routes.updateShop, { body: { isPublic: true } })
+      return {}
+    },
   ],
 }

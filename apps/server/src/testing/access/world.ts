@@ -19,13 +19,19 @@ import {
 import type { TestServer } from '../server.ts'
 
 type Pay = (customer: Client, paymentId: string) => Promise<unknown>
-import type { startServer } from '../server.ts'
+
+type Make = () => Promise<{ id: string }>
+
+export type World = { owner: Customer; seller: Seller } & Record<
+  'concept' | 'orderedArtwork' | 'payment' | 'chat' | 'photoMessage' | 'complaint',
+  Make
+> & { order: () => ReturnType<typeof placeOrder> }
 
 export const pdf = await cardPdf()
 export const png = await photo(20, 20).png().toBuffer()
 
 /** Ways to make each kind of record between a customer and a shop. */
-export function worldOf(owner: Customer, seller: Seller, payFor: Pay = pay) {
+export function worldOf(owner: Customer, seller: Seller, payFor: Pay = pay): World {
   const artwork = () => upload(owner, pdf)
   const order = () => placeOrder(owner, seller, 'offline')
   const orderedArtwork = async () => {
@@ -46,7 +52,7 @@ export function worldOf(owner: Customer, seller: Seller, payFor: Pay = pay) {
     })
   }
   const complaint = () => owner.call(routes.openThread, { body: { type: 'support' } })
-  const concept = async () => (await generate(owner, 'Asha Sweets')).artworks[0]
+  const concept = async () => ({ id: (await generate(owner, 'Asha Sweets')).artworks[0]?.id ?? '' })
   return {
     concept,
     owner,
@@ -61,7 +67,10 @@ export function worldOf(owner: Customer, seller: Seller, payFor: Pay = pay) {
 }
 
 /** New people and records for each route, so that what one call changes cannot sway another route. */
-export async function newWorld({ origin, newAgent }: TestServer) {
+export async function newWorld({
+  origin,
+  newAgent,
+}: TestServer): Promise<World & { callers: Record<string, Client> }> {
   const [owner, seller] = [await newCustomer(origin), await newSeller(origin)]
   const callers = {
     signedOut: clientOf(origin),
@@ -74,7 +83,6 @@ export async function newWorld({ origin, newAgent }: TestServer) {
   return { ...worldOf(owner, seller), callers }
 }
 
-export type World = ReturnType<typeof worldOf>
 export const OK = 'ok'
 
 //                  signed out, other customer, other seller, support, the seller, the owner

@@ -1,3 +1,4 @@
+import { makingOf } from '@printmarket/domain'
 import { type Check, floorTo } from './check.ts'
 
 /** The Ghent Workgroup's 2022 figures for digital print. */
@@ -6,8 +7,7 @@ const [WARNING_PPI, SERIOUS_PPI] = [149, 95]
 const ARMS_LENGTH_MM = 600
 
 export const lowResolution: Check = ({ sides, target: { categoryId, size } }) => {
-  // A banner is read from at least as far as its diagonal.
-  const distanceMm = categoryId === 'banners' ? Math.hypot(size.widthMm, size.heightMm) : 0
+  const distanceMm = makingOf(categoryId).readFromAfar ? Math.hypot(size.widthMm, size.heightMm) : 0
   const nearness = Math.min(1, ARMS_LENGTH_MM / distanceMm)
   const ppi = floorTo(Math.min(...sides.map(({ lowestPpi }) => lowestPpi)), 0)
   if (ppi >= Math.round(WARNING_PPI * nearness)) return undefined
