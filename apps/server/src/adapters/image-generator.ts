@@ -41,12 +41,13 @@ export async function orRefuse<Result extends object>(
 export function localGenerator(workers: Workers): ImageGenerator {
   const ms = GENERATION_TIMEOUT_MS
   return {
-    generate: (request, { picture }) =>
-      orRefuse(workers.run('generateConcepts', [request, { picture }], ms)),
-    refine: (design, change, { picture }) =>
-      orRefuse(workers.run('refineConcept', [design, change, { picture }], ms)),
-    draw: (design, { picture }) => orRefuse(workers.run('drawConcept', [design, { picture }], ms)),
-    print: async (design, createdAt, { picture }) =>
-      (await orRefuse(workers.run('renderPdf', [design, { picture, createdAt }], ms))).pdf,
+    generate: (request, { picture, userId }) =>
+      orRefuse(workers.run('generateConcepts', [request, { picture }], ms, userId)),
+    refine: (design, change, { picture, userId }) =>
+      orRefuse(workers.run('refineConcept', [design, change, { picture }], ms, userId)),
+    draw: (design, { picture, userId }) =>
+      orRefuse(workers.run('drawConcept', [design, { picture }], ms, userId)),
+    print: async (design, createdAt, { picture, userId }) =>
+      (await orRefuse(workers.run('renderPdf', [design, { picture, createdAt }], ms, userId))).pdf,
   }
 }

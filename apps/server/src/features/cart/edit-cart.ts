@@ -113,13 +113,16 @@ export async function updateCartItem(
   const fixed = before.quoteId && FIXED_BY_QUOTE.find((field) => field in change)
   if (fixed) throw invalidField(fixed, 'fixed_by_quote')
   const line = await prepareLine(ctx, caller, changed(before, change))
-  await ctx.db
+  const saved = await ctx.db
     .updateTable('cartItems')
     .set(toRow(caller.id, line))
     .where('id', '=', id)
+    .where('listingId', 'is not distinct from', before.listingId)
+    .where('job', '=', json(before.job))
     .returning('id')
-    .executeTakeFirstOrThrow(notFound)
-  return { id, total: line.total }
+    .executeTakeFirst()
+  // Checking a file takes seconds, in which another change may have been saved.
+  return saved ? { id, total: line.total } : updateCartItem(ctx, caller, id, change)
 }
 
 export async function removeCartItem(ctx: Context, caller: Caller, id: string): Promise<void> {

@@ -3,7 +3,8 @@ import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import { inTransaction } from '../../platform/database/index.ts'
 import type { Upload } from '../../platform/http/endpoint.ts'
-import { inspect, recordFiles, writeFile } from '../files/index.ts'
+import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
+import { readInWorker, recordFiles, writeFile } from '../files/index.ts'
 
 /** Keeps only pictures made from the photo, so its location and other metadata are never stored. */
 export async function uploadChatImage(
@@ -11,9 +12,9 @@ export async function uploadChatImage(
   caller: Caller,
   upload: Upload,
 ): Promise<{ id: string }> {
-  const photo = await inspect(ctx, upload.bytes)
-  if (photo === 'wrong_type' || photo === 'locked') throw refusal('image_wrong_type')
-  if (typeof photo === 'string') throw refusal(`file_${photo}`)
+  const inspected = await readInWorker(ctx, caller.id, 'inspectUpload', [upload.bytes])
+  if (inspected === 'wrong_type' || inspected === 'locked') throw refusal('image_wrong_type')
+  const photo = orRefuseFile(inspected)
   if (photo.format === 'pdf') throw refusal('image_wrong_type')
 
   const [full, thumbnail] = await Promise.all([

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { routes } from '@printmarket/contract'
 import { BLUE, GREEN, pagesOf, RED } from '@printmarket/print/testing'
 import sharp from 'sharp'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import {
   addToCart,
   checkOut,
@@ -16,7 +16,7 @@ import {
 } from '../../testing/index.ts'
 import { startServer } from '../../testing/server.ts'
 
-const { origin } = await startServer()
+const { origin, ctx } = await startServer()
 const customer = await newCustomer(origin, { name: 'Asha Rao' })
 const seller = await newSeller(origin, {
   shop: { deliveryMethods: ['transport', 'collect'], address: '4 Press Lane', city: 'Nagpur' },
@@ -222,4 +222,18 @@ test('a poster bears the link of the shop’s page, once that is public', async 
   const text = await textOf(seller, routes.getPoster, {})
   expect(text.replaceAll(' ', '')).toContain(`${origin}/shops/${seller.shop.id}`)
   expect(text).toMatch(/Visiting Cards.*4 Press Lane, Nagpur$/)
+})
+
+test('documents count against the share of the workers of whoever asks for them', async () => {
+  const order = await placeOrder(customer, seller, 'offline', 500, {
+    artworkId: await plainCard(customer, 'red'),
+  })
+  using tasks = vi.spyOn(ctx.workers, 'run')
+  for (const route of [routes.getPressSheet, routes.getTicket]) await download(seller, route, order)
+  await download(customer, routes.getReceipt, order)
+  expect(tasks.mock.calls.map(([name, , , ownerId]) => [name, ownerId])).toEqual([
+    ['imposePdf', seller.user.id],
+    ['ticketPdf', seller.user.id],
+    ['receiptPdf', customer.user.id],
+  ])
 })

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts'
 import type { Caller } from '../../platform/caller.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import { shopById } from './job.ts'
-import { pdfReply, TIMEOUT_MS } from './pdf-reply.ts'
+import { pdfReply } from './pdf-reply.ts'
 import { shopLines } from './wording.ts'
 
 const MOST_CATEGORIES = 8
@@ -30,5 +30,5 @@ export async function posterOf(ctx: Context, caller: Caller, origin: string): Pr
     link: `${origin}/shops/${shop.id}`,
     contact: shopLines(shop),
   }
-  return pdfReply(await ctx.workers.run('posterPdf', [poster], TIMEOUT_MS), documentNames.poster)
+  return pdfReply(ctx, caller.id, 'posterPdf', [poster], documentNames.poster)
 }

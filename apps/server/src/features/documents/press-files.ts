@@ -13,7 +13,7 @@ import { notFound } from '../../platform/validation.ts'
 import { printFileOf } from '../artworks/index.ts'
 import { openFile } from '../files/index.ts'
 import type { Job } from './job.ts'
-import { pdfReply, TIMEOUT_MS } from './pdf-reply.ts'
+import { pdfReply } from './pdf-reply.ts'
 import { artworkAsPrinted, bytesOf } from './stored.ts'
 
 /** The stored front, and the back if it is a file of its own. While a proof is open, no version is the right one. */
@@ -36,7 +36,7 @@ export async function printFileOfJob(ctx: Context, job: Job, side?: PrintSide): 
     return { ...(await openFile(ctx, id)), downloadAs: name }
   }
   const pdfs = await Promise.all(ids.map((id) => bytesOf(ctx, id)))
-  return pdfReply(await ctx.workers.run('joinSides', [pdfs, pressJob, name], TIMEOUT_MS), name)
+  return pdfReply(ctx, job.shop.userId, 'joinSides', [pdfs, pressJob, name], name)
 }
 
 export async function pressSheetOf(
@@ -56,7 +56,10 @@ export async function pressSheetOf(
   const name = `${order.number}, item ${order.items.indexOf(item) + 1}, ${source}`
   const imposition = { pdfs, job: pressJob, sheet, part: part - 1, name }
   return pdfReply(
-    await ctx.workers.run('imposePdf', [imposition], TIMEOUT_MS),
+    ctx,
+    job.shop.userId,
+    'imposePdf',
+    [imposition],
     documentNames.pressSheet(order, item, plan, part),
   )
 }

@@ -6,7 +6,7 @@ import type { Caller } from '../../platform/caller.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import { findOrder, type OrderRow } from '../orders/index.ts'
 import { shopById } from './job.ts'
-import { pdfReply, TIMEOUT_MS } from './pdf-reply.ts'
+import { pdfReply } from './pdf-reply.ts'
 import { standingOf } from './standing.ts'
 import { customerOf, deliveryNames, present, sayDate, sayMoment, shopLines } from './wording.ts'
 
@@ -68,8 +68,5 @@ export async function receiptOf(ctx: Context, caller: Caller, orderId: string): 
     standing: { stamp, detail, isPaid: stamp === 'Paid' },
     issued: sayMoment(ctx.now()),
   }
-  return pdfReply(
-    await ctx.workers.run('receiptPdf', [receipt], TIMEOUT_MS),
-    documentNames.receipt(order),
-  )
+  return pdfReply(ctx, caller.id, 'receiptPdf', [receipt], documentNames.receipt(order))
 }

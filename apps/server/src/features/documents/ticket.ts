@@ -19,7 +19,7 @@ import type { Ticket } from '@printmarket/print/documents'
 import type { Context } from '../../context.ts'
 import type { FileReply } from '../../platform/http/endpoint.ts'
 import type { Job } from './job.ts'
-import { pdfReply, TIMEOUT_MS } from './pdf-reply.ts'
+import { pdfReply } from './pdf-reply.ts'
 import { standingOf } from './standing.ts'
 import { artworkAsPrinted, bytesOf } from './stored.ts'
 import { customerOf, deliveryNames, present, sayDate, sayDay, shopLines } from './wording.ts'
@@ -127,8 +127,5 @@ export async function ticketOf(ctx: Context, job: Job): Promise<FileReply> {
       from: { name: order.shopName, lines: shopLines(shop) },
     },
   }
-  return pdfReply(
-    await ctx.workers.run('ticketPdf', [ticket], TIMEOUT_MS),
-    documentNames.ticket(order, item),
-  )
+  return pdfReply(ctx, shop.userId, 'ticketPdf', [ticket], documentNames.ticket(order, item))
 }

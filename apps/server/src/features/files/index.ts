@@ -1,4 +1,4 @@
-export { inspect, readInWorker } from './read-in-worker.ts'
+export { readInWorker } from './read-in-worker.ts'
 export {
   deleteFiles,
   discardFiles,

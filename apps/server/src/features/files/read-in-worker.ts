@@ -1,8 +1,6 @@
 import { Refusal } from '@printmarket/contract'
-import type { Inspected, UploadProblem } from '@printmarket/print'
 import type { Context } from '../../context.ts'
 import type { Tasks } from '../../platform/workers/tasks.ts'
-import { refusalOfFile } from '../../platform/workers/upload-refusal.ts'
 
 const TIMEOUT_MS = 20_000
 
@@ -18,13 +16,4 @@ export function readInWorker<Name extends 'inspectUpload' | 'checkFile' | 'print
     ctx.logFault(error)
     return 'too_complex'
   })
-}
-
-export async function inspect(
-  ctx: Context,
-  bytes: Uint8Array,
-): Promise<Inspected | Exclude<UploadProblem, 'too_many_pages' | 'too_many_pixels'>> {
-  const result = await readInWorker(ctx, 'chat', 'inspectUpload', [bytes])
-  if (result === 'too_many_pages' || result === 'too_many_pixels') throw refusalOfFile(result)
-  return result
 }

@@ -37,8 +37,10 @@ function unavailable(cause: unknown): never {
 /** Tells a statement that is wrong from a database that cannot run it just now. */
 function explain(client: pg.PoolClient, error: Error): never {
   const answered = error instanceof pg.DatabaseError
+  // A newer process has added a column, and this connection's prepared statement will never run again.
+  const isOutdated = answered && error.routine === 'RevalidateCachedQuery'
   // The driver reports a dead or silent connection as a plain Error.
-  if (answered ? error.severity === 'FATAL' : error.name === 'Error') {
+  if (isOutdated || (answered ? error.severity === 'FATAL' : error.name === 'Error')) {
     // Ended, it leaves the pool, and its transaction is rolled back. Kept, it would stall the next request.
     void client.end()
     unavailable(error)

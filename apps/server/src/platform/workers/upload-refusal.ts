@@ -2,7 +2,7 @@ import { type Refusal, refusal } from '@printmarket/contract'
 import { uploadLimits } from '@printmarket/domain'
 import type { UploadProblem } from '@printmarket/print'
 
-export function refusalOfFile(problem: UploadProblem): Refusal {
+function refusalOfFile(problem: UploadProblem): Refusal {
   if (problem === 'too_many_pages')
     return refusal('file_too_many_pages', { limit: uploadLimits.pages })
   if (problem === 'too_many_pixels')
