@@ -8,7 +8,7 @@ export function declarePrintCommands(program: Command): void {
     .requiredOption('--prompt <text>', 'what to print, and how it should look')
     .requiredOption('--out <dir>', 'folder for the PDF, PNG and JSON of each concept')
     .option('--refine <text>', 'a change to make to concept 1')
-    .action(async (options) => (await import('../design.ts')).design(options))
+    .action(async (options) => (await import('../print/design.ts')).design(options))
 
   program
     .command('preflight')
@@ -18,7 +18,9 @@ export function declarePrintCommands(program: Command): void {
     .option('--size <size>', 'such as 90x53, A4 or 8x4ft (default: the product’s usual size)')
     .option('--sides <count>', '1 or 2 (default: the product’s usual)')
     .option('--json', 'print the result, or the refusal, as JSON')
-    .action(async (file, options) => (await import('../preflight.ts')).preflight(file, options))
+    .action(async (file, options) =>
+      (await import('../print/preflight.ts')).preflight(file, options),
+    )
 
   program
     .command('impose')
@@ -36,5 +38,5 @@ export function declarePrintCommands(program: Command): void {
     )
     .option('--sets <count>', 'numbers in each bill book')
     .option('--copies <count>', 'leaves that share a number, 2 for a duplicate book')
-    .action(async (file, options) => (await import('../impose.ts')).impose(file, options))
+    .action(async (file, options) => (await import('../print/impose.ts')).impose(file, options))
 }

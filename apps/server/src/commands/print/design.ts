@@ -2,9 +2,13 @@ import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { changeInput, promptInput } from '@printmarket/contract'
 import { renderPdf } from '@printmarket/print'
-import { orRefuse } from '../adapters/image-generator.ts'
-import { parseOrRefuse } from '../platform/validation.ts'
-import { type Concept, generateConcepts, refineConcept } from '../platform/workers/design-tasks.ts'
+import { orRefuse } from '../../adapters/image-generator.ts'
+import { parseOrRefuse } from '../../platform/validation.ts'
+import {
+  type Concept,
+  generateConcepts,
+  refineConcept,
+} from '../../platform/workers/design-tasks.ts'
 import { productNamed } from './print-input.ts'
 
 type Options = { product: string; prompt: string; out: string; refine?: string }

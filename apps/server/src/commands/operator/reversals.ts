@@ -1,7 +1,7 @@
 import { formatRupees } from '@printmarket/domain'
-import { listReversals, settleReversal } from '../features/earnings/index.ts'
-import { indiaClock } from '../features/ledger/index.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+import { listReversals, settleReversal } from '../../features/earnings/index.ts'
+import { indiaClock } from '../../features/ledger/index.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 import { printTable } from './terminal.ts'
 
 export async function printReversals({

@@ -17,7 +17,7 @@ import {
 } from '@printmarket/domain'
 import { printFile } from '@printmarket/print/preflight'
 import { imposePdf } from '@printmarket/print/press'
-import { orRefuseFile } from '../platform/workers/upload-refusal.ts'
+import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
 import { formatOf, productNamed, readArtwork } from './print-input.ts'
 
 type Options = {

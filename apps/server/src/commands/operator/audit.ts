@@ -1,5 +1,5 @@
-import { audit } from '../features/settlement/index.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+import { audit } from '../../features/settlement/index.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 
 export async function auditStore(store: StoreOptions): Promise<void> {
   await using database = await openExistingDatabase(store)

@@ -1,6 +1,6 @@
-import { indiaClock } from '../features/ledger/index.ts'
-import { readAuditLog } from '../features/operator/index.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+import { indiaClock } from '../../features/ledger/index.ts'
+import { readAuditLog } from '../../features/operator/index.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 import { printTable } from './terminal.ts'
 
 export async function printAuditLog(

@@ -9,10 +9,15 @@ import {
 } from '@printmarket/contract'
 import { limits, plainDigits, type Product } from '@printmarket/domain'
 import { z } from 'zod'
-import type { EntryKind } from '../features/catalogue/index.ts'
-import { addCategory, addProduct, listCatalogue, setArchived } from '../features/operator/index.ts'
-import { parseOrRefuse } from '../platform/validation.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+import type { EntryKind } from '../../features/catalogue/index.ts'
+import {
+  addCategory,
+  addProduct,
+  listCatalogue,
+  setArchived,
+} from '../../features/operator/index.ts'
+import { parseOrRefuse } from '../../platform/validation.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 import { printTable } from './terminal.ts'
 
 const MM_PER_UNIT: Record<string, number> = { mm: 1, cm: 10, in: 25.4, ft: 304.8 }

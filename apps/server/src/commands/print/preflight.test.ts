@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { limits } from '@printmarket/domain'
 import { afterAll, expect, test } from 'vitest'
-import { runCommand } from '../testing/command.ts'
-import { cardPdf, photo } from '../testing/index.ts'
+import { runCommand } from '../../testing/command.ts'
+import { cardPdf, photo } from '../../testing/index.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'preflight-'))
 afterAll(() => rm(folder, { recursive: true }))

@@ -4,8 +4,8 @@ import { join } from 'node:path'
 import { planPress } from '@printmarket/domain'
 import { pagesOf, RED, WHITE } from '@printmarket/print/testing'
 import { afterAll, expect, test } from 'vitest'
-import { runCommand } from '../testing/command.ts'
-import { cardPdf } from '../testing/index.ts'
+import { runCommand } from '../../testing/command.ts'
+import { cardPdf } from '../../testing/index.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'impose-'))
 afterAll(() => rm(folder, { recursive: true }))

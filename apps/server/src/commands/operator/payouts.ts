@@ -7,10 +7,10 @@ import {
   recordPayout,
   type Sent,
   settleOwed,
-} from '../features/earnings/index.ts'
-import { indiaClock } from '../features/ledger/index.ts'
-import type { Db } from '../platform/database/index.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+} from '../../features/earnings/index.ts'
+import { indiaClock } from '../../features/ledger/index.ts'
+import type { Db } from '../../platform/database/index.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 import { printTable } from './terminal.ts'
 
 type ListOptions = StoreOptions & { json?: boolean }

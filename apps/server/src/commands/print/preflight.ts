@@ -1,7 +1,7 @@
 import { Refusal, sayFinding } from '@printmarket/contract'
 import type { PrintFormat } from '@printmarket/domain'
 import { preflight as check, type Report } from '@printmarket/print/preflight'
-import { orRefuseFile } from '../platform/workers/upload-refusal.ts'
+import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
 import { formatOf, type FormatOptions, readArtwork } from './print-input.ts'
 
 function inWords(report: Report, { productId, size, sides }: PrintFormat): string {

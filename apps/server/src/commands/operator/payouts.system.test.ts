@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { routes } from '@printmarket/contract'
 import { expect, test, vi } from 'vitest'
-import { connectPostgres } from '../platform/database/index.ts'
-import { runCommand, startDemo } from '../testing/command.ts'
-import { earn } from '../testing/earning.ts'
-import { newCustomer, newSeller, topUp } from '../testing/index.ts'
-import { newPostgresUrl } from '../testing/server.ts'
+import { connectPostgres } from '../../platform/database/index.ts'
+import { runCommand, startDemo } from '../../testing/command.ts'
+import { earn } from '../../testing/earning.ts'
+import { newCustomer, newSeller, topUp } from '../../testing/index.ts'
+import { newPostgresUrl } from '../../testing/server.ts'
 
 test('beside a running server, the operator pays a shop, repays a deleted account and bears a dispute', async () => {
   await using folder = await mkdtempDisposable(join(tmpdir(), 'printmarket-'))

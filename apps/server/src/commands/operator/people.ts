@@ -1,12 +1,13 @@
 import { formatRupees } from '@printmarket/domain'
+import { setSupportRole } from '../../features/accounts/index.ts'
 import {
   findAccounts,
   findShops,
   setAccountSuspended,
   setShopSuspended,
-} from '../features/operator/index.ts'
-import { strikeReviewWords } from '../features/reviews/index.ts'
-import { openExistingDatabase, type StoreOptions } from './store.ts'
+} from '../../features/operator/index.ts'
+import { strikeReviewWords } from '../../features/reviews/index.ts'
+import { openExistingDatabase, type StoreOptions } from '../store.ts'
 import { plain, printTable } from './terminal.ts'
 
 type FindOptions = StoreOptions & { suspended?: boolean; limit: number }
@@ -90,4 +91,18 @@ export async function strikeReview(orderNumber: string, store: StoreOptions): Pr
   if (!(await strikeReviewWords(database.db, Number(serial), new Date())))
     throw new Error(`There is no review of the order PM-${serial}.`)
   console.log(`The review of PM-${serial} now shows its stars and no words.`)
+}
+
+export async function changeSupportRole(
+  change: 'grant' | 'revoke',
+  userId: string,
+  store: StoreOptions,
+): Promise<void> {
+  await using database = await openExistingDatabase(store)
+  const name = await setSupportRole(database.db, userId, change === 'grant', new Date())
+  if (name === undefined)
+    throw new Error(
+      `There is no account with the id ${userId}. A person can copy theirs from Profile.`,
+    )
+  console.log(`${plain(name)} is ${change === 'grant' ? 'now' : 'no longer'} a support agent.`)
 }
