@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import type { Context } from '../../context.ts'
 import { inTransaction, type Row } from '../../platform/database/index.ts'
+import { withinUploadQuota } from '../../platform/upload-quota.ts'
 import { notFound } from '../../platform/validation.ts'
 import { orRefuseFile } from '../../platform/workers/upload-refusal.ts'
 import { deleteFiles, readFile, readInWorker, recordFiles, writeFile } from '../files/index.ts'
@@ -27,7 +28,9 @@ export async function printFileOf(ctx: Context, artwork: Row<'artworks'>): Promi
   const { id, userId, fileId } = artwork
   if (fileId) return fileId
   const pdf = await makePdf(ctx, artwork)
-  const file = await writeFile(ctx, userId, 'application/pdf', pdf)
+  const file = await withinUploadQuota(ctx, { userId, bytes: pdf.length }, () =>
+    writeFile(ctx, userId, 'application/pdf', pdf),
+  )
   const kept = await inTransaction(ctx.db, async (trx) => {
     await recordFiles(trx, [file])
     const made = {

@@ -1,5 +1,7 @@
 import type { Attachment } from '@printmarket/contract'
+import { sum } from '@printmarket/domain'
 import type { Context } from '../../context.ts'
+import { withinUploadQuota } from '../../platform/upload-quota.ts'
 import { readFile, type StoredFile, writeFile } from '../files/index.ts'
 
 const TIMEOUT_MS = 10_000
@@ -19,10 +21,11 @@ export async function writeSidePictures(
   ownerId: string,
   sides: { thumbnail: Uint8Array; preview: Uint8Array }[],
 ): Promise<SidePictures> {
-  const files = await Promise.all(
-    sides
-      .flatMap(({ thumbnail, preview }) => [thumbnail, preview])
-      .map((bytes) => writeFile(ctx, ownerId, 'image/webp', bytes)),
+  const pictures = sides.flatMap(({ thumbnail, preview }) => [thumbnail, preview])
+  const bytes = sum(pictures.map((picture) => picture.length))
+  // One upload can be fitted in endless ways, so what is made from it counts as an upload does.
+  const files = await withinUploadQuota(ctx, { userId: ownerId, bytes }, () =>
+    Promise.all(pictures.map((picture) => writeFile(ctx, ownerId, 'image/webp', picture))),
   )
   const [thumbnailId = '', previewId = '', backThumbnailId, backPreviewId] = files.map(
     (file) => file.id,
