@@ -2,6 +2,7 @@ import { API_PREFIX, routes } from '@printmarket/contract'
 import { expect, test } from 'vitest'
 import { accessTable as table } from './testing/access/index.ts'
 import { newWorld, OK } from './testing/access/world.ts'
+import { assertAsDeclared } from './testing/client.ts'
 import { addToCart, move, tell } from './testing/index.ts'
 import { startServer } from './testing/server.ts'
 
@@ -21,14 +22,16 @@ test('the table has every route that the server serves', async () => {
 })
 
 test.each(Object.entries(table))(
-  '%s answers each kind of caller as the table says',
+  '%s answers each kind of caller as the table says, with no more than its contract',
   async (name, [answers, prepare]) => {
     const world = await newWorld(server)
     const request = await prepare?.(world)
     const actual = {}
     for (const [kind, caller] of Object.entries(world.callers)) {
       const response = await caller.send(routes[name], request)
-      await response.arrayBuffer()
+      const text = await response.text()
+      if (response.ok && typeof routes[name].reply === 'object')
+        assertAsDeclared(routes[name], JSON.parse(text))
       actual[kind] = response.ok ? OK : response.status
     }
     expect(actual).toEqual(

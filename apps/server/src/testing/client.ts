@@ -24,6 +24,12 @@ export type Client = {
   call<R extends Route>(route: R, request?: RequestOf<R>): Promise<ReplyOf<R>>
 }
 
+/** The server strips nothing from a reply, so a field that the contract lacks is a leak. */
+export function assertAsDeclared(route: Route, reply: unknown): void {
+  if (typeof route.reply === 'object')
+    assert.deepEqual(reply, JSON.parse(JSON.stringify(route.reply.parse(reply))))
+}
+
 /** Calls a running server over HTTP, as the bearer of a token or as nobody. */
 export function clientOf(origin: string, token?: string): Client {
   function send(
@@ -45,8 +51,7 @@ export function clientOf(origin: string, token?: string): Client {
     const response = await send(route, request as RawRequest)
     const reply: unknown = response.status === 204 ? undefined : await response.json()
     if (!response.ok) throw readRefusal(reply) ?? new Error(`${response.status} is not a refusal`)
-    if (typeof route.reply === 'object')
-      assert.deepEqual(reply, JSON.parse(JSON.stringify(route.reply.parse(reply))))
+    assertAsDeclared(route, reply)
     return reply as ReplyOf<R>
   }
 

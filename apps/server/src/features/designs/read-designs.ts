@@ -56,7 +56,10 @@ export async function listUsage(
     rows,
     limit,
     (row) => row.id,
-    (row) => ({ ...row, cover: made.find(({ id }) => row.artworkIds.includes(id)) ?? null }),
+    ({ artworkIds, ...row }) => {
+      const first = made.find(({ id }) => artworkIds.includes(id))
+      return { ...row, cover: first ? { id: first.id, aspect: first.aspect } : null }
+    },
   )
 }
 
