@@ -20,11 +20,12 @@ export async function writeSidePictures(
   ctx: Context,
   ownerId: string,
   sides: { thumbnail: Uint8Array; preview: Uint8Array }[],
+  askerId = ownerId,
 ): Promise<SidePictures> {
   const pictures = sides.flatMap(({ thumbnail, preview }) => [thumbnail, preview])
   const bytes = sum(pictures.map((picture) => picture.length))
   // One upload can be fitted in endless ways, so what is made from it counts as an upload does.
-  const files = await withinUploadQuota(ctx, { userId: ownerId, bytes }, () =>
+  const files = await withinUploadQuota(ctx, { userId: askerId, bytes }, () =>
     Promise.all(pictures.map((picture) => writeFile(ctx, ownerId, 'image/webp', picture))),
   )
   const [thumbnailId = '', previewId = '', backThumbnailId, backPreviewId] = files.map(
@@ -47,7 +48,7 @@ async function previewsOf(ctx: Context, { id, check }: Attachment): Promise<Uint
 export async function watermarkedPictures(
   ctx: Context,
   attachment: Attachment,
-  ownerId: string,
+  { senderId, ownerId }: { senderId: string; ownerId: string },
 ): Promise<SidePictures> {
   const { check } = attachment
   const shareOf = (side: 'widthMm' | 'heightMm'): number =>
@@ -55,7 +56,7 @@ export async function watermarkedPictures(
   const bleed = { across: shareOf('widthMm'), down: shareOf('heightMm') }
   const previews = await previewsOf(ctx, attachment)
   const marked = await Promise.all(
-    previews.map((preview) => ctx.workers.run('watermark', [preview, bleed], TIMEOUT_MS)),
+    previews.map((preview) => ctx.workers.run('watermark', [preview, bleed], TIMEOUT_MS, senderId)),
   )
-  return writeSidePictures(ctx, ownerId, marked)
+  return writeSidePictures(ctx, ownerId, marked, senderId)
 }

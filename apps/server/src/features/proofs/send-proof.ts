@@ -28,7 +28,10 @@ export async function sendProof(
   // The customer is shown the file as it will print, which takes too long to draw under a lock.
   const product = item.productId === null ? null : findProduct(ctx.catalogue, item.productId)
   const file = await attach(ctx, caller, artworkId, { adjustments }, product, item.piece)
-  const pictures = await watermarkedPictures(ctx, file, seen.customerId)
+  const pictures = await watermarkedPictures(ctx, file, {
+    senderId: caller.id,
+    ownerId: seen.customerId,
+  })
   const id = newId()
 
   const sent = await once(ctx, attempt, async (trx) => {
