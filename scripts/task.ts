@@ -8,6 +8,7 @@ import { exportNative } from './tasks/export-native.ts'
 import { format } from './tasks/format.ts'
 import { screenshots } from './tasks/screenshots.ts'
 import { start } from './tasks/start.ts'
+import { testFaults } from './tasks/test-faults.ts'
 import { testSystem } from './tasks/test-system.ts'
 import { test } from './tasks/test.ts'
 
@@ -21,6 +22,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   screenshots,
   test,
   'test:system': testSystem,
+  'test:faults': testFaults,
   'export:native': exportNative,
   'check-samples': checkSamples,
   'count-tests': countTests,

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process'
+import { execFile, execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import {
@@ -12,6 +12,7 @@ import {
 import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { promisify } from 'node:util'
 import { type Program, pathOf } from './programs.ts'
 
 const NOBODY = 65_534
@@ -31,7 +32,7 @@ export type Postgres = Disposable & {
   /** The parent of all its processes. */
   pid(): number
   /** `immediate` is a crash: the next start recovers from the log. */
-  restart(mode: 'fast' | 'immediate'): void
+  restart(mode: 'fast' | 'immediate'): Promise<void>
 }
 
 type Options = {
@@ -79,6 +80,9 @@ export async function startPostgres({
   return Object.assign(held.move(), {
     url: `postgres://postgres:${readFileSync(passwordFile, 'utf8')}@127.0.0.1:${port}/postgres`,
     pid: () => Number.parseInt(readFileSync(join(folder, 'data/postmaster.pid'), 'utf8')),
-    restart: (mode: string) => void call('pg_ctl', ['restart', `--mode=${mode}`, ...options]),
+    async restart(mode: string) {
+      const args = ['--pgdata=data', 'restart', `--mode=${mode}`, ...options]
+      await promisify(execFile)(pathOf('pg_ctl'), args, { cwd: folder, ...owner })
+    },
   })
 }

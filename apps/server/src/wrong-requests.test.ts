@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto'
+import { request } from 'node:http'
+import { text } from 'node:stream/consumers'
+import { readRefusal, routes } from '@printmarket/contract'
+import { expect, test } from 'vitest'
+import { accessTable } from './testing/access/index.ts'
+import { OK, png, worldOf } from './testing/access/world.ts'
+import { newCustomer, newPerson, newSeller, signIn } from './testing/index.ts'
+import { startServer } from './testing/server.ts'
+import { spoilsOf } from './testing/wrong/requests.ts'
+
+const { origin, ctx, newAgent } = await startServer()
+const agent = await newAgent()
+const backgroundFaults = []
+ctx.logFault = (fault) => backgroundFaults.push(fault)
+const statuses = []
+
+/** Nobody in the access table is new enough for these. */
+const newcomers = {
+  createProfile: () => signIn(origin, randomUUID()),
+  createShop: () => newPerson(origin, 'seller'),
+}
+
+/** Real records, a request that is right for them, and somebody who may make it. */
+async function stage(name) {
+  const [answers, prepare] = accessTable[name]
+  const [owner, seller] = await Promise.all([newCustomer(origin), newSeller(origin)])
+  const allowed = [agent, seller, owner].findLast((_, at) => answers[at + 3] === OK)
+  const { token } = (await newcomers[name]?.()) ?? allowed ?? owner
+  const { id, query, body } = (await prepare?.(worldOf(owner, seller))) ?? {}
+  return { token, valid: { id, query, body }, used: false }
+}
+
+/** `fetch` would mend or refuse much of what is sent here. */
+function send({ method }, token, { path, headers, body = '' }) {
+  const usual = {
+    authorization: `Bearer ${token}`,
+    'idempotency-key': randomUUID(),
+    'content-type': 'application/json',
+    'content-length': Buffer.byteLength(body),
+  }
+  return new Promise((resolve, reject) =>
+    request(origin, { method, path, headers: { ...usual, ...headers } }, (response) =>
+      text(response).then((reply) => resolve({ status: response.statusCode, reply }), reject),
+    )
+      .on('error', reject)
+      .end(Buffer.from(body)),
+  )
+}
+
+test.each(Object.entries(routes))('%s takes or refuses every wrong request', async (name, route) => {
+  let scene = await stage(name)
+  const failures = []
+  for (const spoil of spoilsOf(route, png)) {
+    let answer = await send(route, scene.token, spoil(scene.valid))
+    // A request that was taken may have spent the record, and the rest would get no further than that.
+    if (scene.used && answer.status === 409) {
+      scene = await stage(name)
+      answer = await send(route, scene.token, spoil(scene.valid))
+    }
+    const { status, reply } = answer
+    scene.used ||= status < 300 && route.method !== 'GET'
+    statuses.push(status)
+    if (status >= 500 || (status >= 400 && !readRefusal(JSON.parse(reply))))
+      failures.push(`${status} ${JSON.stringify(spoil(scene.valid)).slice(0, 400)}`)
+  }
+  expect(failures).toEqual([])
+})
+
+test('there were 10,000 refusals, and none of what was taken failed later', async () => {
+  console.log('STATS', statuses.length, Object.entries(Object.groupBy(statuses, String)).map(([s, l]) => `${s}:${l.length}`).join(' '))
+  expect(statuses.filter((status) => status >= 400).length).toBeGreaterThanOrEqual(10_000)
+  const running = ctx.db.selectFrom('designJobs').select('id').where('status', '=', 'running')
+  await expect.poll(() => running.execute(), { timeout: 80_000 }).toEqual([])
+  expect(backgroundFaults).toEqual([])
+})
