@@ -9,6 +9,7 @@ export default {
       entry: [
         'scripts/{printmarket,task,lint-plugin,draw-icons,package/printmarket}.ts',
         'e2e/screens/screenshots.ts',
+        'faults/main.ts',
         'bench/{main,file-check,press,web}.ts',
       ],
       vitest: { config: ['vitest.config.ts', 'scripts/vitest.config.ts'] },

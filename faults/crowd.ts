@@ -73,7 +73,9 @@ export async function startCrowd({ site, origin, books, tally, random }: Setting
     ...chats
       .slice(0, 3)
       .flatMap(({ id, customer, noteSent }) =>
-        [customer, seller].map((side) => repeat(() => tell(side, { id }, 'Ok').then(noteSent), 200)),
+        [customer, seller].map((side) =>
+          repeat(() => tell(side, { id }, 'Ok').then(noteSent), 200),
+        ),
       ),
   ]
   const failed = Promise.all([...work, ...chats.map(({ device }) => device.following)]).then(

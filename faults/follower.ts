@@ -17,7 +17,7 @@ export function follow(person: Client, id: string): Follower {
   let stopped = false
 
   async function catchUp(): Promise<void> {
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const query = { afterSeq: shown.at(-1)?.seq ?? 0, limit: 100 }
       const { items, nextCursor } = await person.call(routes.listMessages, { id, query })
       shown.push(...items)

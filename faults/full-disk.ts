@@ -4,7 +4,7 @@ import { routes } from '@printmarket/contract'
 import { cardPdf, clientOf, upload } from '../apps/server/src/testing/index.ts'
 import { startPostgres } from '../scripts/system/postgres.ts'
 import { until } from './persist.ts'
-import { demoSite, productionSite } from './site.ts'
+import { demoSite, productionSite, type Site } from './site.ts'
 import { mountSmallDisk, type SmallDisk } from './small-disk.ts'
 import type { Tally } from './tally.ts'
 import { type Options, type Stage, trial } from './trial.ts'
@@ -25,13 +25,22 @@ async function fillFiles({ network, chats, progress }: Stage, disk: SmallDisk): 
 }
 
 /** Tables have room in their last pages, so it takes some writes before any is refused. */
-async function fillDatabase({ tally, progress }: Stage, disk: SmallDisk, refusals: number): Promise<void> {
-  {
-    await using _full = await disk.fill()
-    const goal = tally.of('refusals with 503') + refusals
-    await until('writes to be refused', () => tally.of('refusals with 503') >= goal)
-  }
-  await progress(100)
+async function fillDatabase(
+  { tally }: Stage,
+  disk: SmallDisk,
+  refusals: number,
+  meanwhile?: () => Promise<void>,
+): Promise<void> {
+  await using _full = await disk.fill()
+  await meanwhile?.()
+  const goal = tally.of('refusals with 503') + refusals
+  await until('writes to be refused', () => tally.of('refusals with 503') >= goal)
+}
+
+/** With no room for a checkpoint, which it takes every five minutes, PostgreSQL itself stops. */
+async function stopByCheckpoint(site: Site): Promise<void> {
+  await using database = await site.open()
+  await assert.rejects(database.pool.query('checkpoint'))
 }
 
 export async function fullDiskOnPostgres({ seed, long }: Options): Promise<Tally> {
@@ -43,6 +52,11 @@ export async function fullDiskOnPostgres({ seed, long }: Options): Promise<Tally
     await stage.progress(50)
     await fillFiles(stage, forFiles)
     await fillDatabase(stage, forDatabase, long ? 1000 : 40)
+    await stage.progress(100)
+    await fillDatabase(stage, forDatabase, 40, () => stopByCheckpoint(site))
+    // As its service manager would. Our server is left alone.
+    await postgres.restart('immediate')
+    await stage.progress(100)
   })
 }
 
@@ -52,5 +66,6 @@ export async function fullDiskEmbedded({ seed, long }: Options): Promise<Tally> 
   return await trial(site, seed, async (stage) => {
     await stage.progress(50)
     await fillDatabase(stage, disk, long ? 1000 : 40)
+    await stage.progress(100)
   })
 }

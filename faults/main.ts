@@ -27,7 +27,11 @@ function parseSeed(text: string): number {
 const command: Command = new Command('npm run test:faults --')
   .description('Harms a server that is at work, and checks that it loses nothing.')
   .argument('[parts...]', `any of ${Object.keys(parts).join(', ')}; all by default`)
-  .option('--long', '100 kills on PostgreSQL, 20 on the embedded engine, and more of the rest', false)
+  .option(
+    '--long',
+    '100 kills on PostgreSQL, 20 on the embedded engine, and more of the rest',
+    false,
+  )
   .option('--seed <n>', 'decides what clients do and which faults strike', parseSeed, 1)
   .option('--mounts-optional', 'warn, and do not fail, where a small disk cannot be mounted')
 command.parse()

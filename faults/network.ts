@@ -22,7 +22,11 @@ export async function startNetwork(random: Random, tally: Tally): Promise<Networ
   const agent = new Agent({ keepAlive: true })
   const sockets = new Set<Duplex>()
   const onward = ({ url, method, headers }: IncomingMessage): ReturnType<typeof request> =>
-    request(network.target + url, { method, agent, headers: { ...headers, 'x-forwarded-proto': 'https' } })
+    request(network.target + url, {
+      method,
+      agent,
+      headers: { ...headers, 'x-forwarded-proto': 'https' },
+    })
 
   function relay(near: IncomingMessage, reply: ServerResponse): void {
     if (!network.target) return void reply.destroy()

@@ -16,6 +16,7 @@ const STEADY_CLIENTS = 16
 const TIMES_SUSTAINABLE = 10
 /** Several times what the server takes on at once, and within one address's ports. */
 const MOST_CONNECTIONS = 8000
+const LONGEST_FLOOD_S = 60
 const MOST_MEMORY_MB = 768
 
 function peakMemoryMb(pid: number | undefined): number {
@@ -66,11 +67,16 @@ async function flood(stage: Stage, agent: Agent, rate: number, seconds: number):
   async function one(): Promise<void> {
     waits.push(await timeMs(async () => tally.add(`flood: ${await post(stage, agent)}`)))
   }
-  for (let spentS = 0; spentS < seconds; await sleep(5)) {
-    spentS = Math.min((performance.now() - start) / 1000, seconds)
+  // On a slow machine it takes longer to fill the server's queue.
+  const length = (): number => (tally.has('flood: refused') ? seconds : LONGEST_FLOOD_S)
+  for (let spentS = 0; spentS < length(); await sleep(5)) {
+    spentS = (performance.now() - start) / 1000
     while (requests.length < spentS * rate) requests.push(one())
   }
-  tally.set('flood: ms from its end to the last answer', Math.round(await timeMs(() => Promise.all(requests))))
+  tally.set(
+    'flood: ms from its end to the last answer',
+    Math.round(await timeMs(() => Promise.all(requests))),
+  )
   tally.set('flood: p99 ms to an answer', Math.round(quantile(waits, 0.99)))
 }
 
@@ -79,7 +85,11 @@ export async function overload({ seed, long }: Options): Promise<Tally> {
   await using site = await productionSite(postgres)
   return await trial(site, seed, async (stage) => {
     const { tally, server } = stage
-    const agent = new Agent({ keepAlive: true, maxSockets: MOST_CONNECTIONS, maxFreeSockets: MOST_CONNECTIONS })
+    const agent = new Agent({
+      keepAlive: true,
+      maxSockets: MOST_CONNECTIONS,
+      maxFreeSockets: MOST_CONNECTIONS,
+    })
     const steadyS = long ? 10 : 2
     await sustained(stage, agent, steadyS / 2)
     const rate = await sustained(stage, agent, steadyS)
@@ -89,6 +99,7 @@ export async function overload({ seed, long }: Options): Promise<Tally> {
     tally.set('peak MB', peakMemoryMb(server.pid))
     tally.set('sustained a second, after', await sustained(stage, agent, steadyS))
     agent.destroy()
+    assert(tally.has('flood: refused'), 'The flood never filled the server.')
     assert(peakMemoryMb(server.pid) < MOST_MEMORY_MB, `The server grew past ${MOST_MEMORY_MB} MB.`)
     await stage.progress(50)
   })

@@ -24,10 +24,31 @@ type Parser = {
 
 const NOISE = [
   ...' \n\t,.-/:()"\'*@_0a₹'.split(''),
-  ...['1 ', '1,', '1.', 'A ', 'a.', '\u0000', '\ud800', '\u200d', '\u0301', '\ufdfa', '🎉', '५', 'श्री', 'constructor'],
+  ...[
+    '1 ',
+    '1,',
+    '1.',
+    'A ',
+    'a.',
+    '\u0000',
+    '\ud800',
+    '\u200d',
+    '\u0301',
+    '\ufdfa',
+    '🎉',
+    '५',
+    'श्री',
+    'constructor',
+  ],
 ]
-const DETAILS = 'Asha Sweets|98765 43210|+91|a@b.in|www.|asha@oksbi|24AAKFO1234B1ZC|MG Road|20% off|and|phone'
-const words = { business: 'Asha Sweets', goods: ['Ladoo'], phones: ['98765 43210'], address: 'Pune' }
+const DETAILS =
+  'Asha Sweets|98765 43210|+91|a@b.in|www.|asha@oksbi|24AAKFO1234B1ZC|MG Road|20% off|and|phone'
+const words = {
+  business: 'Asha Sweets',
+  goods: ['Ladoo'],
+  phones: ['98765 43210'],
+  address: 'Pune',
+}
 const listed = [{ name: 'Sides', labels: ['One side', 'Both sides'] }]
 
 const parsers: Record<string, Parser> = {
@@ -42,8 +63,16 @@ const parsers: Record<string, Parser> = {
     scraps: `${DETAILS}|change|to|add|remove|name|bigger|not|blue|ki jagah|Ladoo|instead of|keep|qr|karo`,
   },
   rupees: { read: parseRupees, longest: LONG_PASTE, scraps: 'Rs.|1,00|000|.50|/-|only|+|रु' },
-  length: { read: (text) => typedLength.safeParse(text), longest: LONG_PASTE, scraps: '8|.5|1,000|e9' },
-  phone: { read: parsePhone, longest: LONG_PASTE, scraps: '+91|98765|43210|(+|ext.|tel:|;phone-context=|#' },
+  length: {
+    read: (text) => typedLength.safeParse(text),
+    longest: LONG_PASTE,
+    scraps: '8|.5|1,000|e9',
+  },
+  phone: {
+    read: parsePhone,
+    longest: LONG_PASTE,
+    scraps: '+91|98765|43210|(+|ext.|tel:|;phone-context=|#',
+  },
   location: {
     read: parsePastedLocation,
     longest: LONG_PASTE,
@@ -52,7 +81,8 @@ const parsers: Record<string, Parser> = {
   'rate card': {
     read: (text) => readPastedCard(text, listed),
     longest: LONG_PASTE,
-    scraps: 'One side|Both sides|Qty|100|1,000|2k|pcs|Rs. 180/-|500 cards - ₹500\n|\t100\t1000\n|A4\t180\t900\n|gsm|x|;|for',
+    scraps:
+      'One side|Both sides|Qty|100|1,000|2k|pcs|Rs. 180/-|500 cards - ₹500\n|\t100\t1000\n|A4\t180\t900\n|gsm|x|;|for',
   },
 }
 
@@ -62,8 +92,13 @@ function textFor({ longest, scraps }: Parser, random: Random): string {
   const gap = random.oneOf(['', ' '])
   const jumble = (count: number): string =>
     Array.from({ length: count }, () => random.oneOf(random.oneOf([own, NOISE])) + gap).join('')
-  if (random.below(2) === 0) return jumble(1 + random.below(random.oneOf([8, 40, 250]))).slice(0, longest)
-  const [start, run, end] = [jumble(random.below(3)), jumble(1 + random.below(2)), jumble(random.below(3))]
+  if (random.below(2) === 0)
+    return jumble(1 + random.below(random.oneOf([8, 40, 250]))).slice(0, longest)
+  const [start, run, end] = [
+    jumble(random.below(3)),
+    jumble(1 + random.below(2)),
+    jumble(random.below(3)),
+  ]
   const room = Math.min(longest, random.oneOf([60, 290, 1000, 1000, 4000, 4000, longest]))
   const line = start + run.repeat(Math.max(0, room - start.length - end.length) / run.length) + end
   // A limit on each line is none on their number.

@@ -10,14 +10,25 @@ const SIZE_MB = 256
 export const ownMounts =
   process.getuid?.() === 0 ? ['--mount'] : ['--mount', '--map-current-user', '--keep-caps']
 
-const mountArgs = (path: string): string[] => ['-t', 'tmpfs', '-o', `size=${SIZE_MB}m`, 'tmpfs', path]
+const mountArgs = (path: string): string[] => [
+  '-t',
+  'tmpfs',
+  '-o',
+  `size=${SIZE_MB}m`,
+  'tmpfs',
+  path,
+]
 const newFolder = (): Disposable & { path: string } =>
   mkdtempDisposableSync(join(tmpdir(), 'printmarket-disk-'))
 
 /** Why this machine will not lend a small disk, if it will not. */
 export function whyNoSmallDisk(): string | undefined {
   using folder = newFolder()
-  const { status, error, stderr } = spawnSync('unshare', [...ownMounts, 'mount', ...mountArgs(folder.path)])
+  const { status, error, stderr } = spawnSync('unshare', [
+    ...ownMounts,
+    'mount',
+    ...mountArgs(folder.path),
+  ])
   return status === 0 ? undefined : (error?.message ?? String(stderr).trim())
 }
 
