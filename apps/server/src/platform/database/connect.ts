@@ -35,12 +35,14 @@ function unavailable(cause: unknown): never {
 }
 
 /** Tells a statement that is wrong from a database that cannot run it just now. */
-function explain(client: pg.PoolClient, error: Error): never {
-  const answered = error instanceof pg.DatabaseError
+function explain(client: pg.PoolClient, error: Error & { severity?: string; code?: string }): never {
+  // The embedded engine's errors are not of the driver's class.
+  const answered = error.severity !== undefined
   // A newer process has added a column, and this connection's prepared statement will never run again.
-  const isOutdated = answered && error.routine === 'RevalidateCachedQuery'
+  const isOutdated = error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery'
+  const isFatal = error.severity === 'FATAL' || error.severity === 'PANIC'
   // The driver reports a dead or silent connection as a plain Error.
-  if (isOutdated || (answered ? error.severity === 'FATAL' : error.name === 'Error')) {
+  if (isOutdated || isFatal || (!answered && error.name === 'Error')) {
     // Ended, it leaves the pool, and its transaction is rolled back. Kept, it would stall the next request.
     void client.end()
     unavailable(error)
