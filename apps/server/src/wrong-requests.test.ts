@@ -21,12 +21,25 @@ const newcomers = {
   createShop: () => newPerson(origin, 'seller'),
 }
 
+/** Each request that these take costs a drawing. After the first few, they get only bodies that their schema refuses. */
+const drawing = new Set(['checkArtwork', 'correctDesign', 'sendProof'])
+const MOST_DRAWINGS = 5
+
+function fitsSchema(route, { body }) {
+  try {
+    return route.body.safeParse(JSON.parse(body)).success
+  } catch {
+    return false
+  }
+}
+
 /** Real records, a request that is right for them, and somebody who may make it. */
 async function stage(name) {
   const [answers, prepare] = accessTable[name]
-  const [owner, seller] = await Promise.all([newCustomer(origin), newSeller(origin)])
+  const newcomer = await newcomers[name]?.()
+  const [owner, seller] = newcomer ? [] : await Promise.all([newCustomer(origin), newSeller(origin)])
   const allowed = [agent, seller, owner].findLast((_, at) => answers[at + 3] === OK)
-  const { token } = (await newcomers[name]?.()) ?? allowed ?? owner
+  const { token } = newcomer ?? allowed ?? owner
   const { id, query, body } = (await prepare?.(worldOf(owner, seller))) ?? {}
   return { token, valid: { id, query, body }, used: false }
 }
@@ -51,7 +64,10 @@ function send({ method }, token, { path, headers, body = '' }) {
 test.each(Object.entries(routes))('%s takes or refuses every wrong request', async (name, route) => {
   let scene = await stage(name)
   const failures = []
+  let taken = 0
   for (const spoil of spoilsOf(route, png)) {
+    const hasDrawnEnough = drawing.has(name) && taken >= MOST_DRAWINGS
+    if (hasDrawnEnough && fitsSchema(route, spoil(scene.valid))) continue
     let answer = await send(route, scene.token, spoil(scene.valid))
     // A request that was taken may have spent the record, and the rest would get no further than that.
     if (scene.used && answer.status === 409) {
@@ -60,12 +76,13 @@ test.each(Object.entries(routes))('%s takes or refuses every wrong request', asy
     }
     const { status, reply } = answer
     scene.used ||= status < 300 && route.method !== 'GET'
+    if (status < 300) taken++
     statuses.push(status)
     if (status >= 500 || (status >= 400 && !readRefusal(JSON.parse(reply))))
       failures.push(`${status} ${JSON.stringify(spoil(scene.valid)).slice(0, 400)}`)
   }
   expect(failures).toEqual([])
-})
+}, 240_000)
 
 test('there were 10,000 refusals, and none of what was taken failed later', async () => {
   console.log('STATS', statuses.length, Object.entries(Object.groupBy(statuses, String)).map(([s, l]) => `${s}:${l.length}`).join(' '))
