@@ -7,7 +7,7 @@ import { type Options, type Stage, trial } from './trial.ts'
 
 /** Faults are paced by work done, so that a slow machine tests as much as a fast one. */
 async function letWork({ random, progress }: Stage): Promise<void> {
-  await progress(10 + random.below(100))
+  await progress(5 + random.below(50))
   // A count rises with a reply. This moves the blow into the middle of something.
   await sleep(random.below(50))
 }

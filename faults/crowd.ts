@@ -13,7 +13,7 @@ import type { Tally } from './tally.ts'
 
 const CUSTOMERS = 6
 
-export type Chat = { id: string; customer: Customer; noteSent(message: Message): void }
+export type Chat = { id: string; customer: Customer; noteSent: (message: Message) => void }
 
 export type Crowd = Disposable & {
   chats: Chat[]
@@ -21,7 +21,7 @@ export type Crowd = Disposable & {
   failed: Promise<never>
   /** Lets everybody finish what they began, and checks what their devices show. */
   finish(): Promise<void>
-  closeBooks(): Promise<void>
+  closeBooks(): Promise<unknown>
 }
 
 type Setting = { site: Site; origin: string; books: Books; tally: Tally; random: Random }
@@ -95,7 +95,7 @@ export async function startCrowd({ site, origin, books, tally, random }: Setting
       }
       held.dispose()
     },
-    closeBooks: async () => void (await Promise.all(closers.map((close) => close()))),
+    closeBooks: () => Promise.all(closers.map((close) => close())),
     [Symbol.dispose]: () => held.dispose(),
   }
 }

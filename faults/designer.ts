@@ -5,7 +5,8 @@ import { type Customer, startGenerating } from '../apps/server/src/testing/index
 import type { Books } from './books.ts'
 
 const POLL_MS = 250
-const REFINE_CHANGE = 'another layout'
+/** The rest are refinements, so that a month's credits last a long run. */
+const GENERATE_EVERY = 8
 
 export type Designer = {
   /** Starts a job, and watches it until it ends or `orphaned` says that its server has gone. */
@@ -18,6 +19,7 @@ export type Designer = {
 export function newDesigner(books: Books, customer: Customer): Designer {
   const running = new Set<string>()
   let credits = monthlyCredits.pro
+  let started = 0
   let concept: string | undefined
 
   function record({ id, action, status, artworks }: DesignJob): void {
@@ -25,7 +27,7 @@ export function newDesigner(books: Books, customer: Customer): Designer {
     books.note('design', id, status, artworks.length)
     for (const artwork of artworks) books.note('concept', artwork.id)
     if (status === 'succeeded') credits -= creditCosts[action]
-    concept = action === 'generate' ? artworks[0]?.id : undefined
+    if (action === 'generate') concept = artworks[0]?.id ?? concept
   }
 
   async function watch(id: string, leave: () => boolean): Promise<void> {
@@ -38,11 +40,13 @@ export function newDesigner(books: Books, customer: Customer): Designer {
 
   return {
     async act(orphaned) {
+      const [oldest] = running
+      if (oldest) await watch(oldest, () => true)
       if (credits < (running.size + 1) * creditCosts.generate) return sleep(POLL_MS)
-      const { id } = await (concept
+      const { id } = await (concept && ++started % GENERATE_EVERY > 0
         ? customer.call(routes.refineDesign, {
             id: concept,
-            body: { change: REFINE_CHANGE },
+            body: { change: 'another layout' },
             idempotencyKey: crypto.randomUUID(),
           })
         : startGenerating(customer, 'Asha Sweets, 98765 43210', 'sticker'))

@@ -23,23 +23,8 @@ type Parser = {
 }
 
 const NOISE = [
-  ...' \n\t,.-/:()"\'*@_0a₹'.split(''),
-  ...[
-    '1 ',
-    '1,',
-    '1.',
-    'A ',
-    'a.',
-    '\u0000',
-    '\ud800',
-    '\u200d',
-    '\u0301',
-    '\ufdfa',
-    '🎉',
-    '५',
-    'श्री',
-    'constructor',
-  ],
+  ...' \n\t,.-/:()"\'*@_0a₹५\u0000\ud800\u200d\u0301\ufdfa'.split(''),
+  ...'1 |1,|1.|A |a.|🎉|श्री|constructor'.split('|'),
 ]
 const DETAILS =
   'Asha Sweets|98765 43210|+91|a@b.in|www.|asha@oksbi|24AAKFO1234B1ZC|MG Road|20% off|and|phone'

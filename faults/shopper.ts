@@ -120,6 +120,8 @@ export function newShopper(
       enter('payment', -defaultPlanPrices.pro)
     },
     act: () => random.oneOf([order, order, order, getCredit, () => topUp(10_000)])(),
-    closeBooks: () => void (balance > 0 && books.note('balance', me, balance)),
+    closeBooks() {
+      if (balance > 0) books.note('balance', me, balance)
+    },
   }
 }

@@ -97,8 +97,11 @@ async function startDemo(folder: string, held: AsyncDisposableStack): Promise<Se
   const exit = once(child, 'exit')
   const log: string[] = []
   createInterface(child.stderr).on('line', (line) => log.push(line))
-  const stop = (signal: NodeJS.Signals): Promise<unknown> => (child.kill(signal), exit)
-  held.defer(async () => void (await stop('SIGKILL')))
+  async function stop(signal: NodeJS.Signals): Promise<void> {
+    child.kill(signal)
+    await exit
+  }
+  held.defer(() => stop('SIGKILL'))
   const [line] = await Promise.race([once(child.stdout, 'data'), exit])
   const origin = /http:\S+/.exec(String(line))?.[0]
   if (!origin) throw new Error(`The demo did not start:\n${log.join('\n')}`)

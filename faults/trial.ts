@@ -1,4 +1,5 @@
 import { GENERATION_TIMEOUT_MS } from '../apps/server/src/adapters/image-generator.ts'
+import { stopRequested } from '../apps/server/src/commands/stop-requested.ts'
 import { type Random, seeded } from '../bench/random.ts'
 import { Books, problemsIn } from './books.ts'
 import { type Chat, startCrowd } from './crowd.ts'
@@ -22,7 +23,7 @@ export type Stage = {
   server: Server
   killAndRestart(): Promise<void>
   /** Waits until the server has acknowledged this much more. */
-  progress(facts: number): Promise<void>
+  progress: (facts: number) => Promise<void>
 }
 
 function summarise({ facts }: Books, tally: Tally): void {
@@ -49,6 +50,9 @@ export async function trial(
   disturb: (stage: Stage) => Promise<void>,
 ): Promise<Tally> {
   const [random, tally, books] = [seeded(seed), new Tally(), new Books()]
+  // Ending by an error stops the server and PostgreSQL too.
+  const interrupted = stopRequested().then(() => Promise.reject(new Error('Stopped.')))
+  interrupted.catch(() => {})
   using network = await startNetwork(seeded(seed + 1), tally)
   const logs: string[][] = []
   async function start(): Promise<Server> {
@@ -65,7 +69,11 @@ export async function trial(
   const server = await start()
   using crowd = await startCrowd({ site, origin: network.origin, books, tally, random })
   const stage: Stage = {
-    ...{ random, tally, books, network, server },
+    random,
+    tally,
+    books,
+    network,
+    server,
     chats: crowd.chats,
     async killAndRestart() {
       await kill()
@@ -88,7 +96,7 @@ export async function trial(
     await crowd.closeBooks()
     await kill()
   }
-  await Promise.race([play(), crowd.failed]).catch((error: unknown) => {
+  await Promise.race([play(), crowd.failed, interrupted]).catch((error: unknown) => {
     console.error(`The server's last words:\n${stage.server.log.slice(-10).join('\n')}`)
     throw error
   })

@@ -35,7 +35,10 @@ function unavailable(cause: unknown): never {
 }
 
 /** Tells a statement that is wrong from a database that cannot run it just now. */
-function explain(client: pg.PoolClient, error: Error & { severity?: string; code?: string }): never {
+function explain(
+  client: pg.PoolClient,
+  error: Error & { severity?: string; code?: string },
+): never {
   // The embedded engine's errors are not of the driver's class.
   const answered = error.severity !== undefined
   // A newer process has added a column, and this connection's prepared statement will never run again.

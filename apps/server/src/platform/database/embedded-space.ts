@@ -1,5 +1,5 @@
-import { statfsSync, writeSync } from 'node:fs'
 import type { EventEmitter } from 'node:events'
+import { statfsSync, writeSync } from 'node:fs'
 import type { Pool } from 'pg'
 
 /** Two segments of the engine's log. */

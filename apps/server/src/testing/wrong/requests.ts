@@ -18,9 +18,12 @@ type Field = { schema: Schema; put: (whole: unknown, value: unknown) => unknown 
 
 const schemaOf = (type: z.ZodType): Schema =>
   z.toJSONSchema(type, { io: 'input', unrepresentable: 'any' })
-const asSchema = (part: unknown): Schema => (typeof part === 'object' && part ? (part as Schema) : {})
+const asSchema = (part: unknown): Schema =>
+  typeof part === 'object' && part ? (part as Schema) : {}
 const branchesOf = (schema: Schema): Schema[] =>
-  (schema.anyOf ?? schema.oneOf)?.flatMap(branchesOf).filter(({ type }) => type !== 'null') ?? [schema]
+  (schema.anyOf ?? schema.oneOf)?.flatMap(branchesOf).filter(({ type }) => type !== 'null') ?? [
+    schema,
+  ]
 
 /** The least that a schema asks for, so that a wrong value in an optional part has right ones beside it. */
 function sampleOf(given: Schema): unknown {
@@ -47,12 +50,10 @@ function fieldsIn(given: Schema): Field[] {
       const filled = (whole: unknown): Record<string, unknown> =>
         Object.assign(sampleOf(outer) as Record<string, unknown>, whole)
       const put: Field['put'] = (whole, value) => Object.assign(filled(whole), { [name]: value })
-      const inner = fieldsIn(schema).map(
-        (field): Field => ({
-          schema: field.schema,
-          put: (whole, value) => put(whole, field.put(filled(whole)[name], value)),
-        }),
-      )
+      const inner = fieldsIn(schema).map((field): Field => ({
+        schema: field.schema,
+        put: (whole, value) => put(whole, field.put(filled(whole)[name], value)),
+      }))
       return [{ schema: branchesOf(schema)[0] ?? {}, put }, ...inner]
     })
   })
@@ -64,15 +65,17 @@ function wireOf(route: Route, { body, ...target }: RawRequest): Wire {
 
 function bodySpoils(route: Route, type: z.ZodType): Spoil[] {
   const inFields = fieldsIn(schemaOf(type)).flatMap(({ schema, put }) =>
-    wrong.wrongValuesFor(schema, sampleOf(asSchema(schema.items))).map(
-      (text): Spoil =>
-        (valid) => ({
-          path: pathOf(route, valid),
-          body: JSON.stringify(put(valid.body, HOLE)).replace(`"${HOLE}"`, () => text),
-        }),
-    ),
+    wrong
+      .wrongValuesFor(schema, sampleOf(asSchema(schema.items)))
+      .map((text): Spoil => (valid) => ({
+        path: pathOf(route, valid),
+        body: JSON.stringify(put(valid.body, HOLE)).replace(`"${HOLE}"`, () => text),
+      })),
   )
-  const whole = wrong.wrongBodies.map((body): Spoil => (valid) => ({ path: pathOf(route, valid), body }))
+  const whole = wrong.wrongBodies.map((body): Spoil => (valid) => ({
+    path: pathOf(route, valid),
+    body,
+  }))
   return [...inFields, ...whole]
 }
 
@@ -111,8 +114,11 @@ function uploadSpoil(route: Route, name: string, file: Buffer): Spoil {
 
 /** Each wrong value in each place that a route declares. Any route takes any header, so those go by a fixed lot. */
 export function spoilsOf(route: Route, file: Buffer): Spoil[] {
-  const headers = wrong.wrongHeaders.flatMap(([name, values]) => values.map((value) => ({ [name]: value })))
-  const lot = (header: object): string => hash('sha1', JSON.stringify([route.path, route.method, header]))
+  const headers = wrong.wrongHeaders.flatMap(([name, values]) =>
+    values.map((value) => ({ [name]: value })),
+  )
+  const lot = (header: object): string =>
+    hash('sha1', JSON.stringify([route.path, route.method, header]))
   const drawn = [
     ...headers.sort((a, b) => lot(a).localeCompare(lot(b))).slice(0, HEADERS_A_ROUTE),
     ...(route.idempotent ? wrong.wrongKeys.map((key) => ({ 'idempotency-key': key })) : []),
