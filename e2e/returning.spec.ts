@@ -14,13 +14,14 @@ import {
   upload,
 } from '@printmarket/server/testing'
 import { button, emptyPlace, field, openAs, origin, shown } from './people.ts'
+import { openShop, selling } from './screens/trade.ts'
 
 test.use({ viewport: { width: 360, height: 740 } })
 
 async function neighbours() {
   const at = emptyPlace()
   const seller = await newSeller(origin, {
-    shop: { ...at, deliveryMethods: ['courier', 'collect'] },
+    shop: { ...at, deliveryMethods: ['courier', 'transport', 'collect'] },
   })
   return { at, seller, customer: await newCustomer(origin, { at }) }
 }
@@ -42,7 +43,9 @@ async function buyAndPay(page: Page) {
 test('from Home, a new job with saved artwork is ordered and paid for in ten taps', async ({
   page,
 }) => {
-  const { customer } = await neighbours()
+  const at = emptyPlace()
+  await selling(await openShop(origin, 'Kaveri Offset', at), 'visiting-card')
+  const customer = await newCustomer(origin, { at })
   const artwork = await upload(customer, await cardPdf())
   const taps = await countTaps(page)
   await openAs(page, customer)

@@ -10,7 +10,7 @@ import { z } from 'zod'
 import { id, instant, nameText } from '../fields.ts'
 import { pageOf, pageQuery } from '../paging.ts'
 import type { Route } from '../route.ts'
-import { i18n } from '../words/index.ts'
+import { i18n, sayMeasure } from '../words/index.ts'
 import { piece } from './catalogue.ts'
 
 /** What a cart line or an order shows of a file. */
@@ -54,13 +54,28 @@ const finding = z.object({
   facts: z.record(z.string(), z.union([z.string(), z.number()])),
 })
 
+/** Work this long is ordered in feet, so its findings speak of feet and inches. */
+const LARGE_MM = 900
+
+function measuresOf(facts: Finding['facts']): { gap: string; size: string } {
+  const [gap, width, height] = [Number(facts.mm), Number(facts.widthMm), Number(facts.heightMm)]
+  if (Math.max(width, height) < LARGE_MM)
+    return { gap: sayMeasure(`${gap} mm`), size: sayMeasure(`${width} × ${height} mm`) }
+  const inUnits = (mm: number, unitMm: number): number => Math.round((10 * mm) / unitMm) / 10
+  return {
+    gap: sayMeasure(`${inUnits(gap, 25.4)} in`),
+    size: sayMeasure(`${inUnits(width, 304.8)} × ${inUnits(height, 304.8)} ft`),
+  }
+}
+
 /** A finding's heading, or what will happen on paper and what to do. */
 export function sayFinding(
   { code, facts }: Finding,
   part: 'title' | 'message' = 'message',
 ): string {
   const key: string = `findings.${code}.${part}`
-  return i18n.t(key, { ns: 'contract', defaultValue: key, context: facts.context, replace: facts })
+  const replace = code === 'wrong_shape' ? measuresOf(facts) : facts
+  return i18n.t(key, { ns: 'contract', defaultValue: key, context: facts.context, replace })
 }
 
 const { size } = piece.shape

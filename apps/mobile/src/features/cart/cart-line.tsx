@@ -78,7 +78,7 @@ export function CartLine({ item }: { item: CartItem }): ReactNode {
   async function askToRemove(): Promise<void> {
     const question = {
       title: t('cart.removeTitle', { name }),
-      text: t('cart.removeText'),
+      text: t(item.artwork ? 'cart.removeText' : 'cart.removeBare'),
       confirmLabel: t('ui.remove'),
       danger: true,
     }

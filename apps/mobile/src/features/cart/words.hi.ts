@@ -23,6 +23,7 @@ export const cart = {
   removeItem: '{{name}} हटाएँ',
   removeTitle: '{{name}} हटाएँ?',
   removeText: 'आपका आर्टवर्क डिज़ाइन लाइब्रेरी में रहेगा।',
+  removeBare: 'आप इसे कभी भी दोबारा जोड़ सकते हैं।',
   fewer: 'कम',
   more: 'ज़्यादा',
   largerForLess: '{{qty, count}} लेना सस्ता पड़ेगा: {{total, rupees}}।',

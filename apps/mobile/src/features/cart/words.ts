@@ -23,6 +23,7 @@ export const cart = {
   removeItem: 'Remove {{name}}',
   removeTitle: 'Remove {{name}}?',
   removeText: 'Your artwork stays in your design library.',
+  removeBare: 'You can add it again at any time.',
   fewer: 'Fewer',
   more: 'More',
   largerForLess: '{{qty, count}} cost less: {{total, rupees}}.',

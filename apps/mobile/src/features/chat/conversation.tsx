@@ -1,6 +1,8 @@
 import { routes, type Thread } from '@printmarket/contract'
+import { router } from 'expo-router'
 import FlagIcon from 'lucide-react-native/icons/flag'
 import ReceiptIndianRupeeIcon from 'lucide-react-native/icons/receipt-indian-rupee'
+import StoreIcon from 'lucide-react-native/icons/store'
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -42,6 +44,8 @@ export function Conversation({ id, side }: { id: string; side: ChatSide }): Reac
       </Screen>
     )
 
+  const { shop } = thread
+
   function report(messageId: string): void {
     setPicking(false)
     setReportedId(messageId)
@@ -53,21 +57,29 @@ export function Conversation({ id, side }: { id: string; side: ChatSide }): Reac
       title={titleOf(thread)}
       back={back}
       actions={
-        thread.shop &&
-        thread.lastMessage && (
-          <IconButton
-            icon={picking ? XIcon : FlagIcon}
-            color="muted"
-            label={t(picking ? 'chat.messages.stopPicking' : 'chat.messages.pickToReport')}
-            onPress={() => setPicking(!picking)}
-          />
-        )
+        <>
+          {shop?.shopName && thread.side === 'opener' ? (
+            <IconButton
+              icon={StoreIcon}
+              label={t('chat.openShop')}
+              onPress={() => router.push(`/shops/${shop.id}`)}
+            />
+          ) : null}
+          {shop && thread.lastMessage && (
+            <IconButton
+              icon={picking ? XIcon : FlagIcon}
+              color="muted"
+              label={t(picking ? 'chat.messages.stopPicking' : 'chat.messages.pickToReport')}
+              onPress={() => setPicking(!picking)}
+            />
+          )}
+        </>
       }
       bar={
         thread.side && (
           <>
             {thread.status === 'closed' && <Notice text={t('chat.closed')} />}
-            {thread.shop && thread.side === 'responder' && (
+            {shop && thread.side === 'responder' && (
               <Inline>
                 <Chip
                   icon={ReceiptIndianRupeeIcon}

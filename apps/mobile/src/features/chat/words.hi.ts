@@ -1,6 +1,7 @@
 export const chat = {
   title: 'चैट',
   conversation: 'चैट',
+  openShop: 'दुकान का पेज खोलें',
   support: 'सपोर्ट',
   formerCustomer: 'पुराने ग्राहक',
   formerShop: 'बंद हो चुकी दुकान',

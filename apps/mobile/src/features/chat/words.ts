@@ -1,6 +1,7 @@
 export const chat = {
   title: 'Chats',
   conversation: 'Chat',
+  openShop: 'Open the shop’s page',
   support: 'Support',
   formerCustomer: 'Former customer',
   formerShop: 'Closed shop',

@@ -44,6 +44,8 @@ function RenameForm({ artwork: { id, title }, onClose }: Props): ReactNode {
       />
       <ErrorNotice error={rename.error} />
       <Button
+        small
+        kind="secondary"
         label={t('designs.library.rename')}
         needsNetwork
         busy={rename.isPending}
@@ -94,19 +96,15 @@ export function LibraryItemSheet({ onOrder, ...item }: Props & { onOrder: () => 
   const { t } = useTranslation()
   return (
     <Sheet open title={item.artwork.title} onClose={item.onClose}>
-      <RenameForm {...item} />
-      <Divider />
       <Column gap="sm">
         {!item.artwork.needsName && (
-          <Button
-            kind="secondary"
-            small
-            icon={PrinterIcon}
-            label={t('designs.concept.order')}
-            onPress={onOrder}
-          />
+          <Button icon={PrinterIcon} label={t('designs.concept.order')} onPress={onOrder} />
         )}
         <DownloadButton artwork={item.artwork} />
+      </Column>
+      <Divider />
+      <Column gap="sm">
+        <RenameForm {...item} />
         {/* An iPhone shows a second sheet only from inside the first. */}
         <ConfirmProvider>
           <DeleteButton {...item} />

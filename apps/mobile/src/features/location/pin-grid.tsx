@@ -3,7 +3,6 @@ import ArrowDownIcon from 'lucide-react-native/icons/arrow-down'
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left'
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right'
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up'
-import MapIcon from 'lucide-react-native/icons/map'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -125,7 +124,7 @@ export function PinGrid({
         <Button
           small
           kind="quiet"
-          icon={MapIcon}
+
           label={t('location.picker.onMap')}
           onPress={() => Linking.openURL(mapLink(value))}
         />

@@ -8,9 +8,10 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { locateDevice } from '@/platform/device-location'
 import { Button } from '@/ui/button'
-import { Chip } from '@/ui/chip'
-import { Column, Inline } from '@/ui/layout'
+import { Rows } from '@/ui/card'
+import { Column } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
+import { Row } from '@/ui/row'
 import { FieldNote, TextField } from '@/ui/text-field'
 import { AreaSheet } from './area-sheet'
 import { PinGrid } from './pin-grid'
@@ -56,19 +57,14 @@ export function PlacePicker({ value, onChange, error }: Props): ReactNode {
       {typeof device.data === 'string' && (
         <Notice tone="amber" text={t(`location.picker.${device.data}`)} />
       )}
-      <Inline wrap>
-        <Chip
-          icon={LinkIcon}
-          label={t('location.picker.paste')}
-          selected={way === 'paste'}
-          onPress={() => setWay('paste')}
-        />
-        <Chip
+      <Rows>
+        <Row
           icon={MapPinnedIcon}
-          label={t('location.picker.area')}
+          title={t('location.picker.area')}
           onPress={() => setWay('area')}
         />
-      </Inline>
+        <Row icon={LinkIcon} title={t('location.picker.paste')} onPress={() => setWay('paste')} />
+      </Rows>
       {way === 'paste' && (
         <TextField
           label={t('location.picker.pasteLabel')}
