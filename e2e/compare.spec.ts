@@ -61,7 +61,10 @@ test('a job is compared, moved to the cheapest shop with its choices and artwork
   await page.getByRole('radio', { name: /Offline/ }).click()
   await button(page, 'Place order').click()
   await page.waitForURL(/\/orders\/.+/)
-  expect((await customer.call(routes.listOrders)).items).toMatchObject([
+  const { items } = await customer.call(routes.listOrders)
+  expect(
+    await Promise.all(items.map(({ id }) => customer.call(routes.getOrder, { id }))),
+  ).toMatchObject([
     {
       shopName: 'Thrifty Press',
       total: 50_000,

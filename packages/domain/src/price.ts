@@ -9,6 +9,7 @@ export * from './price/price-job.ts'
 export {
   fitsWithin,
   formatSize,
+  lengthIn,
   type LengthUnit,
   lengthUnits,
   nearestSize,

@@ -66,7 +66,7 @@ export function Screen({
           <IconButton icon={ArrowLeftIcon} label={t('ui.back')} onPress={() => goBack(back)} />
         )}
         <Column gap="none" grow style={subtitle && !back ? styles.tallTitle : undefined}>
-          <Text size={back ? 'title' : 'display'} heading={1} numberOfLines={1}>
+          <Text size={back ? 'title' : 'display'} heading={1} numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

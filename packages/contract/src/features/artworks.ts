@@ -1,6 +1,7 @@
 import {
   type Finding,
   findingCodes,
+  lengthIn,
   limits,
   rotations,
   scalings,
@@ -61,10 +62,9 @@ function measuresOf(facts: Finding['facts']): { gap: string; size: string } {
   const [gap, width, height] = [Number(facts.mm), Number(facts.widthMm), Number(facts.heightMm)]
   if (Math.max(width, height) < LARGE_MM)
     return { gap: sayMeasure(`${gap} mm`), size: sayMeasure(`${width} × ${height} mm`) }
-  const inUnits = (mm: number, unitMm: number): number => Math.round((10 * mm) / unitMm) / 10
   return {
-    gap: sayMeasure(`${inUnits(gap, 25.4)} in`),
-    size: sayMeasure(`${inUnits(width, 304.8)} × ${inUnits(height, 304.8)} ft`),
+    gap: sayMeasure(`${lengthIn('in', gap)} in`),
+    size: sayMeasure(`${lengthIn('ft', width)} × ${lengthIn('ft', height)} ft`),
   }
 }
 

@@ -38,6 +38,11 @@ export function sizeInMm(size: TypedSize): SizeMm {
   return { widthMm: Math.round(width / 1000) / 10, heightMm: Math.round(height / 1000) / 10 }
 }
 
+/** To a tenth of the unit, for a sentence. */
+export function lengthIn(unit: LengthUnit, mm: number): number {
+  return Math.round((10 * mm * TICKS.mm) / TICKS[unit]) / 10
+}
+
 /** 1828.8 × 914.4 mm is 6 × 3 ft. */
 export function sizeAsTyped({ widthMm, heightMm }: SizeMm): TypedSize {
   return fromTicks(...inTicks({ width: widthMm, height: heightMm, unit: 'mm' }))

@@ -28,7 +28,7 @@ function JobSummary({ order, item, children }: Job & { children?: ReactNode }): 
     <Inline gap="md">
       <ItemCover item={item} size={PICTURE} />
       <Column gap="none" grow>
-        <Text size="label" strong numberOfLines={1}>
+        <Text size="label" strong numberOfLines={2}>
           {t('orders.line.job', { qty: item.qty, productName: term(item.productName) })}
         </Text>
         <Text size="label" color="muted" numberOfLines={1}>

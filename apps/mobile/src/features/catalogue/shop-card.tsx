@@ -24,7 +24,7 @@ function ShopSummary({ shop }: { shop: Shop }): ReactNode {
   return (
     <Column gap="xs" grow>
       <Inline between align="flex-start">
-        <Text strong grow numberOfLines={2}>
+        <Text strong grow numberOfLines={3}>
           {shop.shopName}
         </Text>
         {distance ? (

@@ -26,7 +26,7 @@ export function BidCard({
     <Card selected={selected} onPress={onPress}>
       <Inline align="flex-start" gap="md">
         <Column gap="xs" grow>
-          <Text strong numberOfLines={2}>
+          <Text strong numberOfLines={3}>
             {bid.shopName}
           </Text>
           <Inline wrap>

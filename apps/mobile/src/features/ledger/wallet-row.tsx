@@ -32,10 +32,12 @@ export function WalletRow({
         context: order ? 'order' : undefined,
         number: order?.number,
       })}
-      detail={formatMoment(at)}
       onPress={order && onOpenOrder ? () => onOpenOrder(order.id) : undefined}
       trailing={<SignedAmount amount={amount} />}
     >
+      <Text size="caption" color="muted">
+        {formatMoment(at)}
+      </Text>
       {reason ? <Text size="label">{reason}</Text> : null}
     </Row>
   )

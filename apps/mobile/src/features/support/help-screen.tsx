@@ -8,6 +8,7 @@ import { usePagedApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { Rows, Section } from '@/ui/card'
 import { formatDay } from '@/ui/dates'
+import { Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
 import { Row } from '@/ui/row'
 import { Screen } from '@/ui/screen'
@@ -61,13 +62,15 @@ function HelpScreen({ side }: { side: ChatSide }): ReactNode {
                     icon={PackageIcon}
                     title={t('chat.order', { number: order.number })}
                     detail={side === 'seller' ? order.customerName : order.shopName}
-                    trailing={<StatusBadge order={order} as={side} />}
                     disabled={offline}
                     onPress={() => open({ type: 'support', orderId: order.id })}
                   >
-                    <Text size="caption" color="muted">
-                      {formatDay(order.createdAt)}
-                    </Text>
+                    <Inline wrap>
+                      <StatusBadge order={order} as={side} />
+                      <Text size="caption" color="muted">
+                        {formatDay(order.createdAt)}
+                      </Text>
+                    </Inline>
                   </Row>
                 ))}
               </Rows>
