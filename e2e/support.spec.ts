@@ -53,7 +53,7 @@ test('an agent reads the order, cancels it, credits the wallet and closes the th
   await expect(messagesOn(desk)).toContainText(['Our press is down this week.'])
   await expect(desk.getByRole('textbox')).toBeHidden()
   await tell(seller, shopChat, 'Perhaps next week.')
-  await expect(messagesOn(desk).first()).toContainText('Perhaps next week.')
+  await expect(messagesOn(desk).last()).toContainText('Perhaps next week.')
 
   const sheet = desk.getByRole('dialog')
   await desk.getByRole('radio', { name: 'Order' }).click()

@@ -1,6 +1,6 @@
 export const earnings = {
   title: 'कमाई',
-  payable: 'मिलने वाली रकम',
+  payable: 'अगले पेआउट में',
   owed: 'आपको मिलना है',
   pending: 'पेंडिंग',
   paid: 'आपको मिल चुका',
