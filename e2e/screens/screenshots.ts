@@ -55,7 +55,8 @@ async function shoot(page: Page, state: State, width: number): Promise<void> {
   if (options.text !== '100') await enlargeText(page, Number(options.text))
   const whole = Math.min(height + (await hiddenHeight(page)), TALLEST_PX)
   await page.setViewportSize({ width, height: whole })
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')))
+  // Pictures that the taller window has just uncovered would otherwise be painted late.
+  await page.evaluate(() => [...document.images].forEach((image) => (image.decoding = 'sync')))
   for (const scheme of options.scheme) {
     await page.emulateMedia({ colorScheme: scheme === 'dark' ? 'dark' : 'light' })
     await settle()

@@ -20,7 +20,7 @@ function watchLoading(page: Page): () => Promise<void> {
             !skeleton.checkVisibility() || skeleton.getBoundingClientRect().top > innerHeight,
         ) &&
         document.getAnimations().every(({ playState }) => playState !== 'running') &&
-        [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+        [...document.images].every((image) => image.complete),
     )
   return async () => {
     // Twice in a row, since one reply often starts the next request.

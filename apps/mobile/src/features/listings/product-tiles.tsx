@@ -1,7 +1,7 @@
 import { type ProductCard, routes, term } from '@printmarket/contract'
 import CheckIcon from 'lucide-react-native/icons/check'
 import { Fragment, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useApi } from '@/data/queries'
 import { Section } from '@/ui/card'
 import { Icon } from '@/ui/icon'
@@ -12,6 +12,9 @@ import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { ProductPicture } from '../catalogue/product-picture'
+
+/** Any narrower, or with larger text, and a name such as Newspaper breaks in the middle. */
+const THREE_FIT_FROM = 330
 
 type TileProps = {
   product: ProductCard
@@ -55,6 +58,7 @@ export function ProductTile({ product, note, checked, onPress }: TileProps): Rea
 export function ProductShelves({ tile }: { tile: (product: ProductCard) => ReactNode }): ReactNode {
   const categories = useApi(routes.listCategories)
   const products = useApi(routes.listProducts)
+  const { width, fontScale } = useWindowDimensions()
   if (!categories.data || !products.data)
     return (
       <Awaiting
@@ -65,7 +69,7 @@ export function ProductShelves({ tile }: { tile: (product: ProductCard) => React
   const all = products.data.items
   return categories.data.items.map((category) => (
     <Section key={category.id} title={term(category.name)}>
-      <Grid columns={3}>
+      <Grid columns={width / fontScale < THREE_FIT_FROM ? 2 : 3}>
         {all
           .filter((product) => product.categoryId === category.id)
           .map((product) => (

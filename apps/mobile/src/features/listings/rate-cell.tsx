@@ -31,7 +31,7 @@ export function RateCell({
   return (
     <View style={[styles.cell, invalid && styles.wrong, focused && styles.focused]}>
       {caption ? (
-        <Text size="caption" color="muted" aria-hidden style={styles.caption}>
+        <Text size="caption" color="muted" aria-hidden numberOfLines={1} style={styles.caption}>
           {caption}
         </Text>
       ) : null}
@@ -70,12 +70,11 @@ const useStyles = makeStyles((colors) => ({
   },
   wrong: { borderColor: colors.red, backgroundColor: colors.redWash },
   // Lets taps through, so that the whole cell is the target.
-  caption: { position: 'absolute', top: space.xs, right: space.sm, pointerEvents: 'none' },
+  caption: { position: 'absolute', top: space.xs, right: space.xs, pointerEvents: 'none' },
   input: {
     minWidth: 0,
     minHeight: 44,
-    paddingLeft: space.xs,
-    paddingRight: space.sm,
+    paddingHorizontal: space.xs,
     fontSize: textSizes.body.fontSize,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
