@@ -1,4 +1,4 @@
-import { type OrderSummary } from '@printmarket/contract'
+import type { OrderSummary } from '@printmarket/contract'
 import { awaitsOnlinePayment, formatRupees, isActive } from '@printmarket/domain'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'

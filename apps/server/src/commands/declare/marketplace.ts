@@ -26,7 +26,7 @@ function declareCatalogue(program: Command): void {
       .option('--keywords <list>', 'other names to find it by, with commas between', '')
 
   adding('category', 'invitations').action(async (id, options) =>
-    (await import('../operator/catalogue.ts')).newCategory(id, options),
+    (await import('../admin/catalogue.ts')).newCategory(id, options),
   )
   adding('product', 'wedding-card')
     .requiredOption(
@@ -42,12 +42,10 @@ function declareCatalogue(program: Command): void {
     .option('--sheets <n>', 'sheets in one piece', '1')
     .option('--min-qty <n>', 'a usual minimum order', '1')
     .option('--days <n>', 'a usual number of days to make it', '3')
-    .action(async (id, options) =>
-      (await import('../operator/catalogue.ts')).newProduct(id, options),
-    )
+    .action(async (id, options) => (await import('../admin/catalogue.ts')).newProduct(id, options))
   storeCommand(groups.product, 'list')
     .description('list every category and product, with its id')
-    .action(async (options) => (await import('../operator/catalogue.ts')).printCatalogue(options))
+    .action(async (options) => (await import('../admin/catalogue.ts')).printCatalogue(options))
 
   for (const kind of ['category', 'product'] as const) {
     for (const archived of [true, false]) {
@@ -57,7 +55,7 @@ function declareCatalogue(program: Command): void {
         )
         .argument('<id>', 'from "product list"', parseId)
         .action(async (id, options) =>
-          (await import('../operator/catalogue.ts')).archiveEntry(kind, id, archived, options),
+          (await import('../admin/catalogue.ts')).archiveEntry(kind, id, archived, options),
         )
     }
   }
@@ -74,7 +72,7 @@ function declareSuspension(program: Command): void {
       .argument('[text]', 'part of a name, a phone number or an id', '')
       .option('--suspended', 'only those that are suspended')
       .option('--limit <n>', 'the most to list', parseWholeNumber, MOST_ROWS)
-      .action(async (text, options) => (await import('../operator/people.ts'))[list](text, options))
+      .action(async (text, options) => (await import('../admin/people.ts'))[list](text, options))
     for (const suspended of [true, false]) {
       storeCommand(group, suspended ? 'suspend' : 'reinstate')
         .description(
@@ -84,7 +82,7 @@ function declareSuspension(program: Command): void {
         )
         .argument('<id>', `from "${kind} find"`, parseId)
         .action(async (id, options) =>
-          (await import('../operator/people.ts'))[suspend](id, suspended, options),
+          (await import('../admin/people.ts'))[suspend](id, suspended, options),
         )
     }
   }
@@ -98,7 +96,7 @@ export function declareMarketplaceCommands(program: Command): void {
     .description('remove the words of an abusive review, and keep its stars')
     .argument('<order-number>', 'such as PM-10001, which the shop sees beside the review')
     .action(async (number, options) =>
-      (await import('../operator/people.ts')).strikeReview(number, options),
+      (await import('../admin/people.ts')).strikeReview(number, options),
     )
 
   storeCommand(program, 'support')
@@ -106,7 +104,7 @@ export function declareMarketplaceCommands(program: Command): void {
     .addArgument(new Argument('<change>').choices(['grant', 'revoke']))
     .argument('<user-id>', 'from their Profile screen, or from "account find"', parseId)
     .action(async (change, userId, options) =>
-      (await import('../operator/people.ts')).changeSupportRole(change, userId, options),
+      (await import('../admin/people.ts')).changeSupportRole(change, userId, options),
     )
 
   storeCommand(program, 'audit-log')
@@ -114,5 +112,5 @@ export function declareMarketplaceCommands(program: Command): void {
     .option('--about <id>', 'only what was done by or to this id', parseId)
     .option('--before <entry>', 'only entries older than this one', parseWholeNumber)
     .option('--limit <n>', 'the most to list', parseWholeNumber, MOST_ROWS)
-    .action(async (options) => (await import('../operator/audit-log.ts')).printAuditLog(options))
+    .action(async (options) => (await import('../admin/audit-log.ts')).printAuditLog(options))
 }

@@ -14,7 +14,7 @@ function withTransfer(command: Command): Command {
 export function declareMoneyCommands(program: Command): void {
   storeCommand(program, 'audit')
     .description('check the ledger and the orders; exit 0 only if every rule holds')
-    .action(async (options) => (await import('../operator/audit.ts')).auditStore(options))
+    .action(async (options) => (await import('../admin/audit.ts')).auditStore(options))
 
   const payouts = program
     .command('payouts')
@@ -22,12 +22,12 @@ export function declareMoneyCommands(program: Command): void {
   storeCommand(payouts, 'due')
     .description('list what each shop can be paid now, and where to send it')
     .option('--json', 'print JSON, with amounts in paise')
-    .action(async (options) => (await import('../operator/payouts.ts')).printDue(options))
+    .action(async (options) => (await import('../admin/payouts.ts')).printDue(options))
   withTransfer(storeCommand(payouts, 'record'))
     .description('record money that you have sent to a shop')
     .argument('<shop-id>', 'as listed by `payouts due`')
     .action(async (id, options) =>
-      (await import('../operator/payouts.ts')).recordShopPayout(id, options),
+      (await import('../admin/payouts.ts')).recordShopPayout(id, options),
     )
 
   const owed = program
@@ -36,12 +36,12 @@ export function declareMoneyCommands(program: Command): void {
   storeCommand(owed, 'list')
     .description('list each deleted account that still has money, and how to return it')
     .option('--json', 'print JSON, with amounts in paise')
-    .action(async (options) => (await import('../operator/payouts.ts')).printOwed(options))
+    .action(async (options) => (await import('../admin/payouts.ts')).printOwed(options))
   withTransfer(storeCommand(owed, 'settle'))
     .description('record money that you have returned to the owner of a deleted account')
     .argument('<account-id>', 'as listed by `owed list`')
     .action(async (id, options) =>
-      (await import('../operator/payouts.ts')).recordRepayment(id, options),
+      (await import('../admin/payouts.ts')).recordRepayment(id, options),
     )
 
   const reversals = program
@@ -50,7 +50,7 @@ export function declareMoneyCommands(program: Command): void {
   storeCommand(reversals, 'list')
     .description('list each one that is open or not yet settled, with what it paid for')
     .option('--json', 'print JSON, with amounts in paise')
-    .action(async (options) => (await import('../operator/reversals.ts')).printReversals(options))
+    .action(async (options) => (await import('../admin/reversals.ts')).printReversals(options))
   storeCommand(reversals, 'settle')
     .description('record who bears the money that the gateway has taken back')
     .argument('<id>', 'as listed by `reversals list`')
@@ -60,6 +60,6 @@ export function declareMoneyCommands(program: Command): void {
         .makeOptionMandatory(),
     )
     .action(async (id, options) =>
-      (await import('../operator/reversals.ts')).recordReversalLoss(id, options),
+      (await import('../admin/reversals.ts')).recordReversalLoss(id, options),
     )
 }

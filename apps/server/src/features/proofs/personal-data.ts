@@ -34,8 +34,8 @@ export const proofData: PersonalData = {
       trx,
       erased.map(({ file }) => file.id),
     )
-    return erased.flatMap(({ file: _, ...pictures }) =>
-      Object.values(pictures).filter((id) => id !== null),
-    )
+    return erased
+      .flatMap((row) => [row.thumbnailId, row.previewId, row.backThumbnailId, row.backPreviewId])
+      .filter((id) => id !== null)
   },
 }
