@@ -11,7 +11,7 @@ test.describe('on a Hindi device', () => {
     page,
     context,
   }) => {
-    const seller = await newSeller(origin, { shop: { deliveryMethods: ['transport'] } })
+    const seller = await newSeller(origin, { shop: { deliveryMethods: ['transport'] }, listing: { minQty: 120 } })
     const customer = await newCustomer(origin)
     await topUp(customer, 5000)
     await openAs(page, customer)
@@ -23,7 +23,7 @@ test.describe('on a Hindi device', () => {
     await button(page, 'चेकआउट करें').click()
     await page.getByRole('radio', { name: /वॉलेट/ }).click()
     await button(page, 'ऑर्डर करें').click()
-    await expect(page.getByRole('alert')).toContainText(/पूरा बैलेंस नहीं है: ₹[\d.]+ कम हैं/)
+    await expect(page.getByRole('alert')).toContainText('पूरा बैलेंस नहीं है: ₹70.00 कम हैं')
     await page.getByRole('radio', { name: /ऑफ़लाइन/ }).click()
     await button(page, 'ऑर्डर करें').click()
     await page.waitForURL(/\/orders\/.+/)

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getLocales } from 'expo-localization'
 import { useSyncExternalStore } from 'react'
 import { setPageLanguage } from '@/platform/page-language'
+import { loadHindi } from './load-hindi'
 
 /** The choice is the device's and not an account's, so that sign-in is in it too. */
 const STORAGE_KEY = 'language'
@@ -11,7 +12,7 @@ const STORAGE_KEY = 'language'
 export const languageNames: Record<Language, string> = { en: 'English', hi: 'हिन्दी' }
 
 async function speak(language: Language): Promise<void> {
-  if (language === 'hi') addWords(language, (await import('@/words.hi')).hi)
+  if (language === 'hi') addWords(language, await loadHindi())
   setPageLanguage(`${language}-IN`)
   await i18n.changeLanguage(language)
 }
