@@ -11,7 +11,10 @@ test.describe('on a Hindi device', () => {
     page,
     context,
   }) => {
-    const seller = await newSeller(origin, { shop: { deliveryMethods: ['transport'] }, listing: { minQty: 120 } })
+    const seller = await newSeller(origin, {
+      shop: { deliveryMethods: ['transport'] },
+      listing: { minQty: 120 },
+    })
     const customer = await newCustomer(origin)
     await topUp(customer, 5000)
     await openAs(page, customer)

@@ -1,3 +1,4 @@
+import { term } from '@printmarket/contract'
 import { limits, type StandardGroup } from '@printmarket/domain'
 import PlusIcon from 'lucide-react-native/icons/plus'
 import { type ReactNode, useState } from 'react'
@@ -47,7 +48,7 @@ export function OptionFields({ form, standard }: Props): ReactNode {
             <Chip
               key={group.name}
               icon={PlusIcon}
-              label={group.name}
+              label={term(group.name)}
               onPress={() => append(groupAsTyped(group), { shouldFocus: false })}
             />
           ))}

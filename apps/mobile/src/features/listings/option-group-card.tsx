@@ -1,3 +1,4 @@
+import { term } from '@printmarket/contract'
 import { factsOf, limits, type StandardChoice, type StandardGroup } from '@printmarket/domain'
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up'
 import PlusIcon from 'lucide-react-native/icons/plus'
@@ -136,7 +137,7 @@ export function OptionGroupCard({
               <Chip
                 key={choice.label}
                 icon={PlusIcon}
-                label={choice.label}
+                label={term(choice.label)}
                 onPress={() => add(choice)}
               />
             ))}

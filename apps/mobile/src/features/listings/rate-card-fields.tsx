@@ -1,3 +1,4 @@
+import { term } from '@printmarket/contract'
 import { limits, type PastedCard, priceLimits } from '@printmarket/domain'
 import CheckIcon from 'lucide-react-native/icons/check'
 import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste'
@@ -51,7 +52,7 @@ export function RateCardFields({ form }: { form: ListingForm }): ReactNode {
                 key={group.key}
                 role="checkbox"
                 icon={group.onCard ? CheckIcon : undefined}
-                label={group.name.trim() || t('listings.options.unnamed', { number: at + 1 })}
+                label={term(group.name.trim()) || t('listings.options.unnamed', { number: at + 1 })}
                 selected={group.onCard}
                 onPress={() => move(group, at)}
               />

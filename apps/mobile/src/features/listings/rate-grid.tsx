@@ -1,3 +1,4 @@
+import { term } from '@printmarket/contract'
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { get, useFormState, useWatch } from 'react-hook-form'
@@ -107,7 +108,8 @@ export function RateGrid({ form: { control, getValues }, onRemoveQuantity }: Pro
         />
         {rateRows({ optionGroups, quantities, totals: getValues('totals') }).map((row) => {
           const title =
-            row.map(({ label }) => label.trim() || '…').join(' · ') || t('listings.card.total')
+            row.map(({ label }) => term(label.trim()) || '…').join(' · ') ||
+            t('listings.card.total')
           return (
             <GridRow
               key={row.map(({ key }) => key).join()}

@@ -68,7 +68,7 @@ export const listings = {
     quantityOf: 'मात्रा {{number}}',
     totalOf: '{{row}}, {{qty}} के लिए',
     mistake: '{{cell}}: {{message}}',
-    caption: '{{qty}} के लिए',
+    caption: '{{qty}} के',
     addQuantity: 'मात्रा जोड़ें',
     removeQuantity: 'मात्रा {{qty}} हटाएँ',
     empty: 'कम से कम एक कीमत डालें।',

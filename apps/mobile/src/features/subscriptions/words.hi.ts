@@ -6,7 +6,7 @@ export const subscriptions = {
   credits_other: '{{count}} क्रेडिट',
   creditsLeft_one: '{{count}} क्रेडिट बाकी',
   creditsLeft_other: '{{count}} क्रेडिट बाकी',
-  allowance: 'महीने के {{count}} में से',
+  allowance: '(हर महीने {{count}})',
   costs:
     'चार नए डिज़ाइन में {{generate}} क्रेडिट लगते हैं, और एक बदलाव में {{refine}}। लिखाई ठीक करना मुफ़्त है।',
   standing: {
