@@ -9,7 +9,8 @@ export type LongListProps<Item> = {
   header: ReactElement | undefined
   empty: ReactElement
   footer: ReactElement | undefined
-  onEndReached: () => void
+  /** Undefined while no more can be read. */
+  onEndReached: (() => void) | undefined
   refreshing: boolean
   onRefresh: () => void
   contentStyle: StyleProp<ViewStyle>

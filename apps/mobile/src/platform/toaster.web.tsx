@@ -1,13 +1,16 @@
 import type { toast } from 'burnt'
 import { lazy, type ReactNode, Suspense } from 'react'
 
+const ANSWERED_MS = 500
+
 let want: () => void
 let onReady: (show: typeof toast) => void
 const wanted = new Promise<void>((resolve) => (want = resolve))
 const ready = new Promise<typeof toast>((resolve) => (onReady = resolve))
 
-// A toast follows something that the person did, so its code can wait for their first press.
-for (const press of ['pointerup', 'keyup']) addEventListener(press, () => want(), { once: true })
+// A toast follows something that the person did, so its code can wait for their first press to be answered.
+for (const press of ['pointerup', 'keyup'])
+  addEventListener(press, () => setTimeout(want, ANSWERED_MS), { once: true })
 
 const Toasts = lazy(async () => {
   await wanted

@@ -32,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const { t } = useTranslation()
   const [refreshing, setRefreshing] = useState(false)
+  const canReadOn = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError
   const more = query.isFetchNextPageError ? (
     <Button kind="secondary" label={t('ui.retry')} onPress={query.fetchNextPage} />
   ) : (
@@ -57,7 +58,7 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       footer={query.hasNextPage ? more : undefined}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={canReadOn ? () => void query.fetchNextPage() : undefined}
       refreshing={refreshing}
       onRefresh={() => {
         setRefreshing(true)

@@ -82,6 +82,7 @@ export function Screen({
       ) : (
         <ScrollView
           ref={scroller}
+          style={styles.fill}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={bar ? undefined : clearance}

@@ -9,14 +9,22 @@ import {
 } from 'react-native'
 import { type Colors, darkColors, lightColors, WIDE_FROM } from './tokens'
 
+// Every text and icon asks, so they share one listener of the platform's.
+const watchers = new Set<() => void>()
+let isDark = Appearance.getColorScheme() === 'dark'
+Appearance.addChangeListener(({ colorScheme }) => {
+  isDark = colorScheme === 'dark'
+  for (const notify of watchers) notify()
+})
+
 function onSchemeChange(notify: () => void): () => void {
-  const subscription = Appearance.addChangeListener(notify)
-  return () => subscription.remove()
+  watchers.add(notify)
+  return () => watchers.delete(notify)
 }
 
 /** The web's `useColorScheme` listens anew at every render, so part of a screen can miss a change. */
 export function useIsDark(): boolean {
-  return useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark')
+  return useSyncExternalStore(onSchemeChange, () => isDark)
 }
 
 /** For a style sheet, which the web turns into classes once. It converts an inline style at every render. */

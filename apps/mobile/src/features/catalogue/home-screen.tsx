@@ -9,6 +9,7 @@ import { useApi } from '@/data/queries'
 import { useMe } from '@/data/use-me'
 import { Card, Section } from '@/ui/card'
 import { Icon, type IconType } from '@/ui/icon'
+import { Later } from '@/ui/later'
 import { Column, Grid, Inline } from '@/ui/layout'
 import { Screen } from '@/ui/screen'
 import { Loaded } from '@/ui/states'
@@ -123,7 +124,9 @@ function CustomerHome(): ReactNode {
       <Section title={t('catalogue.categories')}>
         <CategoryGrid />
       </Section>
-      <NearbyShops />
+      <Later>
+        <NearbyShops />
+      </Later>
     </Screen>
   )
 }

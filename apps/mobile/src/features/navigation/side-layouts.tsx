@@ -1,11 +1,12 @@
 import type { Role } from '@printmarket/contract'
 import { Redirect, Stack, usePathname } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
 import { useMe } from '@/data/use-me'
+import { whenTimeToWarmUp } from '@/platform/warm-up'
 import { useColors, useIsWide } from '@/ui/theme'
 import { tabsOf } from './sides'
 import { TabLinks } from './tab-links'
@@ -34,10 +35,17 @@ function TabBar({ side }: { side: Role }): ReactNode {
 }
 
 function SideTabs({ side }: { side: Role }): ReactNode {
+  // Orders is the tab most often wanted next, so it is drawn out of sight beforehand.
+  const [warm, setWarm] = useState(false)
+  useEffect(() => whenTimeToWarmUp(() => setWarm(true)), [])
   return (
     <Tabs backBehavior="history" screenOptions={options} tabBar={() => <TabBar side={side} />}>
       {tabsOf[side].map(({ name }, index) => (
-        <Tabs.Screen key={name} name={index === 0 ? 'index' : name} />
+        <Tabs.Screen
+          key={name}
+          name={index === 0 ? 'index' : name}
+          options={{ lazy: !(warm && name === 'orders') }}
+        />
       ))}
     </Tabs>
   )

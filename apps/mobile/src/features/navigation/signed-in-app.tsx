@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useMe } from '@/data/use-me'
+import { Later } from '@/ui/later'
 import { Column, Inline } from '@/ui/layout'
 import { makeStyles, useIsWide } from '@/ui/theme'
 import { space } from '@/ui/tokens'
@@ -35,7 +36,7 @@ export function SignedInApp(): ReactNode {
       )}
       <View role="main" style={styles.main}>
         <LiveStatus />
-        {side !== 'support' && <ReadAhead side={side} />}
+        <Later>{side !== 'support' && <ReadAhead side={side} />}</Later>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>

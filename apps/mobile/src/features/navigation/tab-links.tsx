@@ -10,11 +10,38 @@ import { makeStyles } from '@/ui/theme'
 import { MIN_TARGET, radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { useUnread } from '../chat/use-unread'
-import { isUnder, tabsOf } from './sides'
+import { isUnder, type Tab, tabsOf } from './sides'
 
 function open(path: string): void {
   if (router.canDismiss()) router.dismissTo(path)
   else router.navigate(path)
+}
+
+type LinkProps = { tab: Tab; selected: boolean; count: number; rail?: boolean }
+
+function TabLink({ tab, selected, count, rail }: LinkProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const label = t(`navigation.tabs.${tab.name}`)
+  const color = selected ? 'accent' : 'muted'
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      aria-label={count ? t('navigation.unread', { label, count }) : label}
+      onPress={() => open(tab.path)}
+      style={rail ? [styles.railTab, selected && styles.selected] : styles.barTab}
+    >
+      {/* First in reading order, so that the tab reads "Chats 1" as its label does. */}
+      <Text size={rail ? 'body' : 'caption'} strong color={color} numberOfLines={1}>
+        {label}
+      </Text>
+      <View>
+        <Icon icon={tab.icon} size={22} color={color} />
+        <Count value={count} />
+      </View>
+    </Touch>
+  )
 }
 
 /** A side's tabs, as a phone's bottom bar or a wide screen's rail lays them out. */
@@ -27,31 +54,15 @@ export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactN
   const here = tabs.filter((tab) => isUnder(pathname, tab.path)).at(-1)
   return (
     <View role="tablist" aria-label={t('navigation.main')} style={rail ? styles.rail : styles.bar}>
-      {tabs.map((tab) => {
-        const label = t(`navigation.tabs.${tab.name}`)
-        const count = tab.name === 'chats' ? unread : 0
-        const selected = tab === here
-        const color = selected ? 'accent' : 'muted'
-        return (
-          <Touch
-            key={tab.path}
-            role="tab"
-            aria-selected={selected}
-            aria-label={count ? t('navigation.unread', { label, count }) : label}
-            onPress={() => open(tab.path)}
-            style={rail ? [styles.railTab, selected && styles.selected] : styles.barTab}
-          >
-            {/* First in reading order, so that the tab reads "Chats 1" as its label does. */}
-            <Text size={rail ? 'body' : 'caption'} strong color={color} numberOfLines={1}>
-              {label}
-            </Text>
-            <View>
-              <Icon icon={tab.icon} size={22} color={color} />
-              <Count value={count} />
-            </View>
-          </Touch>
-        )
-      })}
+      {tabs.map((tab) => (
+        <TabLink
+          key={tab.path}
+          tab={tab}
+          selected={tab === here}
+          count={tab.name === 'chats' ? unread : 0}
+          rail={rail}
+        />
+      ))}
     </View>
   )
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { useApi } from '@/data/queries'
 import { Button } from '@/ui/button'
 import { Section } from '@/ui/card'
+import { Later } from '@/ui/later'
 import { Column, Inline } from '@/ui/layout'
 import { Screen } from '@/ui/screen'
 import { Loaded, Skeleton } from '@/ui/states'
@@ -104,10 +105,12 @@ function ForCustomer({ order }: { order: Order }): ReactNode {
       <OpenProofs order={order} />
       <OrderReview order={order} />
       <OrderFacts order={order} />
-      <Column gap="sm">
-        <CancelButton order={order} />
-        <HelpButton orderId={order.id} />
-      </Column>
+      <Later>
+        <Column gap="sm">
+          <CancelButton order={order} />
+          <HelpButton orderId={order.id} />
+        </Column>
+      </Later>
     </>
   )
 }
@@ -124,20 +127,22 @@ function ForSeller({ order }: { order: Order }): ReactNode {
           <JobCard key={item.id} order={order} item={item} />
         ))}
       </Section>
-      <Delivery
-        order={order}
-        tracking={
-          isActive(order.status) && order.status !== 'placed' && <TrackingRow order={order} />
-        }
-      />
-      <Bill order={order}>
-        {awaitsOfflinePayment(order) && nextStepOf(order) !== 'received' && (
-          <OfflinePaymentButton order={order} was="received" small />
-        )}
-        <ReceiptButton order={order} />
-      </Bill>
-      <Timeline order={order} />
-      <HelpButton orderId={order.id} />
+      <Later>
+        <Delivery
+          order={order}
+          tracking={
+            isActive(order.status) && order.status !== 'placed' && <TrackingRow order={order} />
+          }
+        />
+        <Bill order={order}>
+          {awaitsOfflinePayment(order) && nextStepOf(order) !== 'received' && (
+            <OfflinePaymentButton order={order} was="received" small />
+          )}
+          <ReceiptButton order={order} />
+        </Bill>
+        <Timeline order={order} />
+        <HelpButton orderId={order.id} />
+      </Later>
     </>
   )
 }

@@ -2,6 +2,7 @@ import { type Order, printFilesOf } from '@printmarket/contract'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider, Section } from '@/ui/card'
+import { Later } from '@/ui/later'
 import { Column } from '@/ui/layout'
 import { Findings } from '../artworks/findings'
 import { ReceiptButton } from '../documents/receipt-button'
@@ -33,15 +34,17 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
           ))}
         </Card>
       </Section>
-      <Bill order={order}>
-        {order.viewer === 'customer' && (
-          <>
-            <UpiPayment order={order} />
-            <ReceiptButton order={order} />
-          </>
-        )}
-      </Bill>
-      <Delivery order={order} />
+      <Later>
+        <Bill order={order}>
+          {order.viewer === 'customer' && (
+            <>
+              <UpiPayment order={order} />
+              <ReceiptButton order={order} />
+            </>
+          )}
+        </Bill>
+        <Delivery order={order} />
+      </Later>
     </Column>
   )
 }
