@@ -15,7 +15,11 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('expo-notifications', () => ({}))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-location', () => ({
-  requestForegroundPermissionsAsync: async () => ({ granted: false }),
+  Accuracy: { Balanced: 3, High: 4 },
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false })),
+  getCurrentPositionAsync: jest.fn(),
 }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('burnt', () => ({ toast: jest.fn() }))

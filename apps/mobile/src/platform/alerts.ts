@@ -17,8 +17,9 @@ export const alerts: Alerts = {
   kind: 'push',
   async permission() {
     if (!projectId) return 'unavailable'
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
-    if (granted) return 'granted'
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync()
+    // Android can hold the permission and still have the app's notifications turned off.
+    if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted'
     return canAskAgain ? 'unasked' : 'denied'
   },
   async ask() {

@@ -49,8 +49,8 @@ export function Screen({
     if (scrollKey) scroller.current?.scrollTo({ y: 0 })
   }, [scrollKey])
   const column = [styles.column, { maxWidth: contentWidths[width] }]
-  // Under a tab's screen, it is the tab bar that clears the home bar.
-  const clearance = { paddingBottom: back ? insets.bottom : 0 }
+  // Under a tab's screen, it is the tab bar that clears the home bar. A wide screen has none.
+  const clearance = { paddingBottom: back || wide ? insets.bottom : 0 }
   return (
     <AboveKeyboard style={styles.screen}>
       <Inline

@@ -1,12 +1,13 @@
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AboveKeyboard } from '@/platform/keyboard'
 import { Button } from './button'
 import { IconButton } from './icon-button'
 import { Column, Inline } from './layout'
+import { Overlay } from './overlay'
 import { Text } from './text'
 import { makeStyles, useIsWide } from './theme'
 import { space } from './tokens'
@@ -30,7 +31,8 @@ export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props):
   const insets = useSafeAreaInsets()
   const [asking, setAsking] = useState(false)
   if (!open) return null
-  const close = hasDraft ? () => setAsking(true) : onClose
+  // A second Back withdraws the question.
+  const close = hasDraft ? () => setAsking(!asking) : onClose
   function discard(): void {
     setAsking(false)
     onClose()
@@ -54,14 +56,7 @@ export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props):
   )
   const footer = asking ? question : bar
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay transparent label={title} onClose={close}>
       <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
         <View
           aria-hidden
@@ -92,7 +87,7 @@ export function Sheet({ open, title, onClose, hasDraft, bar, children }: Props):
           ) : null}
         </View>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   )
 }
 

@@ -12,6 +12,7 @@ export const ui = {
   call: 'कॉल करें',
   callWho: '{{name}} को कॉल करें',
   cannotCall: 'इस डिवाइस से कॉल नहीं हो सकती। नंबर {{phone}} है।',
+  cannotOpen: 'इस डिवाइस का कोई ऐप इसे नहीं खोलता।',
   notNow: 'अभी नहीं',
   loading: 'लोड हो रहा है',
   offline: 'आप ऑफ़लाइन हैं',

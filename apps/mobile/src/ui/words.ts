@@ -12,6 +12,7 @@ export const ui = {
   call: 'Call',
   callWho: 'Call {{name}}',
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
+  cannotOpen: 'No app on this device opens this.',
   notNow: 'Not now',
   loading: 'Loading',
   offline: 'You are offline',

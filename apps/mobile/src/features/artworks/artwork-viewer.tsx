@@ -1,11 +1,12 @@
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ChoiceChips } from '@/ui/chip'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
+import { Overlay } from '@/ui/overlay'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { space } from '@/ui/tokens'
@@ -37,17 +38,16 @@ export function SideChips({
 export function ArtworkViewer({ artwork, firstSide = 'front', onClose }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top, bottom, left, right } = useSafeAreaInsets()
   const [side, setSide] = useState(firstSide)
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={artwork.title}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+    <Overlay label={artwork.title} onClose={onClose}>
+      <View
+        style={[
+          styles.viewer,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <Inline style={styles.header}>
           <Column gap="none" grow>
             <Text size="title" heading={2} numberOfLines={1}>
@@ -68,7 +68,7 @@ export function ArtworkViewer({ artwork, firstSide = 'front', onClose }: Props):
           )}
         </ZoomableArtwork>
       </View>
-    </Modal>
+    </Overlay>
   )
 }
 

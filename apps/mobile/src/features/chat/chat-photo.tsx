@@ -2,12 +2,13 @@ import { type Message, routes } from '@printmarket/contract'
 import XIcon from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ApiImage } from '@/data/api-image'
 import { formatMoment } from '@/ui/dates'
 import { IconButton } from '@/ui/icon-button'
 import { Inline } from '@/ui/layout'
+import { Overlay } from '@/ui/overlay'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
@@ -19,7 +20,7 @@ const bubbleAspect = (aspect: number | null): number => Math.min(2, Math.max(0.7
 export function ChatPhoto({ message: { id, imageAspect, at } }: { message: Message }): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top, bottom, left, right } = useSafeAreaInsets()
   const [open, setOpen] = useState(false)
   const label = t('chat.messages.photo')
   const close = (): void => setOpen(false)
@@ -34,14 +35,13 @@ export function ChatPhoto({ message: { id, imageAspect, at } }: { message: Messa
         />
       </Touch>
       {open && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          aria-label={label}
-          onRequestClose={close}
-        >
-          <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Overlay label={label} onClose={close}>
+          <View
+            style={[
+              styles.viewer,
+              { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+            ]}
+          >
             <Inline style={styles.header}>
               <Text strong grow>
                 {formatMoment(at)}
@@ -56,7 +56,7 @@ export function ChatPhoto({ message: { id, imageAspect, at } }: { message: Messa
               style={styles.whole}
             />
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   )

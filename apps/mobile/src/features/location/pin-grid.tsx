@@ -6,12 +6,13 @@ import ArrowUpIcon from 'lucide-react-native/icons/arrow-up'
 import MapPinIcon from 'lucide-react-native/icons/map-pin'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type GestureResponderEvent, Linking, View } from 'react-native'
+import { type GestureResponderEvent, View } from 'react-native'
 import { Button } from '@/ui/button'
 import { Card } from '@/ui/card'
 import { Icon } from '@/ui/icon'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
+import { openLink } from '@/ui/open-link'
 import { Text } from '@/ui/text'
 import { makeStyles } from '@/ui/theme'
 import { radius, space } from '@/ui/tokens'
@@ -126,7 +127,7 @@ export function PinGrid({
           kind="quiet"
 
           label={t('location.picker.onMap')}
-          onPress={() => Linking.openURL(mapLink(value))}
+          onPress={() => openLink(mapLink(value))}
         />
       </Inline>
     </Card>

@@ -34,7 +34,7 @@ export function PlacePicker({ value, onChange, error }: Props): ReactNode {
     onChange(point, area, source)
   }
   const device = useMutation({
-    mutationFn: locateDevice,
+    mutationFn: () => locateDevice({ pressed: true }),
     onSuccess: (point) => typeof point === 'object' && found(point, undefined, 'device'),
   })
   const reading = parsePastedLocation(pasted)

@@ -43,7 +43,7 @@ export function useLocation(): Location {
   const usesDevice = choice === null || choice === 'device'
   const device = useQuery({
     queryKey: DEVICE_KEY,
-    queryFn: locateDevice,
+    queryFn: () => locateDevice({ pressed: false }),
     enabled: usesDevice,
     staleTime: ({ state }) => (state.data === 'denied' ? Infinity : 10 * 60_000),
   })

@@ -13,6 +13,7 @@ jest.mock('expo-constants', () => {
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),

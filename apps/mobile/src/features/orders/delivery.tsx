@@ -6,8 +6,8 @@ import StoreIcon from 'lucide-react-native/icons/store'
 import TruckIcon from 'lucide-react-native/icons/truck'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { Rows, Section } from '@/ui/card'
+import { openLink } from '@/ui/open-link'
 import { Row } from '@/ui/row'
 import { Text } from '@/ui/text'
 
@@ -32,7 +32,7 @@ function Collection({
           icon={NavigationIcon}
           role="link"
           title={t('orders.delivery.directions')}
-          onPress={() => Linking.openURL(directionsLink(place))}
+          onPress={() => openLink(directionsLink(place))}
         />
       </Rows>
     </Section>

@@ -3,15 +3,14 @@ import { upiLink } from '@printmarket/domain'
 import CopyIcon from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { Button } from '@/ui/button'
 import { Divider } from '@/ui/card'
 import { copy } from '@/ui/copy'
 import { IconButton } from '@/ui/icon-button'
 import { Column, Inline } from '@/ui/layout'
+import { openLink } from '@/ui/open-link'
 import { QrCode } from '@/ui/qr-code'
 import { Text } from '@/ui/text'
-import { toast } from '@/ui/toast'
 
 /** Pays the shop directly. Nothing tells us that it happened, so the shop still confirms it. */
 export function UpiPayment({
@@ -43,7 +42,7 @@ export function UpiPayment({
         small
         kind="secondary"
         label={t('orders.upi.open')}
-        onPress={() => Linking.openURL(link).catch(() => toast.error(t('orders.upi.noApp')))}
+        onPress={() => openLink(link, t('orders.upi.noApp'))}
       />
       <Text size="caption" color="muted" center>
         {t('orders.upi.thenWait')}

@@ -8,7 +8,7 @@ import TagsIcon from 'lucide-react-native/icons/tags'
 import TruckIcon from 'lucide-react-native/icons/truck'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Badge } from '@/ui/badge'
 import { Button } from '@/ui/button'
 import { CallButton } from '@/ui/call-button'
@@ -16,6 +16,7 @@ import { Card, Section } from '@/ui/card'
 import { Icon, type IconType } from '@/ui/icon'
 import { Column, Grid, Inline } from '@/ui/layout'
 import { Notice } from '@/ui/notice'
+import { openLink } from '@/ui/open-link'
 import { Empty } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { useIsWide } from '@/ui/theme'
@@ -65,7 +66,7 @@ function ContactButtons({ shop, onErrand, isOwn, openingChat }: Props): ReactNod
           kind="secondary"
           icon={NavigationIcon}
           label={t('shops.page.directions')}
-          onPress={() => Linking.openURL(directionsLink(shop))}
+          onPress={() => openLink(directionsLink(shop))}
         />
       </Inline>
       {!isOwn && (

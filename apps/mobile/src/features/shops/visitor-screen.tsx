@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useApi } from '@/data/queries'
+import { useBackButton } from '@/platform/use-back-button'
 import { Button } from '@/ui/button'
 import { Column, Inline } from '@/ui/layout'
 import { Loaded } from '@/ui/states'
@@ -21,6 +22,10 @@ export function VisitorScreen({ shopId }: { shopId: string }): ReactNode {
   const { bottom } = useSafeAreaInsets()
   const page = useApi(routes.getPublicShop, { id: shopId })
   const [signingIn, setSigningIn] = useState(false)
+  useBackButton(signingIn, () => {
+    setSigningIn(false)
+    return true
+  })
   function signInFor(errand?: Errand): void {
     keepErrand(shopId, errand)
     setSigningIn(true)
