@@ -26,12 +26,7 @@ type Props = {
   onPress: () => void
 }
 
-export function ThreadCard({
-  thread,
-  at = thread.lastMessage?.at,
-  selected,
-  onPress,
-}: Props): ReactNode {
+export function ThreadCard({ thread, at: givenAt, selected, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const { lastMessage: last, order, unread } = thread
@@ -40,6 +35,7 @@ export function ThreadCard({
     (last.side === thread.side ? t('chat.list.yours', { text: gistOf(last) }) : gistOf(last))
   const title = titleOf(thread)
   const subject = order && t('chat.order', { number: order.number })
+  const at = givenAt ?? last?.at
   const when = at && whenOf(at)
   return (
     <Card onPress={onPress} selected={selected} style={styles.card}>

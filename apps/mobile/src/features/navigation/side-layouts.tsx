@@ -8,15 +8,15 @@ import { enableScreens } from 'react-native-screens'
 import { useMe } from '@/data/use-me'
 import { whenTimeToWarmUp } from '@/platform/warm-up'
 import { useColors, useIsWide } from '@/ui/theme'
-import { tabsOf } from './sides'
-import { TabLinks } from './tab-links'
+import { routeNameOf, tabsOf } from './sides'
+import { type Navigator, TabLinks } from './tab-links'
 
 // It is off on the web, where a tab that was left would then stay within the keyboard's reach.
 if (Platform.OS === 'web') enableScreens()
 
 const options = { headerShown: false }
 
-function TabBar({ side }: { side: Role }): ReactNode {
+function TabBar({ side, navigator }: { side: Role; navigator: Navigator }): ReactNode {
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
   if (useIsWide()) return null
@@ -29,7 +29,7 @@ function TabBar({ side }: { side: Role }): ReactNode {
         backgroundColor: colors.card,
       }}
     >
-      <TabLinks side={side} />
+      <TabLinks side={side} navigator={navigator} />
     </View>
   )
 }
@@ -39,12 +39,16 @@ function SideTabs({ side }: { side: Role }): ReactNode {
   const [warm, setWarm] = useState(false)
   useEffect(() => whenTimeToWarmUp(() => setWarm(true)), [])
   return (
-    <Tabs backBehavior="history" screenOptions={options} tabBar={() => <TabBar side={side} />}>
-      {tabsOf[side].map(({ name }, index) => (
+    <Tabs
+      backBehavior="history"
+      screenOptions={options}
+      tabBar={(navigator) => <TabBar side={side} navigator={navigator} />}
+    >
+      {tabsOf[side].map((tab) => (
         <Tabs.Screen
-          key={name}
-          name={index === 0 ? 'index' : name}
-          options={{ lazy: !(warm && name === 'orders') }}
+          key={tab.name}
+          name={routeNameOf(tab)}
+          options={{ lazy: !(warm && tab.name === 'orders') }}
         />
       ))}
     </Tabs>

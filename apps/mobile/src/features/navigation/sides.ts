@@ -37,6 +37,11 @@ export const tabsOf: Record<Role, [Tab, ...Tab[]]> = {
   ],
 }
 
+/** The name of a tab's file. */
+export function routeNameOf({ name, path }: Tab): string {
+  return path.endsWith(`/${name}`) ? name : 'index'
+}
+
 /** Screens that belong to the account, and so to whichever side led to them. */
 const SHARED = /^\/(account\/|wallet|payments\/|subscription)/
 

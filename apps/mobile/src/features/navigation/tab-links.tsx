@@ -1,5 +1,6 @@
 import type { Role } from '@printmarket/contract'
 import { router, usePathname } from 'expo-router'
+import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,16 +11,24 @@ import { makeStyles } from '@/ui/theme'
 import { MIN_TARGET, radius, space } from '@/ui/tokens'
 import { Touch } from '@/ui/touch'
 import { useUnread } from '../chat/use-unread'
-import { isUnder, type Tab, tabsOf } from './sides'
+import { isUnder, routeNameOf, type Tab, tabsOf } from './sides'
 
-function open(path: string): void {
-  if (router.canDismiss()) router.dismissTo(path)
-  else router.navigate(path)
+export type Navigator = Pick<BottomTabBarProps, 'state' | 'navigateToTab'>
+
+function open(tab: Tab, navigator?: Navigator): void {
+  if (router.canDismiss()) return router.dismissTo(tab.path)
+  // By its key is quicker, since the router works out all its patterns again for each address.
+  // Only the address clears a tab's parameters, though.
+  const route = navigator?.state.routes.find((each) => each.name === routeNameOf(tab))
+  if (navigator && route && Object.keys(route.params ?? {}).length === 0)
+    navigator.navigateToTab(route.key)
+  else router.navigate(tab.path)
 }
 
-type LinkProps = { tab: Tab; selected: boolean; count: number; rail?: boolean }
+type Props = { side: Role; rail?: boolean; navigator?: Navigator }
+type LinkProps = { tab: Tab; selected: boolean; count: number } & Omit<Props, 'side'>
 
-function TabLink({ tab, selected, count, rail }: LinkProps): ReactNode {
+function TabLink({ tab, selected, count, rail, navigator }: LinkProps): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const label = t(`navigation.tabs.${tab.name}`)
@@ -29,7 +38,7 @@ function TabLink({ tab, selected, count, rail }: LinkProps): ReactNode {
       role="tab"
       aria-selected={selected}
       aria-label={count ? t('navigation.unread', { label, count }) : label}
-      onPress={() => open(tab.path)}
+      onPress={() => open(tab, navigator)}
       style={rail ? [styles.railTab, selected && styles.selected] : styles.barTab}
     >
       {/* First in reading order, so that the tab reads "Chats 1" as its label does. */}
@@ -45,7 +54,7 @@ function TabLink({ tab, selected, count, rail }: LinkProps): ReactNode {
 }
 
 /** A side's tabs, as a phone's bottom bar or a wide screen's rail lays them out. */
-export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactNode {
+export function TabLinks({ side, rail, navigator }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
   const pathname = usePathname()
@@ -61,6 +70,7 @@ export function TabLinks({ side, rail }: { side: Role; rail?: boolean }): ReactN
           selected={tab === here}
           count={tab.name === 'chats' ? unread : 0}
           rail={rail}
+          navigator={navigator}
         />
       ))}
     </View>
