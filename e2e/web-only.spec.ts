@@ -13,6 +13,31 @@ test('an order that arrives at the top of a list is also read first', async ({ p
   }
 })
 
+test('a long list reads on to its end, holds only nearby rows, and keeps its place behind other screens', async ({
+  page,
+}) => {
+  const [seller, customer] = [await newSeller(origin), await newCustomer(origin)]
+  const { number } = await placeOrder(customer, seller, 'offline')
+  for (let count = 1; count < 35; count++) await placeOrder(customer, seller, 'offline')
+  await openAs(page, customer, '/orders')
+  const rows = page.getByRole('button', { name: /500 ×/ })
+  const oldest = rows.filter({ hasText: number })
+  await rows.first().hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500)
+    await expect(oldest).toBeInViewport({ timeout: 200 })
+  }).toPass({ intervals: [100] })
+  await expect.poll(() => rows.count()).toBeLessThan(30)
+
+  await page.getByRole('tab', { name: 'Home' }).click()
+  await expect(shown(page, number)).toHaveCount(0)
+  await page.getByRole('tab', { name: 'Orders' }).click()
+  await expect(oldest).toBeInViewport()
+  await oldest.click()
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(oldest).toBeInViewport()
+})
+
 test('a tap on a phone browser’s notification opens its order', async ({ page, context }) => {
   // As on a phone whose owner is in another app: allowed, but only through the worker.
   await page.addInitScript(() => {

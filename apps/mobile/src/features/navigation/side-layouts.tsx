@@ -2,17 +2,14 @@ import type { Role } from '@printmarket/contract'
 import { Redirect, Stack, usePathname } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { type ReactNode, useEffect, useState } from 'react'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { enableScreens } from 'react-native-screens'
 import { useMe } from '@/data/use-me'
+import { tabScenes } from '@/platform/tab-scenes'
 import { whenTimeToWarmUp } from '@/platform/warm-up'
 import { useColors, useIsWide } from '@/ui/theme'
 import { routeNameOf, tabsOf } from './sides'
 import { type Navigator, TabLinks } from './tab-links'
-
-// It is off on the web, where a tab that was left would then stay within the keyboard's reach.
-if (Platform.OS === 'web') enableScreens()
 
 const options = { headerShown: false }
 
@@ -40,6 +37,7 @@ function SideTabs({ side }: { side: Role }): ReactNode {
   useEffect(() => whenTimeToWarmUp(() => setWarm(true)), [])
   return (
     <Tabs
+      {...tabScenes}
       backBehavior="history"
       screenOptions={options}
       tabBar={(navigator) => <TabBar side={side} navigator={navigator} />}
