@@ -31,7 +31,7 @@ test('Back leaves a changed form once that is agreed', async () => {
 })
 
 test('Back from signing in returns a visitor to the shop’s page', async () => {
-  const seller = await newSeller(origin)
+  const seller = await newSeller(origin, { shop: { isPublic: true } })
   await launch(`/shops/${seller.shop.id}`)
   await tap('Sign in')
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull())
