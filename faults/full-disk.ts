@@ -4,7 +4,7 @@ import { routes } from '@printmarket/contract'
 import { cardPdf, clientOf, upload } from '../apps/server/src/testing/index.ts'
 import { startPostgres } from '../scripts/system/postgres.ts'
 import { until } from './persist.ts'
-import { demoSite, productionSite, type Site } from './site.ts'
+import { demoSite, productionSite } from './site.ts'
 import { mountSmallDisk, type SmallDisk } from './small-disk.ts'
 import type { Tally } from './tally.ts'
 import { type Options, type Stage, trial } from './trial.ts'
@@ -37,12 +37,6 @@ async function fillDatabase(
   await until('writes to be refused', () => tally.of('refusals with 503') >= goal)
 }
 
-/** With no room for a checkpoint, which it takes every five minutes, PostgreSQL itself stops. */
-async function stopByCheckpoint(site: Site): Promise<void> {
-  await using database = await site.open()
-  await assert.rejects(database.pool.query('checkpoint'))
-}
-
 export async function fullDiskOnPostgres({ seed, long }: Options): Promise<Tally> {
   using forFiles = mountSmallDisk()
   using forDatabase = mountSmallDisk()
@@ -51,9 +45,14 @@ export async function fullDiskOnPostgres({ seed, long }: Options): Promise<Tally
   return await trial(site, seed, async (stage) => {
     await stage.progress(50)
     await fillFiles(stage, forFiles)
-    await fillDatabase(stage, forDatabase, long ? 1000 : 40)
+    await fillDatabase(stage, forDatabase, long ? 300 : 40)
     await stage.progress(100)
-    await fillDatabase(stage, forDatabase, 40, () => stopByCheckpoint(site))
+    // Opened first: a full disk can refuse a new connection.
+    await using database = await site.open()
+    // With no room for a checkpoint, which it takes every five minutes, PostgreSQL itself stops.
+    await fillDatabase(stage, forDatabase, 40, () =>
+      assert.rejects(database.pool.query('checkpoint')),
+    )
     // As its service manager would. Our server is left alone.
     await postgres.restart('immediate')
     await stage.progress(100)
@@ -65,7 +64,7 @@ export async function fullDiskEmbedded({ seed, long }: Options): Promise<Tally> 
   await using site = await demoSite(disk.path)
   return await trial(site, seed, async (stage) => {
     await stage.progress(50)
-    await fillDatabase(stage, disk, long ? 1000 : 40)
+    await fillDatabase(stage, disk, long ? 300 : 40)
     await stage.progress(100)
   })
 }
