@@ -12,9 +12,9 @@ export const findings = {
   wrong_shape: {
     title: 'A different shape',
     message_fit:
-      'The file is not the shape of this piece, so {{gap, measure}} of white paper will show on two sides. Fill the piece instead, or use a file of {{size, measure}}.',
+      'The file is not the shape of this piece, so {{gap}} of white paper will show on two sides. Fill the piece instead, or use a file of {{size}}.',
     message_fill:
-      'The file is not the shape of this piece, so {{gap, measure}} of it will be cut off on two sides. Fit all of it instead, or use a file of {{size, measure}}.',
+      'The file is not the shape of this piece, so {{gap}} of it will be cut off on two sides. Fit all of it instead, or use a file of {{size}}.',
   },
   no_bleed: {
     title: 'No bleed',
