@@ -3,7 +3,7 @@ import manifest from './package.json' with { type: 'json' }
 
 export default {
   // Debian programs, which the system tests check for before they start.
-  ignoreBinaries: ['pdftoppm', 'zbarimg'],
+  ignoreBinaries: ['mount', 'umount', 'unshare', 'pdftoppm', 'zbarimg'],
   workspaces: {
     '.': {
       entry: [

@@ -7,7 +7,7 @@ const PAUSE_MS = 100
 const LONGEST_PAUSE_MS = 1000
 
 /** `fetch` reports a connection that failed or broke off as a TypeError. */
-export function outcomeIsUnknown(error: unknown): boolean {
+function outcomeIsUnknown(error: unknown): boolean {
   return error instanceof TypeError || isRefusal(error, 'try_again')
 }
 
