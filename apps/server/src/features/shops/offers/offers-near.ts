@@ -13,14 +13,15 @@ export type NearOffer = Pick<
 type Scoped = Scope | Expression<string>
 
 /** A search for the nearest shops widens by these steps, and stops as soon as it has enough. */
-const RINGS_KM = [2, 5, 15, 50, limits.radiusKm]
+const RINGS_KM = [1, 3, 8, 20, 50, limits.radiusKm]
 
 const columns = sql.raw('shop_id, rank, listing_id, from_price, from_qty, turnaround_days')
 
-/** For each ring and each way of filing shops: the stretch of the index that may hold the ring's shops. */
+/** Each ring's limits. Its cosine has a metre to spare, so that the rounded distance alone decides a shop's ring. */
 const ringBounds = sql.raw(
   RINGS_KM.map(
-    (km, at) => `(${(RINGS_KM[at - 1] ?? -1) * 1000}, ${km * 1000}, ${arc(km)}::float8)`,
+    (km, at) =>
+      `(${(RINGS_KM[at - 1] ?? -1) * 1000}, ${km * 1000}, ${arc(km)}::float8, ${minCos(km + 0.001)}::float8)`,
   ).join(),
 )
 const reachBounds = sql.raw(
@@ -73,7 +74,7 @@ export function offersNear(
   const { withinKm = limits.radiusKm } = near
   // The rings are read in turn, and each `offset 0` keeps the planner to that and to one probe a band.
   return sql`(
-    select offer.* from (values ${ringBounds}) as ring (after_m, up_to_m, arc),
+    select offer.* from (values ${ringBounds}) as ring (after_m, up_to_m, arc, least_cos),
     lateral (
       select * from (
         select ${columns}, ${distanceM} as distance_m
@@ -84,15 +85,15 @@ export function offersNear(
           first_key + floor((${place.z} + spread) * bands)::int
         ) as probed,
         lateral (
-          select ${columns}, min_cos, ${cosTo(place)} as cos from offers
+          select ${columns}, ${cosTo(place)} as cos from offers
           where scope = ${scope} and band = probed and x between ${place.x} - spread and ${place.x} + spread
+            and ${cosTo(place)} >= greatest(min_cos, ring.least_cos, ${minCos(withinKm)})
           offset 0
         ) as filed
-        where cos >= greatest(min_cos, ${minCos(withinKm)})
-          and ${distanceM} between ring.after_m + 1 and ring.up_to_m
         offset 0
       ) as offer
-      where ${where} order by distance_m, rank, shop_id limit ${most}
+      where distance_m between ring.after_m + 1 and ring.up_to_m and ${where}
+      order by distance_m, rank, shop_id limit ${most}
     ) as offer
     where ring.up_to_m >= ${fromM} and ring.after_m < ${withinKm * 1000}::float8
     limit ${most}
