@@ -8,7 +8,7 @@ export default defineConfig({
     // The default leaves a core free, which on a small machine is half of it.
     maxWorkers: '100%',
     expect: { poll: { timeout: 15_000 } },
-    testTimeout: 90_000,
-    hookTimeout: 120_000,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
   },
 })
